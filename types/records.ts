@@ -1,0 +1,135 @@
+import { z } from 'zod';
+
+import { EXERCISE_IDS } from './exercise';
+
+/** Everything an account holds is one of these records, on the phone, on the wire and on the server. */
+
+export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
+export const GOALS = ['strength', 'endurance', 'mobility', 'general'] as const;
+export const MISSION_STATUSES = ['pending', 'in_progress', 'completed', 'joker', 'missed'] as const;
+
+/** A calendar date, YYYY-MM-DD. */
+export type IsoDate = string;
+
+const date = z.iso.date();
+const instant = z.iso.datetime();
+const id = z.string().regex(/^[\w.:-]{1,100}$/);
+const amount = z.int().min(0).max(1_000_000);
+const exerciseId = z.enum(EXERCISE_IDS);
+const timeZone = z.string().regex(/^[\w+:/-]{1,64}$/);
+
+const AGE_RULE = 'Enter your age as a whole number from 13 to 99.';
+
+/** What a program is tailored to. */
+export const tailoringSchema = z.object({
+  ageYears: z.int(AGE_RULE).min(13, AGE_RULE).max(99, AGE_RULE),
+  level: z.enum(LEVELS),
+  goal: z.enum(GOALS),
+});
+
+/** One version of the profile. Old versions stay, because difficulty is derived from the history. */
+const profile = tailoringSchema.extend({
+  id,
+  appliesFrom: date,
+  createdAt: instant,
+  timezone: timeZone,
+  reminderTime: z.iso.time({ precision: -1 }).nullable(),
+  editedAt: instant,
+  deviceId: id,
+});
+
+const mission = z.object({
+  id,
+  date,
+  programId: id,
+  difficulty: z.int().min(1).max(20),
+  status: z.enum(MISSION_STATUSES),
+  /** In the order to do them. */
+  targets: z.array(z.object({ exerciseId, target: amount.min(1), done: amount })).length(3),
+  xpEarned: amount,
+  completedAt: instant.nullable(),
+  /** When the day ends: midnight in the zone where it began. */
+  deadline: instant,
+  timeZone,
+  /** Unpaused workout time. */
+  activeSec: amount,
+  /** Rises with each write, so that a later copy of the same mission wins a merge. */
+  revision: amount,
+});
+
+const session = z.object({
+  id,
+  date,
+  missionId: id.nullable(),
+  /** The joined challenge that these reps count toward. */
+  challengeId: id.nullable(),
+  exerciseId,
+  startedAt: instant,
+  durationSec: amount,
+  count: amount,
+  avgConfidence: z.number().min(0).max(1),
+});
+
+const ledger = z.object({
+  /** `mission:DATE` or `challenge:ID`, so that nothing pays twice. */
+  id,
+  date,
+  cause: z.enum(['mission', 'challenge']),
+  amount,
+  /** Adds up to `amount` exactly. */
+  parts: z.array(z.object({ source: z.enum([...EXERCISE_IDS, 'streak']), xp: amount })).max(4),
+});
+
+const joker = z.object({ weekStart: date, usedOn: date });
+
+/** A date lost to travel. It has no mission. */
+const skip = z.object({ date });
+
+/** A joined challenge. Its progress is the sum of the sessions that name it. */
+const challenge = z.object({
+  id,
+  weekStart: date,
+  exerciseId,
+  goal: amount.min(1),
+  rewardXp: amount,
+  completedAt: instant.nullable(),
+  completedOn: date.nullable(),
+});
+
+const badge = z.object({ badgeId: id, awardedAt: instant, awardedOn: date });
+
+/** A promotion whose ceremony has been shown. */
+const ceremony = z.object({ rankIndex: z.int().min(1).max(9) });
+
+const of = <K extends string, B extends z.ZodType>(kind: K, body: B) =>
+  z.object({ kind: z.literal(kind), body });
+
+export const recordSchema = z.discriminatedUnion('kind', [
+  of('profile', profile),
+  of('mission', mission),
+  of('session', session),
+  of('ledger', ledger),
+  of('joker', joker),
+  of('skip', skip),
+  of('challenge', challenge),
+  of('badge', badge),
+  of('ceremony', ceremony),
+]);
+
+export type AccountRecord = z.infer<typeof recordSchema>;
+export type RecordKind = AccountRecord['kind'];
+export type Bodies = { [R in AccountRecord as R['kind']]: R['body'] };
+
+export type Tailoring = z.infer<typeof tailoringSchema>;
+export type Level = Tailoring['level'];
+export type Goal = Tailoring['goal'];
+export type UserProfile = Bodies['profile'];
+export type Mission = Bodies['mission'];
+export type MissionStatus = Mission['status'];
+export type Target = Mission['targets'][number];
+export type WorkoutSession = Bodies['session'];
+export type LedgerEntry = Bodies['ledger'];
+export type XpPart = LedgerEntry['parts'][number];
+export type Joker = Bodies['joker'];
+export type JoinedChallenge = Bodies['challenge'];
+export type BadgeAward = Bodies['badge'];
