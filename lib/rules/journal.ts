@@ -1,0 +1,123 @@
+import type { AccountRecord, Bodies, IsoDate, Mission, RecordKind } from '@/types/records';
+
+import { daysBetween, isMonday, shiftDate } from './dates';
+import { mergeRecord, recordDate, recordKey } from './merge';
+import { addDay, firstMorning, nextMorning, type Tally } from './tally';
+
+export interface Change {
+  record: AccountRecord;
+  /** `remote` records came from the server and need not be sent back. */
+  origin: 'local' | 'remote';
+}
+
+const slotOf = (kind: RecordKind, key: string): string => `${kind}/${key}`;
+
+/**
+ * A working copy, in memory, of the recent part of an account: a tally that stands for the past, and
+ * the records after it. The rules read and write this; whoever loaded it saves its changes.
+ */
+export class Journal {
+  private readonly records = new Map<string, AccountRecord>();
+  private readonly byDate = new Map<IsoDate | null, Map<string, AccountRecord>>();
+  private readonly changed = new Map<string, Change>();
+  /** The tally through each date from `firstDate` on, as far as one has been asked for. */
+  private readonly evenings: Tally[] = [];
+  private firstDate: IsoDate | null;
+  private lastMissionDate: IsoDate = '';
+
+  constructor(
+    private readonly past: Tally | null = null,
+    records: Iterable<AccountRecord> = [],
+  ) {
+    this.firstDate = past && shiftDate(past.date, 1);
+    for (const record of records) this.place(record);
+  }
+
+  /** The newest mission, which is today's once the days have been turned. Null before onboarding. */
+  get mission(): Mission | null {
+    return (this.firstDate && this.get('mission', this.lastMissionDate)) || null;
+  }
+
+  get<K extends RecordKind>(kind: K, key: string): Bodies[K] | undefined {
+    return this.records.get(slotOf(kind, key))?.body as Bodies[K] | undefined;
+  }
+
+  /** The records of a kind on one date, or with `null` those that have no date. */
+  on<K extends RecordKind>(date: IsoDate | null, kind: K): Bodies[K][] {
+    const records = [...(this.byDate.get(date)?.values() ?? [])];
+    return records.filter((record) => record.kind === kind).map((record) => record.body as Bodies[K]);
+  }
+
+  put(record: AccountRecord, origin: Change['origin'] = 'local'): void {
+    this.changed.set(this.place(record), { record, origin });
+  }
+
+  merge(record: AccountRecord, origin: Change['origin']): void {
+    const held = this.records.get(slotOf(record.kind, recordKey(record)));
+    if (mergeRecord(held, record) !== held) this.put(record, origin);
+  }
+
+  /** The tally as `date` began. */
+  morning(date: IsoDate): Tally {
+    const edit = this.get('profile', date);
+    if (date !== this.firstDate) return nextMorning(this.through(shiftDate(date, -1)), edit);
+    if (this.past) return nextMorning(this.past, edit);
+    if (!edit) throw new Error('An account begins with its profile.');
+    return firstMorning(edit);
+  }
+
+  /** The tally with everything recorded on `date`. */
+  through(date: IsoDate): Tally {
+    const index = this.firstDate ? daysBetween(this.firstDate, date) : -1;
+    while (this.firstDate && this.evenings.length <= index) {
+      const morning = this.morning(shiftDate(this.firstDate, this.evenings.length));
+      this.evenings.push(
+        addDay(morning, {
+          mission: this.get('mission', morning.date),
+          skipped: this.get('skip', morning.date) !== undefined,
+          sessions: this.on(morning.date, 'session'),
+          ledger: this.on(morning.date, 'ledger'),
+        }),
+      );
+    }
+    const tally = this.evenings[index];
+    if (!tally) throw new Error(`${date} is before the loaded history.`);
+    return tally;
+  }
+
+  get changes(): Change[] {
+    return [...this.changed.values()];
+  }
+
+  /** The tally through each Sunday that is over. Any of them can be a later journal's past. */
+  get closedWeeks(): Tally[] {
+    const today = this.mission?.date;
+    if (!today) return [];
+    this.through(today);
+    return this.evenings.filter(({ date }) => date < today && isMonday(shiftDate(date, 1)));
+  }
+
+  private place(record: AccountRecord): string {
+    const slot = slotOf(record.kind, recordKey(record));
+    const replaced = this.records.get(slot);
+    if (replaced) this.touch(recordDate(replaced)).delete(slot);
+    this.records.set(slot, record);
+    this.touch(recordDate(record)).set(slot, record);
+
+    if (record.kind === 'mission' && record.body.date > this.lastMissionDate) {
+      this.lastMissionDate = record.body.date;
+    } else if (record.kind === 'profile' && !this.past) {
+      const { appliesFrom } = record.body;
+      if (!this.firstDate || appliesFrom < this.firstDate) this.firstDate = appliesFrom;
+    }
+    return slot;
+  }
+
+  /** A date's records, about to change: tallies from that date on are dropped. */
+  private touch(date: IsoDate | null): Map<string, AccountRecord> {
+    while (date && (this.evenings.at(-1)?.date ?? '') >= date) this.evenings.pop();
+    const records = this.byDate.get(date) ?? new Map<string, AccountRecord>();
+    this.byDate.set(date, records);
+    return records;
+  }
+}

@@ -1,0 +1,34 @@
+import type { IsoDate, LedgerEntry, Target, XpPart } from '@/types/records';
+
+import { EXERCISES } from './exercises';
+
+export const streakBonus = (streak: number): number => 5 * Math.min(streak, 10);
+
+/**
+ * What a mission pays once every target is met, given the streak that includes it. The sum is taken
+ * in hundredths and rounded once, half up; the largest remainders get the odd points, so the parts
+ * add up to the amount.
+ */
+export function missionReward(date: IsoDate, targets: readonly Target[], streak: number): LedgerEntry {
+  const shares = targets.map(({ exerciseId, target }) => ({
+    source: exerciseId,
+    hundredths: target * Math.round(EXERCISES[exerciseId].xpPerUnit * 100),
+  }));
+  const exerciseXp = Math.round(shares.reduce((sum, share) => sum + share.hundredths, 0) / 100);
+  const oddPoints = shares.reduce((left, share) => left - Math.floor(share.hundredths / 100), exerciseXp);
+  const roundedUp = [...shares]
+    .sort((a, b) => (b.hundredths % 100) - (a.hundredths % 100))
+    .slice(0, oddPoints);
+  const parts: XpPart[] = shares.map((share) => ({
+    source: share.source,
+    xp: Math.floor(share.hundredths / 100) + (roundedUp.includes(share) ? 1 : 0),
+  }));
+  const bonus = streakBonus(streak);
+  return {
+    id: `mission:${date}`,
+    date,
+    cause: 'mission',
+    amount: exerciseXp + bonus,
+    parts: [...parts, { source: 'streak', xp: bonus }],
+  };
+}
