@@ -1,0 +1,10 @@
+import type { ClockReading } from '@/types/time';
+
+export interface Clock {
+  /** Never waits for the network. */
+  read(): Promise<ClockReading>;
+  /** Asks the server for the time. Rejects if it cannot be reached; the last trusted time then stays in use. */
+  confirm(): Promise<void>;
+  /** Calls back after each successful `confirm`. Returns the way to stop. */
+  onConfirmed(listener: () => void): () => void;
+}

@@ -1,0 +1,149 @@
+import { eraseOwner, readOwner, switchOwner } from '@/lib/db/accounts';
+import type { Database, Sql } from '@/lib/db/database';
+import { loadJournal, saveJournal } from '@/lib/db/journals';
+import { localState } from '@/lib/db/local-state';
+import { Member, type Bout, type Handover, type ProfileEdit } from '@/lib/rules/member';
+import { recordDate } from '@/lib/rules/merge';
+import type { Context } from '@/lib/rules/mission';
+import type { Provisional } from '@/lib/rules/provisional';
+import { todayOf, type Today } from '@/lib/rules/today';
+import type { Clock } from '@/lib/services/clock/clock';
+import type { ExerciseId } from '@/types/exercise';
+import type { AccountRecord, IsoDate, Tailoring } from '@/types/records';
+
+export interface TrainingDependencies {
+  database: Database;
+  clock: Pick<Clock, 'read'>;
+  isProAt: (trustedMs: number) => Promise<boolean>;
+  newId: () => string;
+}
+
+/** Told after each transaction. `today` is null before onboarding; `wrote` says that the outbox grew. */
+export type TrainingListener = (today: Today | null, wrote: boolean) => void;
+
+const deviceIdState = localState<string>('device');
+const provisionalState = localState<Provisional>('provisional');
+const handoverState = localState<Handover>('handover');
+
+interface Outcome {
+  today: Today | null;
+  wrote: boolean;
+}
+
+/**
+ * The one way in which the account's data changes. Each call is one transaction that catches up with
+ * the clock, applies the rules and saves; listeners, the shield among them, hear of it only afterwards.
+ */
+export function createTraining({ database, clock, isProAt, newId }: TrainingDependencies) {
+  const listeners = new Set<TrainingListener>();
+  let queue: Promise<unknown> = Promise.resolve();
+
+  async function deviceIdOf(sql: Sql): Promise<string> {
+    const known = await deviceIdState.read(sql);
+    if (known) return known;
+    const id = newId();
+    await deviceIdState.write(sql, id);
+    return id;
+  }
+
+  async function apply(
+    sql: Sql,
+    context: Context,
+    action: (member: Member) => void,
+    reachBackTo?: IsoDate,
+  ): Promise<Outcome> {
+    const owner = await readOwner(sql);
+    const provisional = await provisionalState.read(sql, owner);
+    const member = new Member(await loadJournal(sql, owner, reachBackTo), provisional, context);
+    action(member);
+
+    const handover = member.onboarded && (await handoverState.read(sql));
+    if (handover) {
+      member.inherit(handover);
+      await handoverState.write(sql, null);
+    }
+    if (provisional ?? member.provisional) await provisionalState.write(sql, member.provisional, owner);
+    const wrote = await saveJournal(sql, owner, member.journal);
+    return { today: member.onboarded ? todayOf(member) : null, wrote };
+  }
+
+  /** The clock is read in turn too, so that time never runs backwards between two transactions. */
+  function inTurn(task: (sql: Sql, context: Context) => Promise<Outcome>): Promise<Today | null> {
+    const result = queue.then(async () => {
+      const now = await clock.read();
+      const isPro = await isProAt(now.trustedMs);
+      const { today, wrote } = await database.transact(async (sql) =>
+        task(sql, { now, isPro, deviceId: await deviceIdOf(sql) }),
+      );
+      for (const listener of listeners) listener(today, wrote);
+      return today;
+    });
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  const act = (action?: (member: Member) => void) =>
+    inTurn((sql, context) =>
+      apply(sql, context, (member) => {
+        member.catchUp();
+        action?.(member);
+      }),
+    );
+
+  function absorb(sql: Sql, context: Context, records: readonly AccountRecord[]): Promise<Outcome> {
+    const [earliest] = records.flatMap((record) => recordDate(record) ?? []).sort();
+    return apply(sql, context, (member) => member.absorb(records), earliest);
+  }
+
+  return {
+    /** Turns any midnights that have passed, and reads the present. */
+    refresh: () => act(),
+    begin: (tailoring: Tailoring) => act((member) => member.begin(tailoring, newId())),
+    editProfile: (edit: ProfileEdit) => act((member) => member.editProfile(edit)),
+    logBout: (bout: Bout) => act((member) => member.logBout(bout)),
+    skip: (exerciseId: ExerciseId) => act((member) => member.skip(exerciseId)),
+    spendJoker: () => act((member) => member.spendJoker()),
+    joinChallenge: (challengeId: string) => act((member) => member.joinChallenge(challengeId)),
+    celebrate: (rankIndex: number) => act((member) => member.celebrate(rankIndex)),
+
+    /**
+     * Merges a whole pull at once: part of one would read as days missed. Records that arrive for an
+     * account no longer shown are refused.
+     */
+    absorb: (owner: string, records: readonly AccountRecord[]) =>
+      inTurn(async (sql, context) => {
+        if ((await readOwner(sql)) !== owner) throw new Error('Another account is open on this phone.');
+        return absorb(sql, context, records);
+      }),
+
+    /** Shows an account, merged with what the server holds for it. */
+    openAccount: (owner: string, records: readonly AccountRecord[]) =>
+      inTurn(async (sql, context) => {
+        if ((await readOwner(sql)) !== owner) {
+          let handover: Handover | undefined;
+          await apply(sql, context, (member) => {
+            member.catchUp();
+            if (member.onboarded) handover = member.handover;
+          });
+          if (handover) await handoverState.write(sql, handover);
+          await switchOwner(sql, owner);
+        }
+        return absorb(sql, context, records);
+      }),
+
+    /** Removes every trace of an account from this phone. */
+    eraseAccount: (owner: string) =>
+      inTurn(async (sql) => {
+        await eraseOwner(sql, owner);
+        await handoverState.write(sql, null);
+        return { today: null, wrote: false };
+      }),
+
+    subscribe(listener: TrainingListener): () => void {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+export type Training = ReturnType<typeof createTraining>;

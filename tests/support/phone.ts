@@ -1,0 +1,69 @@
+import { createDatabase } from '@/lib/db/database';
+import { createTraining, type Training } from '@/lib/services/training/training';
+import type { ClockReading } from '@/types/time';
+
+import { openSqlite } from './sqlite';
+
+export const TAILORING = { ageYears: 30, level: 'beginner', goal: 'general' } as const;
+
+let phones = 0;
+
+/** The real training service on real SQLite, with a clock and a Pro flag that the test sets. */
+export function createPhone(startAt: string, { timeZone = 'UTC', sql = openSqlite(), isPro = false } = {}) {
+  const name = `phone${++phones}`;
+  const startMs = Date.parse(startAt);
+  let ids = 0;
+  const phone = {
+    sql,
+    isPro,
+    database: createDatabase(async () => sql),
+    now: {
+      trustedMs: startMs,
+      deviceMs: startMs,
+      exact: true,
+      timeZone,
+      uptimeMs: 0,
+      boot: 0,
+    } as ClockReading,
+    training: undefined as unknown as Training,
+    pass(ms: number) {
+      const { trustedMs, deviceMs, uptimeMs } = phone.now;
+      phone.now = {
+        ...phone.now,
+        trustedMs: trustedMs + ms,
+        deviceMs: deviceMs + ms,
+        uptimeMs: uptimeMs + ms,
+      };
+    },
+    passTo: (instant: string) => phone.pass(Date.parse(instant) - phone.now.trustedMs),
+    today: async () => (await phone.training.refresh())!,
+  };
+  phone.training = createTraining({
+    database: phone.database,
+    clock: { read: async () => phone.now },
+    isProAt: async () => phone.isPro,
+    newId: () => `${name}-${++ids}`,
+  });
+  return phone;
+}
+
+let bouts = 0;
+
+export const bout = (exerciseId, count: number, more = {}) => ({
+  id: `bout${++bouts}`,
+  exerciseId,
+  forMission: true,
+  count,
+  durationSec: 100,
+  avgConfidence: 0.8,
+  ...more,
+});
+
+/** Does what is left of today's mission, in five minutes. */
+export async function completeMission(training: Training) {
+  let today = (await training.refresh())!;
+  for (const { exerciseId, target, done } of today.mission.targets) {
+    today = (await training.logBout(bout(exerciseId, target - done)))!;
+  }
+  return today;
+}
