@@ -1,0 +1,1 @@
+export { ExtraSessionScreen as default } from '@/components/extra/ExtraSessionScreen';

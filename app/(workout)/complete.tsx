@@ -1,0 +1,1 @@
+export { MissionCompleteScreen as default } from '@/components/ladder/MissionCompleteScreen';

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function ChallengesScreen() {
+  return <Screen title="Challenges">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function MissionCompleteScreen() {
+  return <Screen title="Mission complete">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function BlockedAppsScreen() {
+  return <Screen title="Blocked apps">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function ProfileScreen() {
+  return <Screen title="Profile">{null}</Screen>;
+}

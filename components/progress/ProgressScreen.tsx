@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function ProgressScreen() {
+  return <Screen title="Progress">{null}</Screen>;
+}

@@ -1,0 +1,51 @@
+import { Stack } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+
+import { PromotionHost } from '@/components/ladder/PromotionHost';
+import { useServices } from '@/lib/hooks/use-services';
+import { TodayContext, useTodayQuery } from '@/lib/hooks/use-today';
+import { useSession } from '@/stores/session';
+
+import { OpenFailure } from './OpenFailure';
+
+/** Which screens exist follows from two facts: whether the member is signed in, and onboarded. */
+export function Routes() {
+  useServices();
+  const status = useSession((session) => session.status);
+  const { data: today, error, refetch } = useTodayQuery();
+
+  // Screens on their way out after an account is erased still need something to draw.
+  const [lastToday, setLastToday] = useState(today ?? null);
+  if (today && today !== lastToday) setLastToday(today);
+
+  const ready = status !== 'loading' && today !== undefined;
+  useEffect(() => {
+    if (ready || error) hideSplash();
+  }, [ready, error]);
+  if (!ready) return error && <OpenFailure error={error} onRetry={() => void refetch()} />;
+
+  const signedIn = status === 'signed_in';
+  const onboarded = today !== null;
+  return (
+    <TodayContext value={lastToday}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={signedIn && onboarded}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="(details)" />
+        </Stack.Protected>
+        <Stack.Protected guard={signedIn && !onboarded}>
+          <Stack.Screen name="(onboarding)/onboarding" />
+        </Stack.Protected>
+        <Stack.Protected guard={!signedIn}>
+          <Stack.Screen name="(auth)/welcome" />
+        </Stack.Protected>
+        {/* Signing out keeps the lock, so it must also keep the way to unlock. */}
+        <Stack.Protected guard={onboarded}>
+          <Stack.Screen name="(workout)" options={{ gestureEnabled: false }} />
+        </Stack.Protected>
+      </Stack>
+      {onboarded && <PromotionHost />}
+    </TodayContext>
+  );
+}

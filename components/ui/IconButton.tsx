@@ -1,0 +1,29 @@
+import type { ComponentProps } from 'react';
+import { Pressable, type PressableProps } from 'react-native';
+
+import { classes } from '@/lib/theme/classes';
+
+import { Icon } from './Icon';
+
+interface Props extends Omit<PressableProps, 'children'> {
+  label: string;
+  icon: ComponentProps<typeof Icon>['of'];
+  color?: ComponentProps<typeof Icon>['color'];
+}
+
+export function IconButton({ label, icon, color = 'foreground', className, ...props }: Props) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      className={classes(
+        'h-[44px] w-[44px] items-center justify-center rounded-full active:opacity-60',
+        props.disabled && 'opacity-30',
+        className,
+      )}
+      {...props}
+    >
+      <Icon of={icon} color={color} size={24} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,40 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  icon: LucideIcon;
+  label: string;
+  detail?: string;
+  aside?: ReactNode;
+  onPress: () => void;
+}
+
+/** A row that leads to another screen. */
+export function LinkRow({ icon, label, detail, aside, onPress }: Props) {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="min-h-12 flex-row items-center gap-3 active:opacity-60"
+    >
+      <Icon of={icon} />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="shrink">
+          <Text variant="label">{label}</Text>
+          {detail !== undefined && (
+            <Text variant="small" tone="subtle">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {aside}
+      </View>
+      <Icon of={ChevronRight} color="subtle" />
+    </Pressable>
+  );
+}

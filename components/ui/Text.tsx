@@ -1,0 +1,40 @@
+import { cva, type VariantProps } from 'class-variance-authority';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { classes } from '@/lib/theme/classes';
+
+const look = cva('', {
+  variants: {
+    variant: {
+      display: 'text-4xl font-bold tabular-nums tracking-tight',
+      title: 'text-2xl font-bold tracking-tight',
+      heading: 'text-lg font-semibold',
+      body: 'text-base',
+      label: 'text-base font-medium',
+      small: 'text-sm',
+      caption: 'text-xs font-medium',
+    },
+    tone: {
+      plain: 'text-foreground',
+      subtle: 'text-subtle',
+      accent: 'text-accent-ink',
+      success: 'text-success-ink',
+      warning: 'text-warning-ink',
+      danger: 'text-danger-ink',
+    },
+  },
+  defaultVariants: { variant: 'body', tone: 'plain' },
+});
+
+const HEADING_LEVELS: Record<string, number> = { title: 1, heading: 2 };
+
+export function Text({ variant, tone, className, ...props }: TextProps & VariantProps<typeof look>) {
+  const level = variant ? HEADING_LEVELS[variant] : undefined;
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      className={classes(look({ variant, tone }), className)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const typescript = require('typescript-eslint');
+
+/** A room may import from its own layer and from those below it. */
+const LAYERS = [
+  ['app'],
+  ['components'],
+  ['lib/hooks', 'stores'],
+  ['lib/services', 'lib/db'],
+  ['lib/rules', 'lib/counting', 'lib/pose'],
+  ['types'],
+];
+const PURE_ROOMS = LAYERS.slice(-2).flat();
+const paths = (rooms) => rooms.map((room) => `./${room}`);
+
+const zones = [
+  ...LAYERS.map((rooms, index) => ({
+    target: paths(rooms),
+    from: paths([...LAYERS.slice(0, index).flat(), 'server', 'scripts', 'tests', 'bench']),
+  })),
+  { target: paths(['app', 'components']), from: './lib/db', message: 'Screens call hooks, never SQL.' },
+  { target: './server', from: paths(LAYERS.slice(0, -2).flat()) },
+];
+
+const DEVICE_DATE = 'The device date can be set by the member. Read the trusted clock in lib/services/clock.';
+const APP = LAYERS.flat().map((room) => `${room}/**`);
+
+module.exports = defineConfig([
+  globalIgnores(['dist', '.cache', '.data', '.expo', 'ios', 'android', 'targets', 'public/litert']),
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: { 'import/no-restricted-paths': ['error', { zones }] },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['tests/**', 'bench/**'],
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: { attributes: false } }],
+      '@typescript-eslint/require-await': 'off',
+    },
+  },
+  {
+    files: APP,
+    rules: { 'no-console': 'error', 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
+    files: APP,
+    ignores: ['lib/services/clock/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: "MemberExpression[object.name='Date'][property.name='now']", message: DEVICE_DATE },
+        { selector: "NewExpression[callee.name='Date'][arguments.length=0]", message: DEVICE_DATE },
+        { selector: "CallExpression[callee.name='Date']", message: DEVICE_DATE },
+        {
+          selector:
+            'ImportSpecifier[imported.name=/^(is|startOf|endOf)(Today|Tomorrow|Yesterday|Past|Future|This.+)$|ToNow/]',
+          message: DEVICE_DATE,
+        },
+      ],
+    },
+  },
+  {
+    files: PURE_ROOMS.map((room) => `${room}/**`),
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(?!\\.|@/|zod$|date-fns|@date-fns/)',
+              message: 'This room is pure: no React, Expo or I/O.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['*.js', 'scripts/**/*.{js,mjs}', 'bin/**'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+]);
