@@ -1,59 +1,125 @@
-import type { Counter, CounterReading } from '@/types/counting';
+import type { Counter, CounterReading, Hint } from '@/types/counting';
 import type { ExerciseId } from '@/types/exercise';
+import type { Pose } from '@/types/pose';
 
-import { CUE_MS } from './cue';
+import { jointIndexes, readBody, type Body } from './body';
+import { BreathTracker } from './breath';
+import { RULES } from './exercises';
+import { clarityHint, framingHint, isAnyoneThere, isInFrame, isReadable } from './framing';
+import { HintSteadier } from './hints';
+import { HoldTracker } from './hold';
+import { MemberLock } from './member';
+import { RepTracker } from './reps';
+import type { Problem, Rule, Step, Tracker } from './rule';
 
-/** Left-side joints of the tracked angle, and the degrees at which a rep is down and up again. */
-const ANGLES: Partial<Record<ExerciseId, [number, number, number, number, number]>> = {
-  squat: [11, 13, 15, 120, 145],
-  pushup: [5, 7, 9, 110, 135],
-  jumping_jack: [11, 5, 7, 110, 50],
-  crunch: [5, 11, 13, 100, 115],
-};
+/** From a camera's 30 frames a second, these take 15, 7.5 and 3. */
+const FRAME_INTERVAL_MS = { moving: 60, still: 130, emptyRoom: 330 };
+const AWAY_AFTER_MS = 3000;
+const EMPTY_AFTER_MS = 1500;
+/** Frames further apart than this are a pause, not a slow camera. */
+const MAX_FRAME_GAP_MS = 1000;
+/** A member who is in place and still at zero after this long is told what the counter is waiting for. */
+const SILENT_ZERO_MS = 8000;
 
-/** Counts by one joint angle, or by the shoulders' rise in each cue. */
-export function createCounter(id: ExerciseId): Counter {
-  const [a, b, c, down, up] = ANGLES[id] ?? [11, 5, 6, 0, 1];
-  const trackedJoints = id === 'breathing' ? [5, 6] : [a, b, c, a + 1, b + 1, c + 1];
-  let phase: CounterReading['phase'] = 'waiting';
-  let [count, depth, seenMs, cueStartMs, low, high, sum, frames] = [0, 0, NaN, NaN, Infinity, 0, 0, 0];
-  let isDown = false;
-  return {
-    push({ points, timeMs }) {
-      const at = (joint: number, field: number) => points[joint * 3 + field] ?? 0;
-      const confidence = trackedJoints.reduce((total, j) => total + at(j, 2), 0) / trackedJoints.length;
-      if (confidence >= 0.4 || Number.isNaN(seenMs)) seenMs = timeMs;
-      if (timeMs - seenMs > 3000) [phase, cueStartMs] = ['away', NaN];
-      if (confidence >= 0.4) {
-        [sum, frames] = [sum + confidence, frames + 1];
-        if (id === 'breathing') {
-          phase = 'counting';
-          if (Number.isNaN(cueStartMs)) cueStartMs = timeMs;
-          const height = at(5, 1) / Math.abs(at(5, 0) - at(6, 0));
-          [low, high] = [Math.min(low, height), Math.max(high, height)];
-          depth = Math.min(1, (high - height) / 0.025);
-          if (timeMs - cueStartMs >= CUE_MS) {
-            if (high - low > 0.025) count++;
-            [cueStartMs, low, high] = [cueStartMs + CUE_MS, Infinity, 0];
-          }
-        } else {
-          const heading = (to: number) => Math.atan2(at(to, 1) - at(b, 1), at(to, 0) - at(b, 0));
-          const degrees = (Math.acos(Math.cos(heading(a) - heading(c))) * 180) / Math.PI;
-          depth = Math.max(0, Math.min(1, (degrees - up) / (down - up)));
-          if (depth === 0) [phase, count, isDown] = ['counting', count + Number(isDown), false];
-          else if (depth === 1 && phase === 'counting') isDown = true;
-        }
-      }
-      return {
-        count,
-        phase,
-        depth,
-        hint: phase === 'counting' ? null : confidence < 0.4 ? 'step_in' : 'start_pose',
-        meanConfidence: frames ? sum / frames : 0,
-        trackedJoints,
-        cueMs: Number.isNaN(cueStartMs) ? null : timeMs - cueStartMs,
-        frameIntervalMs: phase === 'away' ? 330 : id === 'breathing' ? 130 : 60,
-      };
-    },
-  };
+function trackerFor(rule: Rule): Tracker {
+  if (rule.kind === 'reps') return new RepTracker(rule);
+  return rule.kind === 'hold' ? new HoldTracker(rule) : new BreathTracker(rule);
 }
+
+/** What all nine exercises share: time, framing, whose body it is, hints and the frame rate. */
+class ExerciseCounter implements Counter {
+  private readonly tracker: Tracker;
+  private readonly member = new MemberLock();
+  private readonly hints = new HintSteadier();
+  private reading: CounterReading;
+  private previousPoseMs = NaN;
+  /** Runs only while frames arrive, so a pause is no time at all. */
+  private clockMs = 0;
+  private framedAtMs = 0;
+  private occupiedAtMs = 0;
+  private waitingAtMs = 0;
+  private countingFrames = 0;
+
+  constructor(private readonly rule: Rule) {
+    this.tracker = trackerFor(rule);
+    this.reading = {
+      count: 0,
+      phase: 'waiting',
+      depth: 0,
+      hint: null,
+      meanConfidence: 0,
+      trackedJoints: jointIndexes(rule.tracked),
+      cueMs: null,
+      frameIntervalMs: this.frameIntervalMs(),
+    };
+  }
+
+  push(pose: Pose): CounterReading {
+    if (!this.tick(pose.timeMs)) return this.reading;
+    const { clockMs, rule, reading } = this;
+    const body = readBody(pose, clockMs, rule.tracked);
+    const isMember = isReadable(body, pose) && this.isMember(body);
+    const isFramed = isMember && isInFrame(body, pose, rule.framed(body));
+    if (isFramed) this.framedAtMs = clockMs;
+    if (isAnyoneThere(body)) this.occupiedAtMs = clockMs;
+
+    const isAway = clockMs - this.framedAtMs > AWAY_AFTER_MS;
+    if (isAway) this.tracker.interrupt();
+    const step = this.tracker.step(isMember && !isAway ? body : null, isFramed, clockMs);
+    const phase = isAway ? 'away' : step.isArmed || reading.phase === 'counting' ? 'counting' : 'waiting';
+    if (phase !== 'counting') this.waitingAtMs = clockMs;
+    const share = phase === 'counting' && isFramed ? 1 / ++this.countingFrames : 0;
+
+    return (this.reading = {
+      count: reading.count + step.earned,
+      phase,
+      depth: step.depth,
+      hint: this.hintFor(step, body, pose, isFramed),
+      meanConfidence: reading.meanConfidence + (body.confidence - reading.meanConfidence) * share,
+      trackedJoints: reading.trackedJoints,
+      cueMs: step.cueMs ?? null,
+      frameIntervalMs: this.frameIntervalMs(),
+    });
+  }
+
+  /** False for a frame that brings no new moment. */
+  private tick(poseMs: number): boolean {
+    const elapsedMs = poseMs - this.previousPoseMs;
+    if (!Number.isFinite(poseMs) || elapsedMs === 0) return false;
+    this.previousPoseMs = poseMs;
+    if (elapsedMs > 0 && elapsedMs <= MAX_FRAME_GAP_MS) this.clockMs += elapsedMs;
+    else this.member.release();
+    return true;
+  }
+
+  private isMember(body: Body): boolean {
+    const identity = this.member.identify(body);
+    if (identity === 'newcomer') this.tracker.interrupt();
+    return identity !== 'stranger';
+  }
+
+  private hintFor(step: Step, body: Body, pose: Pose, isFramed: boolean): Hint | null {
+    const { rule, clockMs } = this;
+    const worded = (problem?: Problem | null) =>
+      problem === 'unsure' ? clarityHint(body, pose) : (problem ?? null);
+    const isStuckAtZero = this.reading.count === 0 && clockMs - this.waitingAtMs > SILENT_ZERO_MS;
+    if (step.earned > 0 || step.refusal) {
+      this.hints.verdict(worded(step.refusal), clockMs);
+      this.waitingAtMs = clockMs;
+    } else if (isStuckAtZero && rule.kind !== 'cycles') {
+      this.hints.verdict(rule.kind === 'reps' ? rule.hints.tooShallow : 'hold_still', clockMs);
+      this.waitingAtMs = clockMs;
+    }
+    return this.hints.update(
+      isFramed ? worded(step.problem) : framingHint(body, pose, rule.framed(body)),
+      clockMs,
+    );
+  }
+
+  private frameIntervalMs(): number {
+    if (this.clockMs - this.occupiedAtMs > EMPTY_AFTER_MS) return FRAME_INTERVAL_MS.emptyRoom;
+    return this.rule.kind === 'reps' ? FRAME_INTERVAL_MS.moving : FRAME_INTERVAL_MS.still;
+  }
+}
+
+export const createCounter = (id: ExerciseId): Counter => new ExerciseCounter(RULES[id]);

@@ -1,0 +1,115 @@
+import { COUNTING_CONFIDENCE, type Body } from './body';
+import { fitBreath, type BreathFit, type BreathSample } from './breath-fit';
+import { CUE_MS } from './cue';
+import { objection, type Gate } from './gates';
+import { clamp01, easing, mean, median, range } from './maths';
+import type { BreathRule, Problem, Step, Tracker } from './rule';
+
+const SAMPLE_MS = 500;
+/** The rise, in shoulder widths, that fills the gauge. */
+const FULL_RISE = 0.025;
+const GAUGE_SMOOTHING_MS = 350;
+const GAUGE_FADE_MS = 15_000;
+
+interface Cycle extends BreathFit {
+  samples: BreathSample[];
+}
+
+const BREATH: Gate<Cycle>[] = [
+  {
+    name: 'the member sat through most of the cue',
+    measure: ({ samples }) => (samples.length * SAMPLE_MS) / CUE_MS,
+    min: 0.75,
+  },
+  {
+    name: 'the body stays where it is',
+    measure: ({ samples }) => range(samples, ({ sideways }) => sideways),
+    max: 0.15,
+    hint: 'hold_still',
+  },
+  {
+    name: 'the shoulders move no more than a breath moves them',
+    measure: ({ samples }) => range(samples, ({ shoulderHeight }) => shoulderHeight),
+    max: 0.3,
+    hint: 'hold_still',
+  },
+  {
+    name: 'the shoulders move at all',
+    measure: ({ samples }) => range(samples, ({ shoulderHeight }) => shoulderHeight),
+    min: 0.015,
+    hint: 'lift_shoulders',
+  },
+  { name: 'they follow the cue', measure: ({ correlation }) => correlation, min: 0.78, hint: 'follow_cue' },
+  { name: 'they rise far enough', measure: ({ rise }) => rise, min: 0.015, hint: 'lift_shoulders' },
+  {
+    name: 'the shoulders rise, not the whole picture',
+    // The hips are placed too roughly to settle a small rise.
+    unless: ({ rise }) => rise < 0.06,
+    measure: ({ rise, hipRise }) => hipRise / rise,
+    max: 0.75,
+    hint: 'steady_phone',
+  },
+];
+
+const midShoulder = ({ sides }: Body, axis: 'x' | 'y') =>
+  (sides[0].shoulder[axis] + sides[1].shoulder[axis]) / 2;
+
+/** Starts the cue when the member is in place, and counts each cycle in which the shoulders followed it. */
+export class BreathTracker implements Tracker {
+  private cueStartMs: number | null = null;
+  /** This cycle's frames, by half second. */
+  private bins: Body[][] = [];
+  private gauge: { timeMs: number; y: number; lowestY: number; depth: number } | null = null;
+
+  constructor(private readonly rule: BreathRule) {}
+
+  interrupt(): void {
+    this.cueStartMs = this.gauge = null;
+    this.bins = [];
+  }
+
+  step(body: Body | null, isFramed: boolean, timeMs: number): Step {
+    const problem = body && objection(this.rule.posture, body);
+    const isInPose = !!body && isFramed && !problem;
+    if (isInPose) this.cueStartMs ??= timeMs;
+    if (this.cueStartMs === null) return { earned: 0, depth: 0, isArmed: false, problem };
+
+    const hasEnded = timeMs - this.cueStartMs >= CUE_MS;
+    const refusal = hasEnded ? this.judge(this.cueStartMs) : null;
+    if (hasEnded) [this.cueStartMs, this.bins] = [this.cueStartMs + CUE_MS, []];
+    const cueMs = timeMs - this.cueStartMs;
+    if (isInPose) {
+      (this.bins[Math.floor(cueMs / SAMPLE_MS)] ??= []).push(body);
+      this.moveGauge(body);
+    }
+    const earned = Number(hasEnded && !refusal);
+    return { earned, depth: this.gauge?.depth ?? 0, isArmed: true, problem, refusal, cueMs };
+  }
+
+  private moveGauge(body: Body): void {
+    const measured = midShoulder(body, 'y');
+    const gauge = (this.gauge ??= { timeMs: body.timeMs, y: measured, lowestY: measured, depth: 0 });
+    const elapsedMs = body.timeMs - gauge.timeMs;
+    gauge.timeMs = body.timeMs;
+    gauge.y += (measured - gauge.y) * easing(elapsedMs, GAUGE_SMOOTHING_MS);
+    gauge.lowestY = Math.max(
+      gauge.y,
+      gauge.lowestY + (gauge.y - gauge.lowestY) * easing(elapsedMs, GAUGE_FADE_MS),
+    );
+    gauge.depth = clamp01((gauge.lowestY - gauge.y) / body.shouldersPx / FULL_RISE);
+  }
+
+  private judge(cueStartMs: number): Problem | null {
+    const bodies = this.bins.flat();
+    if (bodies.length === 0) return 'start_pose';
+    if (mean(bodies, ({ confidence }) => confidence) < COUNTING_CONFIDENCE) return 'unsure';
+    const widthPx = median(bodies, ({ shouldersPx }) => shouldersPx);
+    const samples = this.bins.flatMap((bin) => ({
+      cueMs: mean(bin, ({ timeMs }) => timeMs) - cueStartMs,
+      shoulderHeight: -median(bin, (body) => midShoulder(body, 'y')) / widthPx,
+      hipHeight: -median(bin, ({ hip }) => hip.y) / widthPx,
+      sideways: median(bin, (body) => midShoulder(body, 'x')) / widthPx,
+    }));
+    return objection(BREATH, { samples, ...fitBreath(samples) });
+  }
+}

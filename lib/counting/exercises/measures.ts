@@ -1,0 +1,50 @@
+import { breadth, type Body, type Part, type Side } from '../body';
+import type { Gate } from '../gates';
+import { above, across, angleDeg, elevationDeg } from '../geometry';
+import { median } from '../maths';
+import type { Rep } from '../rule';
+
+const DOWN_TO_THE_FEET: Part[] = ['shoulder', 'hip', 'knee', 'ankle'];
+const FROM_THE_HIPS_UP: Part[] = ['shoulder', 'hip'];
+export const wholeBody = (): readonly Part[] => DOWN_TO_THE_FEET;
+export const upperBody = (): readonly Part[] => FROM_THE_HIPS_UP;
+
+/** 90 upright, 0 lying. */
+export const torsoElevationDeg = ({ hip, shoulder }: Side): number => elevationDeg(hip, shoulder);
+export const hipAngleDeg = ({ shoulder, hip, knee }: Side): number => angleDeg(shoulder, hip, knee);
+export const kneeAngleDeg = ({ hip, knee, ankle }: Side): number => angleDeg(hip, knee, ankle);
+export const elbowAngleDeg = ({ shoulder, elbow, wrist }: Side): number => angleDeg(shoulder, elbow, wrist);
+
+/** The thigh's height over the shin's: about 1 for a straight leg and 0 for a level thigh, from any side. */
+export const thighRise = ({ hip, knee, ankle }: Side): number =>
+  above(hip, knee) / Math.max(above(knee, ankle), 1e-6);
+
+export const hipHeight = ({ hip, ankle }: Side): number => above(hip, ankle);
+export const shoulderHeight = ({ shoulder, wrist }: Side): number => above(shoulder, wrist);
+export const stance = ({ sides }: Body): number => across(sides[0].ankle, sides[1].ankle);
+
+/** On the floor with the head toward the camera, where the torso hides the legs. */
+export const isHeadOn = (body: Body): boolean => breadth(body) > 0.8;
+
+/** The typical value at a rep's far end. One bad frame does not decide it. */
+export const atPeak = (rep: Rep, measure: (body: Body) => number): number => median(rep.peak, measure);
+
+/** How far a joint went down the picture in a rep. */
+export const sink = (rep: Rep, part: Part): number =>
+  // Start and end together cancel the drift of a hand-held camera.
+  atPeak(rep, (body) => body[part].y) - (rep.start[part].y + rep.end[part].y) / 2;
+
+export const durationMs = ({ start, end }: Rep): number => end.timeMs - start.timeMs;
+
+export const upright = (minDeg: number): Gate<Body> => ({
+  name: 'the torso is upright',
+  measure: torsoElevationDeg,
+  min: minDeg,
+});
+
+export const humanPace = (minMs: number, maxMs?: number): Gate<Rep> => ({
+  name: 'it takes as long as a person needs',
+  measure: durationMs,
+  min: minMs,
+  max: maxMs,
+});

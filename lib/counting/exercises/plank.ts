@@ -1,0 +1,59 @@
+import { seenSides, type Body, type Part } from '../body';
+import { above, aboveLine, elevationDeg } from '../geometry';
+import { least } from '../maths';
+import type { HoldRule } from '../rule';
+import { hipAngleDeg, isHeadOn, kneeAngleDeg, wholeBody } from './measures';
+
+/** Height over the floor, which runs from the elbows or hands to the feet, as a share of the shoulders'. */
+function clearance(body: Body, part: Part): number {
+  const support = body.wrist.y > body.elbow.y ? body.wrist : body.elbow;
+  return aboveLine(body[part], support, body.ankle) / aboveLine(body.shoulder, support, body.ankle);
+}
+
+export const plank: HoldRule = {
+  kind: 'hold',
+  tracked: ['shoulder', 'hip', 'ankle'],
+  framed: wholeBody,
+  posture: [
+    {
+      name: 'the legs can be seen',
+      measure: (body) => Number(isHeadOn(body)),
+      max: 0,
+      hint: 'turn_sideways',
+    },
+    {
+      name: 'the body is level',
+      measure: ({ ankle, shoulder }) => elevationDeg(ankle, shoulder),
+      min: -15,
+      max: 38,
+    },
+    {
+      name: 'the upper arms prop it up',
+      measure: ({ elbow, shoulder }) => elevationDeg(elbow, shoulder),
+      min: 50,
+    },
+    {
+      name: 'the hands are on the floor',
+      measure: (body) => above(body.wrist, body.elbow) / body.torsoPx,
+      max: 0.25,
+    },
+    {
+      name: 'the chest faces the floor',
+      measure: ({ sides, torsoPx }) => Math.abs(above(sides[0].shoulder, sides[1].shoulder)) / torsoPx,
+      max: 0.45,
+    },
+    {
+      name: 'both legs are straight',
+      measure: (body) => least(seenSides(body, 'knee', 'ankle'), kneeAngleDeg),
+      min: 140,
+    },
+    { name: 'the hips are not piked', measure: hipAngleDeg, min: 138, hint: 'hips_in_line' },
+    {
+      name: 'the hips are off the floor',
+      measure: (body) => clearance(body, 'hip'),
+      min: 0.45,
+      hint: 'hips_in_line',
+    },
+    { name: 'the knees are off the floor', measure: (body) => clearance(body, 'knee'), min: 0.05 },
+  ],
+};

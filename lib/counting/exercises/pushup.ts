@@ -1,0 +1,84 @@
+import { seenSides, SEEN_SCORE, type Body, type Part } from '../body';
+import { above, across, distance } from '../geometry';
+import { most } from '../maths';
+import type { Rep, RepRule } from '../rule';
+import { atPeak, hipAngleDeg, humanPace, isHeadOn, shoulderHeight, sink, wholeBody } from './measures';
+
+/** The share of their height over the hands that the shoulders give up: an elbow angle of about 100°. */
+const FULL_DROP = 0.28;
+const ARMS: Part[] = ['shoulder', 'elbow', 'wrist'];
+
+const armPx = ({ shoulder, elbow, wrist }: Body) => distance(shoulder, elbow) + distance(elbow, wrist);
+/** How far the body stretches across the picture, in arm lengths. */
+const length = (body: Body) => across(body.shoulder, body.knee) / armPx(body);
+const isEndOn = (body: Body) => isHeadOn(body) || length(body) < 0.8;
+const drop = (rep: Rep) => shoulderHeight(rep.start) - atPeak(rep, shoulderHeight);
+
+/** In arm lengths. Side-on, a tilted phone or a view from behind lowers the legs in the picture. */
+function legsBelowHands(body: Body): number {
+  const seen = [body.knee, body.ankle].filter(({ score }) => score >= SEEN_SCORE);
+  return (
+    most([body.hip, ...seen], (joint) => above(body.wrist, joint) - 0.3 * across(body.wrist, joint)) /
+    armPx(body)
+  );
+}
+
+/** The elbow's bend is read from the shoulders' height over the wrists, which is the same from every side. */
+export const pushup: RepRule = {
+  kind: 'reps',
+  tracked: ARMS,
+  framed: (body) => (isHeadOn(body) ? ARMS : wholeBody()),
+  posture: [{ name: 'the hands are on the floor', measure: legsBelowHands, max: 0.3 }],
+  start: [
+    {
+      name: 'the arms are straight under the shoulders',
+      measure: (body) => shoulderHeight(body) / armPx(body),
+      min: 0.78,
+    },
+    {
+      name: 'the hips are off the floor',
+      measure: (body) => (above(body.hip, body.wrist) + 0.15 * across(body.hip, body.wrist)) / armPx(body),
+      min: 0.2,
+      hint: 'hips_in_line',
+    },
+    { name: 'the body is in line', unless: isEndOn, measure: hipAngleDeg, min: 125, hint: 'hips_in_line' },
+  ],
+  level: shoulderHeight,
+  depth: (level, rest) => (1 - level / rest) / FULL_DROP,
+  returnShare: 0.4,
+  smoothingMs: 30,
+  maxDepthPerSecond: 12,
+  restFadeMs: 1500,
+  movement: [
+    humanPace(200, 15_000),
+    {
+      name: 'the shoulders go down, rather than the hands up',
+      measure: (rep) => sink(rep, 'shoulder') / drop(rep),
+      min: 0.4,
+    },
+    {
+      name: 'the arms shorten, rather than lean',
+      measure: (rep) =>
+        atPeak(rep, (body) => distance(body.shoulder, body.wrist)) /
+        distance(rep.start.shoulder, rep.start.wrist),
+      max: 0.85,
+      hint: 'go_lower',
+    },
+    {
+      name: 'the elbows stay off the floor',
+      measure: (rep) =>
+        atPeak(rep, (body) =>
+          most(seenSides(body, 'elbow', 'wrist'), ({ elbow, wrist }) => above(elbow, wrist)),
+        ) / shoulderHeight(rep.start),
+      min: 0.12,
+    },
+    {
+      name: 'the hips go down too',
+      unless: ({ start }) => isEndOn(start),
+      measure: (rep) => (sink(rep, 'hip') - sink(rep, 'knee') / 2) / drop(rep),
+      min: 0.12,
+      hint: 'hips_in_line',
+    },
+  ],
+  hints: { tooShallow: 'go_lower', notReturned: 'come_up' },
+};

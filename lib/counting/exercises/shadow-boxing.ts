@@ -1,0 +1,93 @@
+import { seenSides, type Body, type Side } from '../body';
+import { above, across } from '../geometry';
+import { least, most } from '../maths';
+import type { RepRule } from '../rule';
+import { atPeak, durationMs, elbowAngleDeg, sink, upperBody, upright } from './measures';
+
+/** In torsos from the shoulders. A straight arm reaches about 1.1. */
+const FULL_REACH = 0.8;
+const MIN_TRAVEL = 0.25;
+
+const reach = (body: Body, { wrist }: Side) => across(wrist, body.shoulder) / body.torsoPx;
+const handLift = (body: Body, { wrist }: Side) => above(wrist, body.shoulder) / body.torsoPx;
+const arms = (body: Body) => body.sides.filter(({ wrist }) => wrist.score >= 0.15);
+const leadIndex = (body: Body) => (reach(body, body.sides[0]) >= reach(body, body.sides[1]) ? 0 : 1);
+const lead = (body: Body) => body.sides[leadIndex(body)];
+const guard = (body: Body) => body.sides[leadIndex(body) ? 0 : 1];
+
+/** Tracks whichever wrist is farther out, since the model swaps the arms as they cross. */
+export const shadowBoxing: RepRule = {
+  kind: 'reps',
+  tracked: ['shoulder', 'elbow', 'wrist'],
+  framed: upperBody,
+  posture: [upright(55)],
+  start: [
+    {
+      name: 'a fist is up',
+      measure: (body) => most(seenSides(body, 'wrist'), (arm) => handLift(body, arm)),
+      min: -0.5,
+      max: 0.65,
+    },
+    {
+      name: 'an arm is bent',
+      measure: (body) => least(seenSides(body, 'elbow', 'wrist'), elbowAngleDeg),
+      max: 110,
+    },
+  ],
+  level: (body) => most(arms(body), (arm) => reach(body, arm)),
+  depth: (level, rest) => (level - rest) / Math.max(FULL_REACH - rest, MIN_TRAVEL),
+  returnShare: 0.55,
+  smoothingMs: 10,
+  maxDepthPerSecond: 40,
+  restFadeMs: 4000,
+  countsOutward: true,
+  movement: [
+    { name: 'it is thrown, not held', measure: durationMs, max: 4000 },
+    {
+      name: 'it goes out at shoulder height',
+      measure: (rep) => atPeak(rep, (body) => handLift(body, lead(body))),
+      min: -0.45,
+      max: 0.55,
+    },
+    {
+      name: 'the arm straightens',
+      measure: (rep) => most(rep.peak, (body) => elbowAngleDeg(lead(body))),
+      min: 115,
+      hint: 'punch_further',
+    },
+    {
+      name: 'the arms do not open to both sides',
+      measure: (rep) =>
+        atPeak(
+          rep,
+          (body) =>
+            (Math.sign(body.shoulder.x - lead(body).wrist.x) * (guard(body).wrist.x - body.shoulder.x)) /
+            body.torsoPx,
+        ),
+      max: 0.5,
+    },
+    {
+      name: 'the other fist stays back',
+      unless: ({ isInSet }) => isInSet,
+      measure: (rep) => least(rep.peak, (body) => reach(body, guard(body)) / reach(body, lead(body))),
+      max: 0.6,
+    },
+    {
+      name: 'the other fist stays up',
+      unless: ({ isInSet }) => isInSet,
+      measure: (rep) => atPeak(rep, (body) => handLift(body, guard(body))),
+      min: -0.65,
+    },
+    {
+      name: 'both fists start from the guard',
+      measure: ({ start }) => least(seenSides(start, 'wrist'), (arm) => handLift(start, arm)),
+      min: -0.65,
+    },
+    {
+      name: 'the member stays standing',
+      measure: (rep) => Math.abs(sink(rep, 'hip')) / rep.start.torsoPx,
+      max: 0.35,
+    },
+  ],
+  hints: { tooShallow: 'punch_further', notReturned: 'start_pose' },
+};
