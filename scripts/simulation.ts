@@ -1,12 +1,10 @@
-import type { IsoDate, Tailoring } from '@/types/records';
-
 import { shiftDate } from '@/lib/rules/dates';
 import { Journal } from '@/lib/rules/journal';
 import { Member } from '@/lib/rules/member';
-import { todayOf, type Today } from '@/lib/rules/today';
+import type { IsoDate, Tailoring } from '@/types/records';
 
-export const MOVES = { C: 'complete', J: 'joker', M: 'miss' } as const;
-export type Move = keyof typeof MOVES;
+/** Complete, joker or miss. */
+export type Move = 'C' | 'J' | 'M';
 
 export interface Script extends Tailoring {
   start: IsoDate;
@@ -16,13 +14,29 @@ export interface Script extends Tailoring {
 
 const MISSION_SEC = 300;
 
-/** Plays a member in UTC through the real rules, a move a day at noon. A refused joker is a miss. */
-export function simulate({ start, moves, isPro = false, ...tailoring }: Script): {
-  journal: Journal;
-  mornings: Today[];
-} {
+function play(member: Member, move: Move): void {
+  if (move === 'J' && member.joker === 'available') member.spendJoker();
+  if (move !== 'C') return;
+  const { date, targets } = member.mission;
+  for (const { exerciseId, target } of targets) {
+    member.logBout({
+      id: `${date}-${exerciseId}`,
+      exerciseId,
+      forMission: true,
+      count: target,
+      durationSec: MISSION_SEC / targets.length,
+      avgConfidence: 1,
+    });
+  }
+}
+
+/**
+ * Plays a member in UTC through the real rules, a move a day at noon, and on into the next day so that
+ * the last has ended. A refused joker is a miss.
+ */
+export function simulate({ start, moves, isPro = false, ...tailoring }: Script): { journal: Journal } {
   const journal = new Journal();
-  const noonOf = (day: number): Member => {
+  const atNoon = (day: number): Member => {
     const ms = Date.parse(`${shiftDate(start, day)}T12:00:00Z`);
     const now = { trustedMs: ms, deviceMs: ms, exact: true, timeZone: 'UTC', uptimeMs: 0, boot: 0 };
     const member = new Member(journal, null, { now, isPro, deviceId: 'simulator' });
@@ -30,24 +44,8 @@ export function simulate({ start, moves, isPro = false, ...tailoring }: Script):
     return member;
   };
 
-  noonOf(0).begin(tailoring, 'simulated');
-  const mornings = moves.map((move, day) => {
-    const member = noonOf(day);
-    const morning = todayOf(member);
-    if (move === 'J' && member.joker === 'available') member.spendJoker();
-    for (const { exerciseId, target } of move === 'C' ? morning.mission.targets : []) {
-      const id = `${day}-${exerciseId}`;
-      member.logBout({
-        id,
-        exerciseId,
-        forMission: true,
-        count: target,
-        durationSec: MISSION_SEC / 3,
-        avgConfidence: 1,
-      });
-    }
-    return morning;
-  });
-  noonOf(moves.length);
-  return { journal, mornings };
+  atNoon(0).begin(tailoring, 'simulated');
+  moves.forEach((move, day) => play(atNoon(day), move));
+  atNoon(moves.length);
+  return { journal };
 }

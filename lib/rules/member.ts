@@ -21,6 +21,8 @@ import { localDate } from './zones';
 /** An action that the rules do not allow. The message is for the member. */
 export class Refusal extends Error {}
 
+const UNCONFIRMED = 'Connect to the internet once, so that the date can be confirmed.';
+
 /** One go at one exercise. Its figures are running totals, so logging it again adds nothing. */
 export interface Bout {
   id: string;
@@ -171,15 +173,15 @@ export class Member {
 
   spendJoker(): void {
     if (!isOpen(this.mission)) throw new Refusal('Your apps are already unlocked today.');
-    if (this.joker !== 'available') throw new Refusal("This week's joker is already used.");
+    if (this.joker === 'spent') throw new Refusal("This week's joker is already used.");
+    if (this.joker === 'waiting') throw new Refusal(UNCONFIRMED);
     this.saveMission(revise(this.mission, { status: 'joker' }));
     this.settle();
   }
 
   joinChallenge(challengeId: string): void {
     if (!this.context.isPro) throw new Refusal('Weekly challenges need Pro.');
-    if (this.provisional)
-      throw new Refusal('Connect to the internet once, so that the date can be confirmed.');
+    if (this.provisional) throw new Refusal(UNCONFIRMED);
     const challenge = challengesOfWeek(this.journal, this.confirmedDate).find(({ id }) => id === challengeId);
     if (!challenge) throw new Refusal('That challenge has ended.');
     const { joined, progress: _progress, paid: _paid, ...body } = challenge;

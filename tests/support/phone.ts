@@ -6,6 +6,9 @@ import { openSqlite } from './sqlite';
 
 export const TAILORING = { ageYears: 30, level: 'beginner', goal: 'general' } as const;
 
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
+
 let phones = 0;
 
 /** The real training service on real SQLite, with a clock and a Pro flag that the test sets. */
@@ -47,6 +50,22 @@ export function createPhone(startAt: string, { timeZone = 'UTC', sql = openSqlit
   return phone;
 }
 
+export async function onboardedPhone(
+  startAt: string,
+  { timeZone = 'UTC', isPro = false, ...tailoring } = {},
+) {
+  const phone = createPhone(startAt, { timeZone, isPro });
+  await phone.training.begin({ ...TAILORING, ...tailoring });
+  return phone;
+}
+
+/** The bodies of every stored record of a kind, in the order of their keys. */
+export const stored = ({ sql }, kind: string) =>
+  sql.raw
+    .prepare('SELECT body FROM records WHERE kind = ? ORDER BY key')
+    .all(kind)
+    .map(({ body }) => JSON.parse(body));
+
 let bouts = 0;
 
 export const bout = (exerciseId, count: number, more = {}) => ({
@@ -63,7 +82,7 @@ export const bout = (exerciseId, count: number, more = {}) => ({
 export async function completeMission(training: Training) {
   let today = (await training.refresh())!;
   for (const { exerciseId, target, done } of today.mission.targets) {
-    today = (await training.logBout(bout(exerciseId, target - done)))!;
+    if (done < target) today = (await training.logBout(bout(exerciseId, target - done)))!;
   }
   return today;
 }

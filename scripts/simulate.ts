@@ -1,0 +1,102 @@
+import { parseArgs } from 'node:util';
+import { z } from 'zod';
+
+import { daysBetween, shiftDate } from '@/lib/rules/dates';
+import type { Journal } from '@/lib/rules/journal';
+import { rankOf, RANKS } from '@/lib/rules/ranks';
+import { LEVELS, tailoringSchema, type IsoDate } from '@/types/records';
+
+import { simulate } from './simulation';
+
+const USAGE = 'Usage: npm run -s simulate -- [--json] --level L --age N --start YYYY-MM-DD --days CCJM...';
+const MAX_DAYS = 36_600;
+
+const text = z.string('is missing.').trim();
+
+const optionsSchema = z.object({
+  json: z.boolean().default(false),
+  level: text.toLowerCase().pipe(z.enum(LEVELS, `must be one of ${LEVELS.join(', ')}.`)),
+  age: text
+    .transform((age) => (/^\d+$/.test(age) ? Number(age) : NaN))
+    .refine(
+      (age) => tailoringSchema.shape.ageYears.safeParse(age).success,
+      'must be a whole number from 13 to 99.',
+    ),
+  start: text.pipe(
+    z.iso
+      .date({ error: 'must be a real date, as YYYY-MM-DD.', abort: true })
+      .refine((date) => date >= '2000' && date < '3000', 'must lie in the years 2000 to 2999.'),
+  ),
+  days: text
+    .transform((days) => [...days.toUpperCase().replace(/[\s,]/g, '')])
+    .pipe(
+      z
+        .array(
+          z.enum(['C', 'J', 'M'], {
+            error: ({ input }) => `takes C (complete), J (joker) and M (miss), not "${String(input)}".`,
+          }),
+        )
+        .min(1, 'needs at least one letter.')
+        .max(MAX_DAYS, `takes at most ${MAX_DAYS} letters.`),
+    ),
+});
+
+function dayLine(journal: Journal, date: IsoDate): string {
+  const mission = journal.get('mission', date);
+  const { difficulty, totalXp, streak } = journal.through(date);
+  return JSON.stringify({
+    date,
+    status: mission?.status,
+    difficulty,
+    targets: mission?.targets.map(({ exerciseId, target }) => ({ exerciseId, target })),
+    xpEarned: mission?.xpEarned,
+    totalXp,
+    rank: rankOf(totalXp).name,
+    streak,
+  });
+}
+
+function rankLines(journal: Journal, lastDate: IsoDate): string[] {
+  const { startedOn, promotions, totalXp } = journal.through(lastDate);
+  const dates = [startedOn, ...promotions.map(({ date }) => date)];
+  return RANKS.map(({ name, xp }, index) => {
+    const date = dates[index];
+    const when = date
+      ? `day ${daysBetween(startedOn, date) + 1} (${date})`
+      : `not reached, ${xp - totalXp} XP to go`;
+    return `${name.padEnd(10)} ${String(xp).padStart(5)} XP  ${when}`;
+  });
+}
+
+function run(): string[] {
+  const string = { type: 'string' } as const;
+  const { values } = parseArgs({
+    options: {
+      json: { type: 'boolean' },
+      help: { type: 'boolean', short: 'h' },
+      level: string,
+      age: string,
+      start: string,
+      days: string,
+    },
+  });
+  if (values.help) return [USAGE];
+  const options = optionsSchema.safeParse(values);
+  if (!options.success) {
+    const [issue] = options.error.issues;
+    throw new Error(`--${String(issue?.path[0])} ${issue?.message} ${USAGE}`);
+  }
+
+  const { json, level, age, start, days } = options.data;
+  const { journal } = simulate({ level, ageYears: age, goal: 'general', start, moves: days });
+  return json
+    ? days.map((_, day) => dayLine(journal, shiftDate(start, day)))
+    : rankLines(journal, shiftDate(start, days.length - 1));
+}
+
+try {
+  console.log(run().join('\n'));
+} catch (error) {
+  console.error(`simulate: ${(error as Error).message.replaceAll('\n', ' ')}`);
+  process.exitCode = 2;
+}

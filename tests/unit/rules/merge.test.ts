@@ -1,0 +1,170 @@
+import fc from 'fast-check';
+
+import { readOutbox } from '@/lib/db/outbox';
+import { mergeRecord, recordKey } from '@/lib/rules/merge';
+import { historyBefore } from '@/tests/support/history';
+import {
+  bout,
+  completeMission,
+  createPhone,
+  DAY_MS,
+  onboardedPhone,
+  stored,
+  TAILORING,
+} from '@/tests/support/phone';
+import { LEVELS, type AccountRecord } from '@/types/records';
+
+const NOON = '2027-01-06T12:00:00Z';
+const PAST = historyBefore('2027-01-06', 'CCJCCMCCCCCCCCCC');
+
+const outbox = async (phone, owner = 'member'): Promise<AccountRecord[]> =>
+  (await phone.database.transact((sql) => readOutbox(sql, owner, 10_000))).records;
+
+async function signedIn() {
+  const phone = createPhone(NOON, { isPro: true });
+  await phone.training.openAccount('member', PAST);
+  return phone;
+}
+
+async function playOffline(days: string[]) {
+  const phone = await signedIn();
+  for (const [index, day] of days.entries()) {
+    const { mission, joker, challenges } = await phone.today();
+    if (day === 'level') await phone.training.editProfile({ level: LEVELS[index % 3] });
+    if (day === 'joker' && joker === 'available') await phone.training.spendJoker();
+    if (day === 'some') await phone.training.logBout(bout(mission.targets[0].exerciseId, 2));
+    if (day === 'complete') await completeMission(phone.training);
+    if (day === 'challenge') {
+      await phone.training.joinChallenge(challenges[0].id);
+      await phone.training.logBout(
+        bout(challenges[0].exerciseId, Math.ceil(challenges[0].goal * 0.6), { forMission: false }),
+      );
+    }
+    phone.pass(DAY_MS);
+  }
+  await phone.today();
+  return phone;
+}
+
+const week = fc.array(
+  fc.constantFrom('complete', 'complete', 'joker', 'some', 'level', 'challenge', 'miss'),
+  { minLength: 8, maxLength: 8 },
+);
+
+const mergeAll = (records: AccountRecord[]) => {
+  const merged: Record<string, AccountRecord> = {};
+  for (const record of records) {
+    const slot = `${record.kind}/${recordKey(record)}`;
+    merged[slot] = mergeRecord(merged[slot], record);
+  }
+  return merged;
+};
+
+test('the merge gives one result in any order and when repeated', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.tuple(week, week, week), fc.infiniteStream(fc.nat()), async (weeks, random) => {
+      const records = (await Promise.all(weeks.map(async (days) => outbox(await playOffline(days))))).flat();
+      const shuffled = [...records, ...records]
+        .map((record) => [random.next().value, record] as const)
+        .sort(([a], [b]) => a - b);
+      expect(mergeAll(shuffled.map(([, record]) => record))).toEqual(mergeAll(records));
+    }),
+    { seed: 20, numRuns: 15, endOnFailure: true },
+  );
+});
+
+test('two phones that exchange their records agree, and neither loses XP', async () => {
+  await fc.assert(
+    fc.asyncProperty(week, week, async (daysA, daysB) => {
+      const [a, b] = [await playOffline(daysA), await playOffline(daysB)];
+      const before = Math.max((await a.today()).progress.totalXp, (await b.today()).progress.totalXp);
+      for (let round = 0; round < 2; round++) {
+        const [fromA, fromB] = [await outbox(a), await outbox(b)];
+        await a.training.absorb('member', fromB);
+        await b.training.absorb('member', fromA);
+      }
+      const [todayA, todayB] = [await a.today(), await b.today()];
+      expect(todayA.tally).toEqual(todayB.tally);
+      expect(todayA.progress.totalXp).toBeGreaterThanOrEqual(before);
+      for (const kind of ['mission', 'session', 'ledger', 'badge', 'joker', 'challenge'])
+        expect(stored(a, kind)).toEqual(stored(b, kind));
+    }),
+    { seed: 21, numRuns: 20, endOnFailure: true },
+  );
+});
+
+test('a completion that syncs weeks late wins over the miss, and the streak is recomputed', async () => {
+  const [late, other] = [await signedIn(), await signedIn()];
+  await completeMission(late.training);
+  for (let day = 0; day < 25; day++) {
+    other.pass(DAY_MS);
+    await completeMission(other.training);
+  }
+  expect((await other.today()).progress.currentStreak).toBe(25);
+  await other.training.absorb('member', await outbox(late));
+  expect((await other.today()).progress.currentStreak).toBe(36);
+});
+
+test('two jokers spent offline in one week both stand', async () => {
+  const [a, b] = [await playOffline(['joker', 'miss']), await playOffline(['miss', 'joker'])];
+  expect(await a.training.absorb('member', await outbox(b))).toMatchObject({
+    joker: 'spent',
+    progress: { currentStreak: 12 },
+  });
+});
+
+test('the latest profile edit wins', async () => {
+  const [a, b] = [await signedIn(), await signedIn()];
+  await a.training.editProfile({ ageYears: 41 });
+  b.pass(1000);
+  await b.training.editProfile({ ageYears: 42 });
+  expect((await b.training.absorb('member', await outbox(a)))?.profile.ageYears).toBe(42);
+  expect((await a.training.absorb('member', await outbox(b)))?.profile.ageYears).toBe(42);
+});
+
+describe('accounts on one phone', () => {
+  test('the first sign-in adopts what was made before it', async () => {
+    const phone = await onboardedPhone(NOON);
+    await completeMission(phone.training);
+    expect((await phone.training.openAccount('member', []))?.progress.totalXp).toBe(44);
+    expect((await outbox(phone)).map(({ kind }) => kind)).toContain('ledger');
+  });
+
+  test("another sees no history, but inherits today's mission and the spent joker", async () => {
+    const phone = await signedIn();
+    await phone.training.spendJoker();
+    phone.pass(DAY_MS);
+    const first = await phone.today();
+    expect(await phone.training.openAccount('other', [])).toBeNull();
+    const second = await phone.training.begin({ ...TAILORING, ageYears: 99 });
+    expect(second).toMatchObject({
+      joker: 'spent',
+      badges: [],
+      progress: { totalXp: 0 },
+      mission: { targets: first.mission.targets },
+    });
+    await expect(phone.training.absorb('member', PAST)).rejects.toThrow('Another account');
+    expect((await phone.training.openAccount('member', []))?.progress).toEqual(first.progress);
+  });
+
+  test('an inherited completion unlocks and pays nothing', async () => {
+    const phone = await signedIn();
+    await completeMission(phone.training);
+    await phone.training.openAccount('other', []);
+    expect(await phone.training.begin(TAILORING)).toMatchObject({ unlocked: true, progress: { totalXp: 0 } });
+  });
+
+  test('erasing an account leaves no row of it', async () => {
+    const phone = await signedIn();
+    await completeMission(phone.training);
+    await phone.training.eraseAccount('member');
+    expect(
+      phone.sql.raw
+        .prepare(
+          "SELECT owner FROM records UNION SELECT owner FROM weeks UNION SELECT owner FROM local_state WHERE name != 'device'",
+        )
+        .all(),
+    ).toEqual([]);
+    expect(await phone.training.refresh()).toBeNull();
+  });
+});

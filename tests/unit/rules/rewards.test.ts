@@ -1,0 +1,191 @@
+import { BADGES } from '@/lib/rules/badges';
+import { missionsToReach, rankDates } from '@/lib/rules/forecast';
+import { RANKS } from '@/lib/rules/ranks';
+import { simulate } from '@/scripts/simulation';
+import { historyBefore } from '@/tests/support/history';
+import {
+  bout,
+  completeMission,
+  createPhone,
+  DAY_MS,
+  onboardedPhone,
+  stored,
+  TAILORING,
+} from '@/tests/support/phone';
+import { LEVELS } from '@/types/records';
+
+const MONDAY = '2027-01-04T12:00:00Z';
+const extra = ({ exerciseId }, count) => bout(exerciseId, count, { forMission: false });
+
+async function joined(at = MONDAY) {
+  const phone = await onboardedPhone(at, { isPro: true });
+  const [challenge] = (await phone.today()).challenges;
+  await phone.training.logBout(extra(challenge, 5));
+  await phone.training.joinChallenge(challenge.id);
+  return { phone, challenge };
+}
+
+describe('challenges', () => {
+  test("are 4, 6 and 9 times Monday's target, on three exercises that rotate through all nine", async () => {
+    const phone = await onboardedPhone(MONDAY);
+    const base = {
+      squat: 20,
+      pushup: 10,
+      jumping_jack: 32,
+      breathing: 10,
+      crunch: 16,
+      plank: 32,
+      mountain_climber: 32,
+      wall_sit: 32,
+      shadow_boxing: 64,
+    };
+    await phone.training.editProfile({ level: 'advanced' });
+    phone.pass(2 * DAY_MS);
+    const { challenges } = await phone.today();
+    expect(challenges.map(({ goal, exerciseId, rewardXp }) => [goal / base[exerciseId], rewardXp])).toEqual([
+      [4, 20],
+      [6, 30],
+      [9, 50],
+    ]);
+
+    const seen = new Set();
+    for (let week = 0; week < 3; week++, phone.pass(7 * DAY_MS)) {
+      for (const { exerciseId } of (await phone.today()).challenges) seen.add(exerciseId);
+    }
+    expect(seen.size).toBe(9);
+  });
+
+  test('count from joining and pay once', async () => {
+    const { phone, challenge } = await joined();
+    expect(await phone.training.logBout(extra(challenge, challenge.goal - 1))).toMatchObject({
+      progress: { totalXp: 0 },
+    });
+    await phone.training.logBout(extra(challenge, 1));
+    await phone.training.joinChallenge(challenge.id);
+    const today = await phone.training.logBout(extra(challenge, challenge.goal));
+    expect(today?.challenges[0]).toMatchObject({ progress: challenge.goal, paid: true });
+    expect(today?.progress.totalXp).toBe(20);
+    expect(today?.badges.map(({ badgeId }) => badgeId)).toContain('challenge-1');
+  });
+
+  test('end on Sunday at midnight', async () => {
+    const { phone, challenge } = await joined();
+    phone.passTo('2027-01-11T00:00:00Z');
+    expect((await phone.training.logBout(extra(challenge, challenge.goal)))?.progress.totalXp).toBe(0);
+    await expect(phone.training.joinChallenge(challenge.id)).rejects.toThrow('ended');
+  });
+
+  test('finished on a joker Sunday pay on Monday', async () => {
+    const { phone, challenge } = await joined('2027-01-10T12:00:00Z');
+    await phone.training.spendJoker();
+    expect((await phone.training.logBout(extra(challenge, challenge.goal)))?.progress.totalXp).toBe(0);
+    phone.pass(20 * DAY_MS);
+    expect((await phone.today()).progress.totalXp).toBe(20);
+    expect(stored(phone, 'ledger')).toMatchObject([{ date: '2027-01-11', cause: 'challenge' }]);
+  });
+
+  test('freeze when Pro lapses, and cannot be joined without it', async () => {
+    const { phone, challenge } = await joined();
+    await phone.training.logBout(extra(challenge, 3));
+    phone.isPro = false;
+    const { challenges } = (await phone.training.logBout(extra(challenge, challenge.goal)))!;
+    expect(challenges[0].progress).toBe(3);
+    await expect(phone.training.joinChallenge(challenges[1].id)).rejects.toThrow('Pro');
+  });
+});
+
+describe('badges', () => {
+  const earned = (days: string, script = {}) => {
+    const { journal } = simulate({ ...TAILORING, start: '2027-01-04', moves: [...days] as never, ...script });
+    return Object.fromEntries(
+      journal.on(null, 'badge').map(({ badgeId, awardedOn }) => [badgeId, awardedOn]),
+    );
+  };
+
+  test('there are 24, four of them Pro', () => {
+    expect(new Set(BADGES.map(({ id }) => id)).size).toBe(24);
+    expect(BADGES.filter(({ proOnly }) => proOnly)).toHaveLength(4);
+  });
+
+  test('a free member can earn exactly the other twenty, each dated when it was first due', () => {
+    const badges = earned(`MMM${'C'.repeat(260)}`);
+    expect(Object.keys(badges).sort()).toEqual(
+      BADGES.filter(({ proOnly }) => !proOnly)
+        .map(({ id }) => id)
+        .sort(),
+    );
+    expect(badges).toMatchObject({
+      comeback: '2027-01-07',
+      'streak-7': '2027-01-13',
+      'full-week': '2027-01-17',
+    });
+  });
+
+  test('a joker keeps a streak badge in reach, but spoils the full week and is no comeback', () => {
+    expect(Object.keys(earned('CCCJCCC'))).toEqual(['missions-1', 'streak-3', 'streak-7']);
+    expect(earned('MMMJ').comeback).toBeUndefined();
+    expect(earned('MMCMC').comeback).toBeUndefined();
+  });
+
+  test('Pro missions bring all nine exercises and an hour of plank', () => {
+    expect(earned('C'.repeat(200), { isPro: true })).toMatchObject({
+      'all-exercises': '2027-01-06',
+      'plank-hour': expect.any(String),
+    });
+  });
+
+  test.each([
+    ['2027-01-18T12:00:00Z', true],
+    ['2027-01-25T12:00:00Z', false],
+  ])('four challenges must fall in one calendar month (from %s: %s)', async (at, due) => {
+    const phone = await onboardedPhone(at, { isPro: true });
+    for (let week = 0; week < 2; week++, phone.pass(7 * DAY_MS)) {
+      for (const challenge of (await phone.today()).challenges) {
+        await phone.training.joinChallenge(challenge.id);
+        await phone.training.logBout(extra(challenge, challenge.goal));
+      }
+    }
+    expect(stored(phone, 'badge').some(({ badgeId }) => badgeId === 'challenge-month')).toBe(due);
+  });
+});
+
+describe('promotions', () => {
+  test('wait until they are celebrated, also two at once', async () => {
+    const phone = createPhone(MONDAY);
+    const records = historyBefore('2027-01-04', 'C'.repeat(9)).filter(({ kind }) => kind !== 'ceremony');
+    expect((await phone.training.openAccount('member', records))?.uncelebratedRanks).toEqual([1, 2]);
+    expect((await phone.training.celebrate(1))?.uncelebratedRanks).toEqual([2]);
+    expect((await phone.training.celebrate(2))?.uncelebratedRanks).toEqual([]);
+  });
+});
+
+describe('forecasts', () => {
+  test.each(LEVELS)(
+    '%s: the missions to the next rank are those that never missing then needs',
+    async (level) => {
+      const phone = await onboardedPhone('2027-01-07T12:00:00Z', { level });
+      const promised: { xp: number; onDay: number }[] = [];
+      const totals: number[] = [];
+      for (let day = 0; (totals.at(-1) ?? 0) < 12_000; day++, phone.pass(DAY_MS)) {
+        const today = await phone.today();
+        const { xp } = RANKS[today.progress.rankIndex + 1];
+        promised.push({ xp, onDay: day + missionsToReach(today, xp) - 1 });
+        totals.push((await completeMission(phone.training)).progress.totalXp);
+      }
+      for (const { xp, onDay } of promised) expect(totals.findIndex((total) => total >= xp)).toBe(onDay);
+    },
+  );
+
+  test("rank dates follow the member's own pace", async () => {
+    const datesAfter = async (days: string) =>
+      rankDates(
+        (await createPhone(MONDAY).training.openAccount('member', historyBefore('2027-01-04', days)))!,
+      );
+    const steady = await datesAfter('C'.repeat(28));
+    const patchy = await datesAfter('CCMCM'.repeat(6));
+    expect(steady[0]).toBe('2026-12-07');
+    expect(steady[9]).toBe('2027-03-22');
+    expect(patchy[9]! > '2027-12').toBe(true);
+    expect((await datesAfter('M'.repeat(28))).slice(1)).toEqual(Array(9).fill(null));
+  });
+});
