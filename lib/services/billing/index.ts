@@ -1,2 +1,14 @@
-/** Whether Pro is trusted at a moment of trusted time. Reads what is stored, and never waits for the store. */
-export const isProAt = async (_trustedMs: number): Promise<boolean> => false;
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { clock } from '@/lib/services/clock';
+
+import { createLocalBilling } from './local-billing';
+import { createSubscription } from './subscription';
+
+export const subscription = createSubscription({
+  billing: createLocalBilling(AsyncStorage, clock),
+  flags: AsyncStorage,
+  clock,
+});
+
+export const { isProAt } = subscription;
