@@ -1,5 +1,54 @@
+import { router } from 'expo-router';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { useToday } from '@/lib/hooks/use-today';
+import { daysBetween, mondayOf } from '@/lib/rules/dates';
+
+import { ChallengeCard } from './ChallengeCard';
 
 export function ChallengesScreen() {
-  return <Screen title="Challenges">{null}</Screen>;
+  const { challenges, isPro, mission, provisional } = useToday();
+  const daysLeft = 7 - daysBetween(mondayOf(mission.date), mission.date);
+  return (
+    <Screen
+      title="Challenges"
+      inTabs
+      aside={
+        !provisional && <Tag tone="subtle" label={daysLeft === 1 ? 'Last day' : `${daysLeft} days left`} />
+      }
+    >
+      <Text tone="subtle">
+        Three new ones every Monday. Missions and extra sessions count from the moment you join.
+      </Text>
+      {provisional && (
+        <Notice
+          tone="warning"
+          message="Today's date is not confirmed yet. Connect to the internet once to bring your challenges up to date."
+        />
+      )}
+      {!isPro && (
+        <Notice message="Weekly challenges are part of Pro.">
+          <Button label="See Pro" onPress={() => router.push('/paywall')} />
+        </Notice>
+      )}
+      {challenges.map((challenge) => (
+        <ChallengeCard key={challenge.id} challenge={challenge} isPro={isPro} />
+      ))}
+      <Card>
+        <LinkRow
+          icon={Dumbbell}
+          label="Extra session"
+          detail="Any exercise, for as long as you like"
+          onPress={() => router.push('/extra')}
+        />
+      </Card>
+    </Screen>
+  );
 }

@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { openExercise } from '@/components/extra/open-exercise';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EXERCISE_ICONS } from '@/components/ui/exercise-icons';
+import { Icon } from '@/components/ui/Icon';
+import { Failure } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { useJoinChallenge } from '@/lib/hooks/use-today';
+import type { Challenge } from '@/lib/rules/challenges';
+import { EXERCISES, unitOf } from '@/lib/rules/exercises';
+
+interface Props {
+  challenge: Challenge;
+  isPro: boolean;
+}
+
+export function ChallengeCard({ challenge, isPro }: Props) {
+  const { exerciseId, goal, progress, rewardXp, joined, paid } = challenge;
+  const { name } = EXERCISES[exerciseId];
+  const amount = `${goal.toLocaleString('en')} ${unitOf(exerciseId, goal)}`;
+  return (
+    <Card
+      role="group"
+      aria-label={`${name} challenge`}
+      title={name}
+      aside={<Tag label={`+${rewardXp} XP`} tone={paid ? 'success' : 'accent'} />}
+    >
+      <View className="flex-row items-center gap-3">
+        <Icon of={EXERCISE_ICONS[exerciseId]} />
+        <Text className="flex-1 tabular-nums">
+          {joined ? `${progress.toLocaleString('en')} of ${amount}` : `${amount} by Sunday night`}
+        </Text>
+      </View>
+      {joined && <ProgressBar label={`${name} challenge`} value={progress} max={goal} />}
+      <NextStep challenge={challenge} isPro={isPro} />
+    </Card>
+  );
+}
+
+function NextStep({ challenge, isPro }: Props) {
+  const { id, exerciseId, rewardXp, joined, completedOn, paid } = challenge;
+  const { name } = EXERCISES[exerciseId];
+  const join = useJoinChallenge();
+
+  if (completedOn) {
+    return (
+      <Text variant="small" tone="success" className="font-medium">
+        {paid
+          ? `Completed. You earned ${rewardXp} XP.`
+          : `Completed. A joker day earns no XP, so your ${rewardXp} XP arrive tomorrow.`}
+      </Text>
+    );
+  }
+  if (!joined) {
+    return (
+      <>
+        <Failure error={join.error} />
+        <Button
+          label="Join"
+          aria-label={`Join ${name}`}
+          variant="outline"
+          busy={join.isPending}
+          onPress={() => (isPro ? join.mutate(id) : router.push('/paywall'))}
+        />
+      </>
+    );
+  }
+  return isPro ? (
+    <Button
+      label="Train now"
+      aria-label={`Train now: ${name}`}
+      variant="outline"
+      onPress={() => openExercise(exerciseId, isPro)}
+    />
+  ) : (
+    <Text variant="small" tone="warning" className="font-medium">
+      Paused without Pro. Your progress is kept until Sunday night.
+    </Text>
+  );
+}
