@@ -1,5 +1,43 @@
+import { router } from 'expo-router';
+import Crown from 'lucide-react-native/icons/crown';
+import Shield from 'lucide-react-native/icons/shield';
+
+import { AccountCard } from '@/components/account/AccountCard';
+import { RankSummary } from '@/components/ladder/RankSummary';
+import { RestoreButton } from '@/components/paywall/RestoreButton';
+import { Card } from '@/components/ui/Card';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
+import { useToday } from '@/lib/hooks/use-today';
+
+import { ProgramCard } from './ProgramCard';
+import { ReminderCard } from './ReminderCard';
 
 export function ProfileScreen() {
-  return <Screen title="Profile">{null}</Screen>;
+  const { isPro } = useToday();
+  return (
+    <Screen title="Profile" inTabs>
+      <RankSummary />
+      <Card>
+        <LinkRow
+          icon={Shield}
+          label="Blocked apps"
+          detail="What stays locked until you train"
+          onPress={() => router.push('/blocked-apps')}
+        />
+      </Card>
+      <ReminderCard />
+      <ProgramCard />
+      <Card title="Subscription">
+        <LinkRow
+          icon={Crown}
+          label={isPro ? 'Pro plan' : 'Free plan'}
+          detail={isPro ? 'All nine exercises and weekly challenges' : 'Four exercises. See what Pro adds'}
+          onPress={() => router.push('/paywall')}
+        />
+        <RestoreButton />
+      </Card>
+      <AccountCard />
+    </Screen>
+  );
 }

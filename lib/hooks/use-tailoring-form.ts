@@ -11,12 +11,18 @@ const typedAge = z
 
 const schema = tailoringSchema.extend({ ageYears: typedAge.pipe(tailoringSchema.shape.ageYears) });
 
+export const asTyped = ({ ageYears, level, goal }: Tailoring) => ({
+  ageYears: String(ageYears),
+  level,
+  goal,
+});
+
 /** Follows `saved` when it changes, as by sync, without discarding what is being typed. */
 export const useTailoringForm = (saved?: Tailoring) =>
   useForm<z.input<typeof schema>, unknown, Tailoring>({
     resolver: zodResolver(schema),
     defaultValues: { ageYears: '', level: 'beginner', goal: 'general' },
-    values: saved && { ageYears: String(saved.ageYears), level: saved.level, goal: saved.goal },
+    values: saved && asTyped(saved),
     resetOptions: { keepDirtyValues: true },
   });
 
