@@ -1,0 +1,35 @@
+import type { ErrorEvent } from '@sentry/react-native';
+
+const REMOVED = '[removed]';
+const MAX_MESSAGE_LENGTH = 300;
+
+/** An e-mail or web address, anything with a digit, or an unbroken run as long as a token. */
+const PRIVATE_WORD = /[@\d]|:\/\/|[\w+/=-]{32}/;
+/** A lone small number is an error code. Several in a row may be pixels. */
+const ERROR_CODE = /^[#(]?\d{1,3}[).:]?$/;
+const NUMBERS_IN_A_ROW = /\b\d{1,3}(?:\W{1,3}\d{1,3}\b)+/g;
+
+/** Libraries quote their input in messages, so words are removed by their shape, whatever they are. */
+export const redactText = (text: string): string =>
+  text
+    .replace(/\bBearer\s+\S+/gi, REMOVED)
+    .replace(/\S+/g, (word) => (PRIVATE_WORD.test(word) && !ERROR_CODE.test(word) ? REMOVED : word))
+    .replace(NUMBERS_IN_A_ROW, REMOVED)
+    .slice(0, MAX_MESSAGE_LENGTH);
+
+/** Builds the report from named fields, so that nothing a later SDK adds is sent unseen. */
+export function redactEvent(event: ErrorEvent): ErrorEvent {
+  const { type, event_id, timestamp, level, platform, release, environment, sdk, debug_meta } = event;
+  const values = event.exception?.values?.map(({ type, value, stacktrace, mechanism }) => ({
+    type,
+    value: value && redactText(value),
+    stacktrace,
+    mechanism,
+  }));
+  return {
+    ...{ type, event_id, timestamp, level, platform, release, environment, sdk, debug_meta },
+    tags: { os: event.tags?.os },
+    user: event.user?.id === undefined ? undefined : { id: event.user.id },
+    exception: { values },
+  };
+}
