@@ -43,7 +43,7 @@ async function act({ training, today }, action, index) {
       bout(challenge.exerciseId, challenge.goal, { id: `extra${index}`, forMission: false }),
     );
   }
-  if (action === 'complete') await completeMission(training);
+  if (action === 'complete' && !unlocked) await completeMission(training);
 }
 
 /** Makes the database fail at its nth write from now, as a kill would. Returns the way to undo that. */
