@@ -31,7 +31,7 @@ module.exports = defineConfig([
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },
-    rules: { 'import/no-restricted-paths': ['error', { zones }] },
+    rules: { 'import/no-restricted-paths': ['error', { zones }], 'import/no-named-as-default-member': 'off' },
   },
   {
     files: ['**/*.{ts,tsx}'],

@@ -3,7 +3,8 @@
 // install in a clone. Only the first two need the build.
 import { execSync } from 'node:child_process';
 
-const { npm_command: command = '', INIT_CWD: startedIn = '' } = process.env;
+const command = process.env.npm_command ?? '';
+const startedIn = process.env.INIT_CWD ?? '';
 const installingInClone =
   ['ci', 'install'].includes(command) && `${startedIn}/`.startsWith(`${process.cwd()}/`);
 

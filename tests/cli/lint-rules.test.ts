@@ -1,0 +1,39 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { ESLint } from 'eslint';
+
+const eslint = new ESLint();
+
+/** Each source is linted as if it were the content of a real file in that room. */
+const FAULTS = [
+  [
+    'a rule that imports a service',
+    'lib/rules/xp.ts',
+    "export { clock } from '@/lib/services/clock';",
+    'import/no-restricted-paths',
+  ],
+  [
+    'a screen that reaches SQL',
+    'components/ui/Tag.tsx',
+    "export { database } from '@/lib/db';",
+    'import/no-restricted-paths',
+  ],
+  ['React in a pure room', 'lib/rules/xp.ts', "export { useState } from 'react';", 'no-restricted-imports'],
+  [
+    'the device date outside the clock',
+    'lib/hooks/queries.ts',
+    'export const now = Date.now();',
+    'no-restricted-syntax',
+  ],
+];
+
+for (const [fault, filePath, source, ruleId] of FAULTS) {
+  test(`the linter refuses ${fault}`, async () => {
+    const [{ messages }] = await eslint.lintText(`${source}\n`, { filePath });
+    assert.deepEqual(
+      messages.map((message) => message.ruleId),
+      [ruleId],
+    );
+  });
+}
