@@ -1,0 +1,9 @@
+import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+/** A phone that cannot vibrate loses nothing else. */
+const ignore = () => undefined;
+
+export const haptics = {
+  rep: () => void impactAsync(ImpactFeedbackStyle.Medium).catch(ignore),
+  success: () => void notificationAsync(NotificationFeedbackType.Success).catch(ignore),
+};

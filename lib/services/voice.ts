@@ -1,0 +1,58 @@
+import * as Speech from 'expo-speech';
+
+export interface Voice {
+  /** Speaks at once, cutting off whatever is being said. */
+  say(text: string): void;
+  /** Speaks after whatever is being said. */
+  sayNext(text: string): void;
+  isSpeaking(): Promise<boolean>;
+  hush(): void;
+}
+
+/** Browsers flag the voices that speak from a server; Android names them so. Those of iOS are all local. */
+const isOnDevice = (voice: Speech.Voice | Speech.WebVoice): boolean =>
+  'localService' in voice ? voice.localService : !/network/i.test(voice.identifier);
+
+/** iOS lists joke and robot voices beside its ordinary ones. */
+const isNovelty = ({ identifier }: Speech.Voice): boolean => /speech\.synthesis|eloquence/.test(identifier);
+
+/** An ordinary English voice that needs no network, in the device's own accent if there is one. */
+export function chooseVoice(voices: Speech.Voice[], locale: string): Speech.Voice | undefined {
+  const usable = voices.filter((voice) => /^en\b/i.test(voice.language) && isOnDevice(voice) && !isNovelty(voice));
+  const speaking = (language: string) => usable.find((voice) => voice.language === language);
+  return speaking(locale) ?? speaking('en-US') ?? usable[0];
+}
+
+/** Silent on a device with no such voice. */
+export function createVoice(): Voice {
+  const chosen = Speech.getAvailableVoicesAsync().then(
+    (voices) => chooseVoice(voices, Intl.DateTimeFormat().resolvedOptions().locale),
+    () => undefined,
+  );
+  // Voices can take seconds to load. What was cut off meanwhile is never said.
+  let turn = 0;
+
+  function sayNext(text: string) {
+    const ownTurn = turn;
+    void chosen.then((voice) => {
+      if (!voice || ownTurn !== turn) return;
+      // In its own audio session iOS lowers the member's music instead of stopping it.
+      Speech.speak(text, { voice: voice.identifier, language: voice.language, useApplicationAudioSession: false });
+    });
+  }
+
+  function hush() {
+    turn++;
+    Speech.stop().catch(() => undefined);
+  }
+
+  return {
+    say(text) {
+      hush();
+      sayNext(text);
+    },
+    sayNext,
+    isSpeaking: () => Speech.isSpeakingAsync().catch(() => false),
+    hush,
+  };
+}
