@@ -8,3 +8,17 @@ export interface Clock {
   /** Calls back after each successful `confirm`. Returns the way to stop. */
   onConfirmed(listener: () => void): () => void;
 }
+
+export interface Elapsed {
+  /** Whole milliseconds since the device started, sleep included. */
+  elapsedMs: number;
+  /** Differs from one boot to the next. iOS has none to give. */
+  bootId?: string;
+}
+
+/** What the device itself says about time. */
+export interface DeviceTime {
+  elapsed(): Elapsed;
+  nowMs(): number;
+  timeZone(): string;
+}

@@ -1,14 +1,7 @@
-import type { Clock } from './clock';
+import { database } from '@/lib/db';
+import { api } from '@/lib/services/api';
 
-export const clock: Clock = {
-  read: async () => ({
-    trustedMs: Date.now(),
-    exact: true,
-    deviceMs: Date.now(),
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    uptimeMs: performance.now(),
-    boot: 0,
-  }),
-  confirm: async () => undefined,
-  onConfirmed: () => () => undefined,
-};
+import { deviceTime } from './device';
+import { createClock } from './trusted-clock';
+
+export const clock = createClock({ database, device: deviceTime, serverTime: () => api.time() });

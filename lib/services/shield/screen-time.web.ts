@@ -1,0 +1,1 @@
+export { screenTime } from './double/in-browser';

@@ -1,0 +1,140 @@
+import { Refusal } from '@/lib/rules/member';
+import type { Today } from '@/lib/rules/today';
+import type { Training } from '@/lib/services/training/training';
+
+import { AUTHORIZATION, type ScreenTime } from './library';
+import { block, IDLE, reconcile, type OpenUntil, type ShieldStatus } from './reconcile';
+import { registeredRelock } from './relock';
+import { excessOf, readSelection, writeSelection, type Selection } from './selection';
+
+export interface ShieldDependencies {
+  screenTime: ScreenTime;
+  training: Pick<Training, 'refresh' | 'subscribe'>;
+}
+
+const RETRY_MS = 5000;
+/** A deadline that moved by less is jitter between two clocks. */
+const DRIFT_MS = 5000;
+
+const openUntilOf = (today: Today | null): OpenUntil => (today?.unlocked ? today.deadlineDeviceMs : null);
+
+const differ = (a: OpenUntil, b: OpenUntil): boolean =>
+  a === null || b === null ? a !== b : Math.abs(a - b) > DRIFT_MS;
+
+/** The system shield. Every change to it waits its turn and ends in `reconcile`. */
+export function createShield({ screenTime, training }: ShieldDependencies) {
+  const available = screenTime.isAvailable();
+  const listeners = new Set<() => void>();
+  let status: ShieldStatus | null = available ? null : { ...IDLE, permission: 'unavailable' };
+  let queue: Promise<unknown> = Promise.resolve();
+  let waiting: Promise<void> | null = null;
+  let lastOpenUntil: OpenUntil = null;
+  let unsure = false;
+
+  async function readOpenUntil(): Promise<OpenUntil> {
+    try {
+      return openUntilOf(await training.refresh());
+    } catch {
+      unsure = true;
+      return null;
+    }
+  }
+
+  async function align(): Promise<void> {
+    unsure = false;
+    status = await reconcile(screenTime, readOpenUntil).catch((): ShieldStatus => ({
+      ...(status ?? { ...IDLE, permission: 'granted' }),
+      blocking: false,
+      failure: 'block',
+    }));
+    for (const listener of listeners) listener();
+  }
+
+  function inTurn(change?: () => void | Promise<void>): Promise<void> {
+    if (!available) return Promise.resolve();
+    const result = queue.then(change).finally(align);
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  /** Calls made while one is still waiting share it. */
+  const sync = (): Promise<void> => (waiting ??= inTurn(() => void (waiting = null)));
+
+  function forget(): void {
+    screenTime.stopMonitoring();
+    screenTime.resetBlocks();
+    screenTime.userDefaultsClear();
+  }
+
+  return {
+    /** Null until the first reconcile. */
+    status: (): ShieldStatus | null => status,
+
+    subscribe(listener: () => void): () => void {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    reconcile: sync,
+
+    /** Follows the day and the system until the returned function is called. */
+    watch(): () => void {
+      if (!available) return () => undefined;
+      const retry = setInterval(() => void ((unsure || status?.failure) && sync()), RETRY_MS);
+      const subscriptions = [
+        screenTime.onAuthorizationStatusChange(() => void sync()),
+        screenTime.onDeviceActivityMonitorEvent(() => void sync()),
+      ];
+      // A workout commits several times a second, and none of those concerns the shield but the last.
+      const unsubscribe = training.subscribe((today) => {
+        if (!differ(openUntilOf(today), lastOpenUntil)) return;
+        lastOpenUntil = openUntilOf(today);
+        void sync();
+      });
+      void sync();
+      return () => {
+        clearInterval(retry);
+        unsubscribe();
+        for (const subscription of subscriptions) subscription.remove();
+      };
+    },
+
+    /** Shows the system's prompt, unless already approved. Rejects if the member or iOS refuses. */
+    async requestPermission(): Promise<void> {
+      const wasApproved = screenTime.getAuthorizationStatus() === AUTHORIZATION.approved;
+      try {
+        await screenTime.requestAuthorization('individual');
+      } catch (cause) {
+        await sync();
+        throw new Error('Screen Time access was not given.', { cause });
+      }
+      await inTurn(async () => {
+        await screenTime.pollAuthorizationStatus();
+        const stored = readSelection(screenTime);
+        if (stored && !wasApproved) writeSelection(screenTime, { ...stored, voided: true });
+      });
+    },
+
+    /** Replaces the selection; null empties it. The lock is checked now, not when the picker opened. */
+    select: (selection: Selection | null): Promise<void> =>
+      inTurn(async () => {
+        const excess = selection && excessOf(selection);
+        if (excess) throw new Refusal(excess);
+        const locked = (await readOpenUntil()) === null;
+        const stored = readSelection(screenTime);
+        if (locked && stored && !(stored.voided && selection)) {
+          throw new Refusal("Your apps are locked, so the list cannot change. Finish today's mission first.");
+        }
+        if (!selection) return forget();
+        writeSelection(screenTime, { ...selection, scheduled: registeredRelock(screenTime).any, voided: false });
+        // Blocking only adds, and void tokens left in the list would count toward Apple's limit.
+        screenTime.resetBlocks();
+        if (locked) block(screenTime);
+      }),
+
+    /** Lifts the shield and forgets the selection and the schedules. For a deleted account. */
+    erase: (): Promise<void> => inTurn(forget),
+  };
+}
+
+export type Shield = ReturnType<typeof createShield>;
