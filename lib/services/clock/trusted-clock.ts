@@ -66,7 +66,14 @@ export function createClock({ database, device, serverTime }: ClockDependencies)
     async read() {
       const now = advance(anchor ?? (await load()), device.elapsed());
       const { trustedMs, exact, uptimeMs, boot } = now;
-      const reading = { trustedMs, exact, uptimeMs, boot, deviceMs: device.nowMs(), timeZone: device.timeZone() };
+      const reading = {
+        trustedMs,
+        exact,
+        uptimeMs,
+        boot,
+        deviceMs: device.nowMs(),
+        timeZone: device.timeZone(),
+      };
       if (uptimeMs - savedUptimeMs >= SAVE_EVERY_MS) await save(now);
       return reading;
     },

@@ -46,8 +46,8 @@ export async function reconcile(
   if (!stored) return statusWithoutSelection(screenTime);
 
   let openUntil = await readOpenUntil();
-  wordShield(screenTime);
   hold(screenTime, openUntil);
+  wordShield(screenTime);
 
   // The status can read "undetermined" just after launch, and "approved" long after a revocation.
   // So a revocation is also known by its effect: the schedules are gone.
@@ -80,5 +80,11 @@ export async function reconcile(
   const wrong = lift ? 'unblock' : 'block';
   const failure = blocking === lift ? wrong : relock.all ? null : 'schedule';
   const { token, apps, categories, websites } = stored;
-  return { permission: 'granted', selection: { token, apps, categories, websites }, voided, blocking, failure };
+  return {
+    permission: 'granted',
+    selection: { token, apps, categories, websites },
+    voided,
+    blocking,
+    failure,
+  };
 }

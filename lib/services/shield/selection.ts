@@ -29,7 +29,9 @@ export const describeSelection = (counts: SelectionCounts): string =>
 export function excessOf(counts: SelectionCounts): string | undefined {
   const [kind] = NOUNS.find(([kind]) => counts[kind] > SELECTION_LIMIT) ?? [];
   const advice = kind === 'apps' ? 'Pick fewer, or whole categories.' : 'Pick fewer.';
-  return kind && `iOS can block at most ${SELECTION_LIMIT} ${kind}, and you picked ${counts[kind]}. ${advice}`;
+  return (
+    kind && `iOS can block at most ${SELECTION_LIMIT} ${kind}, and you picked ${counts[kind]}. ${advice}`
+  );
 }
 
 export interface StoredSelection extends Selection {

@@ -126,7 +126,11 @@ export function createShield({ screenTime, training }: ShieldDependencies) {
           throw new Refusal("Your apps are locked, so the list cannot change. Finish today's mission first.");
         }
         if (!selection) return forget();
-        writeSelection(screenTime, { ...selection, scheduled: registeredRelock(screenTime).any, voided: false });
+        writeSelection(screenTime, {
+          ...selection,
+          scheduled: registeredRelock(screenTime).any,
+          voided: false,
+        });
         // Blocking only adds, and void tokens left in the list would count toward Apple's limit.
         screenTime.resetBlocks();
         if (locked) block(screenTime);

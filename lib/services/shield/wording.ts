@@ -16,7 +16,11 @@ export function wordShield(screenTime: ScreenTime): void {
         actions: [
           {
             type: 'sendNotification',
-            payload: { identifier: 'shield', title: "Today's mission", body: 'Tap to start and unlock your apps.' },
+            payload: {
+              identifier: 'shield',
+              title: "Today's mission",
+              body: 'Tap to start and unlock your apps.',
+            },
           },
         ],
       },

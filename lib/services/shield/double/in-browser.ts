@@ -9,7 +9,9 @@ import { newSystem, type System } from './system';
 const STORAGE_KEY = 'simulated-iphone';
 
 /** Holds the way to answer the system's prompt while that is shown. */
-export const useSystemPrompt = create<{ answer: ((allow: boolean) => void) | null }>(() => ({ answer: null }));
+export const useSystemPrompt = create<{ answer: ((allow: boolean) => void) | null }>(() => ({
+  answer: null,
+}));
 
 const askMember = () =>
   new Promise<boolean>((answer) => useSystemPrompt.setState({ answer })).finally(() =>
@@ -27,13 +29,15 @@ function persistent(library: ScreenTime): ScreenTime {
     iphone.deliverCallbacks();
     localStorage.setItem(STORAGE_KEY, JSON.stringify(system));
   };
-  const calls = Object.entries(library as Record<string, (...args: never[]) => unknown>).map(([name, call]) => [
-    name,
-    (...args: never[]) => {
-      queueMicrotask(settle);
-      return call(...args);
-    },
-  ]);
+  const calls = Object.entries(library as Record<string, (...args: never[]) => unknown>).map(
+    ([name, call]) => [
+      name,
+      (...args: never[]) => {
+        queueMicrotask(settle);
+        return call(...args);
+      },
+    ],
+  );
   return Object.fromEntries(calls) as ScreenTime;
 }
 

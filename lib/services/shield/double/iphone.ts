@@ -86,7 +86,8 @@ export function createIphone(system: System, surroundings: Surroundings) {
       return (
         system.authorization === AUTHORIZATION.approved &&
         KINDS.every((kind) => shielded[kind].length <= SELECTION_LIMIT) &&
-        (shielded.apps.includes(tokenOf(name, grant)) || shielded.categories.includes(tokenOf(category, grant)))
+        (shielded.apps.includes(tokenOf(name, grant)) ||
+          shielded.categories.includes(tokenOf(category, grant)))
       );
     },
 

@@ -41,7 +41,11 @@ export function announceAuthorization({ authorization }: System, process: Proces
 }
 
 /** The calls of react-native-device-activity, as one launch of the app sees them. */
-export function libraryDouble(system: System, process: Process, { device, askMember }: Surroundings): ScreenTime {
+export function libraryDouble(
+  system: System,
+  process: Process,
+  { device, askMember }: Surroundings,
+): ScreenTime {
   return {
     isAvailable: () => true,
 
@@ -70,7 +74,10 @@ export function libraryDouble(system: System, process: Process, { device, askMem
     configureActions({ actions, ...callback }) {
       system.defaults.actions[actionsKey(callback)] = actions.map((action) => {
         if (action.type !== 'blockSelection') throw new Error(`The double cannot run ${action.type}.`);
-        return { selectionId: action.familyActivitySelectionId, notBeforeMs: action.neverTriggerBefore?.getTime() };
+        return {
+          selectionId: action.familyActivitySelectionId,
+          notBeforeMs: action.neverTriggerBefore?.getTime(),
+        };
       });
     },
     async startMonitoring(name, schedule) {

@@ -36,7 +36,12 @@ export interface System {
   callbacks: Callback[];
 }
 
-export const emptyDefaults = (): Defaults => ({ selections: {}, blocklist: NOTHING, actions: {}, values: {} });
+export const emptyDefaults = (): Defaults => ({
+  selections: {},
+  blocklist: NOTHING,
+  actions: {},
+  values: {},
+});
 
 export const newSystem = (): System => ({
   authorization: AUTHORIZATION.undetermined,

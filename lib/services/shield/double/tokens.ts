@@ -18,7 +18,8 @@ export const tokenOf = (name: string, grant: number): string => `${grant}:${name
 
 export const isEmpty = (picks: Picks): boolean => KINDS.every((kind) => picks[kind].length === 0);
 
-export const unite = (a: Picks, b: Picks): Picks => mapPicks((kind) => [...new Set([...a[kind], ...b[kind]])]);
+export const unite = (a: Picks, b: Picks): Picks =>
+  mapPicks((kind) => [...new Set([...a[kind], ...b[kind]])]);
 
 /** Throws on anything but base64, where the library crashes. */
 export const decode = (selection: string | undefined): Picks =>

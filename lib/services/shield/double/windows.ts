@@ -15,7 +15,8 @@ const formats = new Map<string, Intl.DateTimeFormat>();
 /** The date of the occurrence of a daily schedule that a wall clock is in, or null between two. */
 export function occurrenceAt(schedule: DeviceActivitySchedule, ms: number, timeZone: string): string | null {
   const format =
-    formats.get(timeZone) ?? new Intl.DateTimeFormat('en-GB', { timeZone, timeStyle: 'medium', hourCycle: 'h23' });
+    formats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-GB', { timeZone, timeStyle: 'medium', hourCycle: 'h23' });
   formats.set(timeZone, format);
   const [hour, minute, second] = format.format(ms).split(':').map(Number);
   const now = secondsOf({ hour, minute, second });
