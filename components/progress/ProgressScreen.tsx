@@ -1,5 +1,33 @@
+import { memo } from 'react';
+
+import { RankSummary } from '@/components/ladder/RankSummary';
 import { Screen } from '@/components/ui/Screen';
+import { useTodayInView } from '@/lib/hooks/use-forecast';
+import type { Today } from '@/lib/rules/today';
+
+import { BadgeGrid } from './BadgeGrid';
+import { CalendarCard } from './CalendarCard';
+import { LadderCard } from './LadderCard';
+import { WeeklyRepsCard } from './WeeklyRepsCard';
+import { XpCard } from './XpCard';
+
+const Cards = memo(function Cards({ today }: { today: Today }) {
+  return (
+    <>
+      <LadderCard today={today} />
+      <XpCard tally={today.tally} />
+      <CalendarCard tally={today.tally} />
+      <WeeklyRepsCard tally={today.tally} />
+      <BadgeGrid today={today} />
+    </>
+  );
+});
 
 export function ProgressScreen() {
-  return <Screen title="Progress">{null}</Screen>;
+  return (
+    <Screen inTabs title="Progress">
+      <RankSummary />
+      <Cards today={useTodayInView()} />
+    </Screen>
+  );
 }

@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { counted, dateText } from '@/components/ladder/wording';
+import { Card } from '@/components/ui/Card';
+import { Failure } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useMonth } from '@/lib/hooks/use-history';
+import type { Tally } from '@/lib/rules/tally';
+import { classes } from '@/lib/theme/classes';
+import type { IsoDate, MissionStatus } from '@/types/records';
+
+import { monthBefore, weeksOfMonth } from './month-grid';
+import { Pager } from './Pager';
+
+const OPEN = { name: 'Today', box: 'border-2 border-accent', text: 'text-foreground' };
+
+/** Each differs in shape as well as in colour. */
+const LOOKS: Record<MissionStatus, typeof OPEN> = {
+  completed: { name: 'Done', box: 'bg-primary', text: 'text-white' },
+  joker: {
+    name: 'Joker',
+    box: 'rounded-[4px] border border-warning bg-warning-soft',
+    text: 'text-warning-ink',
+  },
+  missed: { name: 'Missed', box: 'border border-dashed border-outline', text: 'text-subtle' },
+  pending: OPEN,
+  in_progress: OPEN,
+};
+
+/** Seven columns leave no room to grow, so the grid's text is all but fixed. */
+const GRID_TEXT = 'text-center text-[13px] font-medium leading-[18px]';
+
+function Day({ date, status }: { date: IsoDate; status?: MissionStatus }) {
+  const look = status && LOOKS[status];
+  return (
+    <View
+      {...(look && {
+        accessible: true,
+        role: 'img',
+        'aria-label': `${dateText(date, 'd MMMM')}: ${look.name}`,
+      })}
+      className={classes(
+        'aspect-square w-[88%] max-w-[36px] items-center justify-center rounded-full',
+        look?.box,
+      )}
+    >
+      <Text
+        maxFontSizeMultiplier={1.3}
+        className={classes(GRID_TEXT, look?.text ?? 'font-normal text-subtle')}
+      >
+        {Number(date.slice(8))}
+      </Text>
+    </View>
+  );
+}
+
+export function CalendarCard({ tally }: { tally: Tally }) {
+  const [back, setBack] = useState(0);
+  const month = monthBefore(tally.date, back);
+  const { data: statuses, error } = useMonth(month);
+  return (
+    <Card
+      title="Calendar"
+      aside={
+        tally.bestStreak > 0 && (
+          <Text variant="small" tone="subtle">
+            Best streak: {counted(tally.bestStreak, 'day')}
+          </Text>
+        )
+      }
+    >
+      <Pager
+        unit="month"
+        label={dateText(`${month}-01`, 'MMMM yyyy')}
+        back={back}
+        atStart={tally.startedOn >= `${month}-01`}
+        onChange={setBack}
+      />
+      <Failure error={error} />
+      <View className="gap-[6px]">
+        <View aria-hidden className="flex-row">
+          {[...'MTWTFSS'].map((initial, day) => (
+            <Text key={day} maxFontSizeMultiplier={1.3} tone="subtle" className={`flex-1 ${GRID_TEXT}`}>
+              {initial}
+            </Text>
+          ))}
+        </View>
+        {weeksOfMonth(month).map((week, row) => (
+          <View key={row} className="flex-row">
+            {week.map((date, day) => (
+              <View key={day} className="flex-1 items-center">
+                {date !== null && <Day date={date} status={statuses?.[date]} />}
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
+      <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 gap-y-1">
+        {[LOOKS.completed, LOOKS.joker, LOOKS.missed].map(({ name, box }) => (
+          <View key={name} className="flex-row items-center gap-1.5">
+            <View className={classes('h-3.5 w-3.5 rounded-full', box)} />
+            <Text variant="caption" tone="subtle">
+              {name}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}

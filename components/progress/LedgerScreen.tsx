@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
+
+import { dateText, entryName, partName, xpText } from '@/components/ladder/wording';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useLedger } from '@/lib/hooks/use-history';
+import { useToday } from '@/lib/hooks/use-today';
+import type { LedgerEntry } from '@/types/records';
+
+import { NoHistory } from './NoHistory';
+
+function EntryRow({ entry }: { entry: LedgerEntry }) {
+  return (
+    <View accessible className="mx-4 gap-0.5 border-b border-border py-3">
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <Text variant="label" className="shrink">
+          {entryName(entry)}
+        </Text>
+        <Text variant="small" tone="subtle">
+          {dateText(entry.date, 'EEE d MMM yyyy')}
+        </Text>
+        <Text tone="accent" className="ml-auto font-semibold tabular-nums">
+          +{xpText(entry.amount)}
+        </Text>
+      </View>
+      {entry.parts.length > 0 && (
+        <Text variant="small" tone="subtle">
+          {entry.parts.map((part) => `${partName(part)} ${part.xp}`.replaceAll(' ', '\u00a0')).join(' · ')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function LedgerScreen() {
+  const { totalXp } = useToday().progress;
+  const { data: entries, error, refetch, hasNextPage, isFetching, fetchNextPage } = useLedger();
+  return (
+    <Screen
+      back
+      scroll={false}
+      title="XP ledger"
+      aside={<Text className="font-semibold tabular-nums">{xpText(totalXp)}</Text>}
+      footer={
+        error && (
+          <Notice tone="danger" message={error.message}>
+            <Button label="Try again" variant="outline" onPress={() => void refetch()} />
+          </Notice>
+        )
+      }
+    >
+      <FlashList
+        tabIndex={0}
+        data={entries}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <EntryRow entry={item} />}
+        ListEmptyComponent={entries && <NoHistory />}
+        onEndReached={() => void (hasNextPage && !isFetching && fetchNextPage())}
+        onEndReachedThreshold={1}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import { daysBetween, mondayOf, shiftDate } from '@/lib/rules/dates';
+import type { Tally } from '@/lib/rules/tally';
+import type { ExerciseId } from '@/types/exercise';
+import type { IsoDate, LedgerEntry, MissionStatus } from '@/types/records';
+
+import type { Sql } from './database';
+
+/** Reads of an account's past. Each touches a bounded run of an index, however long the history is. */
+
+export interface XpPoint {
+  date: IsoDate;
+  /** As that date ended. */
+  totalXp: number;
+}
+
+export type XpSpan = Pick<Tally, 'startedOn' | 'date' | 'totalXp'>;
+
+const DAILY_CURVE_DAYS = 42;
+const SAMPLED_WEEKS = 24;
+export const LEDGER_PAGE_SIZE = 30;
+
+async function readDailyCurve(sql: Sql, owner: string, { startedOn, date }: XpSpan): Promise<XpPoint[]> {
+  const rows = await sql.getAllAsync<{ date: IsoDate; xp: number }>(
+    `SELECT date, SUM(body ->> 'amount') AS xp FROM records
+     WHERE owner = ? AND kind = 'ledger' AND date BETWEEN ? AND ? GROUP BY date`,
+    [owner, startedOn, date],
+  );
+  const earned = new Map(rows.map((row) => [row.date, row.xp]));
+  let totalXp = 0;
+  return Array.from({ length: daysBetween(startedOn, date) }, (_, day) => {
+    const date = shiftDate(startedOn, day);
+    return { date, totalXp: (totalXp += earned.get(date) ?? 0) };
+  });
+}
+
+function readWeeklyCurve(sql: Sql, owner: string, { startedOn, date }: XpSpan): Promise<XpPoint[]> {
+  const weeks = daysBetween(mondayOf(startedOn), mondayOf(date)) / 7;
+  const step = Math.ceil(weeks / SAMPLED_WEEKS);
+  const lastSunday = shiftDate(mondayOf(date), -1);
+  const sundays = Array.from({ length: Math.ceil(weeks / step) }, (_, i) =>
+    shiftDate(lastSunday, -7 * step * i),
+  );
+  return sql.getAllAsync<XpPoint>(
+    `SELECT sunday AS date, total_xp AS totalXp FROM weeks
+     WHERE owner = ? AND sunday IN (SELECT value FROM json_each(?)) ORDER BY sunday`,
+    [owner, JSON.stringify(sundays)],
+  );
+}
+
+/** From zero on the eve of sign-up to the present: each day at first, later a sample of Sundays. */
+export async function readXpCurve(sql: Sql, owner: string, span: XpSpan): Promise<XpPoint[]> {
+  const { startedOn, date, totalXp } = span;
+  const read = daysBetween(startedOn, date) <= DAILY_CURVE_DAYS ? readDailyCurve : readWeeklyCurve;
+  return [
+    { date: shiftDate(startedOn, -1), totalXp: 0 },
+    ...(await read(sql, owner, span)),
+    { date, totalXp },
+  ];
+}
+
+/** A date without a mission, such as one before sign-up or lost to travel, is left out. */
+export type MonthStatuses = Partial<Record<IsoDate, MissionStatus>>;
+
+/** `month` is YYYY-MM. A date that one phone skipped and another missed counts as skipped, as it does for the streak. */
+export async function readMonth(sql: Sql, owner: string, month: string): Promise<MonthStatuses> {
+  const rows = await sql.getAllAsync<{ date: IsoDate; status: MissionStatus }>(
+    `SELECT date, body ->> 'status' AS status FROM records AS mission
+     WHERE owner = ? AND kind = 'mission' AND date BETWEEN ? AND ? AND NOT (status = 'missed' AND EXISTS (
+       SELECT 1 FROM records WHERE owner = mission.owner AND kind = 'skip' AND key = mission.date))`,
+    [owner, `${month}-01`, `${month}-31`],
+  );
+  return Object.fromEntries(rows.map(({ date, status }) => [date, status]));
+}
+
+export interface ExerciseTotal {
+  exerciseId: ExerciseId;
+  count: number;
+}
+
+/** Missions and extra sessions alike, largest first. */
+export const readWeekTotals = (sql: Sql, owner: string, monday: IsoDate): Promise<ExerciseTotal[]> =>
+  sql.getAllAsync<ExerciseTotal>(
+    `SELECT body ->> 'exerciseId' AS exerciseId, SUM(body ->> 'count') AS count FROM records
+     WHERE owner = ? AND kind = 'session' AND date BETWEEN ? AND ?
+     GROUP BY exerciseId HAVING count > 0 ORDER BY count DESC, exerciseId`,
+    [owner, monday, shiftDate(monday, 6)],
+  );
+
+export type LedgerCursor = Pick<LedgerEntry, 'date' | 'id'>;
+
+/** Newest first, from the entry that follows `after`. */
+export async function readLedgerPage(
+  sql: Sql,
+  owner: string,
+  after: LedgerCursor | null,
+): Promise<LedgerEntry[]> {
+  const { date, id } = after ?? { date: '9999-12-31', id: '' };
+  const rows = await sql.getAllAsync<{ body: string }>(
+    `SELECT body FROM records WHERE owner = ? AND kind = 'ledger' AND date <= ? AND (date < ? OR key < ?)
+     ORDER BY date DESC, key DESC LIMIT ?`,
+    [owner, date, date, id, LEDGER_PAGE_SIZE],
+  );
+  return rows.map(({ body }) => JSON.parse(body) as LedgerEntry);
+}

@@ -1,0 +1,18 @@
+import { readOwner } from '@/lib/db/accounts';
+import type { Database, Sql } from '@/lib/db/database';
+import { readLedgerPage, readMonth, readWeekTotals, readXpCurve } from '@/lib/db/history';
+
+/** The past of the account that the phone shows. */
+export function createHistory(database: Database) {
+  const reader =
+    <Key, Result>(read: (sql: Sql, owner: string, key: Key) => Promise<Result>) =>
+    (key: Key) =>
+      database.transact(async (sql) => read(sql, await readOwner(sql), key));
+
+  return {
+    xpCurve: reader(readXpCurve),
+    month: reader(readMonth),
+    weekTotals: reader(readWeekTotals),
+    ledgerPage: reader(readLedgerPage),
+  };
+}
