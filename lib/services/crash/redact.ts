@@ -7,14 +7,14 @@ const MAX_MESSAGE_LENGTH = 300;
 const PRIVATE_WORD = /[@\d]|:\/\/|[\w+/=-]{32}/;
 /** A lone small number is an error code. Several in a row may be pixels. */
 const ERROR_CODE = /^[#(]?\d{1,3}[).:]?$/;
-const NUMBERS_IN_A_ROW = /\b\d{1,3}(?:\W{1,3}\d{1,3}\b)+/g;
+const SEVERAL_IN_A_ROW = /(?:\[removed]|\d+)(?:\s+(?:\[removed]|\d+))+/g;
 
 /** Libraries quote their input in messages, so words are removed by their shape, whatever they are. */
 export const redactText = (text: string): string =>
   text
     .replace(/\bBearer\s+\S+/gi, REMOVED)
     .replace(/\S+/g, (word) => (PRIVATE_WORD.test(word) && !ERROR_CODE.test(word) ? REMOVED : word))
-    .replace(NUMBERS_IN_A_ROW, REMOVED)
+    .replace(SEVERAL_IN_A_ROW, REMOVED)
     .slice(0, MAX_MESSAGE_LENGTH);
 
 /** Builds the report from named fields, so that nothing a later SDK adds is sent unseen. */
