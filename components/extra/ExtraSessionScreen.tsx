@@ -1,3 +1,4 @@
+import { figure } from '@/components/ladder/wording';
 import { Card } from '@/components/ui/Card';
 import { EXERCISE_ICONS } from '@/components/ui/exercise-icons';
 import { LinkRow } from '@/components/ui/LinkRow';
@@ -29,7 +30,7 @@ export function ExtraSessionScreen() {
               label={EXERCISES[id].name}
               detail={
                 challenge &&
-                `Challenge: ${challenge.progress} of ${challenge.goal} ${unitOf(id, challenge.goal)}`
+                `Challenge: ${figure(challenge.progress)} of ${figure(challenge.goal)} ${unitOf(id, challenge.goal)}`
               }
               aside={EXERCISES[id].proOnly && !isPro && <Tag label="Pro" />}
               onPress={() => openExercise(id, isPro)}

@@ -1,8 +1,7 @@
-import { openSettings } from 'expo-linking';
-
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useReminderSchedule } from '@/lib/hooks/use-reminder';
+import { openSettings } from '@/lib/services/settings';
 
 /** Says whether the saved reminder will really ring on this device, and what to do if not. */
 export function ReminderStatus({ time, onAllow }: { time: string; onAllow: () => void }) {

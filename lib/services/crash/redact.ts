@@ -19,7 +19,7 @@ export const redactText = (text: string): string =>
 
 /** Builds the report from named fields, so that nothing a later SDK adds is sent unseen. */
 export function redactEvent(event: ErrorEvent): ErrorEvent {
-  const { type, event_id, timestamp, level, platform, release, environment, sdk, debug_meta } = event;
+  const { type, event_id, timestamp, level, release, environment, sdk, debug_meta } = event;
   const values = event.exception?.values?.map(({ type, value, stacktrace, mechanism }) => ({
     type,
     value: value && redactText(value),
@@ -27,7 +27,8 @@ export function redactEvent(event: ErrorEvent): ErrorEvent {
     mechanism,
   }));
   return {
-    ...{ type, event_id, timestamp, level, platform, release, environment, sdk, debug_meta },
+    ...{ type, event_id, timestamp, level, release, environment, sdk, debug_meta },
+    platform: 'javascript',
     tags: { os: event.tags?.os },
     user: event.user?.id === undefined ? undefined : { id: event.user.id },
     exception: { values },
