@@ -1,22 +1,74 @@
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
 import { TailoringFields } from '@/components/profile/TailoringFields';
 import { Button } from '@/components/ui/Button';
-import { Failure } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useSelectionDraft } from '@/lib/hooks/use-selection-draft';
+import { useShieldStatus } from '@/lib/hooks/use-shield';
 import { useTailoringForm } from '@/lib/hooks/use-tailoring-form';
 import { useBegin } from '@/lib/hooks/use-today';
 
+import { AppsStep } from './AppsStep';
+import { CameraStep } from './CameraStep';
+import { ScreenTimeStep } from './ScreenTimeStep';
+import { Step, type Place } from './Step';
+
+const STEPS = ['about', 'camera', 'screenTime', 'apps'] as const;
+
+/** Nothing is saved before the last step, and the answers live here, so going back keeps them. */
 export function OnboardingScreen() {
   const form = useTailoringForm();
+  const draft = useSelectionDraft();
   const begin = useBegin();
-  return (
-    <Screen
-      title="About you"
-      footer={
-        <Button label="Create my program" onPress={form.handleSubmit((values) => begin.mutate(values))} />
-      }
-    >
-      <TailoringFields form={form} />
-      <Failure error={begin.error} />
-    </Screen>
-  );
+  const permission = useShieldStatus()?.permission;
+  const [index, setIndex] = useState(0);
+
+  useEffect(() => {
+    if (index === 0 || Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIndex(index - 1);
+      return true;
+    });
+    return () => back.remove();
+  }, [index]);
+
+  const steps = STEPS.filter((step) => step !== 'screenTime' || permission !== 'unavailable');
+  const place: Place = {
+    number: index + 1,
+    count: steps.length,
+    onBack: index === 0 ? undefined : () => setIndex(index - 1),
+    onNext: () => setIndex(index + 1),
+  };
+  const finish = form.handleSubmit((tailoring) => {
+    if (permission === 'granted') draft.save.mutate(undefined, { onSuccess: () => begin.mutate(tailoring) });
+    else begin.mutate(tailoring);
+  });
+
+  switch (steps[index]) {
+    case 'about':
+      return (
+        <Step
+          place={place}
+          title="About you"
+          footer={<Button label="Continue" onPress={form.handleSubmit(place.onNext)} />}
+        >
+          <Text tone="subtle">These set your first targets. You can change them later.</Text>
+          <TailoringFields form={form} />
+        </Step>
+      );
+    case 'camera':
+      return <CameraStep place={place} />;
+    case 'screenTime':
+      return <ScreenTimeStep place={place} />;
+    default:
+      return (
+        <AppsStep
+          place={{ ...place, onNext: () => void finish() }}
+          draft={draft}
+          busy={draft.save.isPending || begin.isPending}
+          error={begin.error}
+        />
+      );
+  }
 }

@@ -1,10 +1,30 @@
 import type { Page } from 'playwright-core';
 
-/** Goes through onboarding and ends on Home. */
-export async function onboard(page: Page, { age = 30, level = 'Beginner', goal = 'General' } = {}) {
-  await page.getByLabel('Age').fill(String(age));
+import { allowScreenTime, chooseInPicker, TWO_APPS } from './shield';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+/** Goes through onboarding and ends on Home, with two example apps blocked. The camera is left unasked. */
+export async function onboard(page: Page, { age = 30, level = 'Beginner', goal = 'General', apps = TWO_APPS } = {}) {
+  await page.getByLabel('Age', { exact: true }).fill(String(age));
   await page.getByRole('radio', { name: level }).click();
   await page.getByRole('radio', { name: goal }).click();
-  await page.getByRole('button', { name: 'Create my program' }).click();
+  await button(page, 'Continue').click();
+
+  await page.getByText('Step 2 of 4').waitFor();
+  await button(page, /^(Not now|Continue)$/).click();
+
+  await page.getByText('Step 3 of 4').waitFor();
+  // Another account on this phone may have allowed it, and picked the apps.
+  if (await button(page, 'Continue').isVisible()) await button(page, 'Continue').click();
+  else await allowScreenTime(page);
+
+  await page.getByRole('heading', { name: 'Your list' }).waitFor();
+  if (apps.length > 0 && (await button(page, 'Pick apps').isVisible())) {
+    await button(page, 'Pick apps').click();
+    await chooseInPicker(page, apps);
+    await button(page, 'Edit').waitFor();
+  }
+  await button(page, 'Create my program').click();
   await page.getByRole('heading', { name: "Today's mission" }).waitFor();
 }

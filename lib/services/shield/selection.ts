@@ -13,21 +13,21 @@ export type SelectionCounts = Omit<Selection, 'token'>;
 /** The name under which the extensions find the selection. */
 export const SELECTION_ID = 'blocked';
 
-const NOUNS = [
-  ['apps', 'app'],
-  ['categories', 'category'],
-  ['websites', 'website'],
-] as const;
+export const KINDS = ['apps', 'categories', 'websites'] as const;
+const SINGULAR = { apps: 'app', categories: 'category', websites: 'website' };
+
+export const describeKind = (counts: SelectionCounts, kind: keyof SelectionCounts): string =>
+  `${counts[kind]} ${counts[kind] === 1 ? SINGULAR[kind] : kind}`;
 
 /** Such as "2 apps, 1 category". */
 export const describeSelection = (counts: SelectionCounts): string =>
-  NOUNS.filter(([kind]) => counts[kind] > 0)
-    .map(([kind, one]) => `${counts[kind]} ${counts[kind] === 1 ? one : kind}`)
+  KINDS.filter((kind) => counts[kind] > 0)
+    .map((kind) => describeKind(counts, kind))
     .join(', ');
 
 /** Why iOS could not block a selection, if it could not. */
 export function excessOf(counts: SelectionCounts): string | undefined {
-  const [kind] = NOUNS.find(([kind]) => counts[kind] > SELECTION_LIMIT) ?? [];
+  const kind = KINDS.find((kind) => counts[kind] > SELECTION_LIMIT);
   const advice = kind === 'apps' ? 'Pick fewer, or whole categories.' : 'Pick fewer.';
   return (
     kind && `iOS can block at most ${SELECTION_LIMIT} ${kind}, and you picked ${counts[kind]}. ${advice}`

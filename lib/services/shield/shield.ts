@@ -70,7 +70,7 @@ export function createShield({ screenTime, training }: ShieldDependencies) {
     /** Null until the first reconcile. */
     status: (): ShieldStatus | null => status,
 
-    subscribe(listener: () => void): () => void {
+    subscribe: (listener: () => void): (() => void) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
@@ -100,13 +100,13 @@ export function createShield({ screenTime, training }: ShieldDependencies) {
     },
 
     /** Shows the system's prompt, unless already approved. Rejects if the member or iOS refuses. */
-    async requestPermission(): Promise<void> {
+    requestPermission: async (): Promise<void> => {
       const wasApproved = screenTime.getAuthorizationStatus() === AUTHORIZATION.approved;
       try {
         await screenTime.requestAuthorization('individual');
       } catch (cause) {
         await sync();
-        throw new Error('Screen Time access was not given.', { cause });
+        throw new Refusal('Screen Time access was not given.', { cause });
       }
       await inTurn(async () => {
         await screenTime.pollAuthorizationStatus();

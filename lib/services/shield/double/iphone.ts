@@ -1,7 +1,8 @@
 import { AUTHORIZATION, SELECTION_LIMIT, type ScreenTime } from '../library';
+import { KINDS } from '../selection';
 import { announceAuthorization, libraryDouble, type Process, type Surroundings } from './library-double';
 import { actionsKey, addToBlocklist, enterOccurrence, type Callback, type System } from './system';
-import { decode, KINDS, mapPicks, NOTHING, pickerEvent, tokenOf, type Picks } from './tokens';
+import { decode, mapPicks, NOTHING, pickerEvent, tokenOf, type Picks } from './tokens';
 import { occurrenceAt } from './windows';
 
 export interface ExampleApp {

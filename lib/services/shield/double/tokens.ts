@@ -1,6 +1,6 @@
 import type { DeviceActivitySelectionEvent } from 'react-native-device-activity';
 
-export const KINDS = ['apps', 'categories', 'websites'] as const;
+import { KINDS } from '../selection';
 
 /** Names, or the tokens that stand for them. */
 export type Picks = Record<(typeof KINDS)[number], string[]>;

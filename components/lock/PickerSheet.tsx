@@ -1,0 +1,1 @@
+export { DeviceActivitySelectionSheetView as PickerSheet } from 'react-native-device-activity';

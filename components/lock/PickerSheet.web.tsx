@@ -1,0 +1,1 @@
+export { SimulatedPicker as PickerSheet } from './simulation/SimulatedPicker';

@@ -1,0 +1,47 @@
+import Globe from 'lucide-react-native/icons/globe';
+import Layers from 'lucide-react-native/icons/layers';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Failure, Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import type { SelectionDraft } from '@/lib/hooks/use-selection-draft';
+import { describeKind, KINDS } from '@/lib/services/shield/selection';
+
+const ICONS = { apps: LayoutGrid, categories: Layers, websites: Globe };
+
+interface Props {
+  draft: SelectionDraft;
+  aside?: ReactNode;
+  children: ReactNode;
+}
+
+export function SelectionCard({ draft: { selection, excess, save }, aside, children }: Props) {
+  return (
+    <Card title="Your list" aside={aside}>
+      {selection ? (
+        <>
+          {KINDS.filter((kind) => selection[kind] > 0).map((kind) => (
+            <View key={kind} className="flex-row items-center gap-3">
+              <Icon of={ICONS[kind]} />
+              <Text variant="label" className="shrink">
+                {describeKind(selection, kind)}
+              </Text>
+            </View>
+          ))}
+          <Text variant="small" tone="subtle">
+            iOS keeps their names private. Only its picker shows which they are.
+          </Text>
+        </>
+      ) : (
+        <Text tone="subtle">No apps picked. Choose the ones that take most of your time.</Text>
+      )}
+      {excess !== undefined && <Notice tone="danger" title="Too many to block" message={excess} />}
+      <Failure error={save.error} />
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,2 @@
+export { SimulatedPrompt } from './simulation/SimulatedPrompt';
+export { SimulationPanel } from './simulation/SimulationPanel';

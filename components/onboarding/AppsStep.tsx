@@ -1,0 +1,66 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+
+import { NeedsIphone } from '@/components/lock/NeedsIphone';
+import { PickerButton } from '@/components/lock/PickerButton';
+import { SelectionCard } from '@/components/lock/SelectionCard';
+import { Button } from '@/components/ui/Button';
+import { Failure, Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import type { SelectionDraft } from '@/lib/hooks/use-selection-draft';
+import { useShieldStatus } from '@/lib/hooks/use-shield';
+
+import { Explanation } from './Explanation';
+import { Step, type Place } from './Step';
+
+interface Props {
+  place: Place;
+  draft: SelectionDraft;
+  busy: boolean;
+  error: Error | null;
+}
+
+export function AppsStep({ place, draft, busy, error }: Props) {
+  const status = useShieldStatus();
+  const granted = status?.permission === 'granted';
+  const inherited = Boolean(status?.selection);
+  const mustPick = granted && !draft.selection;
+  const finish = (
+    <Button
+      label="Create my program"
+      variant={mustPick ? 'outline' : 'primary'}
+      disabled={granted && draft.excess !== undefined}
+      busy={busy}
+      onPress={place.onNext}
+    />
+  );
+  return (
+    <Step place={place} title="Your apps" footer={finish}>
+      <Failure error={error} />
+      <Explanation icon={LayoutGrid} headline="Which apps should wait until you move?" />
+      {granted ? (
+        <SelectionCard draft={draft}>
+          <PickerButton
+            label={draft.selection ? 'Edit' : 'Pick apps'}
+            variant={mustPick ? 'primary' : 'outline'}
+            disabled={inherited}
+            selection={draft.selection}
+            onPick={draft.pick}
+          />
+          <Text variant="small" tone="subtle">
+            {inherited
+              ? "These are already blocked on this phone. You can edit the list once today's mission is done."
+              : "They lock as soon as you finish here. After that you can edit the list once the day's mission is done."}
+          </Text>
+        </SelectionCard>
+      ) : status?.permission === 'unavailable' ? (
+        <NeedsIphone />
+      ) : (
+        <Notice
+          tone="warning"
+          title="Blocking stays off for now"
+          message="Picking apps needs Screen Time access. Go back to allow it, or do both later from the Home tab."
+        />
+      )}
+    </Step>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+
+/** Where a step stands, and the ways out of it. */
+export interface Place {
+  number: number;
+  count: number;
+  onBack?: () => void;
+  onNext: () => void;
+}
+
+interface Props {
+  place: Place;
+  title: string;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+export function Step({ place: { number, count, onBack }, title, footer, children }: Props) {
+  const counter = (
+    <Text variant="small" tone="subtle">
+      Step {number} of {count}
+    </Text>
+  );
+  return (
+    <Screen title={title} back={onBack} aside={counter} footer={footer}>
+      <ProgressBar label="Setup" value={number} max={count} />
+      {children}
+    </Screen>
+  );
+}
