@@ -29,7 +29,11 @@ const PROMPTS = {
 } as const;
 
 /** Says why blocking is not working, and leads to the cure. Nothing while it is. */
-export function BlockingNotice({ status: { permission, selection, voided, failure } }: { status: ShieldStatus }) {
+export function BlockingNotice({
+  status: { permission, selection, voided, failure },
+}: {
+  status: ShieldStatus;
+}) {
   if (permission === 'unavailable') return <NeedsIphone />;
   if (failure || selection) return <ShieldFailure failure={failure} />;
   const off = permission === 'revoked' || permission === 'denied';

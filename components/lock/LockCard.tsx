@@ -11,7 +11,12 @@ import { describeSelection } from '@/lib/services/shield/selection';
 
 const LOOKS = {
   locked: { title: 'Locked', icon: Lock, ground: 'bg-primary', ink: 'white' },
-  unlocked: { title: 'Unlocked until midnight', icon: LockOpen, ground: 'bg-success-soft', ink: 'success-ink' },
+  unlocked: {
+    title: 'Unlocked until midnight',
+    icon: LockOpen,
+    ground: 'bg-success-soft',
+    ink: 'success-ink',
+  },
 } as const;
 
 /** The title is the day's state. This line says only what iOS confirms. */

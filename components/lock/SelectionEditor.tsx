@@ -9,7 +9,11 @@ import type { ShieldStatus } from '@/lib/services/shield/reconcile';
 import { PickerButton } from './PickerButton';
 import { SelectionCard } from './SelectionCard';
 
-export function SelectionEditor({ status: { selection: saved, blocking, voided } }: { status: ShieldStatus }) {
+export function SelectionEditor({
+  status: { selection: saved, blocking, voided },
+}: {
+  status: ShieldStatus;
+}) {
   const { unlocked } = useToday();
   const draft = useSelectionDraft();
   const frozen = saved !== null && !unlocked;

@@ -5,7 +5,10 @@ import { allowScreenTime, chooseInPicker, TWO_APPS } from './shield';
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 /** Goes through onboarding and ends on Home, with two example apps blocked. The camera is left unasked. */
-export async function onboard(page: Page, { age = 30, level = 'Beginner', goal = 'General', apps = TWO_APPS } = {}) {
+export async function onboard(
+  page: Page,
+  { age = 30, level = 'Beginner', goal = 'General', apps = TWO_APPS } = {},
+) {
   await page.getByLabel('Age', { exact: true }).fill(String(age));
   await page.getByRole('radio', { name: level }).click();
   await page.getByRole('radio', { name: goal }).click();

@@ -29,7 +29,7 @@ export function SimulationPanel() {
   const [opened, setOpened] = useState<ReturnType<typeof screenOf> | null>(null);
   const close = () => setOpened(null);
   return (
-    <Card title="Example iPhone" aside={<Tag label="Simulation" tone="warning" />} className="border-dashed">
+    <Card title="Example iPhone" aside={<Tag label="Simulation" tone="warning" />}>
       <Text variant="small" tone="subtle">
         A browser cannot block real apps. Open one of these to see what an iPhone would do.
       </Text>
