@@ -1,14 +1,16 @@
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { useSpendJoker } from '@/lib/hooks/use-today';
 import type { JokerState } from '@/lib/rules/member';
 import type { Today } from '@/lib/rules/today';
 import type { IsoDate } from '@/types/records';
 
-import { StatusRow } from './StatusRow';
 import { jokerWarning } from './wording';
 
 const STATES: Record<JokerState, { title: string; detail: string; action: string }> = {
@@ -31,12 +33,16 @@ export function JokerRow({ today }: { today: Today }) {
   }
 
   return (
-    <StatusRow
-      icon={Ticket}
-      color={usable ? 'accent' : 'subtle'}
-      title={title}
-      detail={joker === 'available' && unlocked ? 'Not needed today' : detail}
-    >
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+      <View accessible className="shrink grow-[9] basis-40 flex-row items-center gap-3">
+        <Icon of={Ticket} color={usable ? 'accent' : 'subtle'} />
+        <View className="flex-1">
+          <Text variant="label">{title}</Text>
+          <Text variant="small" tone="subtle">
+            {joker === 'available' && unlocked ? 'Not needed today' : detail}
+          </Text>
+        </View>
+      </View>
       <Button label={action} variant="outline" className="shrink grow" disabled={!usable} onPress={ask} />
       <ConfirmDialog
         open={usable && askedOn === mission.date}
@@ -48,6 +54,6 @@ export function JokerRow({ today }: { today: Today }) {
         onConfirm={() => spend.mutate()}
         onCancel={() => setAskedOn(null)}
       />
-    </StatusRow>
+    </View>
   );
 }

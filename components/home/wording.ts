@@ -23,15 +23,12 @@ export function adjustmentSentence({ tally, mission, provisional }: Today): stri
   return `${lastWeek(adjustment)}, so difficulty ${to > from ? 'rises' : 'eases'} from ${from} to ${to}.`;
 }
 
-export const streakTitle = (streak: number): string =>
-  streak === 0 ? 'No streak yet' : `${streak}-day streak`;
-
 /** The bonus that the next mission earns. */
-export function streakSentence({ mission, reward, progress }: Today): string {
-  if (!isOpen(mission))
-    return `Adds ${xpText(streakBonus(progress.currentStreak + 1))} to tomorrow's mission`;
-  const bonus = xpText(reward.parts.find(({ source }) => source === 'streak')?.xp ?? 0);
-  return progress.currentStreak === 0 ? `Start one today for ${bonus}` : `Adds ${bonus} to today's mission`;
+export function streakBonusText({ mission, provisional, reward, progress }: Today): string {
+  if (!isOpen(mission) && !provisional)
+    return `+${xpText(streakBonus(progress.currentStreak + 1))} bonus tomorrow`;
+  if (mission.status === 'joker') return 'No bonus on a joker day';
+  return `+${xpText(reward.parts.find(({ source }) => source === 'streak')?.xp ?? 0)} bonus today`;
 }
 
 export function jokerWarning({ reward, progress }: Today): string {

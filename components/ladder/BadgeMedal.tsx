@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import Flame from 'lucide-react-native/icons/flame';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
@@ -11,9 +10,12 @@ import { View } from 'react-native';
 
 import { EXERCISE_ICONS } from '@/components/ui/exercise-icons';
 import { Icon } from '@/components/ui/Icon';
+import { RANKS } from '@/lib/rules/ranks';
 
 import { MEDAL } from './insignia/designs';
-import { Metalwork } from './insignia/Insignia';
+import { Insignia, Metalwork } from './insignia/Insignia';
+
+const MEDAL_PX = 56;
 
 /** By the first word of a badge's id. */
 const ICONS: Record<string, LucideIcon> = {
@@ -24,7 +26,6 @@ const ICONS: Record<string, LucideIcon> = {
   jacks: EXERCISE_ICONS.jumping_jack,
   breaths: EXERCISE_ICONS.breathing,
   plank: EXERCISE_ICONS.plank,
-  rank: ChevronsUp,
   full: CalendarCheck,
   comeback: Sunrise,
   difficulty: Gauge,
@@ -32,10 +33,13 @@ const ICONS: Record<string, LucideIcon> = {
 };
 
 export function BadgeMedal({ badgeId, earned = true }: { badgeId: string; earned?: boolean }) {
+  const rankIndex = RANKS.findIndex(({ name }) => badgeId === `rank-${name.toLowerCase()}`);
+  if (rankIndex >= 0) return <Insignia rankIndex={rankIndex} size={MEDAL_PX} unearned={!earned} />;
+
   const [family = ''] = badgeId.split('-');
   return (
     <View>
-      <Metalwork pieces={MEDAL} size={56} unearned={!earned} />
+      <Metalwork pieces={MEDAL} size={MEDAL_PX} unearned={!earned} />
       <View className="absolute inset-0 items-center justify-center">
         <Icon of={ICONS[family] ?? Trophy} color={earned ? 'white' : 'subtle'} size={22} />
       </View>

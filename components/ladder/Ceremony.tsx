@@ -36,7 +36,8 @@ export function Ceremony({ rankIndex, tally, onClose }: Props) {
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
       <ScrollView
         tabIndex={0}
-        contentContainerClassName="grow items-center justify-center gap-2 overflow-hidden p-4"
+        className="web:outline-none"
+        contentContainerClassName="grow items-center justify-center gap-2 overflow-hidden p-[16px]"
       >
         <Unveiling rankIndex={rankIndex} />
         <View
@@ -58,7 +59,7 @@ export function Ceremony({ rankIndex, tally, onClose }: Props) {
             {counted(effort.days, 'day')} and {counted(effort.reps, 'rep')} got you here.
           </Text>
         )}
-        <View className="mt-6 flex-row gap-[3px]">
+        <View className="mt-6 flex-row gap-[5px]">
           {RANKS.map((rank, index) => (
             <Insignia key={rank.name} rankIndex={index} size={24} unearned={index > rankIndex} />
           ))}

@@ -28,7 +28,7 @@ function linesOf(entry: LedgerEntry, targets: readonly Target[]): Line[] {
     const target = targets.find(({ exerciseId }) => exerciseId === part.source);
     return {
       icon: part.source === 'streak' ? Flame : EXERCISE_ICONS[part.source],
-      name: partName(part),
+      name: part.source === 'streak' ? 'Streak bonus' : partName(part),
       detail: target && `${target.done} ${unitOf(target.exerciseId, target.done)}`,
       xp: part.xp,
     };

@@ -1,13 +1,14 @@
 import { useEffect, useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
 import { rungOf } from '@/lib/rules/ranks';
 import type { Today } from '@/lib/rules/today';
 
 import { NextGoal, xpAhead } from './NextGoal';
 import { Promotions } from './PromotionHost';
 import { RankHeader } from './RankHeader';
+import { figure, markPassed } from './wording';
 import { FILL_MS, XpBar } from './XpBar';
 
 const REST_MS = 300;
@@ -15,10 +16,10 @@ const REST_MS = 300;
 /** Fills the bar with the XP just earned, a rung at a time, and only then holds any ceremony. */
 export function RankClimb({ today, earnedXp }: { today: Today; earnedXp: number }) {
   const { totalXp } = today.progress;
-  const still = useReducedMotion();
-  const [reachedXp, setReachedXp] = useState(still ? totalXp : totalXp - earnedXp);
+  const [reachedXp, setReachedXp] = useState(totalXp - earnedXp);
   const rung = rungOf(reachedXp);
   const stopXp = Math.min(totalXp, rung.toXp);
+  const markXp = markPassed(totalXp - earnedXp, totalXp);
 
   useEffect(() => {
     const timer = setTimeout(() => setReachedXp(stopXp), FILL_MS + REST_MS);
@@ -29,6 +30,11 @@ export function RankClimb({ today, earnedXp }: { today: Today; earnedXp: number 
     <Card>
       <RankHeader rank={rung.rank} totalXp={totalXp} />
       <XpBar key={rung.fromXp} rung={rung} fromXp={reachedXp} totalXp={stopXp} aheadXp={xpAhead(today)} />
+      {markXp !== undefined && (
+        <Text variant="small" tone="accent" className="-mb-2 font-semibold">
+          You passed the {figure(markXp)} mark
+        </Text>
+      )}
       <NextGoal today={today} />
       {reachedXp === totalXp && <Promotions />}
     </Card>

@@ -27,7 +27,7 @@ export const dayText = (date: IsoDate, today: IsoDate): string =>
   dateText(date, date.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy');
 
 export const partName = ({ source }: XpPart): string =>
-  source === 'streak' ? 'Streak bonus' : EXERCISES[source].name;
+  source === 'streak' ? 'Streak' : EXERCISES[source].name;
 
 export function entryName({ id, cause }: LedgerEntry): string {
   if (cause === 'mission') return 'Mission';
@@ -39,6 +39,14 @@ export function entryName({ id, cause }: LedgerEntry): string {
 export function goalOf(totalXp: number): { name: string; xp: number } {
   const { next, nearGoalXp } = rungOf(totalXp);
   return next ?? { name: `the ${figure(nearGoalXp)} mark`, xp: nearGoalXp };
+}
+
+/** The highest mark that a gain has passed within the rank that it ends in. */
+export function markPassed(fromXp: number, totalXp: number): number | undefined {
+  const rung = rungOf(totalXp);
+  return [rung.fromXp, ...rung.marksXp]
+    .filter((xp) => xp > Math.max(fromXp, rung.rank.xp) && xp <= totalXp)
+    .at(-1);
 }
 
 /** `aheadXp` is what today's mission would still add. */

@@ -18,6 +18,9 @@ const ROWS = Array.from({ length: Math.ceil(BADGES.length / COLUMNS) }, (_, row)
 
 const awardOf = ({ badges }: Today, { id }: Badge) => badges.find(({ badgeId }) => badgeId === id);
 
+/** Left to wrap by themselves, neighbouring names run together on a narrow phone. */
+const twoLines = (name: string): string => name.replace(/ (?=\S+$)/, '\n');
+
 function BadgeDetail({ badge, today }: { badge: Badge; today: Today }) {
   const award = awardOf(today, badge);
   const value = Math.min(badge.measure(today.tally), badge.goal);
@@ -70,7 +73,7 @@ export function BadgeGrid({ today }: { today: Today }) {
                 >
                   <BadgeMedal badgeId={badge.id} earned={earned} />
                   <Text variant="caption" tone={earned ? 'plain' : 'subtle'} className="px-0.5 text-center">
-                    {badge.name}
+                    {twoLines(badge.name)}
                   </Text>
                   {badge.proOnly && (
                     <Text variant="caption" tone="accent">

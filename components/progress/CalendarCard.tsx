@@ -13,7 +13,7 @@ import type { IsoDate, MissionStatus } from '@/types/records';
 import { monthBefore, weeksOfMonth } from './month-grid';
 import { Pager } from './Pager';
 
-const OPEN = { name: 'Today', box: 'border-2 border-accent', text: 'text-foreground' };
+const OPEN = { name: 'Not done yet', box: 'border-2 border-accent', text: 'text-foreground' };
 
 /** Each differs in shape as well as in colour. */
 const LOOKS: Record<MissionStatus, typeof OPEN> = {

@@ -6,11 +6,19 @@ import { Text } from '@/components/ui/Text';
 import { useRankDates } from '@/lib/hooks/use-forecast';
 import { RANKS } from '@/lib/rules/ranks';
 import type { Today } from '@/lib/rules/today';
+import type { IsoDate } from '@/types/records';
 
 import { RankRow } from './RankRow';
 
+function footnote({ tally, progress }: Today, dates: (IsoDate | null)[]): string {
+  if (progress.rankIndex === RANKS.length - 1) return 'You hold every rank, and your XP keeps counting.';
+  if (tally.recent.length === 0) return 'Dates assume a mission a day, until you have a pace of your own.';
+  const pace = 'Dates follow your own pace over the last four weeks';
+  return dates.includes(null) ? `${pace}, up to two years ahead.` : `${pace}.`;
+}
+
 export function LadderCard({ today }: { today: Today }) {
-  const { tally, progress } = today;
+  const { tally } = today;
   const dates = useRankDates(today);
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   return (
@@ -28,11 +36,7 @@ export function LadderCard({ today }: { today: Today }) {
         ))}
       </View>
       <Text variant="small" tone="subtle">
-        {progress.rankIndex === RANKS.length - 1
-          ? 'You hold every rank. Your XP keeps counting.'
-          : tally.recent.length === 0
-            ? 'Dates ahead assume a mission every day, until you have a pace of your own.'
-            : 'Dates ahead follow your own pace over the last four weeks.'}
+        Diamonds are the marks inside a rank. {footnote(today, dates)}
       </Text>
     </Card>
   );

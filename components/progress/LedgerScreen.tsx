@@ -26,11 +26,13 @@ function EntryRow({ entry }: { entry: LedgerEntry }) {
           +{xpText(entry.amount)}
         </Text>
       </View>
-      {entry.parts.length > 0 && (
-        <Text variant="small" tone="subtle">
-          {entry.parts.map((part) => `${partName(part)} ${part.xp}`.replaceAll(' ', '\u00a0')).join(' · ')}
-        </Text>
-      )}
+      <View className="flex-row flex-wrap gap-x-3">
+        {entry.parts.map((part, i) => (
+          <Text key={i} variant="caption" tone="subtle" className="shrink">
+            {partName(part)} +{part.xp}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { Pressable, View } from 'react-native';
 
 import { Insignia } from '@/components/ladder/insignia/Insignia';
-import { counted, dateText, dayText, effortTo, xpText } from '@/components/ladder/wording';
+import { counted, dayText, effortTo, figure, xpText } from '@/components/ladder/wording';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { rankIndexOf, RANKS, rungOf, type Rank } from '@/lib/rules/ranks';
@@ -32,16 +32,37 @@ function Marks({ rank, totalXp }: { rank: Rank; totalXp: number }) {
   );
 }
 
-function storyOf(tally: Tally, rankIndex: number): string {
+function Fact({ name, value }: { name: string; value: string }) {
+  return (
+    <View accessible className="shrink">
+      <Text variant="caption" tone="subtle">
+        {name}
+      </Text>
+      <Text className="font-semibold tabular-nums">{value}</Text>
+    </View>
+  );
+}
+
+/** When a rank was reached and what it took, since sign-up and since the rank before. */
+function Story({ tally, rankIndex }: { tally: Tally; rankIndex: number }) {
   const effort = effortTo(tally, rankIndex);
   const before = effortTo(tally, rankIndex - 1);
-  const date = dateText(effort?.date ?? tally.startedOn, 'EEEE d MMMM yyyy');
-  if (!effort || !before) return `You joined on ${date}.`;
-  const cost = (days: number, reps: number) => `${counted(days, 'day')} and ${counted(reps, 'rep')}`;
-  const story = `Reached on ${date}, after ${cost(effort.days, effort.reps)}.`;
-  if (rankIndex === 1) return story;
-  const step = cost(effort.days - before.days, effort.reps - before.reps);
-  return `${story} The step from ${RANKS[rankIndex - 1]?.name} took ${step}.`;
+  if (!effort) return null;
+  return (
+    <View className="gap-1 pb-3 pl-[60px] pr-[8px]">
+      <View className="flex-row flex-wrap gap-x-5 gap-y-1">
+        <Fact name={before ? 'Reached' : 'Joined'} value={dayText(effort.date, tally.date)} />
+        {before && <Fact name="Days" value={figure(effort.days)} />}
+        {before && <Fact name="Reps" value={figure(effort.reps)} />}
+      </View>
+      {before && rankIndex > 1 && (
+        <Text variant="small" tone="subtle">
+          {counted(effort.days - before.days, 'day')} and {counted(effort.reps - before.reps, 'rep')} of them
+          as {RANKS[rankIndex - 1]?.name}
+        </Text>
+      )}
+    </View>
+  );
 }
 
 interface Props {
@@ -94,11 +115,7 @@ export function RankRow({ rank, tally, date, open, onToggle }: Props) {
         {summary}
         <Icon of={open ? ChevronUp : ChevronDown} color="subtle" />
       </Pressable>
-      {open && (
-        <Text variant="small" className="pb-3 pl-[60px] pr-[8px]">
-          {storyOf(tally, rankIndex)}
-        </Text>
-      )}
+      {open && <Story tally={tally} rankIndex={rankIndex} />}
     </View>
   );
 }

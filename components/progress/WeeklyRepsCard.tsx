@@ -34,7 +34,7 @@ export function WeeklyRepsCard({ tally }: { tally: Tally }) {
       <Failure error={error} />
       {totals?.length === 0 && (
         <Text variant="small" tone="subtle" className="py-2 text-center">
-          {back === 0 ? 'Nothing yet. Missions and extra sessions both show here.' : 'No exercise that week.'}
+          {back === 0 ? 'Your missions and extra sessions will show here.' : 'No exercise that week.'}
         </Text>
       )}
       {totals?.map(({ exerciseId, count }) => (

@@ -9,7 +9,7 @@ import { daysBetween } from '@/lib/rules/dates';
 import type { Tally } from '@/lib/rules/tally';
 import { usePalette } from '@/lib/theme/use-palette';
 
-import { ceilingOf, rankLines } from './chart-scale';
+import { chartLines } from './chart-scale';
 
 const PLOT_PX = 168;
 const LABEL_PX = 16;
@@ -21,8 +21,8 @@ export function XpChart({ points, tally }: { points: XpPoint[]; tally: Tally }) 
   const palette = usePalette();
   const [widthPx, setWidthPx] = useState(0);
 
-  const ceilingXp = ceilingOf(totalXp);
-  const lines = rankLines(ceilingXp, PLOT_PX, LABEL_PX);
+  const lines = chartLines(totalXp, PLOT_PX, LABEL_PX);
+  const ceilingXp = lines[0].xp;
   const right = Math.max(widthPx - LABELS_WIDTH_PX - MARGIN_PX, 0);
   const xOf = (date: string) =>
     (right * (daysBetween(startedOn, date) + 1)) / (daysBetween(startedOn, today) + 1);

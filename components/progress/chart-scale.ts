@@ -1,15 +1,25 @@
-import { RANKS, rungOf, type Rank } from '@/lib/rules/ranks';
+import { figure } from '@/components/ladder/wording';
+import { RANKS, rungOf } from '@/lib/rules/ranks';
 
-/** The top of the chart is the end of the present rung, so the next goal is always in the picture. */
-export const ceilingOf = (totalXp: number): number => rungOf(totalXp).toXp;
+export interface ChartLine {
+  name: string;
+  xp: number;
+}
 
-/** The rank lines that fit, highest first. One that would crowd the line above it, or the baseline, is left out. */
-export function rankLines(ceilingXp: number, heightPx: number, gapPx: number): Rank[] {
-  const gapXp = (gapPx * ceilingXp) / heightPx;
-  const lines: Rank[] = [];
-  for (const rank of RANKS.slice(1).reverse()) {
-    const above = lines.at(-1);
-    if (above ? above.xp - rank.xp >= gapXp && rank.xp >= gapXp / 2 : rank.xp <= ceilingXp) lines.push(rank);
+/**
+ * The lines that fit, highest first. The top one ends the present rung, so the next goal is always in the
+ * picture. A rank that would crowd the line above it, or the baseline, is left out.
+ */
+export function chartLines(totalXp: number, heightPx: number, gapPx: number): [ChartLine, ...ChartLine[]] {
+  const { next, toXp } = rungOf(totalXp);
+  const gapXp = (gapPx * toXp) / heightPx;
+  const lines: [ChartLine, ...ChartLine[]] = [next ?? { name: figure(toXp), xp: toXp }];
+  let aboveXp = toXp;
+  for (const rank of [...RANKS].reverse()) {
+    const fits = aboveXp - rank.xp >= gapXp && (rank.xp >= gapXp / 2 || rank === RANKS.at(-1));
+    if (!fits) continue;
+    lines.push(rank);
+    aboveXp = rank.xp;
   }
   return lines;
 }

@@ -23,7 +23,7 @@ const challengeEntry = (date: string, exerciseId: string) => ({
 
 async function wholeLedger(history) {
   const entries = [];
-  for (let page = await history.ledgerPage(null); page.length > 0; ) {
+  for (let page = await history.ledgerPage(null); page.length > 0;) {
     expect(page.length).toBeLessThanOrEqual(LEDGER_PAGE_SIZE);
     entries.push(...page);
     page = await history.ledgerPage(page.at(-1));
@@ -116,7 +116,10 @@ test('every read finds its rows by a date or a key, and never walks a whole hist
   await history.ledgerPage(null);
 
   const plans = reads.mock.calls.map(([sql, params]) =>
-    phone.sql.raw.prepare(`EXPLAIN QUERY PLAN ${sql}`).all(...params).map(({ detail }) => detail),
+    phone.sql.raw
+      .prepare(`EXPLAIN QUERY PLAN ${sql}`)
+      .all(...params)
+      .map(({ detail }) => detail),
   );
   expect(plans).toHaveLength(5);
   for (const step of plans.flat().filter((detail) => /^(SCAN|SEARCH) (?!json_each)/.test(detail))) {

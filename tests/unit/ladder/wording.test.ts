@@ -1,5 +1,5 @@
-import { adjustmentSentence, jokerWarning, streakSentence } from '@/components/home/wording';
-import { dayText, effortTo, goalSentence } from '@/components/ladder/wording';
+import { adjustmentSentence, jokerWarning, streakBonusText } from '@/components/home/wording';
+import { dayText, effortTo, goalSentence, markPassed } from '@/components/ladder/wording';
 import { shiftDate } from '@/lib/rules/dates';
 import { historyBefore } from '@/tests/support/history';
 import { completeMission, createPhone } from '@/tests/support/phone';
@@ -19,6 +19,16 @@ test.each([
   [12_600, 120, 4, '400 XP to the 13,000 mark, about 4 missions'],
 ])('the goal at %i XP', (totalXp, aheadXp, missions, sentence) => {
   expect(goalSentence(totalXp, aheadXp, missions)).toBe(sentence);
+});
+
+test.each([
+  [1390, 1400, 1400],
+  [1400, 1490, undefined],
+  [990, 1080, undefined],
+  [11_950, 12_050, undefined],
+  [14_950, 15_050, 15_000],
+])('the mark passed from %i to %i XP', (fromXp, totalXp, markXp) => {
+  expect(markPassed(fromXp, totalXp)).toBe(markXp);
 });
 
 test('a date names its year only when that is another', () => {
@@ -62,10 +72,10 @@ describe("Monday's sentence", () => {
 });
 
 test('the streak names the bonus of the next mission', async () => {
-  expect(streakSentence((await morningAfter('CCM')).today)).toBe('Start one today for 5 XP');
+  expect(streakBonusText((await morningAfter('CCM')).today)).toBe('+5 XP bonus today');
   const { phone, today } = await morningAfter('CCC');
-  expect(streakSentence(today)).toBe("Adds 20 XP to today's mission");
-  expect(streakSentence(await completeMission(phone.training))).toBe("Adds 25 XP to tomorrow's mission");
+  expect(streakBonusText(today)).toBe('+20 XP bonus today');
+  expect(streakBonusText(await completeMission(phone.training))).toBe('+25 XP bonus tomorrow');
 });
 
 test('the joker warns of exactly the XP that the mission would pay', async () => {

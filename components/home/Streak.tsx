@@ -1,0 +1,26 @@
+import Flame from 'lucide-react-native/icons/flame';
+import { View } from 'react-native';
+
+import { figure } from '@/components/ladder/wording';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { Today } from '@/lib/rules/today';
+
+import { streakBonusText } from './wording';
+
+export function Streak({ today }: { today: Today }) {
+  const streak = today.progress.currentStreak;
+  return (
+    <View accessible className="shrink flex-row items-center gap-2">
+      <Icon of={Flame} size={26} color={streak > 0 ? 'warning' : 'subtle'} />
+      <View className="shrink">
+        <Text variant="small" className="font-semibold tabular-nums">
+          {figure(streak)}-day streak
+        </Text>
+        <Text variant="caption" tone="subtle">
+          {streakBonusText(today)}
+        </Text>
+      </View>
+    </View>
+  );
+}
