@@ -1,5 +1,6 @@
 import type { IsoDate } from '@/types/records';
 
+import { shiftDate } from './dates';
 import { isOpen, targetsOfDay } from './mission';
 import { RANKS } from './ranks';
 import { addDay, nextMorning, type Outcome, type Tally } from './tally';
@@ -7,6 +8,9 @@ import type { Today } from './today';
 import { missionReward } from './xp';
 
 const USUAL_SESSION_SEC = 300;
+/** Long enough for anyone who never misses to reach Master, and for any pace to settle. */
+const PLAYED_DAYS = 112;
+const SETTLED_DAYS = 28;
 const HORIZON_DAYS = 2 * 365;
 
 function sessionSecOf({ week, monday }: Tally): number {
@@ -21,7 +25,7 @@ function* project(today: Today, pace: readonly Outcome[]): Generator<Tally> {
   if (isOpen(today.mission) && !today.provisional) {
     yield (tally = addDay(tally, { mission: { status: 'completed', activeSec }, ledger: [today.reward] }));
   }
-  for (let day = 0; day < HORIZON_DAYS; day++) {
+  for (let day = 0; day < PLAYED_DAYS; day++) {
     const morning = nextMorning(tally, today.profile);
     const { date, streak } = morning;
     const status = pace[day % pace.length] ?? 'completed';
@@ -45,17 +49,21 @@ export function missionsToReach(today: Today, totalXp: number): number {
 
 /**
  * The date of each rank, by index, if the member keeps to their last four weeks of done, joker and
- * missed days. Null for a rank more than two years off at that pace.
+ * missed days. Past the days that are played out, XP goes on at the rate of the last of them. Null for
+ * a rank more than two years off.
  */
 export function rankDates(today: Today): (IsoDate | null)[] {
-  let { tally } = today;
-  const future = project(today, tally.recent.length > 0 ? tally.recent : ['completed']);
-  while (tally.promotions.length < RANKS.length - 1) {
-    const next = future.next();
-    if (next.done) break;
-    tally = next.value;
+  const { recent, startedOn } = today.tally;
+  const totals: number[] = [];
+  let last = today.tally;
+  for (const tally of project(today, recent.length > 0 ? recent : ['completed'])) {
+    if (last.promotions.length === RANKS.length - 1) break;
+    totals.push((last = tally).totalXp);
   }
-  return RANKS.map((_, index) =>
-    index === 0 ? tally.startedOn : (tally.promotions[index - 1]?.date ?? null),
-  );
+  const xpPerDay = (last.totalXp - (totals.at(-1 - SETTLED_DAYS) ?? 0)) / SETTLED_DAYS;
+  const reached = [startedOn, ...last.promotions.map(({ date }) => date)];
+  return RANKS.map(({ xp }, index) => {
+    const days = Math.ceil((xp - last.totalXp) / xpPerDay);
+    return reached[index] ?? (PLAYED_DAYS + days <= HORIZON_DAYS ? shiftDate(last.date, days) : null);
+  });
 }

@@ -1,0 +1,21 @@
+import { spawn } from 'node:child_process';
+
+import { readSettings } from '@/server/settings';
+
+/** Runs the backend beside Expo's development server. Arguments go to `expo start`; when either ends, both do. */
+const { port } = readSettings(process.env);
+const env = { EXPO_PUBLIC_API_URL: `http://localhost:${port}`, ...process.env };
+
+const children = [
+  spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], { stdio: ['ignore', 'inherit', 'inherit'] }),
+  spawn('expo', ['start', ...process.argv.slice(2)], { stdio: 'inherit', env }),
+];
+
+const stop = () => children.forEach((child) => child.kill());
+process.on('SIGINT', stop).on('SIGTERM', stop);
+for (const child of children) {
+  child.on('exit', (code) => {
+    process.exitCode ||= code ?? 0;
+    stop();
+  });
+}
