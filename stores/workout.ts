@@ -83,7 +83,12 @@ export function createWorkout({ mission, extra, training, createCounter, newId }
     if (extra) return { count: bout.totals.count, target: null, targets: shown, saveError };
     const current = targets.find(({ exerciseId }) => exerciseId === bout.totals.exerciseId);
     const same = targets.every((target, index) => shallow(target, shown[index]));
-    return { count: current?.done ?? 0, target: current?.target ?? 0, targets: same ? shown : targets, saveError };
+    return {
+      count: current?.done ?? 0,
+      target: current?.target ?? 0,
+      targets: same ? shown : targets,
+      saveError,
+    };
   }
 
   function set(change: Partial<WorkoutState>) {
@@ -149,7 +154,10 @@ export function createWorkout({ mission, extra, training, createCounter, newId }
 
     const { phase, hint, cueMs, count, frameIntervalMs } = reading;
     const size = { width: pose.width, height: pose.height };
-    const change: Partial<WorkoutState> = { frameIntervalMs, picture: shallow(picture, size) ? picture : size };
+    const change: Partial<WorkoutState> = {
+      frameIntervalMs,
+      picture: shallow(picture, size) ? picture : size,
+    };
     if (stage !== 'met') {
       const started = count > 0 || (phase === 'counting' && bout.totals.durationSec >= MIN_SETUP_SEC);
       change.stage = started ? 'counting' : stage;

@@ -18,7 +18,15 @@ const TICK_MS = Platform.OS === 'ios' ? 1e3 : 1e-6;
 /** Frames that arrive while the model runs are meant to be dropped; without a listener each is logged. */
 const onFrameDropped = () => undefined;
 
-export function PoseCamera({ facing, active, fit, intervalMs, onPose, onFailure, onRotation }: PoseCameraProps) {
+export function PoseCamera({
+  facing,
+  active,
+  fit,
+  intervalMs,
+  onPose,
+  onFailure,
+  onRotation,
+}: PoseCameraProps) {
   const model = usePoseModel(loadModel, onFailure);
   const { resizer, error } = useResizer({
     width: FRAME_SIDE_PX,

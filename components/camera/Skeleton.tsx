@@ -22,7 +22,8 @@ export function Skeleton({ onFrame, projection, view, tone }: Props) {
   const palette = usePalette();
   const paths = useSharedValue(NO_SKELETON);
   useEffect(
-    () => onFrame(({ points }, { trackedJoints }) => paths.set(skeletonPaths(points, trackedJoints, projection))),
+    () =>
+      onFrame(({ points }, { trackedJoints }) => paths.set(skeletonPaths(points, trackedJoints, projection))),
     [onFrame, paths, projection],
   );
   return (

@@ -15,12 +15,14 @@ export interface Projection extends Size {
 
 /** A 4:3 picture on the tallest phones keeps 57%. A laptop's webcam in an upright window would keep a third. */
 const MIN_VISIBLE_SHARE = 0.55;
+const MIN_BODY_SHARE = 0.8;
 
-/** Fills the view, unless that would hide too much of what the camera sees. */
-export function project(picture: Size, view: Size): Projection {
+/** Fills the view, unless that would hide too much of the picture, or cut across a body that lies `along` it. */
+export function project(picture: Size, view: Size, along: keyof Size): Projection {
   const scales = [view.width / picture.width, view.height / picture.height];
   const [contain, cover] = [Math.min(...scales), Math.max(...scales)];
-  const fit = contain / cover < MIN_VISIBLE_SHARE ? 'contain' : 'cover';
+  const cutsBody = view[along] / (picture[along] * cover) < MIN_BODY_SHARE;
+  const fit = cutsBody || contain / cover < MIN_VISIBLE_SHARE ? 'contain' : 'cover';
   const scale = fit === 'cover' ? cover : contain;
   const [width, height] = [picture.width * scale, picture.height * scale];
   return { fit, scale, width, height, left: (view.width - width) / 2, top: (view.height - height) / 2 };

@@ -13,7 +13,9 @@ import { useToday } from './use-today';
 /** Today's mission, or an extra session, for as long as the screen lives. Leaving the app or the screen pauses it. */
 export function useWorkout(extra: ExerciseId | null): Workout {
   const { mission } = useToday();
-  const [workout] = useState(() => createWorkout({ mission, extra, training, createCounter, newId: randomUUID }));
+  const [workout] = useState(() =>
+    createWorkout({ mission, extra, training, createCounter, newId: randomUUID }),
+  );
   useEffect(() => workout.open(), [workout]);
   useFocusEffect(
     useCallback(() => {

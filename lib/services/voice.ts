@@ -18,13 +18,15 @@ const isNovelty = ({ identifier }: Speech.Voice): boolean => /speech\.synthesis|
 
 /** An ordinary English voice that needs no network, in the device's own accent if there is one. */
 export function chooseVoice(voices: Speech.Voice[], locale: string): Speech.Voice | undefined {
-  const usable = voices.filter((voice) => /^en\b/i.test(voice.language) && isOnDevice(voice) && !isNovelty(voice));
+  const usable = voices.filter(
+    (voice) => /^en\b/i.test(voice.language) && isOnDevice(voice) && !isNovelty(voice),
+  );
   const speaking = (language: string) => usable.find((voice) => voice.language === language);
   return speaking(locale) ?? speaking('en-US') ?? usable[0];
 }
 
-/** Silent on a device with no such voice. */
-export function createVoice(): Voice {
+/** Silent while muted, and on a device with no such voice. */
+export function createVoice(isMuted: () => boolean): Voice {
   const chosen = Speech.getAvailableVoicesAsync().then(
     (voices) => chooseVoice(voices, Intl.DateTimeFormat().resolvedOptions().locale),
     () => undefined,
@@ -35,9 +37,13 @@ export function createVoice(): Voice {
   function sayNext(text: string) {
     const ownTurn = turn;
     void chosen.then((voice) => {
-      if (!voice || ownTurn !== turn) return;
+      if (!voice || ownTurn !== turn || isMuted()) return;
       // In its own audio session iOS lowers the member's music instead of stopping it.
-      Speech.speak(text, { voice: voice.identifier, language: voice.language, useApplicationAudioSession: false });
+      Speech.speak(text, {
+        voice: voice.identifier,
+        language: voice.language,
+        useApplicationAudioSession: false,
+      });
     });
   }
 

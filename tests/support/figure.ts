@@ -1,4 +1,12 @@
-import { between, HEAD_RADIUS, mix, shift, symmetric, type Body, type Point } from '@/components/workout/figure/body';
+import {
+  between,
+  HEAD_RADIUS,
+  mix,
+  shift,
+  symmetric,
+  type Body,
+  type Point,
+} from '@/components/workout/figure/body';
 import { MOVEMENTS } from '@/components/workout/figure/movements';
 import type { ExerciseId } from '@/types/exercise';
 
@@ -41,14 +49,25 @@ const LYING: ExerciseId[] = ['pushup', 'plank', 'crunch', 'mountain_climber'];
 
 /** Where a point of the body lies in the picture. */
 export function placement(exerciseId: ExerciseId, { width, height }: Picture) {
-  const [across, up] = LYING.includes(exerciseId) ? [115, 80] : exerciseId === 'breathing' ? [75, 80] : [105, 135];
+  const [across, up] = LYING.includes(exerciseId)
+    ? [115, 80]
+    : exerciseId === 'breathing'
+      ? [75, 80]
+      : [105, 135];
   const scale = Math.min(width / across, height / up);
   const floorY = height * (LYING.includes(exerciseId) ? 0.68 : 0.91);
   return { scale, floorY, at: ([x, y]: Point): Point => [width / 2 + x * scale, floorY + y * scale] };
 }
 
 export function emptyRoom({ width, height }: Picture, floorY = height * 0.91): Stroke[] {
-  const band = (top: number, color: Color): Stroke => [-height, top + height, width + height, top + height, 2 * height, color];
+  const band = (top: number, color: Color): Stroke => [
+    -height,
+    top + height,
+    width + height,
+    top + height,
+    2 * height,
+    color,
+  ];
   return [band(-10, WALL), band(floorY - height * 0.08, FLOOR)];
 }
 
@@ -114,8 +133,14 @@ export function paint(strokes: Stroke[], { width, height }: Picture): Uint8Array
     const radius = thickness / 2;
     const [dx, dy] = [x2 - x1, y2 - y1];
     const lengthSquared = dx * dx + dy * dy || 1;
-    const [left, right] = [Math.max(0, Math.floor(Math.min(x1, x2) - radius)), Math.min(width - 1, Math.max(x1, x2) + radius + 1)];
-    const [top, bottom] = [Math.max(0, Math.floor(Math.min(y1, y2) - radius)), Math.min(height - 1, Math.max(y1, y2) + radius + 1)];
+    const [left, right] = [
+      Math.max(0, Math.floor(Math.min(x1, x2) - radius)),
+      Math.min(width - 1, Math.max(x1, x2) + radius + 1),
+    ];
+    const [top, bottom] = [
+      Math.max(0, Math.floor(Math.min(y1, y2) - radius)),
+      Math.min(height - 1, Math.max(y1, y2) + radius + 1),
+    ];
     for (let y = top; y <= bottom; y++) {
       for (let x = left; x <= right; x++) {
         const along = Math.max(0, Math.min(1, ((x - x1) * dx + (y - y1) * dy) / lengthSquared));
@@ -123,7 +148,8 @@ export function paint(strokes: Stroke[], { width, height }: Picture): Uint8Array
         const cover = Math.min(1, radius + 0.5 - Math.sqrt(offX * offX + offY * offY));
         if (cover <= 0) continue;
         const at = (y * width + x) * 3;
-        for (let channel = 0; channel < 3; channel++) pixels[at + channel] += (color[channel] - pixels[at + channel]) * cover;
+        for (let channel = 0; channel < 3; channel++)
+          pixels[at + channel] += (color[channel] - pixels[at + channel]) * cover;
       }
     }
   }

@@ -33,7 +33,8 @@ const swing = (share: number): number => {
 };
 
 /** How far each side has gone, in a movement that takes the sides in turn. */
-const inTurn = (share: number): [number, number] => (share < 0.5 ? [swing(share * 2), 0] : [0, swing(share * 2)]);
+const inTurn = (share: number): [number, number] =>
+  share < 0.5 ? [swing(share * 2), 0] : [0, swing(share * 2)];
 
 const straightArm = (shoulder: Point, degrees: number): Limb => [
   shoulder,
@@ -42,7 +43,10 @@ const straightArm = (shoulder: Point, degrees: number): Limb => [
 ];
 
 /** A leg whose knee bends forward, with its foot flat. */
-const standingLeg = (hip: Point, ankle: Point): Limb => [...reach(hip, ankle, LEG_BONE, -1), shift(ankle, 7, 1)];
+const standingLeg = (hip: Point, ankle: Point): Limb => [
+  ...reach(hip, ankle, LEG_BONE, -1),
+  shift(ankle, 7, 1),
+];
 
 /** A leg whose knee bends toward the floor, on its toes. */
 const proneLeg = (hip: Point, ankle: Point): Limb => [...reach(hip, ankle, LEG_BONE, -1), shift(ankle, 2, 6)];
@@ -87,16 +91,12 @@ function jumpingJack(share: number): Body {
 
 function breathing(share: number): Body {
   const rise = 4 * cueLevel(share * CUE_MS);
-  return symmetric(
-    [0, -52 - rise / 2],
-    reach([11, -39 - rise], [22, -12], ARM_BONE - 1, -1),
-    [
-      [6, -9],
-      [26, -7],
-      [4, -3],
-      [-2, -2],
-    ],
-  );
+  return symmetric([0, -52 - rise / 2], reach([11, -39 - rise], [22, -12], ARM_BONE - 1, -1), [
+    [6, -9],
+    [26, -7],
+    [4, -3],
+    [-2, -2],
+  ]);
 }
 
 function crunch(share: number): Body {
@@ -119,7 +119,11 @@ function mountainClimber(share: number): Body {
   const hip = shift(level, 0, -3);
   const leg = (drive: number): Limb => {
     const knee = toward(hip, mix(246, 128, drive), LEG_BONE);
-    const ankle = toward(knee, mix(246, 268, Math.sin((drive * Math.PI) / 2)) + 22 * Math.sin(drive * Math.PI), LEG_BONE);
+    const ankle = toward(
+      knee,
+      mix(246, 268, Math.sin((drive * Math.PI) / 2)) + 22 * Math.sin(drive * Math.PI),
+      LEG_BONE,
+    );
     return [hip, knee, ankle, shift(ankle, 2, 6)];
   };
   const [near, far] = inTurn(share);
@@ -137,7 +141,8 @@ function shadowBoxing(share: number): Body {
   const [near, far] = inTurn(share);
   const hip: Point = [-8, -48];
   const shoulder = toward(hip, 5 + 5 * (near + far), TORSO);
-  const arm = (punch: number) => reach(shoulder, shift(shoulder, mix(12, 33.8, punch), mix(-4, -2, punch)), ARM_BONE, 1);
+  const arm = (punch: number) =>
+    reach(shoulder, shift(shoulder, mix(12, 33.8, punch), mix(-4, -2, punch)), ARM_BONE, 1);
   return sideOn(toward(shoulder, 10, NECK), arm(near), standingLeg(hip, [-22, -3]), {
     arm: arm(Math.max(far, 0.15)),
     leg: standingLeg(hip, [6, -3]),

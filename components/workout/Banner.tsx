@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+
+import { EXERCISES } from '@/lib/rules/exercises';
+import { isMet } from '@/lib/rules/program';
+import type { WorkoutState } from '@/stores/workout';
+
+import { hintText } from './coaching';
+import { FarText } from './FarText';
+
+const TONES = {
+  plain: { box: 'bg-black/75', text: 'text-white' },
+  warning: { box: 'bg-warning', text: 'text-black' },
+  success: { box: 'bg-success', text: 'text-black' },
+};
+
+interface Message {
+  tone: keyof typeof TONES;
+  title: string;
+  detail?: string;
+}
+
+function messageFor({ exerciseId, stage, hint, away, targets, picture }: WorkoutState): Message | null {
+  if (stage === 'met') {
+    const next = targets.find((target) => !isMet(target));
+    return { tone: 'success', title: 'Done', detail: next && `Next: ${EXERCISES[next.exerciseId].name}` };
+  }
+  if (!picture) return { tone: 'plain', title: 'Starting the camera…' };
+  const title = hint && hintText(exerciseId, hint);
+  if (stage === 'setup') {
+    return title ? { tone: 'plain', title, detail: 'Counting starts by itself' } : null;
+  }
+  if (away)
+    return { tone: 'warning', title: title ?? hintText(exerciseId, 'step_in'), detail: 'Counting paused' };
+  return title ? { tone: 'warning', title } : null;
+}
+
+/** The one thing that the member should read now, if any. */
+export function Banner({ state }: { state: WorkoutState }) {
+  const message = messageFor(state);
+  if (!message) return null;
+  const { box, text } = TONES[message.tone];
+  return (
+    <View accessible role="alert" className={`max-w-full self-center rounded-2xl px-[20px] py-[10px] ${box}`}>
+      <FarText size={message.tone === 'plain' ? 28 : 36} className={`text-center ${text}`}>
+        {message.title}
+      </FarText>
+      {message.detail !== undefined && (
+        <FarText size={20} className={`text-center font-semibold ${text}`}>
+          {message.detail}
+        </FarText>
+      )}
+    </View>
+  );
+}

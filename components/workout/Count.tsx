@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { EXERCISES, unitOf } from '@/lib/rules/exercises';
+import type { WorkoutState } from '@/stores/workout';
+
+import { FarText } from './FarText';
+
+interface Props extends Pick<WorkoutState, 'exerciseId' | 'count' | 'target'> {
+  /** The height of the digits, if there is room. */
+  size: number;
+  width: number;
+}
+
+const DIGIT_WIDTH = 0.7;
+const ASIDE_WIDTH = 110;
+
+export function Count({ exerciseId, count, target, size, width }: Props) {
+  const digits = String(target ?? count).length;
+  const unit = unitOf(exerciseId, target ?? count);
+  const met = count === target;
+  return (
+    <View className="gap-1" style={{ width }}>
+      <View
+        accessible
+        role="status"
+        aria-label={target === null ? `${count} ${unit}` : `${count} of ${target} ${unit}`}
+        className="flex-row items-end justify-center gap-[10px]"
+      >
+        <FarText
+          size={Math.min(size, (width - ASIDE_WIDTH) / (digits * DIGIT_WIDTH))}
+          className={met ? 'text-success-ink' : undefined}
+        >
+          {count}
+        </FarText>
+        <View className="pb-[18px]">
+          {target !== null && <FarText size={38}>/{target}</FarText>}
+          <FarText size={20} className="font-semibold">
+            {unit}
+          </FarText>
+        </View>
+      </View>
+      {target !== null && (
+        <ProgressBar label={`${EXERCISES[exerciseId].name} done`} value={count} max={target} />
+      )}
+    </View>
+  );
+}

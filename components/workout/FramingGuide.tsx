@@ -1,0 +1,56 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+
+import { classes } from '@/lib/theme/classes';
+import type { ExerciseId } from '@/types/exercise';
+
+import { drawMovement, STROKE_WIDTHS } from './figure/drawing';
+
+const CORNERS = [
+  'left-0 top-0 rounded-tl-2xl border-l-4 border-t-4',
+  'right-0 top-0 rounded-tr-2xl border-r-4 border-t-4',
+  'bottom-0 left-0 rounded-bl-2xl border-b-4 border-l-4',
+  'bottom-0 right-0 rounded-br-2xl border-b-4 border-r-4',
+];
+
+interface Props {
+  exerciseId: ExerciseId;
+  /** `empty` shows the start pose to step into; `ready` turns the corners green. */
+  state: 'empty' | 'adjusting' | 'ready';
+}
+
+/** Corners that show how much of the picture to fill. */
+export function FramingGuide({ exerciseId, state }: Props) {
+  const { frames, box } = useMemo(() => drawMovement(exerciseId), [exerciseId]);
+  return (
+    <View
+      aria-hidden
+      testID="framing-guide"
+      className={classes(
+        'absolute inset-0 rounded-2xl p-[16px] pt-[100px]',
+        state === 'empty' && 'bg-black/40',
+      )}
+    >
+      {state === 'empty' && (
+        <Svg width="100%" height="100%" viewBox={`${box.left} ${box.top} ${box.width} ${box.height}`}>
+          <G opacity={0.4} fill="none" stroke="white" strokeLinecap="round" strokeLinejoin="round">
+            {(['far', 'torso', 'head', 'near'] as const).map((layer) => (
+              <Path key={layer} d={frames[0]![layer]} strokeWidth={STROKE_WIDTHS[layer]} />
+            ))}
+          </G>
+        </Svg>
+      )}
+      {CORNERS.map((corner) => (
+        <View
+          key={corner}
+          className={classes(
+            'absolute h-[40px] w-[40px]',
+            corner,
+            state === 'ready' ? 'border-success' : 'border-white',
+          )}
+        />
+      ))}
+    </View>
+  );
+}
