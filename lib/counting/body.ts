@@ -26,6 +26,7 @@ export type Side = Record<Part, Joint>;
 export interface Body extends Side {
   timeMs: number;
   sides: readonly [Side, Side];
+  nose: Joint;
   pictureWidthPx: number;
   torsoPx: number;
   shouldersPx: number;
@@ -83,6 +84,7 @@ export function readBody({ points, width }: Pose, timeMs: number, tracked: reado
   return Object.assign(middle, {
     timeMs,
     sides,
+    nose: jointAt(points, JOINT.nose),
     pictureWidthPx: width,
     torsoPx,
     shouldersPx,

@@ -8,10 +8,12 @@ import { Swing } from './swing';
 const RESTING_DEPTH = 0.1;
 /** From this depth a movement is an attempt, and the member is told why it did not count. */
 const ATTEMPT_DEPTH = 0.45;
-/** A change of direction this large is no jitter. */
-const REVERSAL_DEPTH = 0.5;
 const POSTURE_GRACE_MS = 300;
 const UNREAD_GRACE_MS = 2000;
+/** Passing through the start pose between reps takes less than this. */
+const SETTLED_MS = 500;
+/** This long in the start pose but off the resting level, the member has shifted rather than begun a rep. */
+const LINGER_MS = 2000;
 const SET_GAP_MS = 3000;
 const STUCK_MS = 6000;
 
@@ -21,8 +23,7 @@ export class RepTracker implements Tracker {
   private previous: Body | null = null;
   private level = 0;
   private offPostureMs = 0;
-  /** The least depth since the swing's peak. */
-  private retreatDepth = 0;
+  private inStartMs = 0;
   private countedAtMs = -Infinity;
 
   constructor(private readonly rule: RepRule) {}
@@ -34,16 +35,20 @@ export class RepTracker implements Tracker {
 
   step(body: Body | null, isFramed: boolean, timeMs: number): Step {
     if (this.previous && timeMs - this.previous.timeMs > UNREAD_GRACE_MS) this.interrupt();
-    const measured = body && this.rule.level(body, this.previous ?? body);
-    if (!body || measured === null || !Number.isFinite(measured)) return this.report();
+    if (!body) return this.report();
+    const measured = this.rule.level(body);
+    if (!Number.isFinite(measured)) return this.report();
     const elapsedMs = timeMs - (this.previous ?? body).timeMs;
+    if (this.swing?.isDropout(this.level, measured, elapsedMs)) return this.report();
     this.previous = body;
 
     const offPosture = objection(this.rule.posture, body);
     const offStart = offPosture ?? objection(this.rule.start, body);
     this.offPostureMs = offPosture ? this.offPostureMs + elapsedMs : 0;
     if (this.offPostureMs > POSTURE_GRACE_MS) this.interrupt();
-    if (this.swing && !offStart && this.rule.hasWalked?.(this.swing.start, body)) this.swing = null;
+    this.inStartMs = offStart ? 0 : this.inStartMs + elapsedMs;
+    if (this.swing && this.inStartMs > SETTLED_MS && this.rule.hasWalked?.(this.swing.start, body))
+      this.swing = null;
     if (!this.swing) {
       if (!offStart && isFramed) this.begin(body, measured);
       return this.report({ problem: offStart });
@@ -63,7 +68,6 @@ export class RepTracker implements Tracker {
   private begin(body: Body, level: number): void {
     this.level = level;
     this.swing = new Swing(this.rule, body, level);
-    this.swing.add(body, level, false);
   }
 
   private follow(swing: Swing, measured: number, elapsedMs: number): void {
@@ -77,13 +81,15 @@ export class RepTracker implements Tracker {
   private settle(swing: Swing, body: Body, elapsedMs: number): void {
     const depth = swing.depthOf(this.level);
     const isAtRest = depth < RESTING_DEPTH && swing.peakDepth < ATTEMPT_DEPTH;
-    swing.rest +=
-      (this.level - swing.rest) * (isAtRest && depth < 0 ? 1 : easing(elapsedMs, this.rule.restFadeMs));
+    const isLingering = body.timeMs - swing.start.timeMs > LINGER_MS;
+    if (isAtRest && depth < 0) swing.rest = this.level;
+    else if (isAtRest || isLingering)
+      swing.rest += (this.level - swing.rest) * easing(elapsedMs, this.rule.restFadeMs);
     if (isAtRest) swing.restartAt(body, this.level);
   }
 
   private advance(swing: Swing, body: Body, isInStart: boolean): Partial<Step> {
-    const { hints, returnShare, countsOutward } = this.rule;
+    const { hints, returnShare, opening } = this.rule;
     const depth = swing.depthOf(this.level);
     const { peakDepth } = swing;
     const isInSet = swing.start.timeMs - this.countedAtMs < SET_GAP_MS;
@@ -94,23 +100,19 @@ export class RepTracker implements Tracker {
       const refusal = peakDepth < 1 ? hints.tooShallow : this.judge(swing, body, isInSet);
       return refusal ? { refusal } : this.count(swing, body);
     }
-    if (countsOutward && isInSet && depth >= 1 && !swing.isCounted && !this.judge(swing, body, isInSet)) {
+    if (opening && isInSet && depth >= 1 && !swing.isCounted && !this.judge(swing, body, isInSet)) {
       return this.count(swing, body);
     }
 
-    const wentBackDown =
-      peakDepth >= 1 &&
-      depth - this.retreatDepth > REVERSAL_DEPTH &&
-      this.retreatDepth < peakDepth - REVERSAL_DEPTH;
-    this.retreatDepth = depth >= peakDepth || wentBackDown ? depth : Math.min(this.retreatDepth, depth);
-    if (wentBackDown) return { refusal: hints.notReturned };
+    if (swing.turnsBackAt(this.level) && !swing.isCounted) return { refusal: hints.notReturned };
     return { problem: !isInStart && body.timeMs - swing.start.timeMs > STUCK_MS ? 'start_pose' : null };
   }
 
   private judge(swing: Swing, end: Body, isInSet: boolean): Problem | null {
     if (!swing.wasFramed) return 'move_back';
     if (swing.bestConfidence < COUNTING_CONFIDENCE) return 'unsure';
-    return objection(this.rule.movement, swing.toRep(end, isInSet));
+    const rep = swing.toRep(end);
+    return objection(this.rule.movement, rep) ?? (isInSet ? null : objection(this.rule.opening ?? [], rep));
   }
 
   private count(swing: Swing, body: Body): Partial<Step> {

@@ -19,16 +19,14 @@ export interface Rep {
   peak: readonly Body[];
   end: Body;
   frames: readonly Body[];
-  /** Another rep counted just before this one. */
-  isInSet: boolean;
 }
 
 export interface RepRule extends Seeing {
   kind: 'reps';
   /** The pose that a rep starts from and returns to. */
   start: readonly Gate<Body>[];
-  /** The tracked quantity, in any unit. Null skips a frame that the model clearly got wrong. */
-  level(body: Body, previous: Body): number | null;
+  /** The tracked quantity, in any unit. */
+  level(body: Body): number;
   /** 0 at the member's own resting level, 1 at the down threshold. */
   depth(level: number, rest: number): number;
   /** The up threshold, as a share of the depth that the rep reached. */
@@ -40,10 +38,13 @@ export interface RepRule extends Seeing {
   restFadeMs: number;
   /** For a level in pixels: the member has changed their distance, so it must be learnt again. */
   hasWalked?(start: Body, body: Body): boolean;
-  /** Within a set, count on the way out: a punch or a knee drive is done when it lands. */
-  countsOutward?: true;
   /** What tells this movement from others that move the same joint. */
   movement: readonly Gate<Rep>[];
+  /**
+   * For quick, repeated movements. The first of a set is judged on its return, by these gates too. The rest
+   * count as they land, since there may be only a frame or two of each.
+   */
+  opening?: readonly Gate<Rep>[];
   hints: { tooShallow: Hint; notReturned: Hint };
 }
 

@@ -1,6 +1,7 @@
 import type { Pose } from '@/types/pose';
 
 import { FRAME_SIDE_PX, letterbox, type LetterboxedFrame } from './frame';
+import { calmGrain } from './grain';
 import { JOINT, JOINT_COUNT } from './joints';
 
 export const INPUT_SIDE_PX = 192;
@@ -16,7 +17,7 @@ export interface Crop {
 /** The crop to start from, and to search with when nobody is seen. */
 export const WHOLE_FRAME: Crop = { left: 0, top: 0, side: FRAME_SIDE_PX };
 
-/** Fills `input` (`INPUT_BYTES` of RGB) with the crop, nearest-neighbour, black where it overhangs. */
+/** Fills `input` (`INPUT_BYTES` of RGB) with the crop: nearest-neighbour, padded with black, less its grain. */
 export function fillInput(input: Uint8Array, frame: LetterboxedFrame, crop: Crop): void {
   'worklet';
   const { pixels, channels } = frame;
@@ -43,6 +44,7 @@ export function fillInput(input: Uint8Array, frame: LetterboxedFrame, crop: Crop
       input[to++] = pixels[from + 2]!;
     }
   }
+  calmGrain(input, INPUT_SIDE_PX * 3);
 }
 
 const MIN_SCORE = 0.2;

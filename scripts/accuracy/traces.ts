@@ -1,18 +1,21 @@
-import { fork } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 
 import type { Pose } from '@/types/pose';
 
+import { showProgress } from '../terminal';
 import type { Sampling } from '../video/frames';
 import { MODEL_FILE } from '../video/model';
-
-export interface TraceJob {
-  file: string;
-  sampling: Sampling;
-  cacheFile: string;
-}
+import { trackVideos } from '../video/pool';
 
 const ROOT = path.join(__dirname, '../..');
 const CACHE_DIR = path.join(ROOT, '.cache/traces');
@@ -22,52 +25,48 @@ const digest = (parts: (string | Buffer)[]) =>
 
 /** Everything between a video and its poses. A change to any of it retires the cached traces. */
 function pipelineDigest(): string {
-  const sources = ['lib/pose', 'scripts/video'].flatMap((dir) =>
-    readdirSync(path.join(ROOT, dir)).map((name) => path.join(ROOT, dir, name)),
+  const sources = [
+    ...readdirSync(path.join(ROOT, 'lib/pose')).map((name) => `lib/pose/${name}`),
+    ...['frames', 'model', 'poses'].map((name) => `scripts/video/${name}.ts`),
+  ];
+  return digest(
+    [MODEL_FILE, ...sources.map((name) => path.join(ROOT, name))].map((file) => readFileSync(file)),
   );
-  return digest([MODEL_FILE, ...sources].map((file) => readFileSync(file)));
 }
 
-async function workThrough(queue: TraceJob[], onDone: () => void): Promise<void> {
-  const worker = fork(path.join(__dirname, 'trace-worker.ts'));
-  try {
-    await new Promise<void>((resolve, reject) => {
-      const sendNext = () => (queue.length > 0 ? worker.send(queue.pop()!) : resolve());
-      worker.on('exit', (code) => reject(new Error(`the model's process ended with code ${code}`)));
-      worker.on('message', ({ error }: { error?: string }) => {
-        if (error) return reject(new Error(error));
-        onDone();
-        sendNext();
-      });
-      sendNext();
-    });
-  } finally {
-    queue.length = 0;
-    worker.kill();
-  }
+/** Renaming is atomic, so an interrupted run leaves no half trace behind. */
+function save(cacheFile: string, poses: Pose[]): void {
+  const draft = `${cacheFile}.${process.pid}`;
+  writeFileSync(draft, JSON.stringify(poses));
+  renameSync(draft, cacheFile);
 }
 
 /** The poses in each file. The model runs, in `jobs` processes, only on files that it has not seen. */
-export async function loadTraces(
-  files: string[],
-  sampling: Sampling,
-  jobs: number,
-  onProgress: (done: number, total: number) => void = () => {},
-): Promise<Pose[][]> {
+export async function loadTraces(files: string[], sampling: Sampling, jobs: number): Promise<Pose[][]> {
   mkdirSync(CACHE_DIR, { recursive: true });
   const pipeline = pipelineDigest();
-  const all = files.map((file): TraceJob => {
-    if (!existsSync(file)) throw new Error(`${file}: no such file`);
+  const all = files.map((file) => {
+    if (!statSync(file, { throwIfNoEntry: false })?.isFile()) throw new Error(`${file}: no such file`);
     const key = digest([pipeline, JSON.stringify(sampling), readFileSync(file)]);
     return { file, sampling, cacheFile: path.join(CACHE_DIR, `${key}.json`) };
   });
   // The largest go first, so that no process is left with a long clip at the end.
-  const queue = all
+  const missing = all
     .filter(({ cacheFile }) => !existsSync(cacheFile))
-    .sort((a, b) => statSync(a.file).size - statSync(b.file).size);
-  const total = queue.length;
+    .sort((a, b) => statSync(b.file).size - statSync(a.file).size);
+
   let done = 0;
-  const onDone = () => onProgress(++done, total);
-  await Promise.all(Array.from({ length: Math.min(jobs, total) }, () => workThrough(queue, onDone)));
+  const outcomes = trackVideos(missing, jobs, () =>
+    showProgress(`${done} of ${missing.length} clips tracked`),
+  );
+  await Promise.all(
+    missing.map(async ({ file, cacheFile }, i) => {
+      const outcome = await outcomes[i]!;
+      if ('error' in outcome) throw new Error(`${file}: ${outcome.error}`);
+      save(cacheFile, outcome.poses);
+      done++;
+    }),
+  );
+  showProgress('');
   return all.map(({ cacheFile }) => JSON.parse(readFileSync(cacheFile, 'utf8')) as Pose[]);
 }

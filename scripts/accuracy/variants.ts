@@ -5,7 +5,7 @@ export const VARIANTS = {
   plain: { fps: 15 },
   mirrored: { fps: 15, filter: 'hflip' },
   dimmed: { fps: 15, filter: 'format=rgb24,lutrgb=r=val*0.4:g=val*0.4:b=val*0.4' },
-  noisy: { fps: 15, filter: 'format=yuv444p,noise=alls=12:allf=t:all_seed=1' },
+  noisy: { fps: 15, filter: 'noise=alls=12:allf=t:all_seed=1' },
   tilted: { fps: 15, filter: 'rotate=5*PI/180' },
   '10fps': { fps: 10 },
 } satisfies Record<string, Sampling>;

@@ -7,7 +7,7 @@ import { FRAME_SIDE_PX, type LetterboxedFrame } from '@/lib/pose';
 
 export interface Sampling {
   fps: number;
-  /** An ffmpeg filter for the scaled, upright picture. */
+  /** An ffmpeg filter for the upright picture, applied before it is scaled. */
   filter?: string;
 }
 
@@ -23,7 +23,7 @@ const CONTAINERS =
 
 function ffmpegArguments(file: string, { fps, filter = 'null' }: Sampling): string[] {
   const fit = (share: string) => `'max(1,round(${FRAME_SIDE_PX}*min(1,${share})))'`;
-  const filters = `fps=${fps},scale=${fit('dar')}:${fit('1/dar')}:flags=bilinear,${filter}`;
+  const filters = `fps=${fps},${filter},scale=${fit('dar')}:${fit('1/dar')}:flags=bilinear`;
   return [
     ...['-nostdin', '-v', 'error', '-threads', '1', '-filter_threads', '1'],
     ...['-protocol_whitelist', 'file', '-format_whitelist', CONTAINERS, '-i', `file:${path.resolve(file)}`],

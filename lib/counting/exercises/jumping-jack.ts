@@ -1,8 +1,8 @@
 import { breadth, seenSides, SEEN_SCORE, type Body, type Side } from '../body';
 import { elevationDeg } from '../geometry';
-import { least, most, range } from '../maths';
+import { least, most } from '../maths';
 import type { Rep, RepRule } from '../rule';
-import { atPeak, hipHeight, humanPace, stance, upright, wholeBody } from './measures';
+import { atPeak, hipHeight, humanPace, notEndOn, stance, upright, wholeBody } from './measures';
 
 const OPEN_DEG = 110;
 const MIN_SWEEP_DEG = 50;
@@ -38,6 +38,7 @@ export const jumpingJack: RepRule = {
   framed: wholeBody,
   posture: [
     upright(60),
+    notEndOn,
     { name: 'the member stands', measure: (body) => hipHeight(body) / body.torsoPx, min: 0.85 },
   ],
   start: [{ name: 'the arms are down', measure: lowerArmDeg, max: 65 }],
@@ -54,12 +55,12 @@ export const jumpingJack: RepRule = {
       name: 'it is two hops',
       unless: (rep) => !isSideOn(rep),
       measure: landing,
-      min: 0.06,
+      min: 0.05,
       hint: 'face_camera',
     },
     {
       name: 'the legs stay long, unlike a squat or a lunge',
-      measure: ({ frames }) => range(frames, hipHeight) / most(frames, hipHeight),
+      measure: (rep) => 1 - atPeak(rep, hipHeight) / Math.max(hipHeight(rep.start), hipHeight(rep.end)),
       max: 0.3,
     },
   ],

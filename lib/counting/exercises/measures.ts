@@ -42,6 +42,17 @@ export const upright = (minDeg: number): Gate<Body> => ({
   min: minDeg,
 });
 
+/** Lying along the line of sight can look upright, but shortens the torso. */
+export const notEndOn: Gate<Body> = { name: 'the body is not lying end-on', measure: breadth, max: 1.25 };
+
+export const legsInView: Gate<Body> = {
+  name: 'the legs are not hidden behind the torso',
+  unless: (body) => !isHeadOn(body),
+  measure: ({ shoulder, ankle, sizePx }) => across(shoulder, ankle) / sizePx,
+  min: 1.1,
+  hint: 'turn_sideways',
+};
+
 export const humanPace = (minMs: number, maxMs?: number): Gate<Rep> => ({
   name: 'it takes as long as a person needs',
   measure: durationMs,

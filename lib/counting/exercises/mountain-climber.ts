@@ -2,23 +2,29 @@ import { SEEN_SCORE, type Body, type Side } from '../body';
 import { above, aboveLine, across, angleDeg } from '../geometry';
 import { least, most } from '../maths';
 import type { RepRule } from '../rule';
-import { atPeak, isHeadOn, kneeAngleDeg, shoulderHeight, torsoElevationDeg, wholeBody } from './measures';
+import {
+  atPeak,
+  durationMs,
+  legsInView,
+  kneeAngleDeg,
+  shoulderHeight,
+  torsoElevationDeg,
+  wholeBody,
+} from './measures';
 
-const DRIVE_DEG = 42;
+const DRIVE_DEG = 46;
 const MIN_SWEEP_DEG = 25;
-const COLLAPSE_MS = 300;
 
 const thighDeg = (body: Body) => (side: Side) => angleDeg(body.shoulder, body.hip, side.knee);
 const frontThighDeg = (body: Body) => least(body.sides, thighDeg(body));
 const rearThighDeg = (body: Body) => most(body.sides, thighDeg(body));
 const rearLeg = (body: Body) => body.sides[thighDeg(body)(body.sides[0]) === rearThighDeg(body) ? 0 : 1];
-const splitDeg = ({ sides, hip }: Body) => angleDeg(sides[0].knee, hip, sides[1].knee);
+const kneeClearance = (body: Body) => aboveLine(body.knee, body.wrist, body.ankle) / shoulderHeight(body);
 
-/** The model sometimes draws both legs on one. Real legs never meet that fast while one of them keeps still. */
-function hasCollapsed(body: Body, previous: Body): boolean {
-  if (body.timeMs - previous.timeMs > COLLAPSE_MS || splitDeg(body) > 15) return false;
-  const moves = [frontThighDeg, rearThighDeg].map((thigh) => Math.abs(thigh(body) - thigh(previous)));
-  return Math.max(...moves) > 35 && Math.min(...moves) < Math.max(...moves) / 5;
+function splitDeg({ sides: [a, b] }: Body): number {
+  // From an angle the two hips are apart in the picture, which is no split.
+  const knee = { x: b.knee.x + a.hip.x - b.hip.x, y: b.knee.y + a.hip.y - b.hip.y };
+  return angleDeg(a.knee, a.hip, knee);
 }
 
 /** Tracks the angle between the thighs, which does not depend on telling left from right. */
@@ -27,12 +33,7 @@ export const mountainClimber: RepRule = {
   tracked: ['shoulder', 'hip', 'knee'],
   framed: wholeBody,
   posture: [
-    {
-      name: 'the legs can be seen',
-      measure: (body) => Number(isHeadOn(body)),
-      max: 0,
-      hint: 'turn_sideways',
-    },
+    legsInView,
     { name: 'the torso is level', measure: torsoElevationDeg, min: -35, max: 40 },
     { name: 'the arms hold the body up', measure: (body) => shoulderHeight(body) / body.torsoPx, min: 0.4 },
     {
@@ -42,22 +43,18 @@ export const mountainClimber: RepRule = {
       max: 0.2,
     },
   ],
-  start: [{ name: 'a leg is stretched back', measure: rearThighDeg, min: 100 }],
-  level: (body, previous) =>
-    body.sides.some(({ knee }) => knee.score < SEEN_SCORE / 2) || hasCollapsed(body, previous)
-      ? null
-      : splitDeg(body),
+  start: [{ name: 'a leg is stretched back', measure: rearThighDeg, min: 80 }],
+  level: splitDeg,
   depth: (level, rest) => (level - rest) / Math.max(DRIVE_DEG - rest, MIN_SWEEP_DEG),
   returnShare: 0.5,
   smoothingMs: 10,
   maxDepthPerSecond: 30,
   restFadeMs: 4000,
-  countsOutward: true,
   movement: [
     {
       name: 'a knee comes forward',
       measure: (rep) => least(rep.peak, frontThighDeg),
-      max: 120,
+      max: 135,
       hint: 'knees_further',
     },
     {
@@ -71,15 +68,35 @@ export const mountainClimber: RepRule = {
       min: 0.15,
     },
     {
-      name: 'the front knee is off the floor',
-      measure: (rep) =>
-        atPeak(
-          rep,
-          (body) =>
-            least(body.sides, ({ knee }) => aboveLine(knee, body.wrist, rearLeg(body).ankle)) /
-            shoulderHeight(body),
-        ),
-      min: -1,
+      name: 'the driving leg bends',
+      measure: (rep) => least(rep.peak, (body) => least(body.sides, kneeAngleDeg)),
+      max: 132,
+      hint: 'knees_further',
+    },
+    {
+      name: 'the shoulders stay up',
+      measure: (rep) => atPeak(rep, shoulderHeight) / shoulderHeight(rep.start),
+      min: 0.75,
+    },
+    { name: 'it is a drive, not a stretch', measure: durationMs, max: 5000 },
+    {
+      name: 'both knees are seen',
+      measure: (rep) => atPeak(rep, ({ sides }) => least(sides, ({ knee }) => knee.score)),
+      min: SEEN_SCORE,
+      hint: 'turn_sideways',
+    },
+  ],
+  opening: [
+    {
+      name: 'a set does not start by stepping back from all fours',
+      unless: ({ start }) => rearThighDeg(start) > 130,
+      measure: ({ start }) => kneeClearance(start),
+      min: 0.04,
+    },
+    {
+      name: 'nor by stepping forward to get up',
+      measure: (rep) => frontThighDeg(rep.end) - least(rep.peak, frontThighDeg),
+      min: 5,
     },
   ],
   hints: { tooShallow: 'knees_further', notReturned: 'start_pose' },

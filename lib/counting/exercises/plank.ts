@@ -2,7 +2,7 @@ import { seenSides, type Body, type Part } from '../body';
 import { above, aboveLine, elevationDeg } from '../geometry';
 import { least } from '../maths';
 import type { HoldRule } from '../rule';
-import { hipAngleDeg, isHeadOn, kneeAngleDeg, wholeBody } from './measures';
+import { hipAngleDeg, kneeAngleDeg, legsInView, wholeBody } from './measures';
 
 /** Height over the floor, which runs from the elbows or hands to the feet, as a share of the shoulders'. */
 function clearance(body: Body, part: Part): number {
@@ -15,12 +15,7 @@ export const plank: HoldRule = {
   tracked: ['shoulder', 'hip', 'ankle'],
   framed: wholeBody,
   posture: [
-    {
-      name: 'the legs can be seen',
-      measure: (body) => Number(isHeadOn(body)),
-      max: 0,
-      hint: 'turn_sideways',
-    },
+    legsInView,
     {
       name: 'the body is level',
       measure: ({ ankle, shoulder }) => elevationDeg(ankle, shoulder),
@@ -51,7 +46,7 @@ export const plank: HoldRule = {
     {
       name: 'the hips are off the floor',
       measure: (body) => clearance(body, 'hip'),
-      min: 0.45,
+      min: 0.4,
       hint: 'hips_in_line',
     },
     { name: 'the knees are off the floor', measure: (body) => clearance(body, 'knee'), min: 0.05 },

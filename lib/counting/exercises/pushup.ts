@@ -1,5 +1,5 @@
 import { seenSides, SEEN_SCORE, type Body, type Part } from '../body';
-import { above, across, distance } from '../geometry';
+import { above, aboveLine, across, distance } from '../geometry';
 import { most } from '../maths';
 import type { Rep, RepRule } from '../rule';
 import { atPeak, hipAngleDeg, humanPace, isHeadOn, shoulderHeight, sink, wholeBody } from './measures';
@@ -11,7 +11,8 @@ const ARMS: Part[] = ['shoulder', 'elbow', 'wrist'];
 const armPx = ({ shoulder, elbow, wrist }: Body) => distance(shoulder, elbow) + distance(elbow, wrist);
 /** How far the body stretches across the picture, in arm lengths. */
 const length = (body: Body) => across(body.shoulder, body.knee) / armPx(body);
-const isEndOn = (body: Body) => isHeadOn(body) || length(body) < 0.8;
+const isEndOn = (body: Body) => isHeadOn(body) || length(body) < 0.55;
+const hipsOverHands = ({ hip, wrist }: Body) => above(hip, wrist);
 const drop = (rep: Rep) => shoulderHeight(rep.start) - atPeak(rep, shoulderHeight);
 
 /** In arm lengths. Side-on, a tilted phone or a view from behind lowers the legs in the picture. */
@@ -26,7 +27,7 @@ function legsBelowHands(body: Body): number {
 /** The elbow's bend is read from the shoulders' height over the wrists, which is the same from every side. */
 export const pushup: RepRule = {
   kind: 'reps',
-  tracked: ARMS,
+  tracked: ['shoulder', 'wrist', 'hip'],
   framed: (body) => (isHeadOn(body) ? ARMS : wholeBody()),
   posture: [{ name: 'the hands are on the floor', measure: legsBelowHands, max: 0.3 }],
   start: [
@@ -36,19 +37,31 @@ export const pushup: RepRule = {
       min: 0.78,
     },
     {
+      name: 'they lift the chest well clear',
+      measure: (body) => shoulderHeight(body) / body.sizePx,
+      min: 0.5,
+    },
+    {
       name: 'the hips are off the floor',
       measure: (body) => (above(body.hip, body.wrist) + 0.15 * across(body.hip, body.wrist)) / armPx(body),
       min: 0.2,
       hint: 'hips_in_line',
     },
     { name: 'the body is in line', unless: isEndOn, measure: hipAngleDeg, min: 125, hint: 'hips_in_line' },
+    {
+      name: 'the back is not arched, as in a cobra',
+      unless: isEndOn,
+      measure: (body) => aboveLine(body.hip, body.shoulder, body.knee) / armPx(body),
+      min: -0.22,
+      hint: 'hips_in_line',
+    },
   ],
   level: shoulderHeight,
   depth: (level, rest) => (1 - level / rest) / FULL_DROP,
   returnShare: 0.4,
   smoothingMs: 30,
   maxDepthPerSecond: 12,
-  restFadeMs: 1500,
+  restFadeMs: 5000,
   movement: [
     humanPace(200, 15_000),
     {
@@ -61,7 +74,7 @@ export const pushup: RepRule = {
       measure: (rep) =>
         atPeak(rep, (body) => distance(body.shoulder, body.wrist)) /
         distance(rep.start.shoulder, rep.start.wrist),
-      max: 0.85,
+      max: 0.93,
       hint: 'go_lower',
     },
     {
@@ -75,8 +88,8 @@ export const pushup: RepRule = {
     {
       name: 'the hips go down too',
       unless: ({ start }) => isEndOn(start),
-      measure: (rep) => (sink(rep, 'hip') - sink(rep, 'knee') / 2) / drop(rep),
-      min: 0.12,
+      measure: (rep) => (hipsOverHands(rep.start) - atPeak(rep, hipsOverHands)) / drop(rep),
+      min: 0.08,
       hint: 'hips_in_line',
     },
   ],

@@ -1,14 +1,16 @@
-import { seenSides, type Body, type Side } from '../body';
+import { SEEN_SCORE, seenSides, type Body, type Side } from '../body';
 import { above, across } from '../geometry';
 import { least, most } from '../maths';
 import type { RepRule } from '../rule';
 import { atPeak, durationMs, elbowAngleDeg, sink, upperBody, upright } from './measures';
 
 /** In torsos from the shoulders. A straight arm reaches about 1.1. */
-const FULL_REACH = 0.8;
-const MIN_TRAVEL = 0.25;
+const FULL_REACH = 0.78;
+const MIN_TRAVEL = 0.2;
 
-const reach = (body: Body, { wrist }: Side) => across(wrist, body.shoulder) / body.torsoPx;
+/** From an angle one shoulder is ahead of the other, so the arm gets the better of two starting points. */
+const reach = (body: Body, { wrist, shoulder }: Side) =>
+  Math.max(across(wrist, body.shoulder), across(wrist, shoulder)) / body.torsoPx;
 const handLift = (body: Body, { wrist }: Side) => above(wrist, body.shoulder) / body.torsoPx;
 const arms = (body: Body) => body.sides.filter(({ wrist }) => wrist.score >= 0.15);
 const leadIndex = (body: Body) => (reach(body, body.sides[0]) >= reach(body, body.sides[1]) ? 0 : 1);
@@ -18,9 +20,17 @@ const guard = (body: Body) => body.sides[leadIndex(body) ? 0 : 1];
 /** Tracks whichever wrist is farther out, since the model swaps the arms as they cross. */
 export const shadowBoxing: RepRule = {
   kind: 'reps',
-  tracked: ['shoulder', 'elbow', 'wrist'],
+  tracked: ['shoulder', 'wrist', 'hip'],
   framed: upperBody,
-  posture: [upright(55)],
+  posture: [
+    upright(55),
+    {
+      name: 'the member is not sitting up from the floor',
+      unless: ({ knee }) => knee.score < SEEN_SCORE,
+      measure: ({ hip, knee, torsoPx }) => above(hip, knee) / torsoPx,
+      min: -0.15,
+    },
+  ],
   start: [
     {
       name: 'a fist is up',
@@ -40,7 +50,6 @@ export const shadowBoxing: RepRule = {
   smoothingMs: 10,
   maxDepthPerSecond: 40,
   restFadeMs: 4000,
-  countsOutward: true,
   movement: [
     { name: 'it is thrown, not held', measure: durationMs, max: 4000 },
     {
@@ -48,12 +57,6 @@ export const shadowBoxing: RepRule = {
       measure: (rep) => atPeak(rep, (body) => handLift(body, lead(body))),
       min: -0.45,
       max: 0.55,
-    },
-    {
-      name: 'the arm straightens',
-      measure: (rep) => most(rep.peak, (body) => elbowAngleDeg(lead(body))),
-      min: 115,
-      hint: 'punch_further',
     },
     {
       name: 'the arms do not open to both sides',
@@ -67,26 +70,44 @@ export const shadowBoxing: RepRule = {
       max: 0.5,
     },
     {
-      name: 'the other fist stays back',
-      unless: ({ isInSet }) => isInSet,
-      measure: (rep) => least(rep.peak, (body) => reach(body, guard(body)) / reach(body, lead(body))),
-      max: 0.6,
-    },
-    {
-      name: 'the other fist stays up',
-      unless: ({ isInSet }) => isInSet,
-      measure: (rep) => atPeak(rep, (body) => handLift(body, guard(body))),
-      min: -0.65,
-    },
-    {
       name: 'both fists start from the guard',
       measure: ({ start }) => least(seenSides(start, 'wrist'), (arm) => handLift(start, arm)),
-      min: -0.65,
+      min: -0.75,
     },
     {
       name: 'the member stays standing',
       measure: (rep) => Math.abs(sink(rep, 'hip')) / rep.start.torsoPx,
       max: 0.35,
+    },
+  ],
+  opening: [
+    {
+      name: 'the arm straightens',
+      measure: (rep) => most(rep.peak, (body) => elbowAngleDeg(lead(body))),
+      min: 130,
+      hint: 'punch_further',
+    },
+    {
+      name: 'the other fist stays back',
+      measure: (rep) => least(rep.peak, (body) => reach(body, guard(body)) / reach(body, lead(body))),
+      max: 0.8,
+    },
+    {
+      name: 'its elbow stays down, unlike a clap or a push',
+      measure: (rep) =>
+        most(rep.peak, (body) => above(guard(body).shoulder, guard(body).elbow) / body.torsoPx),
+      min: 0.2,
+    },
+    {
+      name: 'the other fist stays up',
+      measure: (rep) => atPeak(rep, (body) => handLift(body, guard(body))),
+      min: -0.75,
+    },
+    {
+      name: 'with the elbows down',
+      measure: ({ start }) =>
+        least(seenSides(start, 'elbow'), ({ shoulder, elbow }) => above(shoulder, elbow)) / start.torsoPx,
+      min: 0.15,
     },
   ],
   hints: { tooShallow: 'punch_further', notReturned: 'start_pose' },

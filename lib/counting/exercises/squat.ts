@@ -1,11 +1,12 @@
-import { seenSides, type Body } from '../body';
-import { above } from '../geometry';
+import { SEEN_SCORE, seenSides, type Body, type Part, type Side } from '../body';
+import { above, across } from '../geometry';
 import { least, most, range } from '../maths';
 import type { Rep, RepRule } from '../rule';
 import {
   atPeak,
   hipHeight,
   humanPace,
+  notEndOn,
   sink,
   stance,
   thighRise,
@@ -14,19 +15,22 @@ import {
   wholeBody,
 } from './measures';
 
-/** The share of standing hip height that a squat gives up: a knee angle of about 110°. */
-const FULL_DROP = 0.2;
+/** The share of standing hip height that a squat gives up: a knee angle of about 105°. */
+const FULL_DROP = 0.23;
 
 const legs = (body: Body) => seenSides(body, 'knee', 'ankle');
+const shinHeight = ({ knee, ankle }: Side) => above(knee, ankle);
+const unevenness = (body: Body, part: Part) => range(seenSides(body, part), (side) => side[part].y);
 const inLegs = (rep: Rep, measure: (body: Body) => number) => atPeak(rep, measure) / hipHeight(rep.start);
 /** 1 upright and 0 level, from any side. */
 const chestLift = (rep: Rep) => atPeak(rep, ({ shoulder, hip }) => above(shoulder, hip)) / rep.start.torsoPx;
 
-/** Bending shortens the torso or the shins in the picture. Only distance changes both alike. */
+/** Bending shortens the trunk or the shins in the picture. Only distance changes both alike. */
 function hasWalked(start: Body, body: Body): boolean {
-  const torso = body.torsoPx / start.torsoPx;
-  const shin = above(body.knee, body.ankle) / above(start.knee, start.ankle);
-  return Math.max(torso, shin) < 0.85 || Math.min(torso, shin) > 1 / 0.85;
+  const trunk = body.sizePx / start.sizePx;
+  const shin = shinHeight(body) / shinHeight(start);
+  const isRescaled = Math.max(trunk, shin) < 0.87 || Math.min(trunk, shin) > 1 / 0.87;
+  return isRescaled && thighRise(body) > 0.85 * thighRise(start);
 }
 
 /** The knee's bend is read from the hips' height over the ankles, which is the same from every side. */
@@ -37,21 +41,33 @@ export const squat: RepRule = {
   posture: [
     {
       name: 'the member is on their feet',
-      measure: (body) => above(body.knee, body.ankle) / body.sizePx,
+      measure: (body) => shinHeight(body) / body.sizePx,
       min: 0.15,
     },
     { name: 'the head stays above the hips', measure: torsoElevationDeg, min: 5 },
+    {
+      name: 'the hands stay off the floor, unlike a burpee',
+      unless: ({ wrist }) => wrist.score < SEEN_SCORE,
+      measure: ({ wrist, ankle, sizePx }) => above(wrist, ankle) / sizePx,
+      min: 0.15,
+    },
   ],
-  start: [upright(55), { name: 'the legs are straight', measure: thighRise, min: 0.72 }],
+  start: [upright(55), notEndOn, { name: 'the legs are straight', measure: thighRise, min: 0.72 }],
   level: hipHeight,
   depth: (level, rest) => (1 - level / rest) / FULL_DROP,
   returnShare: 0.35,
   smoothingMs: 40,
   maxDepthPerSecond: 10,
-  restFadeMs: 1200,
+  restFadeMs: 3000,
   hasWalked,
   movement: [
     humanPace(350),
+    {
+      name: 'the feet are seen at the bottom',
+      measure: (rep) => atPeak(rep, ({ ankle }) => ankle.score),
+      min: SEEN_SCORE,
+      hint: 'move_back',
+    },
     {
       name: 'the hips go down, rather than the feet up',
       measure: (rep) => sink(rep, 'hip') / (hipHeight(rep.start) - atPeak(rep, hipHeight)),
@@ -59,28 +75,56 @@ export const squat: RepRule = {
       hint: 'steady_phone',
     },
     {
-      name: 'both knees bend',
-      measure: (rep) => atPeak(rep, (body) => most(legs(body), thighRise)) / thighRise(rep.start),
+      name: 'the shoulders go down with them',
+      measure: (rep) => sink(rep, 'shoulder') / hipHeight(rep.start),
+      min: 0.2,
+      hint: 'go_lower',
+    },
+    {
+      name: 'the knees bend',
+      measure: (rep) => atPeak(rep, (body) => least(legs(body), thighRise)) / thighRise(rep.start),
       max: 0.8,
       hint: 'go_lower',
     },
     {
-      name: 'neither knee drops, as in a lunge',
-      measure: (rep) => inLegs(rep, (body) => range(legs(body), ({ knee }) => knee.y)),
+      name: 'in a wide stance both do, unlike a side lunge',
+      unless: (rep) => inLegs(rep, stance) < 0.6,
+      measure: (rep) => atPeak(rep, (body) => most(legs(body), thighRise)),
+      max: 0.8,
+    },
+    {
+      name: 'both shins stay up, unlike a lunge or a kneel',
+      measure: (rep) => atPeak(rep, (body) => least(legs(body), shinHeight)) / shinHeight(rep.start),
+      min: 0.38,
+    },
+    {
+      name: 'neither knee drops below the other',
+      // Seen from above, the nearer leg is lower in the picture all along.
+      measure: (rep) => inLegs(rep, (body) => unevenness(body, 'knee') - unevenness(rep.start, 'ankle')),
       max: 0.22,
+    },
+    {
+      name: 'the member stays on the spot',
+      measure: ({ start, end }) => across(start.hip, end.hip) / hipHeight(start),
+      max: 0.5,
     },
     {
       name: 'the feet stay planted',
       measure: (rep) => inLegs(rep, (body) => stance(body) - Math.max(stance(rep.start), stance(rep.end))),
       max: 0.4,
     },
-    { name: 'the chest stays up', measure: chestLift, min: 0.35 },
+    {
+      name: 'the chest stays up',
+      unless: (rep) => inLegs(rep, hipHeight) < 0.5,
+      measure: chestLift,
+      min: 0.35,
+    },
     {
       name: 'the hands are not picking something up',
-      unless: (rep) => chestLift(rep) > 0.8 && inLegs(rep, hipHeight) < 0.6,
+      unless: (rep) => chestLift(rep) > 0.7 && inLegs(rep, hipHeight) < 0.6,
       measure: (rep) =>
-        inLegs(rep, (body) => least(seenSides(body, 'wrist'), ({ wrist }) => above(wrist, body.ankle))),
-      min: 0.33,
+        inLegs(rep, (body) => least(seenSides(body, 'wrist'), ({ wrist }) => above(wrist, body.knee))),
+      min: -0.06,
     },
   ],
   hints: { tooShallow: 'go_lower', notReturned: 'come_up' },

@@ -1,0 +1,38 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import { EXERCISE_IDS } from '@/types/exercise';
+
+const labelSchema = z.object({
+  file: z.string().min(1),
+  exercise: z.enum([...EXERCISE_IDS, 'none']),
+  /** Reps, or seconds for a hold. */
+  count: z.number().nonnegative(),
+  view: z.string().default('side'),
+  form: z.string().default('good'),
+  fullBody: z.boolean().default(true),
+});
+
+export type Label = z.infer<typeof labelSchema>;
+
+export function readLabels(dir: string): Label[] {
+  const file = path.join(dir, 'labels.json');
+  if (!existsSync(file)) throw new Error(`${file}: no such file`);
+  try {
+    return z
+      .array(labelSchema)
+      .min(1)
+      .parse(JSON.parse(readFileSync(file, 'utf8')));
+  } catch (error) {
+    const issue = error instanceof z.ZodError ? error.issues[0] : undefined;
+    throw new Error(`${file}: ${issue ? `${issue.message} at [${issue.path.join('.')}]` : 'not JSON'}`);
+  }
+}
+
+/** Good form, wholly in view, from an angle that the model can follow. Breaths in a video follow no cue. */
+export function isScored({ exercise, form, fullBody, view }: Label): boolean {
+  const isHeadOn = view === 'front' && (exercise === 'mountain_climber' || exercise === 'shadow_boxing');
+  return exercise !== 'none' && exercise !== 'breathing' && form === 'good' && fullBody && !isHeadOn;
+}

@@ -1,0 +1,17 @@
+import { createCounter } from '@/lib/counting';
+import type { ExerciseId } from '@/types/exercise';
+import type { Pose } from '@/types/pose';
+
+/** Counts a recording as the app would: the counter sees only the frames that it asks for. */
+export function countPoses(id: ExerciseId, poses: readonly Pose[]): number {
+  const counter = createCounter(id);
+  let count = 0;
+  let dueMs = -Infinity;
+  for (const pose of poses) {
+    if (pose.timeMs < dueMs) continue;
+    const reading = counter.push(pose);
+    count = reading.count;
+    dueMs = pose.timeMs + reading.frameIntervalMs;
+  }
+  return count;
+}

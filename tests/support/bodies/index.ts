@@ -1,0 +1,5 @@
+export * from './camera';
+export * from './exercises';
+export * from './motion';
+export * from './near-misses';
+export * from './skeleton';
