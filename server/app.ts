@@ -1,0 +1,66 @@
+import { getConnInfo } from '@hono/node-server/conninfo';
+import { serveStatic } from '@hono/node-server/serve-static';
+import { sql } from 'drizzle-orm';
+import { Hono } from 'hono';
+import { cors } from 'hono/cors';
+import { join } from 'node:path';
+
+import { ApiError, ENDPOINTS } from '@/types/api';
+
+import { accountHandlers } from './account';
+import { codeHandlers } from './auth/codes';
+import { passkeyHandlers } from './auth/passkeys';
+import { createSessions } from './auth/sessions';
+import { wellKnown } from './auth/well-known';
+import type { Context } from './context';
+import { networkOf } from './network';
+import { createRouter, replyWithError } from './router';
+import { isDevelopmentOrigin } from './settings';
+
+function createApi(context: Context): Hono {
+  const sessions = createSessions(context);
+  return createRouter({
+    authenticate: sessions.authenticate,
+    networkOf: (c) =>
+      networkOf(
+        getConnInfo(c).remote.address ?? '',
+        c.req.header('X-Forwarded-For'),
+        context.settings.proxyHops,
+      ),
+    handlers: {
+      health: () => context.db.execute(sql`SELECT 1`).then(() => ({ ok: true })),
+      time: async () => ({ now: new Date(context.now()).toISOString() }),
+      refresh: ({ refreshToken }) => sessions.refresh(refreshToken),
+      signOut: ({ refreshToken }) => sessions.close(refreshToken).then(() => ({})),
+      ...codeHandlers(context, sessions),
+      ...passkeyHandlers(context, sessions),
+      ...accountHandlers(context),
+    },
+  });
+}
+
+/** `/profile` is a screen as well as an endpoint, so a page load is told from a call by what it accepts. */
+function browserBuild(root: string): Hono {
+  const page = serveStatic({ path: join(root, 'index.html') });
+  const apiOnly = new Set([ENDPOINTS.time.path, ENDPOINTS.health.path]);
+  return new Hono().get('*', serveStatic({ root }), async (c, next) => {
+    const isPageLoad = c.req.header('Accept')?.includes('text/html') && !c.req.header('Authorization');
+    if (!isPageLoad || apiOnly.has(c.req.path)) return next();
+    c.header('Cache-Control', 'no-store');
+    return page(c, next);
+  });
+}
+
+export function createApp(context: Context, webRoot?: string): Hono {
+  const { settings } = context;
+  const app = new Hono().route('/.well-known', wellKnown(settings));
+  if (!settings.production) {
+    app.use(
+      cors({ origin: (origin) => (isDevelopmentOrigin(settings, origin) ? origin : null), maxAge: 3600 }),
+    );
+  }
+  if (webRoot) app.route('/', browserBuild(webRoot));
+  return app
+    .route('/', createApi(context))
+    .notFound((c) => replyWithError(new ApiError('not_found', 'There is no such endpoint.'), c));
+}

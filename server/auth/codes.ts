@@ -1,0 +1,63 @@
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { randomInt } from 'node:crypto';
+
+import { ApiError } from '@/types/api';
+
+import { digest, secondsAhead, type Context } from '../context';
+import { codes, users } from '../db/schema';
+import type { Handlers } from '../router';
+import { limit } from './rate-limits';
+import type { Sessions } from './sessions';
+
+export const CODE_LIFE_SEC = 10 * 60;
+export const CODE_TRIES = 5;
+
+/** Neither call looks at whether the address has an account until a code has proved it to be the caller's. */
+export const codeHandlers = (
+  context: Context,
+  sessions: Sessions,
+): Pick<Handlers, 'startCode' | 'verifyCode'> => ({
+  async startCode({ email }, { network }) {
+    await limit(context, 'codesFromNetwork', network);
+    await limit(context, 'codesToAddress', email);
+    await limit(context, 'dailyCodesToAddress', email);
+
+    const code = String(randomInt(1_000_000)).padStart(6, '0');
+    const fresh = {
+      codeDigest: digest(context, `${email} ${code}`),
+      tries: 0,
+      expiresAt: secondsAhead(context, CODE_LIFE_SEC),
+    };
+    await context.db
+      .insert(codes)
+      .values({ addressDigest: digest(context, email), ...fresh })
+      .onConflictDoUpdate({ target: codes.addressDigest, set: fresh });
+    await context.sendCode(email, code);
+    return {};
+  },
+
+  async verifyCode({ email, code }, { network }) {
+    const { db } = context;
+    await limit(context, 'guessesFromNetwork', network);
+    await limit(context, 'guessesAtAddress', email);
+
+    // The try is counted before it is judged, so that guesses sent together get no more than their share.
+    const ofAddress = eq(codes.addressDigest, digest(context, email));
+    const tried = await db
+      .update(codes)
+      .set({ tries: sql`${codes.tries} + 1` })
+      .where(and(ofAddress, lt(codes.tries, CODE_TRIES), gt(codes.expiresAt, new Date(context.now()))))
+      .returning();
+    const matches = and(ofAddress, eq(codes.codeDigest, digest(context, `${email} ${code}`)));
+    if (tried.length === 0 || (await db.delete(codes).where(matches).returning()).length === 0) {
+      throw new ApiError('wrong_code', 'That code is wrong or has expired. Check it, or send a new one.');
+    }
+
+    const [user] = await db
+      .insert(users)
+      .values({ email })
+      .onConflictDoUpdate({ target: users.email, set: { email } })
+      .returning();
+    return sessions.open({ userId: user!.id, email });
+  },
+});

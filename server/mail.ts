@@ -1,0 +1,40 @@
+import { createTransport } from 'nodemailer';
+
+import { ApiError } from '@/types/api';
+
+import { CODE_LIFE_SEC } from './auth/codes';
+import type { Context } from './context';
+import type { Settings } from './settings';
+
+/** Below the app's 8 s, so that the member hears why. */
+const SMTP_TIMEOUT_MS = 6000;
+
+/** Mails each code, or prints it where there is no mail server. Production always has one. */
+export function codeSender({ smtpUrl, mailFrom }: Settings): Context['sendCode'] {
+  if (!smtpUrl) return async (email, code) => console.log(`code ${email} ${code}`);
+
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return async (email, code) => {
+    try {
+      await transport.sendMail({
+        from: mailFrom,
+        to: { name: '', address: email },
+        subject: `${code} is your Workout Blocker code`,
+        text: [
+          `Your sign-in code is ${code}.`,
+          `It works once, for ${CODE_LIFE_SEC / 60} minutes.`,
+          "If you didn't ask for it, you can ignore this message.",
+        ].join('\n\n'),
+      });
+    } catch (error) {
+      // A mail server's refusal can quote the subject.
+      console.error(`Mail failed: ${String(error).replaceAll(code, '******')}`);
+      throw new ApiError('unavailable', "The code couldn't be sent. Check the address and try again.");
+    }
+  };
+}

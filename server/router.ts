@@ -1,0 +1,112 @@
+import { Hono, type Context } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import type { z } from 'zod';
+
+import {
+  ApiError,
+  ENDPOINTS,
+  ERROR_STATUS,
+  isFromNewerVersion,
+  type EndpointName,
+  type Endpoints,
+  type Input,
+  type Output,
+} from '@/types/api';
+
+export interface Member {
+  userId: string;
+  email: string;
+}
+
+interface Caller<Access> {
+  /** What rate limits count by. */
+  network: string;
+  member: Access extends 'member' ? Member : null;
+}
+
+export type Handlers = {
+  [Name in EndpointName]: (
+    input: Input<Name>,
+    caller: Caller<Endpoints[Name]['access']>,
+  ) => Promise<Output<Name>>;
+};
+
+type AnyHandler = (input: unknown, caller: Caller<'anyone' | 'member'>) => Promise<object>;
+
+export interface Backend {
+  handlers: Handlers;
+  authenticate: (accessToken: string) => Promise<Member>;
+  networkOf: (request: Context) => string;
+}
+
+const BODY_KIB = { sync: 1024, other: 64 };
+
+const limitBody = (kib: number) =>
+  bodyLimit({
+    maxSize: kib * 1024,
+    onError(c) {
+      // The rest of the body is never read, so the connection can't carry another request.
+      c.header('Connection', 'close');
+      throw new ApiError('too_large', `The body is over the limit of ${kib} KiB.`);
+    },
+  });
+
+async function readBody(c: Context): Promise<unknown> {
+  try {
+    const text = await c.req.text();
+    return text.trim() === '' ? {} : (JSON.parse(text) as unknown);
+  } catch {
+    throw new ApiError('invalid', 'The body is not valid JSON.');
+  }
+}
+
+function validate(schema: z.ZodType, given: unknown): unknown {
+  const { data, error } = schema.safeParse(given);
+  if (!error) return data;
+  const faults = error.issues
+    .slice(0, 3)
+    .map(({ path, message }) => `${path.join('.') || 'body'}: ${message}`);
+  throw new ApiError('invalid', faults.join('; '));
+}
+
+export function replyWithError(error: Error, c: Context): Response {
+  if (!(error instanceof ApiError)) {
+    // A failed query's own message lists its parameters, which are members' data.
+    console.error(
+      `${c.req.method} ${c.req.path}:`,
+      (error.cause instanceof Error ? error.cause : error).stack,
+    );
+    return replyWithError(new ApiError('internal', 'The server ran into a problem. Try again shortly.'), c);
+  }
+  const { code, message, retryAfterSec } = error;
+  if (retryAfterSec !== undefined) c.header('Retry-After', String(retryAfterSec));
+  return c.json({ error: code, message, retryAfterSec }, ERROR_STATUS[code]);
+}
+
+/** Puts handlers behind the contract: routes, tokens, size limits, validation and the shape of errors. */
+export function createRouter({ handlers, authenticate, networkOf }: Backend): Hono {
+  const router = new Hono().onError(replyWithError);
+  for (const name of Object.keys(ENDPOINTS) as EndpointName[]) {
+    const { method, path, access, input } = ENDPOINTS[name];
+    const handle = async (c: Context) => {
+      // A cached /time would turn a phone's day back.
+      c.header('Cache-Control', 'no-store');
+      const token = /^Bearer +(\S+)$/i.exec(c.req.header('Authorization') ?? '')?.[1] ?? '';
+      const member = access === 'member' ? await authenticate(token) : null;
+      const given = method === 'GET' ? c.req.query() : await readBody(c);
+      if (name === 'push' && isFromNewerVersion(given)) {
+        throw new ApiError(
+          'newer_version',
+          'This data is from a newer version than the server. Nothing was changed.',
+        );
+      }
+      return c.json(
+        await (handlers[name] as AnyHandler)(validate(input, given), { member, network: networkOf(c) }),
+      );
+    };
+    if (method !== 'GET')
+      router.on(method, path, limitBody(name === 'push' ? BODY_KIB.sync : BODY_KIB.other));
+    router.on(method, path, handle);
+  }
+  return router;
+}
