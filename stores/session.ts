@@ -1,5 +1,17 @@
 import { create } from 'zustand';
 
-export const useSession = create<{ status: 'loading' | 'signed_out' | 'signed_in'; userId: string | null }>(
-  () => ({ status: 'signed_in', userId: null }),
-);
+import type { SyncState } from '@/lib/services/sync/scheduler';
+
+interface SessionState {
+  status: 'loading' | 'signed_out' | 'signed_in';
+  userId: string | null;
+  email: string | null;
+  /** Why the member is signed out, unless they asked to be. */
+  reason?: 'expired' | 'deleted';
+  sync: SyncState;
+  syncNow?: () => void;
+}
+
+export const NOBODY = { userId: null, email: null, reason: undefined, sync: { phase: 'waiting' } } as const;
+
+export const useSession = create<SessionState>(() => ({ status: 'loading', ...NOBODY }));

@@ -4,11 +4,12 @@ import { Refusal } from '@/lib/rules/member';
 import { StoreFailure } from '@/lib/services/billing/billing';
 import { reportError, setCrashUser } from '@/lib/services/crash';
 import { useSession } from '@/stores/session';
+import { ApiError } from '@/types/api';
 
 import { queryClient } from './queries';
 
 /** These are part of normal use, and no fault of the app. */
-const EXPECTED = [Refusal, StoreFailure];
+const EXPECTED = [Refusal, StoreFailure, ApiError];
 
 function reportUnexpected(error: unknown): void {
   if (!EXPECTED.some((kind) => error instanceof kind)) reportError(error);

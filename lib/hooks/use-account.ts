@@ -1,0 +1,21 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+
+import { account } from '@/lib/services/account';
+import { ENDPOINTS } from '@/types/api';
+
+export { passkeysAvailable } from '@/lib/services/account/passkeys';
+
+export const useAddressForm = (email: string) =>
+  useForm({ resolver: zodResolver(ENDPOINTS.startCode.input), defaultValues: { email } });
+
+export const useCodeForm = (email: string) =>
+  useForm({ resolver: zodResolver(ENDPOINTS.verifyCode.input), defaultValues: { email, code: '' } });
+
+export const useSendCode = () => useMutation({ mutationFn: account.sendCode });
+export const useCodeSignIn = () => useMutation({ mutationFn: account.signInWithCode });
+export const usePasskeySignIn = () => useMutation({ mutationFn: account.signInWithPasskey });
+export const useAddPasskey = () => useMutation({ mutationFn: account.addPasskey });
+export const useSignOut = () => useMutation({ mutationFn: account.signOut });
+export const useDeleteAccount = () => useMutation({ mutationFn: account.deleteAccount });

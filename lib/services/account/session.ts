@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import type { Api } from '@/lib/services/api/client';
+import { ApiError, credentialsSchema, ERROR_STATUS, type Call } from '@/types/api';
+
+/** Where a small secret outlives the process. */
+export interface Vault {
+  read(): Promise<string | null>;
+  /** Null removes it. */
+  write(text: string | null): Promise<void>;
+}
+
+const savedSchema = credentialsSchema.extend({
+  /** Set before the request, so that a deletion whose reply never came is still finished here. */
+  deletionAsked: z.boolean().optional(),
+});
+
+export type SavedSession = z.infer<typeof savedSchema>;
+
+/** A vault that can't be read costs a sign-in and nothing more. */
+export const readSaved = (vault: Vault): Promise<SavedSession | null> =>
+  vault
+    .read()
+    .then((text) => savedSchema.parse(JSON.parse(text ?? '')))
+    .catch(() => null);
+
+export const isUnauthorized = (error: unknown): error is ApiError =>
+  error instanceof ApiError && ERROR_STATUS[error.code] === 401;
+
+/** One sign-in: its tokens, and calls that carry them. A 401 from `call` means that it is over. */
+export function createSession(api: Api, vault: Vault, initial: SavedSession) {
+  let saved = initial;
+  let closed = false;
+  let refreshing: Promise<void> | undefined;
+
+  /** Stores before use: using new tokens is what ends the old ones. */
+  async function save(change: Partial<SavedSession> = {}): Promise<void> {
+    if (!closed) await vault.write(JSON.stringify({ ...saved, ...change }));
+    saved = { ...saved, ...change };
+  }
+
+  const refresh = () =>
+    (refreshing ??= api
+      .call('refresh', { refreshToken: saved.refreshToken })
+      .then(save)
+      .finally(() => (refreshing = undefined)));
+
+  const call: Call = async (name, input) => {
+    const { accessToken } = saved;
+    try {
+      return await api.call(name, input, accessToken);
+    } catch (error) {
+      if (!isUnauthorized(error)) throw error;
+      if (saved.accessToken === accessToken) await refresh();
+      return api.call(name, input, saved.accessToken);
+    }
+  };
+
+  return {
+    call,
+    save,
+    get saved() {
+      return saved;
+    },
+    /** From here on, a refresh that was under way can't put tokens back in the vault. */
+    close(): void {
+      closed = true;
+    },
+  };
+}
+
+export type Session = ReturnType<typeof createSession>;
