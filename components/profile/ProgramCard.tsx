@@ -1,3 +1,5 @@
+import { Keyboard } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Failure, Notice } from '@/components/ui/Notice';
@@ -17,9 +19,14 @@ export function ProgramCard() {
   const { isDirty } = form.formState;
   const changesTomorrow = FIELDS.some((field) => profile[field] !== tally.profile[field]);
 
-  const save = form.handleSubmit((tailoring) =>
+  const submit = form.handleSubmit((tailoring) =>
     edit.mutate(tailoring, { onSuccess: () => form.reset(asTyped(tailoring), { keepDirtyValues: false }) }),
   );
+  function save() {
+    // A wrong age is scrolled into view by taking the focus, which it can do only after giving it up.
+    Keyboard.dismiss();
+    return submit();
+  }
 
   return (
     <Card title="Your program" className="gap-4">
