@@ -27,8 +27,7 @@ export interface WorkoutState {
   /** The mission's targets, saved or not. Empty in an extra session. */
   targets: Target[];
   hint: Hint | null;
-  /** Out of frame for so long that counting has paused. */
-  away: boolean;
+  phase: CounterReading['phase'];
   breath: 'in' | 'out' | null;
   paused: boolean;
   frameIntervalMs: number;
@@ -54,7 +53,7 @@ export interface WorkoutOptions {
 type FrameListener = (pose: Pose, reading: CounterReading) => void;
 
 const fresh = (exerciseId: ExerciseId) =>
-  ({ exerciseId, stage: 'setup', hint: null, away: false, breath: null, frameIntervalMs: 0 }) as const;
+  ({ exerciseId, stage: 'setup', phase: 'waiting', hint: null, breath: null, frameIntervalMs: 0 }) as const;
 
 /** One visit to the Workout screen: turns poses into saved reps, and moves from exercise to exercise. */
 export function createWorkout({ mission, extra, training, createCounter, newId }: WorkoutOptions) {
@@ -121,7 +120,7 @@ export function createWorkout({ mission, extra, training, createCounter, newId }
       } else if (saved.status === 'joker') {
         state.outcome = 'closed';
       } else if (!isOpen && state.stage !== 'met') {
-        Object.assign(state, { stage: 'met', hint: null, away: false, breath: null });
+        Object.assign(state, { stage: 'met', phase: 'counting', hint: null, breath: null });
         metTimer = setTimeout(() => {
           stopMetTimer();
           update();
@@ -142,7 +141,7 @@ export function createWorkout({ mission, extra, training, createCounter, newId }
   function halt(change: Partial<WorkoutState>) {
     bout.interrupt();
     save();
-    set({ hint: null, away: false, breath: null, ...change });
+    set({ hint: null, breath: null, ...change });
   }
 
   function onPose(pose: Pose) {
@@ -162,7 +161,7 @@ export function createWorkout({ mission, extra, training, createCounter, newId }
       const started = count > 0 || (phase === 'counting' && bout.totals.durationSec >= MIN_SETUP_SEC);
       change.stage = started ? 'counting' : stage;
       change.hint = hint;
-      change.away = phase === 'away';
+      change.phase = phase;
       change.breath = cueMs === null ? null : cueMs % CUE_MS < INHALE_MS ? 'in' : 'out';
     }
     if (count === countBefore) return set(change);
@@ -182,7 +181,9 @@ export function createWorkout({ mission, extra, training, createCounter, newId }
     /** Moves the exercise to the end of the mission, and starts the next. */
     skip: () => {
       const { exerciseId, targets } = store.getState();
-      const next = targets.find((target) => !isMet(target) && target.exerciseId !== exerciseId);
+      // An earlier skip may not be saved yet, so the search starts after this exercise.
+      const index = targets.findIndex((target) => target.exerciseId === exerciseId);
+      const next = [...targets.slice(index + 1), ...targets.slice(0, index)].find((target) => !isMet(target));
       if (!next) return;
       stopMetTimer();
       saves.skip(exerciseId);

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Camera, CommonResolutions, useFrameOutput } from 'react-native-vision-camera';
 import { useResizer } from 'react-native-vision-camera-resizer';
@@ -18,7 +18,7 @@ const TICK_MS = Platform.OS === 'ios' ? 1e3 : 1e-6;
 /** Frames that arrive while the model runs are meant to be dropped; without a listener each is logged. */
 const onFrameDropped = () => undefined;
 
-export function PoseCamera({
+export const PoseCamera = memo(function PoseCamera({
   facing,
   active,
   fit,
@@ -74,4 +74,4 @@ export function PoseCamera({
       onError={(cause) => onFailure(failureOf('camera', cause))}
     />
   );
-}
+});

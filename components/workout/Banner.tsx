@@ -19,7 +19,15 @@ interface Message {
   detail?: string;
 }
 
-function messageFor({ exerciseId, stage, hint, away, targets, picture }: WorkoutState): Message | null {
+function messageFor({
+  exerciseId,
+  stage,
+  phase,
+  hint,
+  breath,
+  targets,
+  picture,
+}: WorkoutState): Message | null {
   if (stage === 'met') {
     const next = targets.find((target) => !isMet(target));
     return { tone: 'success', title: 'Done', detail: next && `Next: ${EXERCISES[next.exerciseId].name}` };
@@ -27,9 +35,12 @@ function messageFor({ exerciseId, stage, hint, away, targets, picture }: Workout
   if (!picture) return { tone: 'plain', title: 'Starting the camera…' };
   const title = hint && hintText(exerciseId, hint);
   if (stage === 'setup') {
-    return title ? { tone: 'plain', title, detail: 'Counting starts by itself' } : null;
+    if (title) return { tone: 'plain', title, detail: 'Counting starts by itself' };
+    return phase === 'counting' && !breath
+      ? { tone: 'success', title: 'Ready', detail: 'Start when you like' }
+      : null;
   }
-  if (away)
+  if (phase === 'away')
     return { tone: 'warning', title: title ?? hintText(exerciseId, 'step_in'), detail: 'Counting paused' };
   return title ? { tone: 'warning', title } : null;
 }

@@ -22,15 +22,16 @@ interface Props {
 
 const SIDE_COLUMN_WIDTH = 320;
 
-function guideState({ hint, picture }: WorkoutState) {
-  if (!picture || hint === 'step_in') return 'empty';
-  return hint ? 'adjusting' : 'ready';
+function guideState({ phase, hint }: WorkoutState) {
+  if (hint) return hint === 'step_in' ? 'empty' : 'adjusting';
+  return phase === 'counting' ? 'ready' : 'empty';
 }
 
 /** All that lies over the running camera. Upright, the count is below the body; on its side, beside it. */
 export function LiveHud({ workout, state, room }: Props) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const { exerciseId, stage, away, breath } = state;
+  const { exerciseId, stage, breath } = state;
+  const away = state.phase === 'away';
   const { kind } = EXERCISES[exerciseId];
   const wide = room.width > room.height;
   const width = wide ? Math.min(SIDE_COLUMN_WIDTH, room.width / 2) : room.width;

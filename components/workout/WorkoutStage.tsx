@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { PoseCamera } from '@/components/camera/PoseCamera';
 import { project, turn } from '@/components/camera/projection';
 import { Skeleton } from '@/components/camera/Skeleton';
+import { useStallWatch } from '@/lib/hooks/use-stall-watch';
 import { useWorkoutCamera } from '@/lib/hooks/use-workout-camera';
 import { useMinutesLeft } from '@/lib/hooks/use-minutes-left';
 import type { Workout } from '@/stores/workout';
@@ -31,7 +32,11 @@ export function WorkoutStage({ workout, onLeave }: { workout: Workout; onLeave: 
   const minutesLeft = useMinutesLeft();
   useAnnouncer(workout, access.allowed, minutesLeft);
 
-  const [degrees, setDegrees] = useState(0);
+  useStallWatch(workout, access.allowed && !paused && !failure);
+
+  const [rotation, setRotation] = useState(0);
+  // A failed camera no longer reports how the phone is held.
+  const degrees = failure ? 0 : rotation;
   const frame = useSafeAreaFrame();
   const safeArea = useSafeAreaInsets();
   const { size, insets } = useMemo(
@@ -69,7 +74,7 @@ export function WorkoutStage({ workout, onLeave }: { workout: Workout; onLeave: 
           intervalMs={state.frameIntervalMs}
           onPose={workout.onPose}
           onFailure={workout.onFailure}
-          onRotation={setDegrees}
+          onRotation={setRotation}
         />
       )}
       <View

@@ -1,4 +1,5 @@
 import { EXERCISES, unitOf } from '@/lib/rules/exercises';
+import { isMet } from '@/lib/rules/program';
 import type { Voice } from '@/lib/services/voice';
 import type { Workout, WorkoutState } from '@/stores/workout';
 import type { Hint } from '@/types/counting';
@@ -35,31 +36,39 @@ export function announce(store: Workout['store'], { voice, haptics }: Senses): (
   /** The hints said since the last rep: how often, and how long ago. */
   const said = new Map<Hint, { times: number; agoMs: number }>();
 
+  /** The breathing cue starts as soon as the member sits, and must not talk over the introduction. */
+  let introducing = false;
+
+  function introduce(state: WorkoutState) {
+    said.clear();
+    introducing = true;
+    voice.say(state.newDay ? `${NEW_DAY} ${introduction(state)}` : introduction(state));
+  }
+
   function onChange(state: WorkoutState, before: WorkoutState) {
     const { exerciseId, stage, count, breath } = state;
     if (state.paused || state.failure || state.outcome === 'finished') return voice.hush();
-    if (state.newDay && !before.newDay) {
-      voice.say(NEW_DAY);
-      voice.sayNext(introduction(state));
-    } else if (exerciseId !== before.exerciseId) {
-      said.clear();
-      voice.say(introduction(state));
+    const resumed = before.paused || before.failure !== null;
+    if (
+      exerciseId !== before.exerciseId ||
+      (state.newDay && !before.newDay) ||
+      (resumed && stage === 'setup')
+    ) {
+      introduce(state);
     } else if (stage === 'met' && before.stage !== 'met') {
       haptics.success();
-      voice.say(`${count}. Done.`);
+      voice.say(`${count}. ${state.targets.every(isMet) ? 'Mission complete' : 'Done'}.`);
     } else if (count > before.count) {
       said.clear();
+      introducing = false;
       const worthSaying = isWorthSaying(state, before.count);
       if (worthSaying || EXERCISES[exerciseId].kind !== 'hold') haptics.rep();
       if (worthSaying) voice.say(String(count));
     } else if (stage === 'counting' && before.stage === 'setup' && !breath) {
       voice.sayNext('Go.');
     }
-    if (breath && breath !== before.breath) {
-      const cue = `${BREATH_CUES[breath].title}. ${BREATH_CUES[breath].detail}.`;
-      // The first cue cannot wait for the introduction; later ones follow the count.
-      if (before.breath) voice.sayNext(cue);
-      else voice.say(cue);
+    if (breath && breath !== before.breath && !introducing) {
+      voice.sayNext(`${BREATH_CUES[breath].title}. ${BREATH_CUES[breath].detail}.`);
     }
     if (state.saveError && !before.saveError) voice.sayNext('Your reps could not be saved yet.');
   }
@@ -67,7 +76,8 @@ export function announce(store: Workout['store'], { voice, haptics }: Senses): (
   /** A hint waits for silence, and is dropped if it has been followed by then. */
   async function sayHint() {
     for (const record of said.values()) record.agoMs += HINT_CHECK_MS;
-    if (!store.getState().hint || (await voice.isSpeaking())) return;
+    if (!(introducing || store.getState().hint) || (await voice.isSpeaking())) return;
+    introducing = false;
     const { hint, exerciseId } = store.getState();
     if (!hint) return;
     const { times, agoMs } = said.get(hint) ?? { times: 0, agoMs: Infinity };
@@ -76,7 +86,7 @@ export function announce(store: Workout['store'], { voice, haptics }: Senses): (
     voice.sayNext(hintText(exerciseId, hint));
   }
 
-  if (store.getState().stage === 'setup') voice.say(introduction(store.getState()));
+  if (store.getState().stage === 'setup') introduce(store.getState());
   const unsubscribe = store.subscribe(onChange);
   const timer = setInterval(() => void sayHint(), HINT_CHECK_MS);
   return () => {

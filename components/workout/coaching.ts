@@ -22,7 +22,7 @@ const FROM_THE_HIPS = 'Move back, show your hips and head';
 export const COACHING: Record<ExerciseId, Coaching> = {
   squat: {
     ...STANDING,
-    move: 'Stand tall, sit back until your thighs are nearly level, and stand again.',
+    move: 'Facing or side-on. Sit back until your thighs are nearly level, and stand up.',
     hints: { start_pose: 'Stand tall to start', come_up: 'Stand all the way up' },
   },
   pushup: {

@@ -9,9 +9,9 @@ export interface Voice {
   hush(): void;
 }
 
-/** Browsers flag the voices that speak from a server; Android names them so. Those of iOS are all local. */
+/** Browsers flag the voices that speak from a server; Android names them `-network`, or `-language` if they may. Those of iOS are all local. */
 const isOnDevice = (voice: Speech.Voice | Speech.WebVoice): boolean =>
-  'localService' in voice ? voice.localService : !/network/i.test(voice.identifier);
+  'localService' in voice ? voice.localService : !/-(network|language)$/.test(voice.identifier);
 
 /** iOS lists joke and robot voices beside its ordinary ones. */
 const isNovelty = ({ identifier }: Speech.Voice): boolean => /speech\.synthesis|eloquence/.test(identifier);

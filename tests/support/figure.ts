@@ -25,6 +25,7 @@ export const SIDEWAYS: Picture = { width: 640, height: 480 };
 
 const SKIN: Color = [224, 172, 135];
 const FAR_SKIN: Color = [190, 138, 104];
+const SHADOW: Color = [130, 85, 60];
 const SHIRT: Color = [200, 50, 55];
 const SHORTS: Color = [35, 45, 85];
 const DARK: Color = [45, 30, 25];
@@ -88,6 +89,12 @@ export function drawFigure(exerciseId: ExerciseId, share: number, picture: Pictu
     line(hip, between(hip, knee, 0.5), 10.5, SHORTS);
   };
   const drawArm = ([shoulder, elbow, wrist]: readonly Point[], skin: Color) => {
+    // Without an outline and a flat hand, the model loses an arm that bends in front of the body.
+    if (side && wrist[1] > -5) {
+      line(shoulder, elbow, 6.8, SHADOW);
+      line(elbow, between(elbow, wrist, 1.15), 5.8, SHADOW);
+      line(wrist, shift(wrist, 7, 1), 3.4, skin);
+    }
     line(shoulder, elbow, 5.6, skin);
     line(elbow, wrist, 4.4, skin);
     line(wrist, between(elbow, wrist, 1.15), 4.8, skin);

@@ -144,7 +144,7 @@ function shadowBoxing(share: number): Body {
   const arm = (punch: number) =>
     reach(shoulder, shift(shoulder, mix(12, 33.8, punch), mix(-4, -2, punch)), ARM_BONE, 1);
   return sideOn(toward(shoulder, 10, NECK), arm(near), standingLeg(hip, [-22, -3]), {
-    arm: arm(Math.max(far, 0.15)),
+    arm: arm(Math.max(far, 0.15)).map((point, index) => shift(point, index ? 4 : 2, -2.4)),
     leg: standingLeg(hip, [6, -3]),
   });
 }

@@ -1,0 +1,242 @@
+import fc from 'fast-check';
+
+import { TARGET_MET_MS } from '@/stores/workout';
+import { bout } from '@/tests/support/phone';
+
+import { rig, settle } from './rig';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+const ALL_BUT_ONE = { squat: 19, pushup: 10, jumping_jack: 32 };
+
+describe('a mission', () => {
+  test('shows each rep at once, and saves it', async () => {
+    const { rep, state, saved } = await rig();
+    rep(3);
+    expect(state()).toMatchObject({ exerciseId: 'squat', count: 3, target: 20, stage: 'counting' });
+    await settle();
+    expect(state().count).toBe(3);
+    expect(await saved()).toEqual(['squat 3', 'pushup 0', 'jumping_jack 0']);
+  });
+
+  test('starts each exercise from its own saved progress, and moves on by itself', async () => {
+    const { rep, state } = await rig({ done: { squat: 18, pushup: 4 } });
+    expect(state().count).toBe(18);
+    rep(2);
+    expect(state()).toMatchObject({ exerciseId: 'squat', stage: 'met', count: 20 });
+    await settle(TARGET_MET_MS);
+    expect(state()).toMatchObject({ exerciseId: 'pushup', stage: 'setup', count: 4, target: 10 });
+  });
+
+  test('keeps the demonstration up for four seconds for someone already in position', async () => {
+    const { see, state } = await rig();
+    see({}, 35);
+    expect(state().stage).toBe('setup');
+    see({}, 10);
+    expect(state().stage).toBe('counting');
+  });
+
+  test('keeps the demonstration up until the start pose', async () => {
+    const { see, state } = await rig();
+    see({ phase: 'waiting', hint: 'start_pose' }, 200);
+    expect(state()).toMatchObject({ stage: 'setup', hint: 'start_pose' });
+  });
+
+  test('completes with the last rep, and keeps surplus reps out of the target', async () => {
+    const { rep, state, phone, sessions } = await rig({ done: ALL_BUT_ONE });
+    rep(2);
+    await settle();
+    expect(await phone.today()).toMatchObject({ unlocked: true });
+    expect(state()).toMatchObject({ count: 20, outcome: null });
+    await settle(TARGET_MET_MS);
+    expect(state().outcome).toBe('completed');
+    expect(await sessions()).toContainEqual(expect.objectContaining({ exerciseId: 'squat', count: 2 }));
+  });
+
+  test('moves a skipped exercise to the end, with its progress', async () => {
+    const { rep, state, saved, workout } = await rig();
+    rep(5);
+    workout.skip();
+    expect(state()).toMatchObject({ exerciseId: 'pushup', count: 0 });
+    workout.skip();
+    await settle();
+    expect(await saved()).toEqual(['jumping_jack 0', 'squat 5', 'pushup 0']);
+    workout.skip();
+    expect(state()).toMatchObject({ exerciseId: 'squat', count: 5 });
+  });
+
+  test('cannot skip the only exercise left', async () => {
+    const { state, workout } = await rig({ done: ALL_BUT_ONE });
+    workout.skip();
+    await settle(TARGET_MET_MS);
+    expect(state()).toMatchObject({ exerciseId: 'squat', outcome: null });
+  });
+
+  test('closes when there is nothing left to do, or the joker is spent', async () => {
+    expect((await rig({ done: { ...ALL_BUT_ONE, squat: 20 } })).state().outcome).toBe('closed');
+    const { phone, state } = await rig();
+    await phone.training.spendJoker();
+    expect(state().outcome).toBe('closed');
+  });
+
+  test('follows progress that arrives from elsewhere', async () => {
+    const { phone, rep, state } = await rig();
+    rep(2);
+    await phone.training.logBout(bout('squat', 7));
+    await settle();
+    expect(state().count).toBe(9);
+  });
+});
+
+test('frames alone change nothing that React sees', async () => {
+  const { see, rep, workout } = await rig();
+  rep();
+  await settle();
+  const [onChange, onFrame] = [jest.fn(), jest.fn()];
+  workout.store.subscribe(onChange);
+  workout.onFrame(onFrame);
+  for (let frame = 0; frame < 100; frame++) see({ depth: frame / 100, meanConfidence: 0.7 + frame / 1000 });
+  expect(onFrame).toHaveBeenCalledTimes(100);
+  expect(onChange).not.toHaveBeenCalled();
+});
+
+test('a session records its unpaused time in frame, and its confidence', async () => {
+  const { see, rep, workout, sessions } = await rig();
+  see({}, 50);
+  rep();
+  workout.pause();
+  see({}, 10);
+  workout.resume();
+  see({ phase: 'away' }, 600);
+  see({ phase: 'counting', meanConfidence: 0.71 }, 30);
+  workout.close();
+  await settle();
+  expect(await sessions()).toMatchObject([{ count: 1, durationSec: 8, avgConfidence: 0.71 }]);
+});
+
+test('an exercise that was only looked at leaves no session', async () => {
+  const { see, workout, sessions } = await rig();
+  see({}, 100);
+  workout.close();
+  await settle();
+  expect(await sessions()).toEqual([]);
+});
+
+test('a camera failure loses no reps', async () => {
+  const { rep, state, workout, saved } = await rig();
+  rep(4);
+  workout.onFailure({ source: 'camera', cause: 'In use' });
+  expect(state()).toMatchObject({ count: 4, failure: { cause: 'In use' } });
+  workout.retryCamera();
+  rep();
+  await settle();
+  expect(await saved()).toContain('squat 5');
+});
+
+describe('a failed save', () => {
+  test('is shown while counting goes on, and is retried', async () => {
+    const { disk, rep, state, saved } = await rig();
+    disk.failure = 'The disk is full.';
+    rep(3);
+    await settle();
+    expect(state()).toMatchObject({ count: 3, saveError: 'The disk is full.' });
+    disk.failure = null;
+    await settle(3000);
+    expect(state()).toMatchObject({ count: 3, saveError: null });
+    expect(await saved()).toContain('squat 3');
+  });
+
+  test('holds back the completion until it succeeds', async () => {
+    const { disk, rep, state, workout } = await rig({ done: ALL_BUT_ONE });
+    disk.failure = 'The disk is full.';
+    rep();
+    await settle(10_000);
+    expect(state()).toMatchObject({ stage: 'met', outcome: null });
+    disk.failure = null;
+    workout.retrySave();
+    await settle();
+    expect(state().outcome).toBe('completed');
+  });
+
+  test('is still retried after the screen has gone', async () => {
+    const { disk, rep, workout, saved } = await rig();
+    disk.failure = 'The disk is full.';
+    rep(2);
+    workout.close();
+    await settle(5000);
+    disk.failure = null;
+    await settle(3000);
+    expect(await saved()).toContain('squat 2');
+  });
+});
+
+describe('at midnight', () => {
+  const at = '2026-03-04T23:59:00Z';
+
+  test('later reps feed the new mission', async () => {
+    const { phone, rep, state, saved } = await rig({ at });
+    rep(12);
+    await settle();
+    phone.pass(120_000);
+    rep(2);
+    await settle();
+    expect(state()).toMatchObject({ exerciseId: 'squat', count: 2, newDay: true });
+    expect(await saved()).toEqual(['breathing 0', 'squat 2', 'pushup 0']);
+  });
+
+  test('an exercise that the new mission lacks gives way to its first', async () => {
+    const { phone, rep, state } = await rig({ at, done: { squat: 20, pushup: 10 } });
+    rep(5);
+    await settle();
+    phone.pass(120_000);
+    await phone.today();
+    expect(state()).toMatchObject({ exerciseId: 'breathing', stage: 'setup', count: 0, newDay: true });
+  });
+});
+
+test('an extra session has no target and never feeds the mission', async () => {
+  const { rep, state, workout, saved, sessions } = await rig({ extra: 'squat', done: { squat: 3 } });
+  rep(25);
+  await settle(TARGET_MET_MS);
+  expect(state()).toMatchObject({ count: 25, target: null, stage: 'counting' });
+  workout.finish();
+  await settle();
+  expect(state().outcome).toBe('finished');
+  expect(await saved()).toContain('squat 3');
+  expect(await sessions()).toContainEqual(expect.objectContaining({ count: 25, missionId: null }));
+});
+
+test('every rep is saved exactly once, whatever interrupts it', async () => {
+  const steps = fc.array(
+    fc.constantFrom('rep', 'rep', 'rep', 'skip', 'pause', 'fail', 'mend', 'wait', 'reopen'),
+    {
+      maxLength: 40,
+      size: 'max',
+    },
+  );
+  await fc.assert(
+    fc.asyncProperty(steps, async (steps) => {
+      const it = await rig({ done: { squat: 16 } });
+      const reps = { squat: 16, pushup: 0, jumping_jack: 0 };
+      for (const step of [...steps, 'mend', 'wait']) {
+        if (step === 'rep') {
+          reps[it.state().exerciseId]++;
+          it.rep();
+        } else if (step === 'skip') it.workout.skip();
+        else if (step === 'pause') [it.workout.pause, it.workout.resume].forEach((act) => act());
+        else if (step === 'fail' || step === 'mend') it.disk.failure = step === 'fail' ? 'Full.' : null;
+        else if (step === 'wait') await settle(3000);
+        else await (it.workout.close(), it.reopen());
+      }
+      const { mission } = await it.phone.today();
+      for (const { exerciseId, done, target } of mission.targets)
+        expect(done).toBe(Math.min(target, reps[exerciseId]));
+      expect(it.state().targets).toEqual(mission.targets);
+      const total = (await it.sessions()).reduce((sum, { count }) => sum + count, 0);
+      expect(total).toBe(reps.squat + reps.pushup + reps.jumping_jack);
+      it.workout.close();
+    }),
+    { seed: 1, numRuns: 40 },
+  );
+});
