@@ -16,8 +16,8 @@ export function complain(message: string): void {
 
 /** `npm run` moves to the project's root, but a path means the folder that it was typed in. */
 export function typedPath(script: string, typed: string): string {
-  const { npm_lifecycle_event: running, INIT_CWD: typedIn = '' } = process.env;
-  return path.resolve(running === script ? typedIn : '', typed);
+  const isRunByNpm = process.env.npm_lifecycle_event === script;
+  return path.resolve(isRunByNpm ? (process.env.INIT_CWD ?? '') : '', typed);
 }
 
 export function numberOption(name: string, typed: string, min: number, max: number): number {

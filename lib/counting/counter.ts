@@ -107,7 +107,7 @@ class ExerciseCounter implements Counter {
       this.hints.verdict(worded(step.refusal), clockMs);
       this.waitingAtMs = clockMs;
     } else if (isStuckAtZero && rule.kind !== 'cycles') {
-      this.hints.verdict(rule.kind === 'reps' ? rule.hints.tooShallow : 'hold_still', clockMs);
+      this.hints.verdict(rule.kind === 'reps' ? rule.hints.tooShallow(body) : 'hold_still', clockMs);
       this.waitingAtMs = clockMs;
     }
     return this.hints.update(

@@ -6,8 +6,9 @@ import { Swing } from './swing';
 
 /** Under this depth the member has not left the start pose. */
 const RESTING_DEPTH = 0.1;
-/** From this depth a movement is an attempt, and the member is told why it did not count. */
+/** From this depth and length a movement is an attempt, and the member is told why it did not count. */
 const ATTEMPT_DEPTH = 0.45;
+const ATTEMPT_MS = 180;
 const POSTURE_GRACE_MS = 300;
 const UNREAD_GRACE_MS = 2000;
 /** Passing through the start pose between reps takes less than this. */
@@ -50,24 +51,29 @@ export class RepTracker implements Tracker {
     if (this.swing && this.inStartMs > SETTLED_MS && this.rule.hasWalked?.(this.swing.start, body))
       this.swing = null;
     if (!this.swing) {
-      if (!offStart && isFramed) this.begin(body, measured);
+      if (!offStart) this.begin(body, measured, isFramed);
       return this.report({ problem: offStart });
     }
 
     this.follow(this.swing, measured, elapsedMs);
     if (!offStart) this.settle(this.swing, body, elapsedMs);
     this.swing.add(body, this.level, isFramed);
-    return this.report(this.advance(this.swing, body, !offStart));
+    return this.report(this.advance(this.swing, body, !offStart, isFramed));
   }
 
   private report(outcome?: Partial<Step>): Step {
     const { swing } = this;
-    return { earned: 0, depth: swing ? clamp01(swing.depthOf(this.level)) : 0, isArmed: !!swing, ...outcome };
+    return {
+      earned: 0,
+      depth: swing ? clamp01(swing.depthOf(this.level)) : 0,
+      isArmed: !!swing?.wasFramed,
+      ...outcome,
+    };
   }
 
-  private begin(body: Body, level: number): void {
+  private begin(body: Body, level: number, isFramed: boolean): void {
     this.level = level;
-    this.swing = new Swing(this.rule, body, level);
+    this.swing = new Swing(this.rule, body, level, isFramed);
   }
 
   private follow(swing: Swing, measured: number, elapsedMs: number): void {
@@ -88,16 +94,17 @@ export class RepTracker implements Tracker {
     if (isAtRest) swing.restartAt(body, this.level);
   }
 
-  private advance(swing: Swing, body: Body, isInStart: boolean): Partial<Step> {
+  private advance(swing: Swing, body: Body, isInStart: boolean, isFramed: boolean): Partial<Step> {
     const { hints, returnShare, opening } = this.rule;
     const depth = swing.depthOf(this.level);
     const { peakDepth } = swing;
     const isInSet = swing.start.timeMs - this.countedAtMs < SET_GAP_MS;
 
     if (isInStart && peakDepth >= ATTEMPT_DEPTH && depth <= peakDepth * returnShare) {
-      this.begin(body, this.level);
-      if (swing.isCounted) return {};
-      const refusal = peakDepth < 1 ? hints.tooShallow : this.judge(swing, body, isInSet);
+      this.begin(body, this.level, isFramed);
+      const isBlip = peakDepth < 1 && body.timeMs - swing.start.timeMs < ATTEMPT_MS;
+      if (swing.isCounted || isBlip) return {};
+      const refusal = peakDepth < 1 ? hints.tooShallow(body) : this.judge(swing, body, isInSet);
       return refusal ? { refusal } : this.count(swing, body);
     }
     if (opening && isInSet && depth >= 1 && !swing.isCounted && !this.judge(swing, body, isInSet)) {

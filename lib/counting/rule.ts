@@ -45,7 +45,7 @@ export interface RepRule extends Seeing {
    * count as they land, since there may be only a frame or two of each.
    */
   opening?: readonly Gate<Rep>[];
-  hints: { tooShallow: Hint; notReturned: Hint };
+  hints: { tooShallow(body: Body): Hint; notReturned: Hint };
 }
 
 export interface HoldRule extends Seeing {

@@ -21,7 +21,7 @@ export class Swing {
   start: Body;
   isCounted = false;
   bestConfidence: number;
-  wasFramed = false;
+  wasFramed: boolean;
   private peakLevel: number;
   /** From the start to the peak. */
   private outwardMs = 0;
@@ -33,10 +33,12 @@ export class Swing {
     private readonly rule: RepRule,
     body: Body,
     level: number,
+    isFramed: boolean,
   ) {
     this.start = body;
     this.rest = this.peakLevel = level;
     this.bestConfidence = body.confidence;
+    this.wasFramed = isFramed;
     this.samples = [{ body, level }];
   }
 
@@ -52,7 +54,8 @@ export class Swing {
   restartAt(body: Body, level: number): void {
     this.start = body;
     this.peakLevel = level;
-    this.samples.length = 0;
+    this.samples.length = this.bestConfidence = 0;
+    this.wasFramed = false;
   }
 
   add(body: Body, level: number, isFramed: boolean): void {

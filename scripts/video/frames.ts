@@ -83,8 +83,8 @@ export async function* readFrames(file: string, sampling: Sampling): AsyncGenera
     for await (const picture of splitPictures(ffmpeg.stdout)) {
       yield letterboxed(picture, (frames++ * 1000) / sampling.fps);
     }
-    const [exitCode] = await closed;
-    if (exitCode !== 0 || frames < 2) throw new Error('not a video that ffmpeg can read');
+    await closed;
+    if (ffmpeg.exitCode !== 0 || frames < 2) throw new Error('not a video that ffmpeg can read');
   } finally {
     ffmpeg.kill();
   }

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { setFlagsFromString } from 'node:v8';
+import { compileFunction } from 'node:vm';
 
 import { INPUT_SIDE_PX } from '@/lib/pose';
 
@@ -11,6 +12,7 @@ export const MODEL_FILE = path.join(__dirname, '../../assets/model/movenet-light
 export type Model = (input: Uint8Array<ArrayBuffer>) => Promise<Float32Array>;
 
 type WasmFactory = (options: { printErr(line: string): void }) => unknown;
+type Loader = (require: NodeJS.Require, file: string, dir: string) => WasmFactory;
 
 const WASM_DIR = path.join(path.dirname(require.resolve('@litertjs/core/package.json')), 'wasm');
 
@@ -18,8 +20,8 @@ const WASM_DIR = path.join(path.dirname(require.resolve('@litertjs/core/package.
 function actAsWebWorker(): void {
   const importScripts = (file: string) => {
     const source = `${readFileSync(file, 'utf8')};return ModuleFactory`;
-    const load = new Function('require', '__filename', '__dirname', source);
-    const factory = load(createRequire(file), file, WASM_DIR) as WasmFactory;
+    const load = compileFunction(source, ['require', '__filename', '__dirname']) as Loader;
+    const factory = load(createRequire(file), file, WASM_DIR);
     const printErr = (line: string) => /^(INFO|WARNING)/.test(line) || console.error(line);
     Object.assign(globalThis, { ModuleFactory: () => factory({ printErr }) });
   };

@@ -1,16 +1,15 @@
 import { SEEN_SCORE, type Body } from '../body';
-import { above, across, angleDeg, distance, elevationDeg } from '../geometry';
+import { above, across, angleDeg, distance, elevationDeg, type Point } from '../geometry';
 import type { RepRule } from '../rule';
 import { atPeak, humanPace, kneeAngleDeg, sink, torsoElevationDeg, wholeBody } from './measures';
 
 /** A crunch lifts the upper body by 15° to 35°, a sit-up by 70° or more. */
 const FULL_CURL_DEG = 12;
 
-/** The back curls, so the head rises further than the shoulders. Together they are steadier than either. */
-function upperBack({ ear, shoulder }: Body) {
-  return ear.score >= SEEN_SCORE / 2
-    ? { x: (ear.x + shoulder.x) / 2, y: (ear.y + shoulder.y) / 2 }
-    : shoulder;
+/** The back curls, so the head rises further than the shoulders. This point is at the neck. */
+function upperBack({ ear, shoulder }: Body): Point {
+  if (ear.score < SEEN_SCORE / 2) return shoulder;
+  return { x: 0.7 * ear.x + 0.3 * shoulder.x, y: 0.7 * ear.y + 0.3 * shoulder.y };
 }
 
 const curlDeg = (body: Body) => elevationDeg(body.hip, upperBack(body));
@@ -60,7 +59,7 @@ export const crunch: RepRule = {
   returnShare: 0.45,
   smoothingMs: 70,
   maxDepthPerSecond: 15,
-  restFadeMs: 10_000,
+  restFadeMs: 20_000,
   movement: [
     humanPace(400),
     {
@@ -76,7 +75,7 @@ export const crunch: RepRule = {
     {
       name: 'the shoulders leave the floor, not just the head',
       measure: (rep) => atPeak(rep, torsoElevationDeg) - torsoElevationDeg(rep.start),
-      min: 8,
+      min: 6,
       hint: 'curl_higher',
     },
     {
@@ -92,5 +91,5 @@ export const crunch: RepRule = {
       min: 25,
     },
   ],
-  hints: { tooShallow: 'curl_higher', notReturned: 'go_lower' },
+  hints: { tooShallow: () => 'curl_higher', notReturned: 'go_lower' },
 };

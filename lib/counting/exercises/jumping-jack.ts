@@ -2,7 +2,7 @@ import { breadth, seenSides, SEEN_SCORE, type Body, type Side } from '../body';
 import { elevationDeg } from '../geometry';
 import { least, most } from '../maths';
 import type { Rep, RepRule } from '../rule';
-import { atPeak, hipHeight, humanPace, notEndOn, stance, upright, wholeBody } from './measures';
+import { atPeak, hipHeight, humanPace, notEndOn, stance, standing, upright, wholeBody } from './measures';
 
 const OPEN_DEG = 110;
 const MIN_SWEEP_DEG = 50;
@@ -36,12 +36,8 @@ export const jumpingJack: RepRule = {
   kind: 'reps',
   tracked: ['shoulder', 'elbow', 'hip', 'ankle'],
   framed: wholeBody,
-  posture: [
-    upright(60),
-    notEndOn,
-    { name: 'the member stands', measure: (body) => hipHeight(body) / body.torsoPx, min: 0.85 },
-  ],
-  start: [{ name: 'the arms are down', measure: lowerArmDeg, max: 65 }],
+  posture: [upright(60), notEndOn, standing],
+  start: [{ name: 'the arms are down', measure: lowerArmDeg, max: 78 }],
   level: lowerArmDeg,
   depth: (level, rest) => (level - rest) / Math.max(OPEN_DEG - rest, MIN_SWEEP_DEG),
   returnShare: 0.45,
@@ -64,5 +60,5 @@ export const jumpingJack: RepRule = {
       max: 0.3,
     },
   ],
-  hints: { tooShallow: 'arms_higher', notReturned: 'start_pose' },
+  hints: { tooShallow: () => 'arms_higher', notReturned: 'start_pose' },
 };

@@ -42,6 +42,12 @@ export const upright = (minDeg: number): Gate<Body> => ({
   min: minDeg,
 });
 
+export const standing: Gate<Body> = {
+  name: 'the member stands',
+  measure: (body) => hipHeight(body) / body.torsoPx,
+  min: 0.85,
+};
+
 /** Lying along the line of sight can look upright, but shortens the torso. */
 export const notEndOn: Gate<Body> = { name: 'the body is not lying end-on', measure: breadth, max: 1.25 };
 

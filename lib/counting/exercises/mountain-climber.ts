@@ -5,6 +5,7 @@ import type { RepRule } from '../rule';
 import {
   atPeak,
   durationMs,
+  humanPace,
   legsInView,
   kneeAngleDeg,
   shoulderHeight,
@@ -59,8 +60,8 @@ export const mountainClimber: RepRule = {
     },
     {
       name: 'the other leg stays long',
-      measure: (rep) => atPeak(rep, (body) => kneeAngleDeg(rearLeg(body))),
-      min: 110,
+      measure: (rep) => most(rep.peak, (body) => kneeAngleDeg(rearLeg(body))),
+      min: 120,
     },
     {
       name: 'its foot is on the floor, not kicking the air',
@@ -87,6 +88,7 @@ export const mountainClimber: RepRule = {
     },
   ],
   opening: [
+    humanPace(180),
     {
       name: 'a set does not start by stepping back from all fours',
       unless: ({ start }) => rearThighDeg(start) > 130,
@@ -99,5 +101,5 @@ export const mountainClimber: RepRule = {
       min: 5,
     },
   ],
-  hints: { tooShallow: 'knees_further', notReturned: 'start_pose' },
+  hints: { tooShallow: () => 'knees_further', notReturned: 'start_pose' },
 };

@@ -1,6 +1,6 @@
-import { seenSides, SEEN_SCORE, type Body, type Part } from '../body';
+import { breadth, seenSides, SEEN_SCORE, type Body, type Part, type Side } from '../body';
 import { above, aboveLine, across, distance } from '../geometry';
-import { most } from '../maths';
+import { least, most } from '../maths';
 import type { Rep, RepRule } from '../rule';
 import { atPeak, hipAngleDeg, humanPace, isHeadOn, shoulderHeight, sink, wholeBody } from './measures';
 
@@ -8,6 +8,11 @@ import { atPeak, hipAngleDeg, humanPace, isHeadOn, shoulderHeight, sink, wholeBo
 const FULL_DROP = 0.28;
 const ARMS: Part[] = ['shoulder', 'elbow', 'wrist'];
 
+const arms = (body: Body) => seenSides(body, 'elbow', 'wrist');
+/** The upper arm's height over the forearm's: about 1 for a straight arm and 0 for a level upper arm. */
+const upperArmRise = ({ shoulder, elbow, wrist }: Side) =>
+  above(shoulder, elbow) / Math.max(above(elbow, wrist), 1e-6);
+const spanPx = ({ shoulder, wrist }: Body) => distance(shoulder, wrist);
 const armPx = ({ shoulder, elbow, wrist }: Body) => distance(shoulder, elbow) + distance(elbow, wrist);
 /** How far the body stretches across the picture, in arm lengths. */
 const length = (body: Body) => across(body.shoulder, body.knee) / armPx(body);
@@ -28,7 +33,8 @@ function legsBelowHands(body: Body): number {
 export const pushup: RepRule = {
   kind: 'reps',
   tracked: ['shoulder', 'wrist', 'hip'],
-  framed: (body) => (isHeadOn(body) ? ARMS : wholeBody()),
+  // Well before it is head-on, the torso starts to hide the legs.
+  framed: (body) => (breadth(body) > 0.55 ? ARMS : wholeBody()),
   posture: [{ name: 'the hands are on the floor', measure: legsBelowHands, max: 0.3 }],
   start: [
     {
@@ -61,7 +67,7 @@ export const pushup: RepRule = {
   returnShare: 0.4,
   smoothingMs: 30,
   maxDepthPerSecond: 12,
-  restFadeMs: 5000,
+  restFadeMs: 12_000,
   movement: [
     humanPace(200, 15_000),
     {
@@ -70,28 +76,33 @@ export const pushup: RepRule = {
       min: 0.4,
     },
     {
-      name: 'the arms shorten, rather than lean',
-      measure: (rep) =>
-        atPeak(rep, (body) => distance(body.shoulder, body.wrist)) /
-        distance(rep.start.shoulder, rep.start.wrist),
-      max: 0.93,
+      name: 'the arms shorten, rather than the picture turns',
+      measure: (rep) => atPeak(rep, spanPx) / spanPx(rep.start),
+      max: 0.95,
+      hint: 'go_lower',
+    },
+    {
+      name: 'the elbows bend, rather than the picture shrinks',
+      unless: ({ start }) => !isHeadOn(start),
+      measure: (rep) => least(rep.peak, (body) => least(arms(body), upperArmRise)),
+      max: 0.8,
       hint: 'go_lower',
     },
     {
       name: 'the elbows stay off the floor',
       measure: (rep) =>
-        atPeak(rep, (body) =>
-          most(seenSides(body, 'elbow', 'wrist'), ({ elbow, wrist }) => above(elbow, wrist)),
-        ) / shoulderHeight(rep.start),
+        atPeak(rep, (body) => most(arms(body), ({ elbow, wrist }) => above(elbow, wrist))) /
+        shoulderHeight(rep.start),
       min: 0.12,
     },
     {
       name: 'the hips go down too',
-      unless: ({ start }) => isEndOn(start),
+      // From an angle the model places the hips too roughly to tell.
+      unless: ({ start }) => breadth(start) > 0.35,
       measure: (rep) => (hipsOverHands(rep.start) - atPeak(rep, hipsOverHands)) / drop(rep),
       min: 0.08,
       hint: 'hips_in_line',
     },
   ],
-  hints: { tooShallow: 'go_lower', notReturned: 'come_up' },
+  hints: { tooShallow: () => 'go_lower', notReturned: 'come_up' },
 };

@@ -1,11 +1,11 @@
-import { SEEN_SCORE, seenSides, type Body, type Side } from '../body';
+import { breadth, SEEN_SCORE, seenSides, type Body, type Side } from '../body';
 import { above, across } from '../geometry';
-import { least, most } from '../maths';
+import { least, most, range } from '../maths';
 import type { RepRule } from '../rule';
-import { atPeak, durationMs, elbowAngleDeg, sink, upperBody, upright } from './measures';
+import { atPeak, durationMs, elbowAngleDeg, upperBody, upright } from './measures';
 
 /** In torsos from the shoulders. A straight arm reaches about 1.1. */
-const FULL_REACH = 0.78;
+const FULL_REACH = 0.75;
 const MIN_TRAVEL = 0.2;
 
 /** From an angle one shoulder is ahead of the other, so the arm gets the better of two starting points. */
@@ -16,6 +16,8 @@ const arms = (body: Body) => body.sides.filter(({ wrist }) => wrist.score >= 0.1
 const leadIndex = (body: Body) => (reach(body, body.sides[0]) >= reach(body, body.sides[1]) ? 0 : 1);
 const lead = (body: Body) => body.sides[leadIndex(body)];
 const guard = (body: Body) => body.sides[leadIndex(body) ? 0 : 1];
+/** 1 for a punch to the picture's right, -1 to its left. */
+const heading = (body: Body) => Math.sign(lead(body).wrist.x - body.shoulder.x);
 
 /** Tracks whichever wrist is farther out, since the model swaps the arms as they cross. */
 export const shadowBoxing: RepRule = {
@@ -61,12 +63,7 @@ export const shadowBoxing: RepRule = {
     {
       name: 'the arms do not open to both sides',
       measure: (rep) =>
-        atPeak(
-          rep,
-          (body) =>
-            (Math.sign(body.shoulder.x - lead(body).wrist.x) * (guard(body).wrist.x - body.shoulder.x)) /
-            body.torsoPx,
-        ),
+        atPeak(rep, (body) => (heading(body) * (body.shoulder.x - guard(body).wrist.x)) / body.torsoPx),
       max: 0.5,
     },
     {
@@ -76,11 +73,26 @@ export const shadowBoxing: RepRule = {
     },
     {
       name: 'the member stays standing',
-      measure: (rep) => Math.abs(sink(rep, 'hip')) / rep.start.torsoPx,
-      max: 0.35,
+      measure: ({ frames, start }) => range(frames, ({ hip }) => hip.y) / start.torsoPx,
+      max: 0.4,
     },
   ],
   opening: [
+    {
+      name: 'the fists come back to the guard',
+      measure: ({ end }) => least(seenSides(end, 'wrist'), (arm) => handLift(end, arm)),
+      min: -0.75,
+    },
+    {
+      name: 'the fist travels level, rather than swinging up from below',
+      measure: ({ frames }) => least(frames, (body) => handLift(body, lead(body))),
+      min: -0.65,
+    },
+    {
+      name: 'it does not go out behind the head',
+      measure: (rep) => atPeak(rep, (body) => (heading(body) * (body.nose.x - body.ear.x)) / body.torsoPx),
+      min: -0.05,
+    },
     {
       name: 'the arm straightens',
       measure: (rep) => most(rep.peak, (body) => elbowAngleDeg(lead(body))),
@@ -90,16 +102,18 @@ export const shadowBoxing: RepRule = {
     {
       name: 'the other fist stays back',
       measure: (rep) => least(rep.peak, (body) => reach(body, guard(body)) / reach(body, lead(body))),
-      max: 0.8,
+      max: 0.75,
     },
     {
       name: 'its elbow stays down, unlike a clap or a push',
+      unless: (rep) => atPeak(rep, (body) => guard(body).elbow.score) < SEEN_SCORE,
       measure: (rep) =>
         most(rep.peak, (body) => above(guard(body).shoulder, guard(body).elbow) / body.torsoPx),
-      min: 0.2,
+      min: 0.15,
     },
     {
       name: 'the other fist stays up',
+      unless: (rep) => atPeak(rep, (body) => guard(body).wrist.score) < SEEN_SCORE,
       measure: (rep) => atPeak(rep, (body) => handLift(body, guard(body))),
       min: -0.75,
     },
@@ -110,5 +124,8 @@ export const shadowBoxing: RepRule = {
       min: 0.15,
     },
   ],
-  hints: { tooShallow: 'punch_further', notReturned: 'start_pose' },
+  hints: {
+    tooShallow: (body) => (breadth(body) > 0.6 ? 'turn_sideways' : 'punch_further'),
+    notReturned: 'start_pose',
+  },
 };

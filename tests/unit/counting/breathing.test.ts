@@ -1,0 +1,58 @@
+import { CUE_MS, cueLevel } from '@/lib/counting';
+import { countPoses } from '@/scripts/replay';
+import { breaths, emptyRoom, film, SEATED, SHOULDERS_M, splice, still, type Motion } from '@/tests/support/bodies';
+
+import { hintsOf, readings } from './readings';
+
+/** Each joint jitters by 0.5% of the shoulders' width. */
+const seated = (motion: Motion, filming = {}) =>
+  film(motion, { distanceM: 1.6, heightM: 0.9, jitterM: 0.005 * SHOULDERS_M, ...filming });
+
+test('the cue rises for four seconds and falls for six', () => {
+  expect([0, 2000, 4000, 7000, CUE_MS, CUE_MS + 4000].map((ms) => Number(cueLevel(ms).toFixed(3)))).toEqual([0, 0.5, 1, 0.5, 0, 1]);
+});
+
+test.each([0, 500, 1000])('a rise of 2.5%% of shoulder width counts every time, %i ms behind the cue', (lagMs) => {
+  const counts = [0, 20, -25].map((yawDeg) => countPoses('breathing', seated(breaths(20, 0.025, lagMs), { yawDeg, seed: lagMs + yawDeg + 30 })));
+  expect(counts).toEqual([20, 20, 20]);
+});
+
+test('deep breaths count while the member slowly slumps', () => {
+  const motion = breaths(6, 0.08);
+  const slumping = { ...motion, at: (ms: number) => ({ ...motion.at(ms), shrugM: motion.at(ms).shrugM - ms / 2e6 }) };
+  expect(countPoses('breathing', seated(slumping))).toBe(6);
+});
+
+test('sitting still or breathing quietly counts nothing, and asks for the shoulders', () => {
+  expect(countPoses('breathing', seated(still(SEATED, 300_000)))).toBe(0);
+  expect(countPoses('breathing', seated(breaths(10, 0.007)))).toBe(0);
+  expect(hintsOf('breathing', seated(still(SEATED, 12_000)))).toEqual(['lift_shoulders']);
+});
+
+test.each([
+  ['against it', 5000, 10_000],
+  ['three seconds late', 3000, 10_000],
+  ['three seconds early', -3000, 10_000],
+  ['every three seconds', 0, 3000],
+  ['every five seconds', 0, 5000],
+  ['every six seconds', 0, 6000],
+  ['every twenty seconds', 0, 20_000],
+])('breathing off the cue, %s, counts nothing', (_, lagMs, cycleMs) => {
+  const poses = seated({ ...breaths(1, 0.05, lagMs, cycleMs), durationMs: 60_400 });
+  expect(countPoses('breathing', poses)).toBe(0);
+  expect(hintsOf('breathing', poses)).toContain('follow_cue');
+});
+
+test('a phone tipped in time with the cue counts nothing', () => {
+  const poses = seated(still(SEATED, 30_400), { moving: (ms: number) => ({ aimUpM: -0.04 * cueLevel(ms) }) });
+  expect([countPoses('breathing', poses), hintsOf('breathing', poses)[0]]).toEqual([0, 'steady_phone']);
+});
+
+test('the cue starts when the member is in place, and again after time away', () => {
+  const all = readings('breathing', splice(emptyRoom(2000), seated(breaths(1, 0.04)), emptyRoom(4000), seated(breaths(1, 0.04))));
+  const at = (timeMs: number) => all.find((reading) => reading.timeMs >= timeMs)!;
+  expect([at(1000).cueMs, at(16_000).cueMs]).toEqual([null, null]);
+  expect(at(6060).cueMs).toBeCloseTo(4000, -2);
+  expect(at(6060).depth).toBeGreaterThan(0.9);
+  expect(all.at(-1)!.count).toBe(2);
+});

@@ -1,0 +1,90 @@
+import * as bodies from '@/tests/support/bodies';
+import { EXERCISE_IDS, type ExerciseId } from '@/types/exercise';
+import type { Pose } from '@/types/pose';
+
+import { hintsOf, lastReading, readings } from './readings';
+
+const { both, emptyRoom, film, NEAR_MISSES, padded, posture, sequence, SETS, splice, still, swings, through } = bodies;
+const SIDE_ON = { yawDeg: 90 };
+const standing = (filming = {}) => film(still(bodies.STANDING, 3000), filming);
+const halfUp = sequence(through(1000, bodies.squat(0), bodies.squat(1)), swings(bodies.squat, 3, 1500, 0.6, 1));
+const piked = posture({ torso: 112, thigh: both(-58), shin: both(-58) }, bodies.FOREARM_PLANK);
+
+const CASES: [string, ExerciseId, Pose[]][] = [
+  ['step_in', 'squat', emptyRoom(3000)],
+  ['more_light', 'squat', emptyRoom(3000, 0.03)],
+  ['more_light', 'squat', film(SETS.squat.of(2), { score: 0.5, brightness: 0.1 })],
+  ['move_back', 'squat', standing({ distanceM: 1.4 })],
+  ['move_closer', 'squat', film(SETS.squat.of(2), { score: 0.5, distanceM: 8 })],
+  ['move_closer', 'breathing', film(still(bodies.SEATED, 3000), { distanceM: 3 })],
+  ['face_camera', 'breathing', film(still(bodies.SEATED, 3000), { distanceM: 1.6, yawDeg: 80 })],
+  ['turn_sideways', 'mountain_climber', film(SETS.mountain_climber.of(4))],
+  ['turn_sideways', 'plank', film(still(bodies.HIGH_PLANK, 3000))],
+  ['turn_sideways', 'shadow_boxing', film(SETS.shadow_boxing.of(20))],
+  ['start_pose', 'pushup', standing()],
+  ['start_pose', 'crunch', standing()],
+  ['start_pose', 'plank', standing()],
+  ['go_lower', 'squat', film(SETS.squat.of(2, 0.5), SIDE_ON)],
+  ['go_lower', 'pushup', film(SETS.pushup.of(2, 0.38), SIDE_ON)],
+  ['go_lower', 'wall_sit', film(still(bodies.wallSit(0.3), 3000))],
+  ['come_up', 'squat', film(halfUp, SIDE_ON)],
+  ['arms_higher', 'jumping_jack', film(SETS.jumping_jack.of(3, 0.5))],
+  ['feet_wider', 'jumping_jack', film(NEAR_MISSES['waving both arms']!)],
+  ['curl_higher', 'crunch', film(SETS.crunch.of(2, 0.3), SIDE_ON)],
+  ['knees_further', 'mountain_climber', film(SETS.mountain_climber.of(3, 0.4), SIDE_ON)],
+  ['punch_further', 'shadow_boxing', film(SETS.shadow_boxing.of(3, 0.4), SIDE_ON)],
+  ['hips_in_line', 'plank', film(still(piked, 3000), SIDE_ON)],
+  ['hips_in_line', 'pushup', film(NEAR_MISSES['all fours']!, SIDE_ON)],
+  ['hold_still', 'wall_sit', film(swings(bodies.wallSit, 4, 2000, 1.15, 0.65), SIDE_ON)],
+];
+
+test.each(CASES)('says %s for %s', (hint, id, poses) => {
+  expect([...new Set(hintsOf(id, poses))]).toEqual([hint]);
+});
+
+test.each(Object.entries(SETS))('says nothing during good reps of %s', (id, { of, yaws }) => {
+  expect(yaws.flatMap((yawDeg) => hintsOf(id as ExerciseId, film(of(8), { yawDeg })))).toEqual([]);
+});
+
+test('a good rep clears the hint', () => {
+  const poses = film(sequence(SETS.squat.of(1, 0.5), SETS.squat.of(1)), SIDE_ON);
+  expect(hintsOf('squat', poses)).toEqual(['go_lower']);
+  expect(lastReading('squat', poses)).toMatchObject({ count: 1, hint: null });
+});
+
+test.each(EXERCISE_IDS)('%s is never a silent zero, and no hint flickers', (id) => {
+  for (const [name, motion] of Object.entries(NEAR_MISSES)) {
+    const all = readings(id, film(padded(motion, 4000), { yawDeg: 75 }));
+    const changes = all.filter(({ hint }, i) => hint !== (all[i - 1]?.hint ?? null));
+    const shownMs = changes.flatMap(({ hint, timeMs }, i) => (hint ? (changes[i + 1]?.timeMs ?? Infinity) - timeMs : []));
+    expect([name, shownMs.length + all.at(-1)!.count > 0, Math.min(...shownMs) > 1499]).toEqual([name, true, true]);
+  }
+});
+
+test('counting starts in the start pose, pauses after 3 s out of frame, and resumes', () => {
+  const set = film(SETS.squat.of(2));
+  const all = readings('squat', splice(emptyRoom(1000), set, emptyRoom(5000), set));
+  const changes = all.filter(({ phase }, i) => phase !== all[i - 1]?.phase);
+  expect(changes.map(({ phase }) => phase)).toEqual(['waiting', 'counting', 'away', 'counting']);
+  expect(changes[2]!.timeMs - (1067 + set.at(-1)!.timeMs)).toBeCloseTo(3050, -2.1);
+  expect(changes[2]).toMatchObject({ hint: 'step_in', count: 2 });
+  expect(all.at(-1)).toMatchObject({ count: 4, meanConfidence: expect.closeTo(0.8, 1) });
+});
+
+test('reps with the feet out of the picture count nothing', () => {
+  const reading = lastReading('squat', film(SETS.squat.of(4), { distanceM: 2, aimUpM: 0.35 }));
+  expect(reading).toMatchObject({ count: 0, phase: 'away', hint: 'move_back' });
+});
+
+test('boxing needs the body only from the hips up', () => {
+  expect(lastReading('shadow_boxing', film(SETS.shadow_boxing.of(6), { yawDeg: 90, distanceM: 1.8, heightM: 1.2, aimUpM: 0.6 })).count).toBe(6);
+});
+
+test('holds and breathing ask for at most half the frames of reps, and an empty room for a fifth', () => {
+  const intervalMs = (id: ExerciseId, poses = standing()) => lastReading(id, poses).frameIntervalMs;
+  const repsMs = intervalMs('squat');
+  expect(repsMs).toBeLessThan(1000 / 15);
+  for (const id of ['plank', 'wall_sit', 'breathing'] as const) expect(intervalMs(id)).toBeGreaterThanOrEqual(2 * repsMs);
+  for (const id of EXERCISE_IDS) expect(intervalMs(id, emptyRoom(3000))).toBeGreaterThanOrEqual(5 * repsMs);
+  expect(intervalMs('squat', splice(emptyRoom(3000), standing().slice(0, 1)))).toBe(repsMs);
+});
