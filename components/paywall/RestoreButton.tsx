@@ -1,5 +1,5 @@
 import { Button } from '@/components/ui/Button';
-import { Failure, Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/Notice';
 import { useRestorePro } from '@/lib/hooks/use-billing';
 import { useToday } from '@/lib/hooks/use-today';
 
@@ -8,7 +8,7 @@ export function RestoreButton({ disabled }: { disabled?: boolean }) {
   const restore = useRestorePro();
   return (
     <>
-      <Failure error={restore.error} />
+      {restore.error && <Notice tone="danger" title="Could not restore" message={restore.error.message} />}
       {restore.data === true && isPro && <Notice tone="success" message="Pro is restored." />}
       {restore.data === false && !isPro && <Notice message="No earlier purchase was found." />}
       <Button

@@ -2,6 +2,8 @@ import type { ErrorEvent } from '@sentry/react-native';
 
 const REMOVED = '[removed]';
 const MAX_MESSAGE_LENGTH = 300;
+/** A message may quote a whole frame, so only its first words are read. */
+const MAX_WORDS = 150;
 
 /** An e-mail or web address, anything with a digit, or an unbroken run as long as a token. */
 const PRIVATE_WORD = /[@\d]|:\/\/|[\w+/=-]{32}/;
@@ -12,6 +14,8 @@ const SEVERAL_IN_A_ROW = /(?:\[removed]|\d+)(?:\s+(?:\[removed]|\d+))+/g;
 /** Libraries quote their input in messages, so words are removed by their shape, whatever they are. */
 export const redactText = (text: string): string =>
   text
+    .split(/\s+/, MAX_WORDS)
+    .join(' ')
     .replace(/\bBearer\s+\S+/gi, REMOVED)
     .replace(/\S+/g, (word) => (PRIVATE_WORD.test(word) && !ERROR_CODE.test(word) ? REMOVED : word))
     .replace(SEVERAL_IN_A_ROW, REMOVED)

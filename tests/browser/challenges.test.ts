@@ -1,0 +1,53 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { DEFAULT_DATE, openApp } from '../support/app';
+import { needsChromium } from '../support/chromium';
+import { historyBefore } from '../support/history';
+
+test(
+  'a week of challenges: seen for free, joined with Pro while offline, replaced on Monday',
+  needsChromium,
+  async (t) => {
+    const app = await openApp({ history: historyBefore(DEFAULT_DATE, 'CC') });
+    t.after(app.close);
+    const button = (name: string | RegExp) => app.page.getByRole('button', { name });
+    const cards = () => app.page.getByRole('group', { name: /challenge$/ });
+    const names = () => cards().getByRole('heading').allInnerTexts();
+    const openTab = () => app.page.getByRole('tab', { name: 'Challenges' }).click();
+
+    await openTab();
+    await app.page.getByText('5 days left').waitFor();
+    assert.deepEqual(
+      await cards()
+        .getByText(/^\+\d+ XP$/)
+        .allInnerTexts(),
+      ['+20 XP', '+30 XP', '+50 XP'],
+    );
+    const thisWeek = await names();
+
+    await button(`Join ${thisWeek[0]}`).click();
+    await button(/^Buy$/).click();
+    await button('Done').click();
+    await app.context.setOffline(true);
+    await button(`Join ${thisWeek[0]}`).click();
+    await cards()
+      .getByText(/^0 of \d+/)
+      .waitFor();
+    await app.context.setOffline(false);
+
+    await app.relaunch();
+    await openTab();
+    await button(`Train now: ${thisWeek[0]}`).waitFor();
+    await button('Extra session').click();
+    await button(new RegExp(`^${thisWeek[0]} Challenge: 0 of`)).waitFor();
+    await button(/^Back$/).click();
+
+    await app.passTime(Date.parse('2026-03-08T23:00:00Z') - app.now());
+    await app.page.getByText('Last day').waitFor();
+    await app.passTime(2 * 3_600_000);
+    await app.page.getByText('7 days left').waitFor();
+    assert.equal(await button(/^Join/).count(), 3);
+    assert.notDeepEqual(await names(), thisWeek);
+  },
+);

@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { after, before, describe, test } from 'node:test';
+
+import { DEFAULT_DATE, openApp, type App } from '../support/app';
+import { needsChromium } from '../support/chromium';
+import { historyBefore } from '../support/history';
+
+describe('Profile and settings', needsChromium, () => {
+  let app: App;
+  before(async () => {
+    app = await openApp({ history: historyBefore(DEFAULT_DATE, 'C') });
+  });
+  after(() => app.close());
+
+  const press = (name: string) => app.page.getByRole('button', { name }).click();
+  const openTab = (name: string) => app.page.getByRole('tab', { name }).click();
+  const field = (name: string) => app.page.getByRole('textbox', { name });
+
+  test('an age out of range or not whole gets a message at the field', async () => {
+    await openTab('Profile');
+    const message = app.page.getByRole('alert').filter({ hasText: 'a whole number from 13 to 99' });
+    for (const age of ['12', '100', '30.5', '3e1', 'abc', '']) {
+      await field('Age').fill(age);
+      await press('Save program');
+      await message.waitFor();
+      assert.equal(await field('Age').inputValue(), age);
+      await field('Age').fill('30');
+      await message.waitFor({ state: 'hidden' });
+    }
+  });
+
+  test('the reminder takes a time as typed, and the browser says that it cannot ring', async () => {
+    await openTab('Profile');
+    await field('Reminder time').fill('25:00');
+    await press('Set reminder');
+    await app.page.getByRole('alert').getByText('Enter a time such as').waitFor();
+    await field('Reminder time').fill(' 7 PM');
+    await field('Reminder time').press('Enter');
+    await app.page.getByText("19:00 is saved for the phone app. A browser can't show reminders.").waitFor();
+
+    await app.relaunch();
+    await openTab('Profile');
+    assert.equal(await field('Reminder time').inputValue(), '19:00');
+    await press('Turn off');
+    await app.page.getByText('Off', { exact: true }).waitFor();
+  });
+
+  test("a new level, saved offline, leaves today's mission alone and shapes tomorrow's", async () => {
+    const targets = async () => {
+      await openTab('Home');
+      const bars = await app.page
+        .getByRole('progressbar', { name: /Squats|Push-ups|Jumping jacks|Breathing/ })
+        .all();
+      return Promise.all(bars.map(async (bar) => Number(await bar.getAttribute('aria-valuemax'))));
+    };
+    const todays = await targets();
+    assert.equal(todays.length, 3);
+
+    await openTab('Profile');
+    await app.context.setOffline(true);
+    await field('Age').fill(' 13 ');
+    await app.page.getByRole('radio', { name: 'Advanced' }).click();
+    await press('Save program');
+    const pending = app.page.getByText('Your new program starts tomorrow');
+    await pending.waitFor();
+    await app.context.setOffline(false);
+    assert.deepEqual(await targets(), todays);
+
+    await openTab('Profile');
+    await app.passTime(86_400_000);
+    await pending.waitFor({ state: 'hidden' });
+    // Difficulty 12 gives 1.2 times the base targets of 25, 12 and 40.
+    for (const target of await targets()) assert.ok([30, 14, 48].includes(target), String(target));
+  });
+
+  test('a screen that cannot be drawn offers a way back to Home', async () => {
+    await app.relaunch();
+    await openTab('Profile');
+    // The browser fails, for good, on a number that only the Challenges tab shows: the goal of 576 punches.
+    await app.page.evaluate(`{
+      const working = Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format').get;
+      Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
+        get() {
+          return (number) => {
+            if (number === 576) throw new Error('Broken');
+            return working.call(this)(number);
+          };
+        },
+      });
+      undefined;
+    }`);
+    await openTab('Challenges');
+    await app.page.getByRole('heading', { name: 'Something went wrong' }).waitFor();
+    await press('Back to Home');
+    await app.page.getByRole('heading', { name: "Today's mission" }).waitFor();
+    await app.page.waitForURL((url) => url.pathname === '/');
+    assert.equal(await app.page.getByRole('tab', { selected: true }).innerText(), 'Home');
+  });
+});
