@@ -2,6 +2,7 @@ import { verifyAuthenticationResponse, verifyRegistrationResponse } from '@simpl
 import { decodeClientDataJSON } from '@simplewebauthn/server/helpers';
 import { and, eq, gt, isNull } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
+import { z } from 'zod';
 
 import { ApiError, type EndpointName, type Output } from '@/types/api';
 
@@ -15,6 +16,8 @@ import type { Sessions } from './sessions';
 const CHALLENGE_LIFE_SEC = 5 * 60;
 /** ES256 and RS256. */
 const ALGORITHMS = [-7, -257];
+
+const clientDataSchema = z.object({ challenge: z.string(), origin: z.string() });
 
 export function refusePasskey(): never {
   throw new ApiError('wrong_passkey', 'That passkey was not accepted. Try again, or use an e-mail code.');
@@ -66,7 +69,7 @@ export function passkeyHandlers(
   /** Spends the challenge that an answer names, and gives what the answer must then match. */
   async function expectations(clientDataJSON: string, userId: string | null) {
     const { challenge, origin } = await Promise.resolve(clientDataJSON)
-      .then((text) => ({ ...decodeClientDataJSON(text) }))
+      .then((text) => clientDataSchema.parse(decodeClientDataJSON(text)))
       .catch(refusePasskey);
     const spent = await db
       .delete(challenges)

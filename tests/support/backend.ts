@@ -56,10 +56,11 @@ export interface BackendOptions {
 
 /** The real server on a loopback port of this process. Its codes go to `codeFor` in place of a mailbox. */
 export async function startBackend({ db, now = Date.now, env = {}, webRoot, gate }: BackendOptions = {}) {
+  const store = db ? { db, close: async () => {} } : await sharedPglite();
   const codes = new Map<string, string>();
   const app = createApp(
     {
-      db: db ?? (await sharedPglite()).db,
+      db: store.db,
       settings: readSettings(env),
       // A secret of its own also gives each backend its own rate limits in a shared database.
       secret: env.AUTH_SECRET ?? randomUUID(),
@@ -83,7 +84,7 @@ export async function startBackend({ db, now = Date.now, env = {}, webRoot, gate
     fetch: (path: string, init?: RequestInit) => fetch(direct + path, init),
     codeFor,
     signIn: membersOf(api, codeFor),
-    close: () => server.close(0),
+    close: () => server.close(0).then(store.close),
   };
 }
 

@@ -8,6 +8,7 @@ import { openPglite, openPostgres, type Store } from '@/server/db/open';
 export const MIGRATIONS = 'server/migrations';
 
 const { version } = JSON.parse(readFileSync('node_modules/@electric-sql/pglite/package.json', 'utf8'));
+const IDLE_MS = 2000;
 const EMPTY_CLUSTER = `.cache/pglite-${version}.tar`;
 
 /** An empty PGlite, in memory or in a folder. Initialising one takes seconds, so a copy is kept between runs. */
@@ -24,10 +25,25 @@ export async function emptyPglite(dataDir?: string): Promise<PGlite> {
 }
 
 let shared: Promise<Store> | undefined;
+let borrowers = 0;
+let idle: NodeJS.Timeout | undefined;
 
-/** The one PGlite of this process. */
-export const sharedPglite = (): Promise<Store> =>
-  (shared ??= emptyPglite().then((client) => openPglite(client, MIGRATIONS)));
+/** Lends the one PGlite of this process. Its timers would keep the process alive, so an idle one is closed. */
+export async function sharedPglite(): Promise<Store> {
+  borrowers++;
+  clearTimeout(idle);
+  const store = await (shared ??= emptyPglite().then((client) => openPglite(client, MIGRATIONS)));
+  const shut = () => {
+    shared = undefined;
+    void store.close();
+  };
+  return {
+    db: store.db,
+    async close() {
+      if (--borrowers === 0) idle = setTimeout(shut, IDLE_MS).unref();
+    },
+  };
+}
 
 /** Options for a `describe` that needs PostgreSQL: without one it is left out by name. */
 export const needsPostgres = { skip: !process.env.TEST_DATABASE_URL && 'TEST_DATABASE_URL is not set' };
@@ -53,6 +69,6 @@ export async function postgresStore(clusterUrl?: string): Promise<Store> {
 
 /** Each database that the server runs on, for tests that run on both. */
 export const STORES = [
-  { name: 'PGlite', options: {}, open: async () => ({ ...(await sharedPglite()), close: async () => {} }) },
+  { name: 'PGlite', options: {}, open: sharedPglite },
   { name: 'PostgreSQL', options: needsPostgres, open: () => postgresStore() },
 ];

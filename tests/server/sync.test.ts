@@ -1,0 +1,332 @@
+import fc from 'fast-check';
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+
+import { toRecord } from '@/lib/db/journals';
+
+import { newAddress, runningClock, startBackend } from '../support/backend';
+import { createFakeBackend } from '../support/fake-backend';
+import { historyBefore } from '../support/history';
+import { bout, completeMission, TAILORING } from '../support/phone';
+import { sorted } from '../support/records';
+import { createSyncedPhone, type SyncedPhone } from '../support/synced-phone';
+
+const MONDAY = '2026-03-02T12:00:00Z';
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+const stored = (phone: SyncedPhone) =>
+  sorted(phone.sql.raw.prepare('SELECT kind, body FROM records').all().map(toRecord));
+
+/** Badges are in the order of their arrival. */
+const shown = async (phone: SyncedPhone) => {
+  const today = await phone.today();
+  return { ...today, badges: new Set(today.badges) };
+};
+
+/** A phone that has signed in, onboarded and synced. */
+async function member(backend = createFakeBackend()) {
+  const email = newAddress();
+  const phone = createSyncedPhone(backend, MONDAY);
+  await phone.signIn(email);
+  await phone.training.begin(TAILORING);
+  await phone.account.sync();
+  const onServer = async () => sorted(await (await backend.signIn(email)).records());
+  return { backend, email, phone, userId: phone.state!.userId, onServer };
+}
+
+const MOVES = {
+  C: (phone) => completeMission(phone.training),
+  J: (phone) => phone.training.spendJoker().catch(() => undefined),
+  P: async (phone) => phone.training.logBout(bout((await phone.today()).mission.targets[0].exerciseId, 3)),
+  E: (phone) => phone.training.editProfile({ ageYears: 45 }),
+  S: (phone) => phone.account.sync(),
+  '-': (phone) => phone.today(),
+};
+
+/** Two phones of one member each make a move a day, then sync. */
+async function playApart(backend, days: string[][]) {
+  const { phone: one, email, onServer } = await member(backend);
+  const two = createSyncedPhone(backend, MONDAY);
+  await two.signIn(email);
+  for (const moves of days) {
+    for (const [index, phone] of [one, two].entries()) {
+      await MOVES[moves[index]](phone);
+      phone.pass(DAY_MS);
+    }
+  }
+  const apart = [await one.today(), await two.today()];
+  for (const phone of [one, two, one, two]) await phone.account.sync();
+  assert.deepEqual(stored(one), stored(two));
+  assert.deepEqual(stored(one), await onServer());
+  assert.deepEqual(await shown(one), await shown(two));
+  return { apart, together: await one.today() };
+}
+
+describe('two phones', () => {
+  test('used offline for a week, they converge on the real server', async (t) => {
+    const backend = await startBackend();
+    t.after(backend.close);
+    const { apart, together } = await playApart(
+      backend,
+      ['C-', '-C', 'CC', 'J-', 'PC', '-J', 'CP'].map((day) => [...day]),
+    );
+    assert.deepEqual(
+      apart.map(({ progress }) => progress.currentStreak),
+      [1, 0],
+    );
+    assert.equal(together.progress.currentStreak, 7);
+    assert.ok(apart.every(({ progress }) => progress.totalXp < together.progress.totalXp));
+  });
+
+  test('whatever each does, they converge and neither loses XP or a badge', async () => {
+    const move = fc.constantFrom(...Object.keys(MOVES));
+    const property = fc.asyncProperty(
+      fc.array(fc.tuple(move, move), { minLength: 7, maxLength: 16 }),
+      async (days) => {
+        const { apart, together } = await playApart(createFakeBackend(), days);
+        for (const { progress, badges } of apart) {
+          assert.ok(together.progress.totalXp >= progress.totalXp);
+          assert.ok(badges.every(({ badgeId }) => together.badges.some((kept) => kept.badgeId === badgeId)));
+        }
+      },
+    );
+    await fc.assert(property, { seed: 6, numRuns: 40 });
+  });
+
+  test("a write that lands between one phone's pull and its push is not skipped", async () => {
+    const { backend, email, phone: one } = await member();
+    const two = createSyncedPhone(backend, MONDAY);
+    await two.signIn(email);
+    await one.training.editProfile({ ageYears: 45 });
+    await two.training.spendJoker();
+    one.network.through = async (request, send) => {
+      if (request === 'PUT /profile') await two.account.sync();
+      return send();
+    };
+    await one.account.sync();
+    await one.account.sync();
+    assert.equal((await one.today()).mission.status, 'joker');
+  });
+});
+
+describe('a reinstall', () => {
+  test('restores rank, XP, streak, badges, history and the spent joker', async (t) => {
+    const backend = await startBackend();
+    t.after(backend.close);
+    const { phone, email } = await member(backend);
+    for (const move of 'CCCCC-CCJC') {
+      await MOVES[move](phone);
+      phone.pass(DAY_MS);
+    }
+    const before = await shown(phone);
+    await phone.account.sync();
+
+    const reinstalled = createSyncedPhone(backend, new Date(phone.now.trustedMs).toISOString(), {
+      keychain: phone.keychain,
+    });
+    await reinstalled.account.restore();
+    assert.deepEqual([reinstalled.state, phone.keychain.text], [{ status: 'signed_out' }, null]);
+    await reinstalled.signIn(email);
+    assert.deepEqual(await shown(reinstalled), before);
+    assert.deepEqual(stored(reinstalled), stored(phone));
+    assert.deepEqual(
+      [before.progress.rankIndex > 0, before.progress.currentStreak, before.joker],
+      [true, 4, 'spent'],
+    );
+    assert.ok(before.badges.size > 1);
+  });
+
+  test('shows nothing of a history until every page has come, and needs no second code', async () => {
+    const backend = createFakeBackend();
+    const { email, put } = await backend.signIn();
+    await put(historyBefore('2026-03-02', 'C'.repeat(250)));
+    const phone = createSyncedPhone(backend, MONDAY);
+    let pages = 0;
+    phone.network.through = (request, send) =>
+      request === 'GET /profile' && ++pages === 2 ? Promise.reject(new TypeError('offline')) : send();
+    await assert.rejects(phone.signIn(email), { code: 'unavailable' });
+    assert.deepEqual([phone.state, stored(phone)], [undefined, []]);
+
+    await phone.account.signInWithCode({ email, code: backend.codeFor(email) });
+    assert.equal((await phone.today()).progress.currentStreak, 250);
+  });
+});
+
+describe('the queue', () => {
+  test('survives a restart, and a failure never signs out', async () => {
+    const { backend, phone, userId, onServer } = await member();
+    await completeMission(phone.training);
+    phone.network.cut();
+    await assert.rejects(phone.account.sync(), { code: 'unavailable' });
+    phone.network.through = async () => new Response('Bad gateway', { status: 502 });
+    await assert.rejects(phone.account.sync(), { code: 'unavailable' });
+
+    const restarted = createSyncedPhone(backend, MONDAY, phone);
+    await restarted.account.restore();
+    assert.deepEqual([restarted.state!.status, restarted.network.log], ['signed_in', []]);
+    await restarted.account.sync();
+    assert.deepEqual(await onServer(), stored(phone));
+    assert.deepEqual(await phone.unsent(userId), []);
+  });
+
+  test('a dropped reply loses and doubles nothing', async () => {
+    const { phone, userId, onServer } = await member();
+    const { progress } = await completeMission(phone.training);
+    const written = stored(phone);
+    phone.network.dropReplyTo('PUT /profile');
+    await assert.rejects(phone.account.sync());
+    assert.notDeepEqual(await phone.unsent(userId), []);
+    await phone.account.sync();
+    assert.deepEqual([await onServer(), stored(phone), await phone.unsent(userId)], [written, written, []]);
+    assert.deepEqual((await phone.today()).progress, progress);
+  });
+
+  test('keeps a write made while an earlier one is on its way', async () => {
+    const { phone, onServer } = await member();
+    await MOVES.P(phone);
+    phone.network.through = async (request, send) => {
+      if (request === 'PUT /profile') await completeMission(phone.training);
+      return send();
+    };
+    await phone.account.sync();
+    phone.network.mend();
+    await phone.account.sync();
+    assert.deepEqual(await onServer(), stored(phone));
+  });
+
+  test('a long one goes in one sync, and is not pulled back', async () => {
+    const { phone, onServer } = await member();
+    for (let day = 0; day < 60; day++) {
+      await completeMission(phone.training);
+      phone.pass(DAY_MS);
+    }
+    await phone.account.sync();
+    assert.deepEqual(await onServer(), stored(phone));
+
+    const pulled: unknown[] = [];
+    phone.network.through = async (_, send) => {
+      const response = await send();
+      pulled.push(...((await response.clone().json()).records ?? []));
+      return response;
+    };
+    await phone.account.sync();
+    assert.deepEqual(pulled, []);
+  });
+});
+
+describe('a sign-in', () => {
+  const clock = runningClock(MONDAY);
+  const authRequests = (phone: SyncedPhone) =>
+    phone.network.log.splice(0).filter((line) => line.includes('/auth/'));
+
+  test('is refreshed once when calls meet a 401 together', async () => {
+    const { phone } = await member(createFakeBackend(clock));
+    authRequests(phone);
+    clock.pass(DAY_MS);
+    await Promise.all([phone.account.sync(), phone.account.sync()]);
+    assert.deepEqual(authRequests(phone), ['POST /auth/refresh']);
+  });
+
+  test('outlives a lost refresh reply and a restart', async () => {
+    const { backend, phone } = await member(createFakeBackend(clock));
+    clock.pass(DAY_MS);
+    phone.network.dropReplyTo('POST /auth/refresh');
+    await assert.rejects(phone.account.sync(), { code: 'unavailable' });
+    await phone.account.sync();
+    clock.pass(DAY_MS);
+    const restarted = createSyncedPhone(backend, MONDAY, phone);
+    await restarted.account.restore();
+    await restarted.account.sync();
+    assert.equal(restarted.state!.status, 'signed_in');
+  });
+
+  test('ends after one refused refresh, keeping the data, the queue and the shield', async () => {
+    const { phone, email, onServer } = await member(createFakeBackend(clock));
+    const today = await completeMission(phone.training);
+    authRequests(phone);
+    clock.pass(181 * DAY_MS);
+    await assert.rejects(phone.account.sync(), { code: 'unauthorized' });
+    assert.deepEqual(authRequests(phone), ['POST /auth/refresh']);
+    assert.deepEqual(phone.state, { status: 'signed_out', reason: 'expired' });
+    assert.deepEqual([await phone.today(), phone.shieldLifted, phone.keychain.text], [today, false, null]);
+
+    await phone.signIn(email);
+    await phone.account.sync();
+    assert.deepEqual(await onServer(), stored(phone));
+  });
+
+  test('can be ended offline, and a refresh under way does not bring it back', async () => {
+    const { phone } = await member(createFakeBackend(clock));
+    clock.pass(DAY_MS);
+    phone.network.through = async (request, send) => {
+      if (request === 'POST /auth/signout') throw new TypeError('offline');
+      if (request === 'POST /auth/refresh') await phone.account.signOut();
+      return send();
+    };
+    await phone.account.sync();
+    assert.deepEqual([phone.state!.status, phone.keychain.text], ['signed_out', null]);
+  });
+
+  test("of another account sees none of the first one's history, and sends none of its queue", async () => {
+    const { backend, phone, userId } = await member();
+    await completeMission(phone.training);
+    phone.pass(DAY_MS);
+    await phone.training.spendJoker();
+    const queued = await phone.unsent(userId);
+    await phone.account.signOut();
+
+    const other = await backend.signIn();
+    await phone.signIn(other.email);
+    const { progress, joker, unlocked } = (await phone.training.begin(TAILORING))!;
+    await phone.account.sync();
+    assert.deepEqual([progress.totalXp, joker, unlocked], [0, 'spent', true]);
+    assert.deepEqual((await other.records()).map(({ kind }) => kind).sort(), ['joker', 'mission', 'profile']);
+    assert.deepEqual(await phone.unsent(userId), queued);
+  });
+});
+
+describe('deleting the account', () => {
+  async function assertWiped(phone: SyncedPhone, userId: string) {
+    assert.deepEqual([stored(phone), phone.shieldLifted, phone.keychain.text], [[], true, null]);
+    assert.ok(!JSON.stringify(phone.sql.raw.prepare('SELECT * FROM local_state').all()).includes(userId));
+    assert.equal(phone.state!.status, 'signed_out');
+  }
+
+  test('waits for the server, then wipes the phone and lifts the shield', async () => {
+    const { phone, userId, onServer } = await member();
+    phone.network.cut();
+    await assert.rejects(phone.account.deleteAccount(), { code: 'unavailable' });
+    phone.network.mend();
+    await phone.account.sync();
+    assert.deepEqual(
+      [phone.state!.status, phone.shieldLifted, stored(phone).length],
+      ['signed_in', false, 2],
+    );
+
+    await completeMission(phone.training);
+    await Promise.allSettled([phone.account.sync(), phone.account.deleteAccount()]);
+    await assertWiped(phone, userId);
+    assert.deepEqual(await onServer(), []);
+  });
+
+  for (const next of ['deleteAccount', 'sync'] as const) {
+    test(`whose reply was lost is finished by the next ${next}, after a restart`, async () => {
+      const { backend, phone, userId } = await member();
+      phone.network.dropReplyTo('DELETE /account');
+      await assert.rejects(phone.account.deleteAccount());
+      const restarted = createSyncedPhone(backend, MONDAY, phone);
+      await restarted.account.restore();
+      await restarted.account[next]().catch(() => undefined);
+      await assertWiped(restarted, userId);
+    });
+  }
+
+  test('signs a second phone out, and leaves its shield', async () => {
+    const { backend, email, phone } = await member();
+    const second = createSyncedPhone(backend, MONDAY);
+    await second.signIn(email);
+    await phone.account.deleteAccount();
+    await assert.rejects(second.account.sync());
+    assert.deepEqual([second.state!.status, second.shieldLifted], ['signed_out', false]);
+  });
+});

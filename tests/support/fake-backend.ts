@@ -1,0 +1,170 @@
+import { randomInt, randomUUID } from 'node:crypto';
+
+import { createApi } from '@/lib/services/api/client';
+import { keyOf, winners } from '@/server/account';
+import { CODE_LIFE_SEC, CODE_TRIES } from '@/server/auth/codes';
+import { refusePasskey, registrationOptions } from '@/server/auth/passkeys';
+import { RATE_LIMITS, tooManyTries } from '@/server/auth/rate-limits';
+import { accountDeleted, signInAgain, TOKEN_LIFE_SEC } from '@/server/auth/sessions';
+import { createRouter, type Member } from '@/server/router';
+import { ApiError, RECORDS_PER_REQUEST, SYNC_VERSION } from '@/types/api';
+import type { AccountRecord } from '@/types/records';
+
+import { membersOf } from './backend';
+
+interface Account {
+  member: Member;
+  /** Oldest write first. */
+  rows: Map<string, { record: AccountRecord; sequence: number }>;
+  sequence: number;
+}
+
+interface Session {
+  account: Account;
+  generation: number;
+  open: boolean;
+}
+
+/**
+ * The backend in memory, with no socket or database, behind the same contract and router. It limits
+ * addresses but not networks, and takes a passkey's signature on trust.
+ */
+export function createFakeBackend({ now = Date.now } = {}) {
+  const accounts = new Map<string, Account>();
+  const mailbox = new Map<string, string>();
+  const codes = new Map<string, { code: string; tries: number; endsMs: number }>();
+  const tokens = new Map<string, { purpose: string; session: Session; generation: number; endsMs: number }>();
+  const uses = new Map<string, { count: number; endsMs: number }>();
+  const challenges = new Set<string>();
+  const passkeys = new Map<string, Account>();
+
+  const exists = (account?: Account) =>
+    account !== undefined && accounts.get(account.member.email) === account;
+
+  function limit(rule: keyof typeof RATE_LIMITS, email: string) {
+    const { most, perSec } = RATE_LIMITS[rule];
+    const earlier = uses.get(rule + email);
+    const window = earlier && earlier.endsMs > now() ? earlier : { count: 0, endsMs: now() + perSec * 1000 };
+    uses.set(rule + email, window);
+    if (++window.count > most) throw tooManyTries(Math.ceil((window.endsMs - now()) / 1000));
+  }
+
+  function issue(session: Session, generation: number) {
+    const token = (purpose: 'access' | 'refresh') => {
+      const text = randomUUID();
+      tokens.set(text, { purpose, session, generation, endsMs: now() + TOKEN_LIFE_SEC[purpose] * 1000 });
+      return text;
+    };
+    return { accessToken: token('access'), refreshToken: token('refresh'), ...session.account.member };
+  }
+
+  const openSession = (account: Account) => issue({ account, generation: 0, open: true }, 0);
+
+  function accept(text: string, purpose: string) {
+    const token = tokens.get(text);
+    if (token?.purpose !== purpose || token.endsMs <= now()) throw signInAgain();
+    if (!exists(token.session.account)) throw accountDeleted();
+    if (!token.session.open) throw signInAgain();
+    token.session.generation = Math.max(token.session.generation, token.generation);
+    return token;
+  }
+
+  function ask() {
+    const challenge = randomUUID();
+    challenges.add(challenge);
+    return { challenge, timeout: 300_000 };
+  }
+
+  function spendChallenge({ clientDataJSON }: { clientDataJSON: string }) {
+    const challenge = /"challenge":"(.+?)"/.exec(Buffer.from(clientDataJSON, 'base64url').toString())?.[1];
+    if (!challenge || !challenges.delete(challenge)) refusePasskey();
+  }
+
+  const router = createRouter({
+    networkOf: () => '',
+    authenticate: async (token) => accept(token, 'access').session.account.member,
+    handlers: {
+      health: async () => ({ ok: true }),
+      time: async () => ({ now: new Date(now()).toISOString() }),
+
+      async startCode({ email }) {
+        limit('codesToAddress', email);
+        limit('dailyCodesToAddress', email);
+        const code = String(randomInt(100_000, 1_000_000));
+        codes.set(email, { code, tries: 0, endsMs: now() + CODE_LIFE_SEC * 1000 });
+        mailbox.set(email, code);
+        return {};
+      },
+      async verifyCode({ email, code }) {
+        limit('guessesAtAddress', email);
+        const sent = codes.get(email);
+        if (!sent || ++sent.tries > CODE_TRIES || sent.endsMs <= now() || sent.code !== code) {
+          throw new ApiError('wrong_code', 'That code is wrong or has expired.');
+        }
+        codes.delete(email);
+        if (!accounts.has(email)) {
+          accounts.set(email, { member: { userId: randomUUID(), email }, rows: new Map(), sequence: 0 });
+        }
+        return openSession(accounts.get(email)!);
+      },
+      async refresh({ refreshToken }) {
+        const { session, generation } = accept(refreshToken, 'refresh');
+        if (generation < session.generation) throw signInAgain();
+        return issue(session, generation + 1);
+      },
+      async signOut({ refreshToken }) {
+        const token = tokens.get(refreshToken);
+        if (token?.purpose === 'refresh') token.session.open = false;
+        return {};
+      },
+
+      async startPasskeyRegistration(_, { member }) {
+        const held = [...passkeys].flatMap(([id, account]) => (account.member === member ? [id] : []));
+        return { ...registrationOptions('localhost', member, held), ...ask() };
+      },
+      async verifyPasskeyRegistration({ id, response }, { member }) {
+        spendChallenge(response);
+        if (exists(passkeys.get(id))) refusePasskey();
+        passkeys.set(id, accounts.get(member.email)!);
+        return {};
+      },
+      startPasskeySignIn: async () => ({ rpId: 'localhost', userVerification: 'required', ...ask() }),
+      async verifyPasskeySignIn({ id, response }) {
+        spendChallenge(response);
+        return exists(passkeys.get(id)) ? openSession(passkeys.get(id)!) : refusePasskey();
+      },
+
+      async pull({ since }, { member }) {
+        const rows = [...accounts.get(member.email)!.rows.values()].filter(
+          ({ sequence }) => sequence > since,
+        );
+        const page = rows.slice(0, RECORDS_PER_REQUEST);
+        return {
+          version: SYNC_VERSION,
+          records: structuredClone(page.map(({ record }) => record)),
+          cursor: page.at(-1)?.sequence ?? since,
+          more: rows.length > page.length,
+        };
+      },
+      async push({ records }, { member }) {
+        const account = accounts.get(member.email)!;
+        const previousCursor = account.sequence;
+        const held = new Map([...account.rows.values()].map(({ record }) => [keyOf(record), record]));
+        for (const [key, record] of winners(held, records)) {
+          account.rows.delete(key);
+          account.rows.set(key, { record, sequence: ++account.sequence });
+        }
+        return { previousCursor, cursor: account.sequence };
+      },
+      async deleteAccount(_, { member }) {
+        accounts.delete(member.email);
+        return {};
+      },
+    },
+  });
+
+  const fetch = async (path: string, init?: RequestInit) => router.request(path, init);
+  const api = createApi('', fetch);
+  const codeFor = (email: string) => mailbox.get(email)!;
+  return { api, fetch, codeFor, signIn: membersOf(api, codeFor), close: async () => {} };
+}

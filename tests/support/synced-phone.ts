@@ -1,0 +1,77 @@
+import { readOutbox } from '@/lib/db/outbox';
+import { createAccount, type AccountState } from '@/lib/services/account/account';
+import { createApi, type Fetch } from '@/lib/services/api/client';
+import { createExchange } from '@/lib/services/sync/exchange';
+
+import { createPasskey } from './passkey';
+import { createPhone } from './phone';
+
+interface Backend {
+  fetch: Fetch;
+  codeFor: (email: string) => string | Promise<string>;
+}
+
+interface Options {
+  /** Another phone's, to relaunch it. */
+  sql?: ReturnType<typeof createPhone>['sql'];
+  keychain?: { text: string | null };
+}
+
+/** A phone with the real account and sync services, whose connection the test can meddle with. */
+export function createSyncedPhone(
+  backend: Backend,
+  at: string,
+  { sql, keychain = { text: null } }: Options = {},
+) {
+  const base = createPhone(at, { sql });
+  const network = {
+    /** `METHOD /path` of each request made. */
+    log: [] as string[],
+    /** Stands between the phone and the server. `send` makes the request. */
+    through: (_request: string, send: () => Promise<Response>) => send(),
+    mend: () => void (network.through = (_, send) => send()),
+    cut: () => void (network.through = () => Promise.reject(new TypeError('offline'))),
+    /** The next such request reaches the server, and its reply is lost. */
+    dropReplyTo(target: string) {
+      network.through = async (request, send) => {
+        const response = await send();
+        if (request !== target) return response;
+        network.mend();
+        throw new TypeError('connection reset');
+      };
+    },
+  };
+  const api = createApi('', (url, init) => {
+    const request = `${init.method} ${url.split('?')[0]}`;
+    network.log.push(request);
+    return network.through(request, () => backend.fetch(url, init));
+  });
+  const { database, training } = base;
+  const account = createAccount({
+    api,
+    database,
+    vault: { read: async () => keychain.text, write: async (text) => void (keychain.text = text) },
+    authenticator: createPasskey(),
+    exchange: createExchange({ database, training, clock: { confirm: async () => void (await api.time()) } }),
+    async wipe(userId) {
+      await training.eraseAccount(userId);
+      phone.shieldLifted = true;
+    },
+  });
+  const phone = Object.assign(base, {
+    account,
+    network,
+    keychain,
+    state: undefined as AccountState | undefined,
+    shieldLifted: false,
+    async signIn(email: string) {
+      await account.sendCode(email);
+      await account.signInWithCode({ email, code: await backend.codeFor(email) });
+    },
+    unsent: async (userId: string) => (await database.transact((tx) => readOutbox(tx, userId, 1e6))).records,
+  });
+  account.subscribe((state) => (phone.state = state));
+  return phone;
+}
+
+export type SyncedPhone = ReturnType<typeof createSyncedPhone>;
