@@ -3,13 +3,17 @@ import { test } from 'node:test';
 
 import { DEFAULT_DATE, openApp } from '../support/app';
 import { needsChromium } from '../support/chromium';
+import { figureCamera } from '../support/figure-camera';
 import { historyBefore } from '../support/history';
 
 test(
-  'a week of challenges: seen for free, joined with Pro while offline, replaced on Monday',
+  'a week of challenges: seen for free, joined with Pro while offline, trained, replaced on Monday',
   needsChromium,
   async (t) => {
-    const app = await openApp({ history: historyBefore(DEFAULT_DATE, 'CC') });
+    const app = await openApp({
+      history: historyBefore(DEFAULT_DATE, 'CC'),
+      camera: figureCamera('jumping_jack'),
+    });
     t.after(app.close);
     const button = (name: string | RegExp) => app.page.getByRole('button', { name });
     const cards = () => app.page.getByRole('group', { name: /challenge$/ });
@@ -38,9 +42,16 @@ test(
 
     await app.relaunch();
     await openTab();
-    await button(`Train now: ${thisWeek[0]}`).waitFor();
+    await button('Train now: Jumping jacks').click();
+    await app.page.getByRole('status', { name: /^([2-9]|\d\d) reps$/ }).waitFor();
+    await button('Finish').click();
+    await button('Done').click();
+    await openTab();
+    const progress = await cards()
+      .getByText(/^[1-9]\d* of 128 reps$/)
+      .innerText();
     await button('Extra session').click();
-    await button(new RegExp(`^${thisWeek[0]} Challenge: 0 of`)).waitFor();
+    await button(`Jumping jacks Challenge: ${progress}`).waitFor();
     await button(/^Back$/).click();
 
     await app.passTime(Date.parse('2026-03-08T23:00:00Z') - app.now());
