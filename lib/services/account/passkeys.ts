@@ -12,7 +12,7 @@ export const passkeysAvailable = (): boolean =>
 
 /** iOS, Android and browsers each word these their own way. */
 const DISMISSED = /cancelled|NotAllowedError/i;
-const ALREADY_HELD = /InvalidStateError|exclude/i;
+const ALREADY_HELD = /InvalidStateError/;
 
 function explain(error: unknown): null {
   const text = String(error);
