@@ -1,0 +1,114 @@
+import type { Page } from 'playwright-core';
+
+import { DEFAULT_DATE, openApp, type PhoneOptions } from './app';
+import { puppetCamera } from './figure-camera';
+import { historyBefore } from './history';
+import { ceremony, openTab, press, withSquatsLeft } from './ladder';
+import { allowScreenTime, chooseInPicker, openBlockedApps, pickApps, TWO_APPS } from './shield';
+
+export type Visit = (screen: string, page: Page) => Promise<unknown>;
+
+const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true }).waitFor();
+
+/** A new member, from Welcome to the first look at each tab. */
+export async function tourAsNewcomer(visit: Visit, options: PhoneOptions = {}) {
+  const { page, signIn, close } = await openApp({ ...options, signedIn: false });
+  const see = (screen: string) => visit(screen, page);
+  try {
+    await page.getByLabel('E-mail address').waitFor();
+    await see('welcome');
+    await signIn();
+
+    await press(page, 'Continue');
+    await page.getByRole('alert').waitFor();
+    await see('onboarding-about');
+    await page.getByLabel('Age', { exact: true }).fill('30');
+    await press(page, 'Continue');
+    await page.getByText('Step 2 of 4').waitFor();
+    await see('onboarding-camera');
+    await page.getByRole('button', { name: /^(Not now|Continue)$/ }).click();
+    await page.getByText('Step 3 of 4').waitFor();
+    await see('onboarding-screen-time');
+    await allowScreenTime(page);
+    await press(page, 'Pick apps');
+    await see('picker');
+    await chooseInPicker(page, TWO_APPS);
+    await see('onboarding-apps');
+    await press(page, 'Create my program');
+
+    await heading(page, "Today's mission");
+    await see('home-new');
+    await openTab(page, 'Progress');
+    await page.getByText('Your first mission is waiting').first().waitFor();
+    await see('progress-new');
+  } finally {
+    await close();
+  }
+}
+
+/** A member three weeks in, through every other screen, and a last few squats that earn a promotion. */
+export async function tourAsMember(visit: Visit, options: PhoneOptions = {}) {
+  const history = withSquatsLeft(historyBefore(DEFAULT_DATE, 'CCCMCCCCCCJCCCCCCCCCCCCCC'), DEFAULT_DATE, 2);
+  const { page, close } = await openApp({ ...options, history });
+  const see = (screen: string) => visit(screen, page);
+  const open = async (screen: string, button: string | RegExp, title: string) => {
+    await page.getByRole('button', { name: button }).click();
+    await heading(page, title);
+    await see(screen);
+    await press(page, 'Back');
+  };
+  const ask = async (screen: string, button: string) => {
+    await press(page, button);
+    await page.getByRole('alertdialog').waitFor();
+    await see(screen);
+    await press(page, 'Cancel');
+  };
+  try {
+    await pickApps(page);
+    await see('home');
+    await ask('joker', 'Use joker');
+    await open('extra', /^Extra session/, 'Extra session');
+    await openBlockedApps(page);
+    await see('blocked-apps');
+    await press(page, 'Back');
+
+    await openTab(page, 'Progress');
+    await page.getByRole('img', { name: /^Chart/ }).waitFor();
+    await see('progress');
+    await open('ledger', /^XP ledger/, 'XP ledger');
+    await openTab(page, 'Challenges');
+    await see('challenges');
+    await openTab(page, 'Profile');
+    await see('profile');
+    await ask('delete-account', 'Delete account');
+    await page.getByRole('button', { name: 'Free plan' }).click();
+    await page.getByRole('button', { name: 'Buy', exact: true }).waitFor();
+    await see('paywall');
+    await press(page, 'Back');
+
+    await openTab(page, 'Home');
+    const puppet = await puppetCamera(page);
+    await press(page, 'Resume');
+    await puppet.held(true);
+    await see('workout-setup');
+    await puppet.pose('squat');
+    await puppet.perform('squat', 1);
+    await puppet.pose('squat', 0.45);
+    await see('workout');
+    await press(page, 'Pause');
+    await see('workout-paused');
+    await press(page, 'Resume');
+    await puppet.held(true);
+    void puppet.perform('squat', 20).catch(() => 'the page closed first');
+    await ceremony(page).getByRole('button', { name: 'Continue' }).waitFor();
+    await see('promotion');
+    await press(page, 'Continue');
+    await ceremony(page).waitFor({ state: 'hidden' });
+    await see('complete');
+    await press(page, 'Done');
+    await heading(page, "Today's mission");
+    await see('home-unlocked');
+  } finally {
+    await close();
+  }
+}
