@@ -1,8 +1,7 @@
 import { useEffect, useRef, useState, type ComponentProps } from 'react';
-import type { DeviceActivitySelectionEvent } from 'react-native-device-activity';
 
 import { Button } from '@/components/ui/Button';
-import type { Selection } from '@/lib/services/shield/selection';
+import { selectionOf, type Selection } from '@/lib/services/shield/selection';
 
 import { PickerSheet } from './PickerSheet';
 
@@ -15,16 +14,6 @@ interface Props extends Pick<ComponentProps<typeof Button>, 'label' | 'variant' 
 const LAST_CHANGE_MS = 400;
 /** The view only anchors the system's sheet. */
 const ANCHOR = { position: 'absolute', width: 1, height: 1 } as const;
-
-const selectionOf = (event: DeviceActivitySelectionEvent): Selection | null =>
-  event.familyActivitySelection
-    ? {
-        token: event.familyActivitySelection,
-        apps: event.applicationCount,
-        categories: event.categoryCount,
-        websites: event.webDomainCount,
-      }
-    : null;
 
 /** Opens the system's app picker. Each press mounts a new one, which is also the way out of a crashed picker. */
 export function PickerButton({ selection, onPick, ...button }: Props) {

@@ -1,5 +1,11 @@
 import type { Page } from 'playwright-core';
 
+import { shiftDate } from '@/lib/rules/dates';
+import { createIphone } from '@/lib/services/shield/double/iphone';
+
+import type { App } from './app';
+import { historyBefore } from './history';
+
 export const TWO_APPS = ['Clips', 'Feed'];
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -46,4 +52,27 @@ export async function meetsShield(page: Page, app = TWO_APPS[0]): Promise<boolea
   const shown = await openExampleApp(page, app);
   await button(page, 'Back').click();
   return !shown.includes(`${app} is open`);
+}
+
+/** The records of a member whose first mission, on `date`, is completed. */
+export function completedOn(date: string) {
+  return historyBefore(shiftDate(date, 1), 'C').filter(
+    ({ kind, body }) => kind !== 'mission' || body.date === date,
+  );
+}
+
+/** With the page closed: runs the simulated iPhone that it left in storage, in UTC, and opens an example app. */
+export async function shieldedWhileKilled(
+  { context }: App,
+  atMs: number,
+  name = TWO_APPS[0],
+): Promise<boolean> {
+  const { origins } = await context.storageState();
+  const saved = origins
+    .flatMap(({ localStorage }) => localStorage)
+    .find((item) => item.name === 'simulated-iphone');
+  const device = { nowMs: () => atMs, timeZone: () => 'UTC' };
+  const iphone = createIphone(JSON.parse(saved!.value), { device, askMember: async () => false });
+  iphone.wake();
+  return iphone.isBlocked({ name });
 }

@@ -6,14 +6,21 @@ import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useShieldStatus } from '@/lib/hooks/use-shield';
+import { shield } from '@/lib/services/shield';
 import { iphone } from '@/lib/services/shield/double/in-browser';
 import type { ExampleApp } from '@/lib/services/shield/double/iphone';
 
 import { EXAMPLE_APPS } from './example-apps';
 import { SystemSheet } from './SystemSheet';
 
-function screenOf(app: ExampleApp) {
-  iphone.wake();
+interface Shown {
+  title: string;
+  subtitle?: string;
+}
+
+async function screenOf(app: ExampleApp): Promise<Shown> {
+  // On a phone the running app would have answered the callback before the member got this far.
+  if (iphone.wake()) await shield.reconcile();
   if (!iphone.isBlocked(app)) return { title: `${app.name} is open`, subtitle: 'Nothing stands in its way.' };
   return { title: 'Restricted', ...iphone.shield()?.look };
 }
@@ -26,7 +33,7 @@ function revoke() {
 /** A browser can block nothing, so this plays the rest of an iPhone. */
 export function SimulationPanel() {
   const granted = useShieldStatus()?.permission === 'granted';
-  const [opened, setOpened] = useState<ReturnType<typeof screenOf> | null>(null);
+  const [opened, setOpened] = useState<Shown | null>(null);
   const close = () => setOpened(null);
   return (
     <Card title="Example iPhone" aside={<Tag label="Simulation" tone="warning" />}>
@@ -41,7 +48,7 @@ export function SimulationPanel() {
             aria-label={`Open ${app.name}`}
             variant="outline"
             className="min-w-[30%] max-w-full grow px-2"
-            onPress={() => setOpened(screenOf(app))}
+            onPress={() => screenOf(app).then(setOpened)}
           />
         ))}
       </View>

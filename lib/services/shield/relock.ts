@@ -46,7 +46,9 @@ export function aimRelock(screenTime: ScreenTime, openUntilDeviceMs: number | nu
 export async function registerRelock(screenTime: ScreenTime): Promise<void> {
   const running = screenTime.getActivities();
   const missing = Object.entries(SCHEDULES).filter(([name]) => !running.includes(name));
-  await Promise.allSettled(missing.map(([name, schedule]) => screenTime.startMonitoring(name, schedule, [])));
+  await Promise.allSettled(
+    missing.map(async ([name, schedule]) => screenTime.startMonitoring(name, schedule, [])),
+  );
 }
 
 export function registeredRelock(screenTime: ScreenTime) {

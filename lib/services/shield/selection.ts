@@ -1,3 +1,5 @@
+import type { DeviceActivitySelectionEvent } from 'react-native-device-activity';
+
 import { SELECTION_LIMIT, type ScreenTime } from './library';
 
 /** iOS gives no names: only an opaque token, and how much it stands for. */
@@ -9,6 +11,16 @@ export interface Selection {
 }
 
 export type SelectionCounts = Omit<Selection, 'token'>;
+
+export const selectionOf = (event: DeviceActivitySelectionEvent): Selection | null =>
+  event.familyActivitySelection
+    ? {
+        token: event.familyActivitySelection,
+        apps: event.applicationCount,
+        categories: event.categoryCount,
+        websites: event.webDomainCount,
+      }
+    : null;
 
 /** The name under which the extensions find the selection. */
 export const SELECTION_ID = 'blocked';

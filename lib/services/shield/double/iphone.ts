@@ -37,9 +37,12 @@ export function createIphone(system: System, surroundings: Surroundings) {
     queueCallbacks,
     deliverCallbacks,
 
-    wake(): void {
+    /** The member picks the phone up. Says whether a callback came due. */
+    wake(): boolean {
       queueCallbacks();
+      const due = system.callbacks.length > 0;
       deliverCallbacks();
+      return due;
     },
 
     /** The status reads "undetermined" until it is polled. */

@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+
+import type { Page } from 'playwright-core';
+
+import { openApp } from '@/tests/support/app';
+import { needsChromium } from '@/tests/support/chromium';
+import { allowScreenTime, chooseInPicker } from '@/tests/support/shield';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const atStep = (page: Page, step: number) => page.getByText(`Step ${step} of 4`).waitFor();
+
+describe('onboarding', needsChromium, () => {
+  test('a wrong age stops it, and going back keeps every answer', async (t) => {
+    const { page, close } = await openApp();
+    t.after(close);
+    const age = page.getByLabel('Age', { exact: true });
+    await age.fill('12');
+    await button(page, 'Continue').click();
+    await page.getByRole('alert').getByText('from 13 to 99').waitFor();
+    await age.fill(' 64 ');
+    await page.getByRole('radio', { name: 'Advanced' }).click();
+    await button(page, 'Continue').click();
+    await page.getByText('Camera access is on.').waitFor();
+    await button(page, 'Continue').click();
+    await allowScreenTime(page);
+    await button(page, 'Pick apps').click();
+    await chooseInPicker(page, ['Clips', 'Games']);
+    await page.getByText('1 category').waitFor();
+
+    for (const step of [3, 2, 1]) {
+      await button(page, 'Back').click();
+      await atStep(page, step);
+    }
+    assert.equal(await age.inputValue(), ' 64 ');
+    assert.equal(await page.getByRole('radio', { name: 'Advanced' }).isChecked(), true);
+    for (const step of [2, 3, 4]) {
+      await button(page, 'Continue').click();
+      await atStep(page, step);
+    }
+    await button(page, 'Create my program').click();
+    await page.getByText('1 app, 1 category blocked').waitFor();
+    // 25 squats at difficulty 12, for a member over 60.
+    await page.getByText('0 / 21 reps').waitFor();
+  });
+
+  test('refused permissions show the way to Settings, and blocking stays off', async (t) => {
+    const { page, close } = await openApp({ camera: null });
+    t.after(close);
+    await page.getByLabel('Age', { exact: true }).fill('30');
+    await button(page, 'Continue').click();
+    await button(page, 'Allow camera').click();
+    await page.getByText('Camera access is off').waitFor();
+    await button(page, 'Open Settings').waitFor();
+    await button(page, 'Not now').click();
+
+    await button(page, 'Allow Screen Time').click();
+    await button(page, "Don't allow").click();
+    await page.getByText('Screen Time access is off').waitFor();
+    await button(page, 'Open Settings').waitFor();
+    await button(page, 'Not now').click();
+
+    await page.getByText('Blocking stays off for now').waitFor();
+    assert.equal(await button(page, 'Pick apps').count(), 0);
+    await button(page, 'Create my program').click();
+    await page.getByText('Nothing is being blocked').waitFor();
+    await button(page, 'Turn blocking on').waitFor();
+  });
+});
