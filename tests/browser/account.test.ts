@@ -1,0 +1,163 @@
+import assert from 'node:assert/strict';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { describe, test, type TestContext } from 'node:test';
+import type { Page } from 'playwright-core';
+
+import { DEFAULT_DATE, openApp, signInByCode, type PhoneOptions } from '../support/app';
+import { launchChromium, needsChromium } from '../support/chromium';
+import { historyBefore } from '../support/history';
+import { onboard } from '../support/onboard';
+import { startMailbox, startServer, until } from '../support/server-process';
+import { meetsShield, pickApps } from '../support/shield';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+const see = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true }).waitFor();
+const confirm = (page: Page, name: string) =>
+  page.getByRole('alertdialog').getByRole('button', { name }).click();
+
+async function signOut(page: Page) {
+  await openTab(page, 'Profile');
+  await press(page, 'Sign out');
+  await confirm(page, 'Sign out');
+  await page.getByLabel('E-mail address').waitFor();
+}
+
+async function open(t: TestContext, options: PhoneOptions = { history: historyBefore(DEFAULT_DATE, 'CC') }) {
+  const app = await openApp(options);
+  t.after(app.close);
+  return app;
+}
+
+describe('accounts', needsChromium, () => {
+  test('a member signs in by a mailed code, adds a passkey, and signs in with it', async (t) => {
+    const DATA_DIR = mkdtempSync(join(tmpdir(), 'server-'));
+    const mailbox = await startMailbox();
+    const [server, browser] = await Promise.all([
+      startServer({ DATA_DIR, SMTP_URL: mailbox.url }),
+      launchChromium(),
+    ]);
+    t.after(async () => {
+      await browser.close();
+      await Promise.all([server.stop(), mailbox.close()]);
+      rmSync(DATA_DIR, { recursive: true });
+    });
+    const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
+    page.setDefaultTimeout(60_000);
+    const devtools = await page.context().newCDPSession(page);
+    await devtools.send('WebAuthn.enable');
+    await devtools.send('WebAuthn.addVirtualAuthenticator', {
+      options: {
+        protocol: 'ctap2',
+        transport: 'internal',
+        hasResidentKey: true,
+        hasUserVerification: true,
+        isUserVerified: true,
+      },
+    });
+    await page.goto(server.url.replace('127.0.0.1', 'localhost'));
+
+    await signInByCode(page, ' Member@Example.com ', () => ` ${mailbox.codeFor('member@example.com')} `);
+    await onboard(page);
+    await openTab(page, 'Profile');
+    await press(page, 'Add a passkey');
+    await see(page, /^Passkey added/);
+    await signOut(page);
+
+    await press(page, 'Use a passkey');
+    await openTab(page, 'Profile');
+    await press(page, 'Add a passkey');
+    await see(page, 'This phone already has a passkey for your account.');
+    await page.reload();
+    await see(page, 'member@example.com');
+    await see(page, 'Up to date');
+    assert.equal(mailbox.messages.length, 1);
+  });
+
+  test('Welcome explains each failure and keeps what was typed', async (t) => {
+    const { page, context, backend, email } = await open(t, { signedIn: false });
+    const [address, code] = [page.getByLabel('E-mail address'), page.getByRole('textbox', { name: 'Code' })];
+    await address.fill('member');
+    await press(page, 'Send me a code');
+    await see(page, 'Enter an e-mail address, like name@example.com.');
+
+    await address.fill(email);
+    await context.setOffline(true);
+    await press(page, 'Send me a code');
+    await see(page, /^The server can't be reached/);
+    await context.setOffline(false);
+    await address.press('Enter');
+    await press(page, 'Back');
+    assert.equal(await address.inputValue(), email);
+
+    await press(page, 'Send me a code');
+    await code.fill(backend.codeFor(email) === '000000' ? '000001' : '000000');
+    await press(page, 'Sign in');
+    await see(page, /^That code is wrong or has expired/);
+    await press(page, 'Send a new code');
+    await see(page, /^A new code is on its way/);
+    await code.fill(backend.codeFor(email));
+    await code.press('Enter');
+    await page.getByLabel('Age').waitFor();
+  });
+
+  test('a joker used while the server is down unlocks at once, and syncs after a restart', async (t) => {
+    const app = await open(t);
+    await pickApps(app.page);
+    await app.context.route(/\/(profile|time)/, (route) => route.fulfill({ status: 503 }));
+    await press(app.page, 'Use joker');
+    await confirm(app.page, 'Use joker');
+    await see(app.page, 'Unlocked until midnight');
+    await until(async () => !(await meetsShield(app.page)));
+
+    const page = await app.relaunch();
+    await openTab(page, 'Profile');
+    await see(page, 'Sync is waiting');
+    await app.context.unrouteAll();
+    const member = await app.backend.signIn(app.email);
+    await until(async () => (await member.records()).some(({ kind }) => kind === 'joker'));
+    await see(page, 'Up to date');
+  });
+
+  test('signing out, or being signed out, keeps the lock and the way to the mission', async (t) => {
+    const app = await open(t);
+    const { page } = app;
+    await pickApps(page);
+    await signOut(page);
+    await see(page, 'Locked');
+    await press(page, "Do today's mission");
+    await press(page, 'Leave workout');
+    await app.signIn();
+    assert.equal(await meetsShield(page), true);
+
+    await app.relaunch(() => app.passTime(181 * DAY_MS));
+    await see(app.page, /^You were signed out/);
+    await see(app.page, 'Locked');
+  });
+
+  test('deleting the account while locked waits for the server, then wipes it and lifts the shield', async (t) => {
+    const app = await open(t);
+    const { page, context } = app;
+    await pickApps(page);
+    await openTab(page, 'Profile');
+    await press(page, 'Delete account');
+    await context.setOffline(true);
+    await confirm(page, 'Delete everything');
+    await page.getByRole('alertdialog').getByText("The server can't be reached").waitFor();
+    await context.setOffline(false);
+    await confirm(page, 'Delete everything');
+    await see(page, 'Your account and its data are deleted.');
+
+    const again = await app.backend.signIn(app.email);
+    assert.deepEqual(await again.records(), []);
+    await again.put(historyBefore(DEFAULT_DATE, ''));
+    await app.signIn();
+    await see(page, 'Locked');
+    assert.equal(await meetsShield(page), false);
+  });
+});
