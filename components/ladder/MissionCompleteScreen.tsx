@@ -12,7 +12,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useToday } from '@/lib/hooks/use-today';
+import { useToday, useTodayQuery } from '@/lib/hooks/use-today';
 import { BADGES } from '@/lib/rules/badges';
 import type { Today } from '@/lib/rules/today';
 import type { ColorName } from '@/lib/theme/palette';
@@ -72,7 +72,9 @@ function NewBadges({ today: { badges, mission } }: { today: Today }) {
 const minutesText = (sec: number): string => (sec < 60 ? `${sec} s` : `${Math.round(sec / 60)} min`);
 
 export function MissionCompleteScreen() {
-  const today = useToday();
+  // The workout leads here on the last rep, which the cache holds a tick before the context does.
+  const shown = useToday();
+  const today = useTodayQuery().data ?? shown;
   const { mission, provisional, earnings, reward, progress } = today;
   const signedIn = useSession(({ status }) => status === 'signed_in');
   const leave = useCallback(() => router.dismissTo(signedIn ? '/' : '/welcome'), [signedIn]);

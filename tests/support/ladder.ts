@@ -1,0 +1,40 @@
+import type { Page } from 'playwright-core';
+
+import { mondayOf } from '@/lib/rules/dates';
+import type { AccountRecord } from '@/types/records';
+
+export const exactly = (page: Page, text: string) => page.getByText(text, { exact: true }).filter({ visible: true });
+
+export const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+export const ceremony = (page: Page) => page.getByRole('dialog', { name: 'Promotion' });
+
+export const promotedTo = (page: Page, rank: string) =>
+  ceremony(page).getByRole('heading', { name: `Promoted to ${rank}` });
+
+/** A marked day of the calendar on Progress, such as "4 March: Joker". */
+export const calendarDay = (page: Page, name: string) => page.getByRole('img', { name, exact: true });
+
+/** The total that the XP bar on screen stands at. */
+export const shownXp = async (page: Page) =>
+  Number(await page.getByRole('progressbar', { name: /^XP (to|as) / }).getAttribute('aria-valuenow'));
+
+/** A history in which the mission of `date` has only some squats left. */
+export function withSquatsLeft(history: AccountRecord[], date: string, left: number): AccountRecord[] {
+  return history.map((record) => {
+    if (record.kind !== 'mission' || record.body.date !== date) return record;
+    const { targets } = record.body;
+    if (!targets.some(({ exerciseId }) => exerciseId === 'squat')) throw new Error(`${date} has no squats.`);
+    const nearlyDone = targets.map((row) => ({ ...row, done: row.target - (row.exerciseId === 'squat' ? left : 0) }));
+    return { kind: 'mission', body: { ...record.body, status: 'in_progress', activeSec: 240, targets: nearlyDone } };
+  });
+}
+
+/** A joined challenge that a few squats complete. */
+export function squatChallenge(date: string, goal: number, rewardXp: number): AccountRecord {
+  const weekStart = mondayOf(date);
+  const open = { completedAt: null, completedOn: null };
+  return { kind: 'challenge', body: { id: `${weekStart}:squat`, weekStart, exerciseId: 'squat', goal, rewardXp, ...open } };
+}
