@@ -40,7 +40,7 @@ export function XpBar({ rung, totalXp, aheadXp = 0, fromXp = totalXp }: Props) {
       aria-valuemax={rung.toXp}
       aria-valuenow={Math.min(totalXp, rung.toXp)}
       aria-valuetext={`${figure(totalXp)} of ${xpText(rung.toXp)}`}
-      className="h-3 overflow-hidden rounded-full bg-muted"
+      className="h-3 overflow-hidden rounded-full bg-border/70"
     >
       {aheadXp > 0 && (
         <View

@@ -74,30 +74,33 @@ interface Props {
   onToggle: () => void;
 }
 
-const ROW = 'min-h-[56px] flex-row items-center gap-[12px] p-[8px]';
+const ROW = 'min-h-[56px] flex-row flex-wrap items-center gap-x-[12px] p-[8px]';
 
 export function RankRow({ rank, tally, date, open, onToggle }: Props) {
   const { totalXp } = tally;
   const rankIndex = rankIndexOf(rank.xp);
   const reached = rank.xp <= totalXp;
   const current = rankIndex === rankIndexOf(totalXp);
-  const expected = date === tally.date ? 'today' : date && `around ${dayText(date, tally.date)}`;
+  const expected = date === tally.date ? 'within reach today' : date && `around ${dayText(date, tally.date)}`;
 
   const summary = (
     <>
       <Insignia rankIndex={rankIndex} size={40} unearned={!reached} />
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-3">
-          <Text variant="label" tone={current ? 'accent' : 'plain'} className="shrink">
-            {rank.name}
+      <View className="shrink grow basis-28 flex-row items-center gap-[4px]">
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-center gap-x-3">
+            <Text variant="label" tone={current ? 'accent' : 'plain'} className="shrink">
+              {rank.name}
+            </Text>
+            <Marks rank={rank} totalXp={totalXp} />
+          </View>
+          <Text variant="small" tone="subtle">
+            {reached
+              ? `${current ? 'Your rank, from ' : ''}${xpText(rank.xp)}`
+              : `${xpText(rank.xp - totalXp)} to go${expected ? `, ${expected}` : ''}`}
           </Text>
-          <Marks rank={rank} totalXp={totalXp} />
         </View>
-        <Text variant="small" tone="subtle">
-          {reached
-            ? `${current ? 'Your rank, from ' : ''}${xpText(rank.xp)}`
-            : `${xpText(rank.xp - totalXp)} to go${expected ? `, ${expected}` : ''}`}
-        </Text>
+        {reached && <Icon of={open ? ChevronUp : ChevronDown} color="subtle" />}
       </View>
     </>
   );
@@ -113,7 +116,6 @@ export function RankRow({ rank, tally, date, open, onToggle }: Props) {
     <View role="listitem" className={classes('rounded-lg', current && 'bg-accent-soft')}>
       <Pressable role="button" aria-expanded={open} onPress={onToggle} className={`${ROW} active:opacity-60`}>
         {summary}
-        <Icon of={open ? ChevronUp : ChevronDown} color="subtle" />
       </Pressable>
       {open && <Story tally={tally} rankIndex={rankIndex} />}
     </View>

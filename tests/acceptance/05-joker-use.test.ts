@@ -11,7 +11,10 @@ const MONDAY = '2026-03-09';
 
 test('Joker use', needsChromium, async (t) => {
   // Last week's joker was spent on Friday.
-  const { page, close } = await openApp({ at: `${MONDAY}T09:00:00Z`, history: historyBefore(MONDAY, 'CJCC') });
+  const { page, close } = await openApp({
+    at: `${MONDAY}T09:00:00Z`,
+    history: historyBefore(MONDAY, 'CJCC'),
+  });
   t.after(close);
   await pickApps(page);
   await exactly(page, '4-day streak').waitFor();

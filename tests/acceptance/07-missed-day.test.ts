@@ -9,7 +9,10 @@ import { calendarDay, exactly, openTab, shownXp } from '../support/ladder';
 const TODAY = '2026-03-11';
 
 test('Missed day', needsChromium, async (t) => {
-  const { page, passTime, close } = await openApp({ at: `${TODAY}T23:30:00Z`, history: historyBefore(TODAY, 'CCCCC') });
+  const { page, passTime, close } = await openApp({
+    at: `${TODAY}T23:30:00Z`,
+    history: historyBefore(TODAY, 'CCCCC'),
+  });
   t.after(close);
   await exactly(page, '5-day streak').waitFor();
   const xpBefore = await shownXp(page);

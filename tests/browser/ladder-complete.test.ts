@@ -28,8 +28,14 @@ describe('Mission complete', needsChromium, () => {
     const lines = await page.getByRole('list', { name: 'XP of today' }).getByRole('listitem').allInnerTexts();
     const rows = lines.map((line) => line.split('\n'));
     const total = parseInt(rows.pop().at(-1));
-    assert.deepEqual(rows.slice(3), [['Streak bonus', '+35'], ['Squats challenge', '+30']]);
-    assert.equal(rows.reduce((sum, row) => sum + Number(row.at(-1)), 0), total);
+    assert.deepEqual(rows.slice(3), [
+      ['Streak bonus', '+35'],
+      ['Squats challenge', '+30'],
+    ]);
+    assert.equal(
+      rows.reduce((sum, row) => sum + Number(row.at(-1)), 0),
+      total,
+    );
     assert.equal(await shownXp(page), xpBefore + total);
     await exactly(page, 'Keep a streak for 7 days').waitFor();
     await exactly(page, '7 days').waitFor();

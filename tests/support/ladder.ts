@@ -3,7 +3,8 @@ import type { Page } from 'playwright-core';
 import { mondayOf } from '@/lib/rules/dates';
 import type { AccountRecord } from '@/types/records';
 
-export const exactly = (page: Page, text: string) => page.getByText(text, { exact: true }).filter({ visible: true });
+export const exactly = (page: Page, text: string) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
 
 export const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 
@@ -27,8 +28,14 @@ export function withSquatsLeft(history: AccountRecord[], date: string, left: num
     if (record.kind !== 'mission' || record.body.date !== date) return record;
     const { targets } = record.body;
     if (!targets.some(({ exerciseId }) => exerciseId === 'squat')) throw new Error(`${date} has no squats.`);
-    const nearlyDone = targets.map((row) => ({ ...row, done: row.target - (row.exerciseId === 'squat' ? left : 0) }));
-    return { kind: 'mission', body: { ...record.body, status: 'in_progress', activeSec: 240, targets: nearlyDone } };
+    const nearlyDone = targets.map((row) => ({
+      ...row,
+      done: row.target - (row.exerciseId === 'squat' ? left : 0),
+    }));
+    return {
+      kind: 'mission',
+      body: { ...record.body, status: 'in_progress', activeSec: 240, targets: nearlyDone },
+    };
   });
 }
 
@@ -36,5 +43,8 @@ export function withSquatsLeft(history: AccountRecord[], date: string, left: num
 export function squatChallenge(date: string, goal: number, rewardXp: number): AccountRecord {
   const weekStart = mondayOf(date);
   const open = { completedAt: null, completedOn: null };
-  return { kind: 'challenge', body: { id: `${weekStart}:squat`, weekStart, exerciseId: 'squat', goal, rewardXp, ...open } };
+  return {
+    kind: 'challenge',
+    body: { id: `${weekStart}:squat`, weekStart, exerciseId: 'squat', goal, rewardXp, ...open },
+  };
 }
