@@ -107,7 +107,7 @@ export function MissionCompleteScreen() {
         <Notice
           tone="warning"
           title="Your XP is waiting"
-          message="It is added, with your streak, as soon as this phone is online and can confirm the date."
+          message="It is added once this phone is online and can confirm the date. The streak bonus may change then."
         />
       )}
       <RankClimb today={today} earnedXp={sumOf(earnings)} />

@@ -56,7 +56,7 @@ export function BadgeGrid({ today }: { today: Today }) {
     >
       {ROWS.map((row, index) => (
         <Fragment key={index}>
-          <View className="-mx-2 flex-row flex-wrap">
+          <View className="-mx-2 flex-row flex-wrap justify-around">
             {row.map((badge) => {
               const earned = awardOf(today, badge) !== undefined;
               return (
@@ -67,7 +67,7 @@ export function BadgeGrid({ today }: { today: Today }) {
                   aria-expanded={badge === open}
                   onPress={() => setOpen(badge === open ? null : badge)}
                   className={classes(
-                    'grow basis-14 items-center rounded-lg py-1 active:opacity-60',
+                    'min-w-[24.9%] items-center rounded-lg py-1 active:opacity-60',
                     badge === open && 'bg-muted',
                   )}
                 >

@@ -8,14 +8,16 @@ import type { Today } from '@/lib/rules/today';
 import { BadgeGrid } from './BadgeGrid';
 import { CalendarCard } from './CalendarCard';
 import { LadderCard } from './LadderCard';
+import { NoHistory } from './NoHistory';
 import { WeeklyRepsCard } from './WeeklyRepsCard';
 import { XpCard } from './XpCard';
 
 const Cards = memo(function Cards({ today }: { today: Today }) {
   return (
     <>
+      {today.tally.totalXp === 0 && <NoHistory />}
       <LadderCard today={today} />
-      <XpCard tally={today.tally} />
+      {today.tally.totalXp > 0 && <XpCard tally={today.tally} />}
       <CalendarCard tally={today.tally} />
       <WeeklyRepsCard tally={today.tally} />
       <BadgeGrid today={today} />

@@ -7,18 +7,10 @@ import { Failure } from '@/components/ui/Notice';
 import { useXpCurve } from '@/lib/hooks/use-history';
 import type { Tally } from '@/lib/rules/tally';
 
-import { NoHistory } from './NoHistory';
 import { XpChart } from './XpChart';
 
 export function XpCard({ tally }: { tally: Tally }) {
   const { data: points = [], error } = useXpCurve(tally);
-  if (tally.totalXp === 0) {
-    return (
-      <Card title="XP over time">
-        <NoHistory />
-      </Card>
-    );
-  }
   return (
     <Card title="XP over time">
       <Failure error={error} />
