@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { PoseCamera } from '@/components/camera/PoseCamera';
-import { project, turn } from '@/components/camera/projection';
+import { project, turn, type Size } from '@/components/camera/projection';
 import { Skeleton } from '@/components/camera/Skeleton';
 import { useStallWatch } from '@/lib/hooks/use-stall-watch';
 import { useWorkoutCamera } from '@/lib/hooks/use-workout-camera';
@@ -37,7 +37,8 @@ export function WorkoutStage({ workout, onLeave }: { workout: Workout; onLeave: 
   const [rotation, setRotation] = useState(0);
   // A failed camera no longer reports how the phone is held.
   const degrees = failure ? 0 : rotation;
-  const frame = useSafeAreaFrame();
+  // Measured, because the skeleton must share the preview's size exactly.
+  const [frame, setFrame] = useState<Size>(useWindowDimensions());
   const safeArea = useSafeAreaInsets();
   const { size, insets } = useMemo(
     () => turn({ width: frame.width, height: frame.height }, safeArea, degrees),
@@ -65,7 +66,10 @@ export function WorkoutStage({ workout, onLeave }: { workout: Workout; onLeave: 
   );
 
   return (
-    <View className="flex-1 items-center justify-center overflow-hidden">
+    <View
+      className="flex-1 items-center justify-center overflow-hidden"
+      onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+    >
       {access.allowed && !failure && (
         <PoseCamera
           facing={facing}

@@ -113,7 +113,7 @@ export async function puppetCamera(page: Page, startPicture: Picture = UPRIGHT) 
     /** Holds a pose, by default the start pose, for a second and then until told otherwise. */
     pose: (exerciseId: ExerciseId, share = 0) => play([drawFigure(exerciseId, share, picture)], PUPPET_FPS),
 
-    /** Does whole movements. With a `depth` under 1, each turns back early. */
+    /** Does whole movements. With a `depth` under 1, each turns back at about that share of its range. */
     perform(
       exerciseId: ExerciseId,
       times: number,
@@ -121,7 +121,8 @@ export async function puppetCamera(page: Page, startPicture: Picture = UPRIGHT) 
     ) {
       const length = Math.round((periodMs * PUPPET_FPS) / 1000);
       const shares = Array.from({ length: length + 1 }, (_, frame) => frame / length);
-      const turned = (share: number) => (depth === 1 ? share : depth * Math.min(share, 1 - share));
+      const turned = (share: number) =>
+        depth === 1 ? share : (Math.min(share, 1 - share) * Math.acos(1 - 2 * depth)) / Math.PI;
       return play(
         shares.map((share) => drawFigure(exerciseId, turned(share), picture)),
         times,

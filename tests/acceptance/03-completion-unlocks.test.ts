@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { needsChromium } from '@/tests/support/chromium';
+import { puppetCamera } from '@/tests/support/figure-camera';
+import { meetsShield, pickApps } from '@/tests/support/shield';
+import { countingStarts, firstMission, openMission, press, startWorkout } from '@/tests/support/workout';
+
+test('Completion unlocks', needsChromium, async (t) => {
+  const app = await openMission(t, { history: firstMission({ squat: 18, pushup: 8, jumping_jack: 30 }) });
+  const { page } = app;
+  await pickApps(page);
+  assert.equal(await meetsShield(page), true);
+
+  const member = await puppetCamera(page);
+  await startWorkout(page);
+  // The browser build fetches its model once. From the first picture on, nothing needs the network.
+  await member.pose('squat');
+  await countingStarts(page);
+  await app.context.setOffline(true);
+  for (const [exerciseId, name] of [
+    ['squat', 'Squats'],
+    ['pushup', 'Push-ups'],
+    ['jumping_jack', 'Jumping jacks'],
+  ] as const) {
+    await page.getByRole('heading', { name }).waitFor();
+    await member.pose(exerciseId);
+    await countingStarts(page);
+    await member.perform(exerciseId, 2, { periodMs: 2400 });
+  }
+
+  // 20 × 0.65 + 10 × 1.35 + 32 × 0.4, and 5 for a streak of one.
+  await page.getByRole('heading', { name: 'Mission complete' }).waitFor();
+  await page
+    .getByText(/^\+44\b/)
+    .filter({ visible: true })
+    .first()
+    .waitFor();
+  await press(page, 'Done');
+  await page.getByText('Unlocked until midnight', { exact: true }).waitFor();
+  assert.equal(await meetsShield(page), false);
+
+  const reopened = await app.relaunch(() => app.context.setOffline(false));
+  await reopened.getByText('Unlocked until midnight', { exact: true }).waitFor();
+  await reopened
+    .getByText(/\b44\b.*XP/)
+    .first()
+    .waitFor();
+  assert.equal(await meetsShield(reopened), false);
+});

@@ -1,0 +1,37 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import type { TestContext } from 'node:test';
+
+import { needsChromium } from './chromium';
+
+const CLIPS = path.resolve('../shared/clips');
+
+/** Options for a test on real video, which is not part of the project and is used where it is present. */
+export const needsClips = {
+  skip:
+    needsChromium.skip ||
+    (!existsSync(CLIPS) && 'the folder of real clips is not present') ||
+    (spawnSync('ffmpeg', ['-version']).status !== 0 && 'ffmpeg was not found'),
+};
+
+/** A real clip as a file for `openApp({ camera })`, through an ffmpeg filter. It is deleted after the test. */
+export function clipCamera(t: Pick<TestContext, 'after'>, name: string, filter = 'null'): string {
+  const folder = mkdtempSync(path.join(tmpdir(), 'camera-'));
+  t.after(() => rmSync(folder, { recursive: true }));
+  const file = path.join(folder, 'clip.y4m');
+  const input = path.join(CLIPS, `${name}.mp4`);
+  execFileSync('ffmpeg', [
+    '-v',
+    'error',
+    '-i',
+    input,
+    '-vf',
+    `fps=15,${filter}`,
+    '-pix_fmt',
+    'yuv420p',
+    file,
+  ]);
+  return file;
+}
