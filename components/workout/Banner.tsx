@@ -51,7 +51,7 @@ export function Banner({ state }: { state: WorkoutState }) {
   if (!message) return null;
   const { box, text } = TONES[message.tone];
   return (
-    <View accessible role="alert" className={`max-w-full self-center rounded-2xl px-[20px] py-[10px] ${box}`}>
+    <View accessible role="alert" className={`max-w-full self-center rounded-2xl px-5 py-2.5 ${box}`}>
       <FarText size={message.tone === 'plain' ? 28 : 36} className={`text-center ${text}`}>
         {message.title}
       </FarText>

@@ -28,15 +28,17 @@ function Ring({ level, ...look }: CircleProps & { level: SharedValue<number> }) 
 interface Props {
   onFrame: Workout['onFrame'];
   breath: keyof typeof BREATH_CUES;
+  /** Leaves the words' place empty for a hint. */
+  wordless: boolean;
 }
 
 /** The violet disc sets the pace. The white ring is the member's shoulders, as the camera sees them. */
-export function BreathingCircle({ onFrame, breath }: Props) {
+export function BreathingCircle({ onFrame, breath, wordless }: Props) {
   const { accent } = usePalette();
   const cue = useLiveValue(onFrame, nextCueLevel);
   const shoulders = useLiveValue(onFrame, depthOf);
   return (
-    <View className="flex-1 items-center justify-center gap-[8px]">
+    <View className="flex-1 items-center justify-center gap-2">
       <View className="max-h-[340px] w-full flex-1">
         <Svg
           aria-hidden
@@ -51,20 +53,20 @@ export function BreathingCircle({ onFrame, breath }: Props) {
             cy={50}
             r={FULL_RADIUS}
             fill="black"
-            fillOpacity={0.3}
+            fillOpacity={0.2}
             stroke={accent}
             strokeWidth={0.6}
           />
-          <Ring level={cue} fill={accent} fillOpacity={0.7} />
+          <Ring level={cue} fill={accent} fillOpacity={0.55} />
           <Ring level={shoulders} fill="none" stroke="white" strokeWidth={2} />
         </Svg>
       </View>
-      <View className="items-center rounded-xl bg-black/70 px-[16px] py-[8px]">
+      <View className="items-center rounded-xl bg-black/70 px-4 py-2" style={{ opacity: wordless ? 0 : 1 }}>
         <FarText size={28}>{BREATH_CUES[breath].title}</FarText>
         <FarText size={20} className="font-semibold text-accent-ink">
           {BREATH_CUES[breath].detail}
         </FarText>
-        <FarText size={13} className="pt-[4px] font-medium">
+        <FarText size={13} className="pt-1 font-medium">
           The white ring is your shoulders
         </FarText>
       </View>

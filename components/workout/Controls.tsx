@@ -37,7 +37,7 @@ export function OnwardButton({ workout, state, className }: Props & { className?
 
 export function Controls({ workout, state }: Props) {
   return (
-    <View className="flex-row gap-[12px]">
+    <View className="flex-row gap-3">
       <Button label="Pause" icon={Pause} variant="outline" className={OVER_CAMERA} onPress={workout.pause} />
       <OnwardButton workout={workout} state={state} className={OVER_CAMERA} />
     </View>

@@ -16,8 +16,8 @@ const CORNERS = [
 
 interface Props {
   exerciseId: ExerciseId;
-  /** `empty` shows the start pose to step into; `ready` turns the corners green. */
-  state: 'empty' | 'adjusting' | 'ready';
+  /** `posing` shows the start pose to step into; `ready` turns the corners green. */
+  state: 'posing' | 'adjusting' | 'ready';
 }
 
 /** Corners that show how much of the picture to fill. */
@@ -27,14 +27,11 @@ export function FramingGuide({ exerciseId, state }: Props) {
     <View
       aria-hidden
       testID="framing-guide"
-      className={classes(
-        'absolute inset-0 rounded-2xl p-[16px] pt-[100px]',
-        state === 'empty' && 'bg-black/40',
-      )}
+      className={classes('absolute inset-0 rounded-2xl p-4 pt-[100px]', state === 'posing' && 'bg-black/40')}
     >
-      {state === 'empty' && (
+      {state === 'posing' && (
         <Svg width="100%" height="100%" viewBox={`${box.left} ${box.top} ${box.width} ${box.height}`}>
-          <G opacity={0.4} fill="none" stroke="white" strokeLinecap="round" strokeLinejoin="round">
+          <G opacity={0.5} fill="none" stroke="white" strokeLinecap="round" strokeLinejoin="round">
             {(['far', 'torso', 'head', 'near'] as const).map((layer) => (
               <Path key={layer} d={frames[0]![layer]} strokeWidth={STROKE_WIDTHS[layer]} />
             ))}

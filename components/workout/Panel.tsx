@@ -17,7 +17,7 @@ export function Panel({ icon, title, message, children }: Props) {
   return (
     <ScrollView contentContainerClassName="w-full max-w-md grow justify-center gap-3 self-center py-4">
       <View className="items-center gap-2 pb-3">
-        <View className="rounded-full bg-accent-soft p-[16px]">
+        <View className="rounded-full bg-accent-soft p-4">
           <Icon of={icon} color="accent-ink" size={32} />
         </View>
         <Text variant="heading" className="text-center text-2xl">

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { unitOf } from '@/lib/rules/exercises';
+import { EXERCISES, unitOf } from '@/lib/rules/exercises';
 import type { WorkoutState } from '@/stores/workout';
 
 import { COACHING } from './coaching';
@@ -23,7 +23,7 @@ export function SetupCard({
       <ScrollView tabIndex={0} className="max-h-full flex-1" contentContainerClassName="gap-1.5">
         <Text variant="heading">
           {left === null
-            ? 'As many as you like'
+            ? `As ${EXERCISES[exerciseId].kind === 'hold' ? 'long' : 'many'} as you like`
             : `${left} ${unitOf(exerciseId, left)}${count ? ' to go' : ''}`}
         </Text>
         <Text variant="small">{move}</Text>

@@ -8,16 +8,19 @@ export function Shade({ wide }: { wide: boolean }) {
   return (
     <>
       <LinearGradient
-        colors={[dark(0.75), dark(0.6), dark(0)]}
-        locations={[0, 0.12, 0.26]}
+        colors={[dark(0.75), dark(0.55), dark(0)]}
+        locations={wide ? [0, 0.14, 0.32] : [0, 0.33, 0.5]}
         style={StyleSheet.absoluteFill}
       />
-      <LinearGradient
-        colors={[dark(0), dark(0.55), dark(0.75)]}
-        locations={wide ? [0.5, 0.7, 1] : [0.54, 0.72, 1]}
-        {...(wide && { start: { x: 1, y: 0.5 }, end: { x: 0, y: 0.5 } })}
-        style={StyleSheet.absoluteFill}
-      />
+      {wide && (
+        <LinearGradient
+          colors={[dark(0.6), dark(0.5), dark(0)]}
+          locations={[0, 0.34, 0.52]}
+          start={{ x: 0, y: 0.5 }}
+          end={{ x: 1, y: 0.5 }}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </>
   );
 }

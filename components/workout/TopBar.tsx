@@ -20,8 +20,8 @@ export function TopBar({ exerciseId, targets, onLeave }: Props) {
   const { muted, facing } = useWorkoutPreferences();
   const otherWay = facing === 'front' ? 'back' : 'front';
   return (
-    <View className="gap-[4px]">
-      <View className="-mx-[10px] flex-row items-center">
+    <View className="gap-1">
+      <View className="-mx-2.5 flex-row items-center">
         <IconButton label="Leave workout" icon={X} onPress={onLeave} />
         <FarText role="heading" aria-level={1} size={22} className="flex-1">
           {EXERCISES[exerciseId].name}
@@ -39,7 +39,7 @@ export function TopBar({ exerciseId, targets, onLeave }: Props) {
           onPress={() => useWorkoutPreferences.setState({ muted: !muted })}
         />
       </View>
-      <View className="flex-row gap-[6px]">
+      <View className="flex-row gap-1.5">
         {targets.map(({ exerciseId: id, done, target }) => (
           <View key={id} className="flex-1">
             <ProgressBar label={EXERCISES[id].name} value={done} max={target} />

@@ -85,6 +85,7 @@ export function WorkoutStage({ workout, onLeave }: { workout: Workout; onLeave: 
         className={interruption ? 'bg-background' : undefined}
         style={{ ...size, transform: [{ rotate: `${degrees}deg` }] }}
       >
+        {!interruption && <Shade wide={room.width > room.height} />}
         {!interruption && projection && (
           <Skeleton
             onFrame={workout.onFrame}
@@ -93,8 +94,8 @@ export function WorkoutStage({ workout, onLeave }: { workout: Workout; onLeave: 
             tone={stage === 'met' ? 'success' : hint && stage === 'counting' ? 'warning' : 'accent'}
           />
         )}
-        {!interruption && <Shade wide={room.width > room.height} />}
-        <View className="flex-1 gap-[10px]" style={padding}>
+
+        <View className="flex-1 gap-2.5" style={padding}>
           <TopBar {...state} onLeave={onLeave} />
           <SaveFailure cause={state.saveError} onRetry={workout.retrySave} />
           <DayNotice newDay={state.newDay} minutesLeft={minutesLeft} />

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { needsChromium } from '@/tests/support/chromium';
 import { puppetCamera } from '@/tests/support/figure-camera';
+import { until } from '@/tests/support/server-process';
 import { meetsShield, pickApps } from '@/tests/support/shield';
 import { countingStarts, firstMission, openMission, press, startWorkout } from '@/tests/support/workout';
 
@@ -38,7 +39,7 @@ test('Completion unlocks', needsChromium, async (t) => {
     .waitFor();
   await press(page, 'Done');
   await page.getByText('Unlocked until midnight', { exact: true }).waitFor();
-  assert.equal(await meetsShield(page), false);
+  await until(async () => !(await meetsShield(page)));
 
   const reopened = await app.relaunch(() => app.context.setOffline(false));
   await reopened.getByText('Unlocked until midnight', { exact: true }).waitFor();
