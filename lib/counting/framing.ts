@@ -4,7 +4,7 @@ import type { Pose } from '@/types/pose';
 import { READABLE_CONFIDENCE, SEEN_SCORE, type Body, type Joint, type Part } from './body';
 
 const DARK_BRIGHTNESS = 0.15;
-/** No one is there, as against hard to see. */
+/** Under this, an empty picture may be an unlit member. */
 const BLACK_BRIGHTNESS = 0.08;
 /** Of the picture's longer side. */
 const SMALL_BODY = 0.1;
@@ -44,5 +44,7 @@ export function framingHint(body: Body, pose: Pose, parts: readonly Part[]): Hin
   const isCutOff = parts.some((part) => !isInside(body[part], pose, -EDGE_MARGIN));
   if (isCutOff) return 'move_back';
   const isHidden = parts.some((part) => body[part].score < SEEN_SCORE);
-  return isHidden && pose.brightness >= DARK_BRIGHTNESS ? 'move_back' : clarityHint(body, pose);
+  if (isHidden && pose.brightness >= DARK_BRIGHTNESS) return 'move_back';
+  // A clear, whole body that is not the member's belongs to a passer-by.
+  return isHidden || body.confidence < READABLE_CONFIDENCE ? clarityHint(body, pose) : 'step_in';
 }

@@ -1,13 +1,13 @@
 import { COUNTING_CONFIDENCE, type Body } from './body';
 import { objection } from './gates';
 import { above } from './geometry';
-import { mean, median, most } from './maths';
+import { mean, median, most, range } from './maths';
 import type { HoldRule, Problem, Step, Tracker } from './rule';
 
 const WINDOW_MS = 1000;
 /** The rest of a window may be the model's flicker. */
 const MIN_SHARE_IN_POSE = 0.7;
-/** Between the halves of a window, in body sizes. */
+/** Within a window, in body sizes. */
 const MAX_DRIFT = 0.08;
 
 interface Moment {
@@ -18,11 +18,14 @@ interface Moment {
 
 /** Heights are taken over the feet, so that a shaking camera is no movement. */
 function drift(bodies: Body[]): number {
-  const [early, late] = [bodies.slice(0, bodies.length >> 1), bodies.slice(bodies.length >> 1)];
-  return most(['shoulder', 'hip'] as const, (part) => {
-    const height = (body: Body) => above(body[part], body.ankle);
-    return Math.abs(median(late, height) - median(early, height)) / late[0]!.sizePx;
-  });
+  // Thirds, because the two halves of a squat's turn at the bottom look alike.
+  const thirds = [0, 1, 2].map((i) =>
+    bodies.slice((i * bodies.length) / 3, Math.ceil(((i + 1) * bodies.length) / 3)),
+  );
+  const driftPx = most(['shoulder', 'hip'] as const, (part) =>
+    range(thirds, (third) => median(third, (body) => above(body[part], body.ankle))),
+  );
+  return driftPx / bodies[0]!.sizePx;
 }
 
 /** Pays for time in the pose, once a second of it has shown that the member is holding it and not passing through. */

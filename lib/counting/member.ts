@@ -5,6 +5,8 @@ import { distance } from './geometry';
 const MAX_LEAP = 0.9;
 const MAX_GROWTH = 1.7;
 const MAX_PATIENCE_MS = 3000;
+/** After no one was seen for this long, the member may be anywhere. */
+const MAX_UNSEEN_MS = 600;
 
 function isSameBody(a: Body, b: Body): boolean {
   const sizePx = Math.max(a.sizePx, b.sizePx);
@@ -20,6 +22,7 @@ function isSameBody(a: Body, b: Body): boolean {
 export class MemberLock {
   private last: Body | null = null;
   private sinceMs = 0;
+  private anyoneAtMs = 0;
 
   release(): void {
     this.last = null;
@@ -29,7 +32,9 @@ export class MemberLock {
   identify(body: Body): 'member' | 'stranger' | 'newcomer' {
     const { last } = this;
     const isMember = last !== null && isSameBody(last, body);
-    if (last && !isMember) {
+    const isAbrupt = body.timeMs - this.anyoneAtMs <= MAX_UNSEEN_MS;
+    this.anyoneAtMs = body.timeMs;
+    if (last && !isMember && isAbrupt) {
       const patienceMs = Math.min(MAX_PATIENCE_MS, last.timeMs - this.sinceMs);
       if (body.timeMs - last.timeMs <= patienceMs) return 'stranger';
     }

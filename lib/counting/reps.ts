@@ -15,7 +15,7 @@ const UNREAD_GRACE_MS = 2000;
 const SETTLED_MS = 500;
 /** This long in the start pose but off the resting level, the member has shifted rather than begun a rep. */
 const LINGER_MS = 2000;
-const SET_GAP_MS = 3000;
+const SET_GAP_MS = 3500;
 const STUCK_MS = 6000;
 
 /** Counts a rep when the level crosses the down threshold, then the up threshold, and the gates agree. */
@@ -48,8 +48,8 @@ export class RepTracker implements Tracker {
     this.offPostureMs = offPosture ? this.offPostureMs + elapsedMs : 0;
     if (this.offPostureMs > POSTURE_GRACE_MS) this.interrupt();
     this.inStartMs = offStart ? 0 : this.inStartMs + elapsedMs;
-    if (this.swing && this.inStartMs > SETTLED_MS && this.rule.hasWalked?.(this.swing.start, body))
-      this.swing = null;
+    const isSettled = this.inStartMs > SETTLED_MS;
+    if (this.swing && isSettled && this.rule.hasWalked?.(this.swing.start, body)) this.swing = null;
     if (!this.swing) {
       if (!offStart) this.begin(body, measured, isFramed);
       return this.report({ problem: offStart });
@@ -76,11 +76,12 @@ export class RepTracker implements Tracker {
     this.swing = new Swing(this.rule, body, level, isFramed);
   }
 
+  /** Smooths the level, and lets it change no faster than a body can. */
   private follow(swing: Swing, measured: number, elapsedMs: number): void {
     const jump = Math.abs(swing.depthOf(measured) - swing.depthOf(this.level));
     const possible = (this.rule.maxDepthPerSecond * elapsedMs) / 1000;
-    this.level +=
-      (measured - this.level) * Math.min(easing(elapsedMs, this.rule.smoothingMs), possible / jump);
+    const share = Math.min(easing(elapsedMs, this.rule.smoothingMs), possible / jump);
+    this.level += (measured - this.level) * share;
   }
 
   /** In the start pose, keeps the resting level up to date. */
@@ -88,9 +89,8 @@ export class RepTracker implements Tracker {
     const depth = swing.depthOf(this.level);
     const isAtRest = depth < RESTING_DEPTH && swing.peakDepth < ATTEMPT_DEPTH;
     const isLingering = body.timeMs - swing.start.timeMs > LINGER_MS;
-    if (isAtRest && depth < 0) swing.rest = this.level;
-    else if (isAtRest || isLingering)
-      swing.rest += (this.level - swing.rest) * easing(elapsedMs, this.rule.restFadeMs);
+    const fade = isAtRest || isLingering ? easing(elapsedMs, this.rule.restFadeMs) : 0;
+    swing.rest += (this.level - swing.rest) * (isAtRest && depth < 0 ? 1 : fade);
     if (isAtRest) swing.restartAt(body, this.level);
   }
 
@@ -98,7 +98,7 @@ export class RepTracker implements Tracker {
     const { hints, returnShare, opening } = this.rule;
     const depth = swing.depthOf(this.level);
     const { peakDepth } = swing;
-    const isInSet = swing.start.timeMs - this.countedAtMs < SET_GAP_MS;
+    const isInSet = body.timeMs - this.countedAtMs < SET_GAP_MS;
 
     if (isInStart && peakDepth >= ATTEMPT_DEPTH && depth <= peakDepth * returnShare) {
       this.begin(body, this.level, isFramed);

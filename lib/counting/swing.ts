@@ -83,12 +83,13 @@ export class Swing {
 
   /** True once each time that the member comes part of the way back and then goes out again. */
   turnsBackAt(level: number): boolean {
+    if (level === this.peakLevel) this.retreatDepth = Infinity;
     const { peakDepth, retreatDepth } = this;
     const depth = this.depthOf(level);
     const reversal = peakDepth * REVERSAL_SHARE;
     const hasTurned =
       peakDepth >= 1 && depth - retreatDepth > reversal * 0.8 && peakDepth - retreatDepth > reversal;
-    this.retreatDepth = hasTurned || level === this.peakLevel ? Infinity : Math.min(retreatDepth, depth);
+    this.retreatDepth = hasTurned ? Infinity : Math.min(retreatDepth, depth);
     return hasTurned;
   }
 

@@ -44,7 +44,7 @@ export function fillInput(input: Uint8Array, frame: LetterboxedFrame, crop: Crop
       input[to++] = pixels[from + 2]!;
     }
   }
-  calmGrain(input, INPUT_SIDE_PX * 3);
+  calmGrain(input, INPUT_SIDE_PX);
 }
 
 const MIN_SCORE = 0.2;

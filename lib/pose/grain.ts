@@ -1,38 +1,47 @@
-/** Coprime with the three channels, so that all of them are sampled. */
-const SAMPLE_STRIDE_BYTES = 211;
+const PATCH_STEP_PX = 16;
+const PATCH_ROWS = 4;
+const PATCH_COLUMNS = 6;
 /** Two pixels on: an enlarged crop repeats its neighbours. */
 const NEIGHBOUR_BYTES = 6;
-const MAX_GRAIN = 13;
 /** A cleaner picture is left as it is. */
-const MIN_GRAIN = 2;
+const MIN_GRAIN = 1.8;
 /** Differences up to this many times the grain are grain. From twice as many they are edges. */
-const EDGE_PER_GRAIN = 3.2;
+const EDGE_PER_GRAIN = 3.3;
+/** Leaves and gravel look like heavy grain, and smoothing that hard would erase pale clothes. */
+const MAX_EDGE = 26;
 const GRAIN_KEPT = 0.15;
 
-/** The median difference between nearby pixels, leaving out the black padding. */
-function grainOf(rgb: Uint8Array): number {
+/** The difference between nearby pixels in the picture's flattest patches, where detail cannot explain it. */
+function grainOf(rgb: Uint8Array, sidePx: number): number {
   'worklet';
-  const histogram = new Uint16Array(MAX_GRAIN + 1);
-  let samples = 0;
-  for (let at = 0; at + NEIGHBOUR_BYTES < rgb.length; at += SAMPLE_STRIDE_BYTES) {
-    if (rgb[at] === 0) continue;
-    histogram[Math.min(Math.abs(rgb[at]! - rgb[at + NEIGHBOUR_BYTES]!), MAX_GRAIN)]!++;
-    samples++;
+  const samples = PATCH_ROWS * PATCH_COLUMNS;
+  const patches: number[] = [];
+  for (let top = 0; top < sidePx; top += PATCH_STEP_PX) {
+    for (let left = 0; left < sidePx; left += PATCH_STEP_PX) {
+      let sum = 0;
+      let padding = 0;
+      for (let sample = 0; sample < samples; sample++) {
+        const y = top + 4 * Math.floor(sample / PATCH_COLUMNS);
+        const at = (y * sidePx + left + 2 * (sample % PATCH_COLUMNS)) * 3 + (sample % 3);
+        sum += Math.abs(rgb[at]! - rgb[at + NEIGHBOUR_BYTES]!);
+        if (rgb[at] === 0) padding++;
+      }
+      if (padding < samples / 4) patches.push(sum / samples);
+    }
   }
-  let grain = 0;
-  for (let below = histogram[0]!; below < samples / 2; below += histogram[grain]!) grain++;
-  return grain;
+  return patches.sort((a, b) => a - b)[patches.length >> 3] ?? 0;
 }
 
 /**
  * Smooths a camera's grain away in place and keeps edges. Grain too faint to notice takes MoveNet's
  * scores from 0.7 to under 0.6, where nothing counts, and a plain blur does not bring them back.
  */
-export function calmGrain(rgb: Uint8Array, rowBytes: number): void {
+export function calmGrain(rgb: Uint8Array, sidePx: number): void {
   'worklet';
-  const grain = grainOf(rgb);
+  const grain = grainOf(rgb, sidePx);
   if (grain < MIN_GRAIN) return;
-  const edge = grain * EDGE_PER_GRAIN;
+  const edge = Math.min(grain * EDGE_PER_GRAIN, MAX_EDGE);
+  const rowBytes = sidePx * 3;
   const kept = new Int16Array(511);
   for (let difference = -255; difference <= 255; difference++) {
     const edgeness = Math.min(1, Math.max(0, Math.abs(difference) / edge - 1));

@@ -52,7 +52,10 @@ export async function loadTraces(files: string[], sampling: Sampling, jobs: numb
   });
   // The largest go first, so that no process is left with a long clip at the end.
   const missing = all
-    .filter(({ cacheFile }) => !existsSync(cacheFile))
+    .filter(
+      ({ cacheFile }, i) =>
+        !existsSync(cacheFile) && all.findIndex((job) => job.cacheFile === cacheFile) === i,
+    )
     .sort((a, b) => statSync(b.file).size - statSync(a.file).size);
 
   let done = 0;

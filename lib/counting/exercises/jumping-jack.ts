@@ -2,7 +2,17 @@ import { breadth, seenSides, SEEN_SCORE, type Body, type Side } from '../body';
 import { elevationDeg } from '../geometry';
 import { least, most } from '../maths';
 import type { Rep, RepRule } from '../rule';
-import { atPeak, hipHeight, humanPace, notEndOn, stance, standing, upright, wholeBody } from './measures';
+import {
+  atPeak,
+  hipHeight,
+  humanPace,
+  notEndOn,
+  stance,
+  standing,
+  upright,
+  wholeBody,
+  withoutStopping,
+} from './measures';
 
 const OPEN_DEG = 110;
 const MIN_SWEEP_DEG = 50;
@@ -45,7 +55,8 @@ export const jumpingJack: RepRule = {
   maxDepthPerSecond: 20,
   restFadeMs: 4000,
   movement: [
-    humanPace(250, 6000),
+    humanPace(250),
+    withoutStopping(3000),
     { name: 'the feet open', unless: isSideOn, measure: spread, min: MIN_SPREAD, hint: 'feet_wider' },
     {
       name: 'it is two hops',

@@ -1,7 +1,7 @@
 import { breadth, type Body, type Part, type Side } from '../body';
 import type { Gate } from '../gates';
 import { above, across, angleDeg, elevationDeg } from '../geometry';
-import { median } from '../maths';
+import { median, range } from '../maths';
 import type { Rep } from '../rule';
 
 const DOWN_TO_THE_FEET: Part[] = ['shoulder', 'hip', 'knee', 'ankle'];
@@ -34,8 +34,6 @@ export const sink = (rep: Rep, part: Part): number =>
   // Start and end together cancel the drift of a hand-held camera.
   atPeak(rep, (body) => body[part].y) - (rep.start[part].y + rep.end[part].y) / 2;
 
-export const durationMs = ({ start, end }: Rep): number => end.timeMs - start.timeMs;
-
 export const upright = (minDeg: number): Gate<Body> => ({
   name: 'the torso is upright',
   measure: torsoElevationDeg,
@@ -59,9 +57,14 @@ export const legsInView: Gate<Body> = {
   hint: 'turn_sideways',
 };
 
-export const humanPace = (minMs: number, maxMs?: number): Gate<Rep> => ({
+export const humanPace = (minMs: number): Gate<Rep> => ({
   name: 'it takes as long as a person needs',
-  measure: durationMs,
+  measure: ({ start, end }) => end.timeMs - start.timeMs,
   min: minMs,
+});
+
+export const withoutStopping = (maxMs: number): Gate<Rep> => ({
+  name: 'it is a rep, not a stretch or a rest',
+  measure: ({ peak }) => range(peak, ({ timeMs }) => timeMs),
   max: maxMs,
 });

@@ -4,13 +4,12 @@ import { least, most } from '../maths';
 import type { RepRule } from '../rule';
 import {
   atPeak,
-  durationMs,
-  humanPace,
   legsInView,
   kneeAngleDeg,
   shoulderHeight,
   torsoElevationDeg,
   wholeBody,
+  withoutStopping,
 } from './measures';
 
 const DRIVE_DEG = 46;
@@ -79,7 +78,7 @@ export const mountainClimber: RepRule = {
       measure: (rep) => atPeak(rep, shoulderHeight) / shoulderHeight(rep.start),
       min: 0.75,
     },
-    { name: 'it is a drive, not a stretch', measure: durationMs, max: 5000 },
+    withoutStopping(2500),
     {
       name: 'both knees are seen',
       measure: (rep) => atPeak(rep, ({ sides }) => least(sides, ({ knee }) => knee.score)),
@@ -88,7 +87,11 @@ export const mountainClimber: RepRule = {
     },
   ],
   opening: [
-    humanPace(180),
+    {
+      name: 'it is more than a flicker of one frame',
+      measure: ({ frames }) => frames.filter((body) => splitDeg(body) > MIN_SWEEP_DEG + 5).length,
+      min: 2,
+    },
     {
       name: 'a set does not start by stepping back from all fours',
       unless: ({ start }) => rearThighDeg(start) > 130,

@@ -19,18 +19,18 @@ export const plank: HoldRule = {
     {
       name: 'the body is level',
       measure: ({ ankle, shoulder }) => elevationDeg(ankle, shoulder),
-      min: -15,
+      min: -25,
       max: 38,
     },
     {
       name: 'the upper arms prop it up',
       measure: ({ elbow, shoulder }) => elevationDeg(elbow, shoulder),
-      min: 50,
+      min: 45,
     },
     {
       name: 'the hands are on the floor',
       measure: (body) => above(body.wrist, body.elbow) / body.torsoPx,
-      max: 0.25,
+      max: 0.35,
     },
     {
       name: 'the chest faces the floor',
@@ -42,13 +42,13 @@ export const plank: HoldRule = {
       measure: (body) => least(seenSides(body, 'knee', 'ankle'), kneeAngleDeg),
       min: 140,
     },
-    { name: 'the hips are not piked', measure: hipAngleDeg, min: 138, hint: 'hips_in_line' },
+    { name: 'the hips are not piked', measure: hipAngleDeg, min: 135, hint: 'hips_in_line' },
     {
       name: 'the hips are off the floor',
       measure: (body) => clearance(body, 'hip'),
       min: 0.4,
       hint: 'hips_in_line',
     },
-    { name: 'the knees are off the floor', measure: (body) => clearance(body, 'knee'), min: 0.05 },
+    { name: 'the knees are off the floor', measure: (body) => clearance(body, 'knee'), min: 0.02 },
   ],
 };

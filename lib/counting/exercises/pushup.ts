@@ -2,7 +2,16 @@ import { breadth, seenSides, SEEN_SCORE, type Body, type Part, type Side } from 
 import { above, aboveLine, across, distance } from '../geometry';
 import { least, most } from '../maths';
 import type { Rep, RepRule } from '../rule';
-import { atPeak, hipAngleDeg, humanPace, isHeadOn, shoulderHeight, sink, wholeBody } from './measures';
+import {
+  atPeak,
+  hipAngleDeg,
+  humanPace,
+  isHeadOn,
+  shoulderHeight,
+  sink,
+  wholeBody,
+  withoutStopping,
+} from './measures';
 
 /** The share of their height over the hands that the shoulders give up: an elbow angle of about 100°. */
 const FULL_DROP = 0.28;
@@ -16,7 +25,7 @@ const spanPx = ({ shoulder, wrist }: Body) => distance(shoulder, wrist);
 const armPx = ({ shoulder, elbow, wrist }: Body) => distance(shoulder, elbow) + distance(elbow, wrist);
 /** How far the body stretches across the picture, in arm lengths. */
 const length = (body: Body) => across(body.shoulder, body.knee) / armPx(body);
-const isEndOn = (body: Body) => isHeadOn(body) || length(body) < 0.55;
+const isLineHidden = (body: Body) => isHeadOn(body) || length(body) < 0.55 || body.knee.score < SEEN_SCORE;
 const hipsOverHands = ({ hip, wrist }: Body) => above(hip, wrist);
 const drop = (rep: Rep) => shoulderHeight(rep.start) - atPeak(rep, shoulderHeight);
 
@@ -49,14 +58,21 @@ export const pushup: RepRule = {
     },
     {
       name: 'the hips are off the floor',
+      unless: ({ hip }) => hip.score < SEEN_SCORE,
       measure: (body) => (above(body.hip, body.wrist) + 0.15 * across(body.hip, body.wrist)) / armPx(body),
       min: 0.2,
       hint: 'hips_in_line',
     },
-    { name: 'the body is in line', unless: isEndOn, measure: hipAngleDeg, min: 125, hint: 'hips_in_line' },
+    {
+      name: 'the body is in line',
+      unless: isLineHidden,
+      measure: hipAngleDeg,
+      min: 125,
+      hint: 'hips_in_line',
+    },
     {
       name: 'the back is not arched, as in a cobra',
-      unless: isEndOn,
+      unless: isLineHidden,
       measure: (body) => aboveLine(body.hip, body.shoulder, body.knee) / armPx(body),
       min: -0.22,
       hint: 'hips_in_line',
@@ -69,7 +85,8 @@ export const pushup: RepRule = {
   maxDepthPerSecond: 12,
   restFadeMs: 12_000,
   movement: [
-    humanPace(200, 15_000),
+    humanPace(200),
+    withoutStopping(8000),
     {
       name: 'the shoulders go down, rather than the hands up',
       measure: (rep) => sink(rep, 'shoulder') / drop(rep),
@@ -84,8 +101,8 @@ export const pushup: RepRule = {
     {
       name: 'the elbows bend, rather than the picture shrinks',
       unless: ({ start }) => !isHeadOn(start),
-      measure: (rep) => least(rep.peak, (body) => least(arms(body), upperArmRise)),
-      max: 0.8,
+      measure: (rep) => atPeak(rep, (body) => least(arms(body), upperArmRise)),
+      max: 0.85,
       hint: 'go_lower',
     },
     {

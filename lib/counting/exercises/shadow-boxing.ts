@@ -2,7 +2,7 @@ import { breadth, SEEN_SCORE, seenSides, type Body, type Side } from '../body';
 import { above, across } from '../geometry';
 import { least, most, range } from '../maths';
 import type { RepRule } from '../rule';
-import { atPeak, durationMs, elbowAngleDeg, upperBody, upright } from './measures';
+import { atPeak, elbowAngleDeg, upperBody, upright, withoutStopping } from './measures';
 
 /** In torsos from the shoulders. A straight arm reaches about 1.1. */
 const FULL_REACH = 0.75;
@@ -53,7 +53,7 @@ export const shadowBoxing: RepRule = {
   maxDepthPerSecond: 40,
   restFadeMs: 4000,
   movement: [
-    { name: 'it is thrown, not held', measure: durationMs, max: 4000 },
+    withoutStopping(2500),
     {
       name: 'it goes out at shoulder height',
       measure: (rep) => atPeak(rep, (body) => handLift(body, lead(body))),

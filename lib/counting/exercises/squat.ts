@@ -16,8 +16,8 @@ import {
   wholeBody,
 } from './measures';
 
-/** The share of standing hip height that a squat gives up: a knee angle of about 105°. */
-const FULL_DROP = 0.23;
+/** The share of standing hip height that a squat gives up: a knee angle of about 100°. */
+const FULL_DROP = 0.26;
 
 const legs = (body: Body) => seenSides(body, 'knee', 'ankle');
 const shinHeight = ({ knee, ankle }: Side) => above(knee, ankle);
@@ -102,7 +102,7 @@ export const squat: RepRule = {
       name: 'neither knee drops below the other',
       // Seen from above, the nearer leg is lower in the picture all along.
       measure: (rep) => inLegs(rep, (body) => unevenness(body, 'knee') - unevenness(rep.start, 'ankle')),
-      max: 0.22,
+      max: 0.17,
     },
     {
       name: 'the member stays on the spot',
@@ -112,7 +112,7 @@ export const squat: RepRule = {
     {
       name: 'the feet stay planted',
       measure: (rep) => inLegs(rep, (body) => stance(body) - Math.max(stance(rep.start), stance(rep.end))),
-      max: 0.4,
+      max: 0.3,
     },
     {
       name: 'the chest stays up',

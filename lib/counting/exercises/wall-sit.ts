@@ -11,7 +11,7 @@ export const wallSit: HoldRule = {
   tracked: ['hip', 'knee', 'ankle'],
   framed: wholeBody,
   posture: [
-    upright(72),
+    upright(70),
     {
       name: 'the shins stand on the floor',
       measure: (body) => least(legs(body), ({ ankle, knee }) => elevationDeg(ankle, knee)),

@@ -1,6 +1,15 @@
 import { CUE_MS, cueLevel } from '@/lib/counting';
 import { countPoses } from '@/scripts/replay';
-import { breaths, emptyRoom, film, SEATED, SHOULDERS_M, splice, still, type Motion } from '@/tests/support/bodies';
+import {
+  breaths,
+  emptyRoom,
+  film,
+  SEATED,
+  SHOULDERS_M,
+  splice,
+  still,
+  type Motion,
+} from '@/tests/support/bodies';
 
 import { hintsOf, readings } from './readings';
 
@@ -9,17 +18,27 @@ const seated = (motion: Motion, filming = {}) =>
   film(motion, { distanceM: 1.6, heightM: 0.9, jitterM: 0.005 * SHOULDERS_M, ...filming });
 
 test('the cue rises for four seconds and falls for six', () => {
-  expect([0, 2000, 4000, 7000, CUE_MS, CUE_MS + 4000].map((ms) => Number(cueLevel(ms).toFixed(3)))).toEqual([0, 0.5, 1, 0.5, 0, 1]);
+  expect([0, 2000, 4000, 7000, CUE_MS, CUE_MS + 4000].map((ms) => Number(cueLevel(ms).toFixed(3)))).toEqual([
+    0, 0.5, 1, 0.5, 0, 1,
+  ]);
 });
 
-test.each([0, 500, 1000])('a rise of 2.5%% of shoulder width counts every time, %i ms behind the cue', (lagMs) => {
-  const counts = [0, 20, -25].map((yawDeg) => countPoses('breathing', seated(breaths(20, 0.025, lagMs), { yawDeg, seed: lagMs + yawDeg + 30 })));
-  expect(counts).toEqual([20, 20, 20]);
-});
+test.each([0, 500, 1000])(
+  'a rise of 2.5%% of shoulder width counts every time, %i ms behind the cue',
+  (lagMs) => {
+    const counts = [0, 20, -25].map((yawDeg) =>
+      countPoses('breathing', seated(breaths(20, 0.025, lagMs), { yawDeg, seed: lagMs + yawDeg + 30 })),
+    );
+    expect(counts).toEqual([20, 20, 20]);
+  },
+);
 
 test('deep breaths count while the member slowly slumps', () => {
   const motion = breaths(6, 0.08);
-  const slumping = { ...motion, at: (ms: number) => ({ ...motion.at(ms), shrugM: motion.at(ms).shrugM - ms / 2e6 }) };
+  const slumping = {
+    ...motion,
+    at: (ms: number) => ({ ...motion.at(ms), shrugM: motion.at(ms).shrugM - ms / 2e6 }),
+  };
   expect(countPoses('breathing', seated(slumping))).toBe(6);
 });
 
@@ -49,7 +68,10 @@ test('a phone tipped in time with the cue counts nothing', () => {
 });
 
 test('the cue starts when the member is in place, and again after time away', () => {
-  const all = readings('breathing', splice(emptyRoom(2000), seated(breaths(1, 0.04)), emptyRoom(4000), seated(breaths(1, 0.04))));
+  const all = readings(
+    'breathing',
+    splice(emptyRoom(2000), seated(breaths(1, 0.04)), emptyRoom(4000), seated(breaths(1, 0.04))),
+  );
   const at = (timeMs: number) => all.find((reading) => reading.timeMs >= timeMs)!;
   expect([at(1000).cueMs, at(16_000).cueMs]).toEqual([null, null]);
   expect(at(6060).cueMs).toBeCloseTo(4000, -2);

@@ -4,10 +4,26 @@ import type { Pose } from '@/types/pose';
 
 import { hintsOf, lastReading, readings } from './readings';
 
-const { both, emptyRoom, film, NEAR_MISSES, padded, posture, sequence, SETS, splice, still, swings, through } = bodies;
+const {
+  both,
+  emptyRoom,
+  film,
+  NEAR_MISSES,
+  padded,
+  posture,
+  sequence,
+  SETS,
+  splice,
+  still,
+  swings,
+  through,
+} = bodies;
 const SIDE_ON = { yawDeg: 90 };
 const standing = (filming = {}) => film(still(bodies.STANDING, 3000), filming);
-const halfUp = sequence(through(1000, bodies.squat(0), bodies.squat(1)), swings(bodies.squat, 3, 1500, 0.6, 1));
+const halfUp = sequence(
+  through(1000, bodies.squat(0), bodies.squat(1)),
+  swings(bodies.squat, 3, 1500, 0.6, 1),
+);
 const piked = posture({ torso: 112, thigh: both(-58), shin: both(-58) }, bodies.FOREARM_PLANK);
 
 const CASES: [string, ExerciseId, Pose[]][] = [
@@ -56,8 +72,14 @@ test.each(EXERCISE_IDS)('%s is never a silent zero, and no hint flickers', (id) 
   for (const [name, motion] of Object.entries(NEAR_MISSES)) {
     const all = readings(id, film(padded(motion, 4000), { yawDeg: 75 }));
     const changes = all.filter(({ hint }, i) => hint !== (all[i - 1]?.hint ?? null));
-    const shownMs = changes.flatMap(({ hint, timeMs }, i) => (hint ? (changes[i + 1]?.timeMs ?? Infinity) - timeMs : []));
-    expect([name, shownMs.length + all.at(-1)!.count > 0, Math.min(...shownMs) > 1499]).toEqual([name, true, true]);
+    const shownMs = changes.flatMap(({ hint, timeMs }, i) =>
+      hint ? (changes[i + 1]?.timeMs ?? Infinity) - timeMs : [],
+    );
+    expect([name, shownMs.length + all.at(-1)!.count > 0, Math.min(...shownMs) > 1499]).toEqual([
+      name,
+      true,
+      true,
+    ]);
   }
 });
 
@@ -77,14 +99,20 @@ test('reps with the feet out of the picture count nothing', () => {
 });
 
 test('boxing needs the body only from the hips up', () => {
-  expect(lastReading('shadow_boxing', film(SETS.shadow_boxing.of(6), { yawDeg: 90, distanceM: 1.8, heightM: 1.2, aimUpM: 0.6 })).count).toBe(6);
+  expect(
+    lastReading(
+      'shadow_boxing',
+      film(SETS.shadow_boxing.of(6), { yawDeg: 90, distanceM: 1.8, heightM: 1.2, aimUpM: 0.6 }),
+    ).count,
+  ).toBe(6);
 });
 
 test('holds and breathing ask for at most half the frames of reps, and an empty room for a fifth', () => {
   const intervalMs = (id: ExerciseId, poses = standing()) => lastReading(id, poses).frameIntervalMs;
   const repsMs = intervalMs('squat');
   expect(repsMs).toBeLessThan(1000 / 15);
-  for (const id of ['plank', 'wall_sit', 'breathing'] as const) expect(intervalMs(id)).toBeGreaterThanOrEqual(2 * repsMs);
+  for (const id of ['plank', 'wall_sit', 'breathing'] as const)
+    expect(intervalMs(id)).toBeGreaterThanOrEqual(2 * repsMs);
   for (const id of EXERCISE_IDS) expect(intervalMs(id, emptyRoom(3000))).toBeGreaterThanOrEqual(5 * repsMs);
   expect(intervalMs('squat', splice(emptyRoom(3000), standing().slice(0, 1)))).toBe(repsMs);
 });

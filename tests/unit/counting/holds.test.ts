@@ -4,10 +4,13 @@ import * as bodies from '@/tests/support/bodies';
 import { edited, fromAround, lastReading, miscounts } from './readings';
 
 const { emptyRoom, film, FOREARM_PLANK, HIGH_PLANK, splice, still, wallSit } = bodies;
-const held = (durationMs: number, filming = {}) => film(still(FOREARM_PLANK, durationMs), { yawDeg: 90, ...filming });
+const held = (durationMs: number, filming = {}) =>
+  film(still(FOREARM_PLANK, durationMs), { yawDeg: 90, ...filming });
 
 test('a plank counts its seconds on forearms and on hands', () => {
-  const views = [FOREARM_PLANK, HIGH_PLANK].flatMap((pose) => fromAround(still(pose, 10_400), [40, 60, 90, 120, -90]));
+  const views = [FOREARM_PLANK, HIGH_PLANK].flatMap((pose) =>
+    fromAround(still(pose, 10_400), [40, 60, 90, 120, -90]),
+  );
   expect(miscounts('plank', views, 10)).toEqual([]);
 });
 
@@ -16,11 +19,15 @@ test.each([
   [0.8, 10],
   [1 / 3, 0],
 ])('a wall sit at %f of full depth counts %i of 10 seconds', (depth, seconds) => {
-  expect(miscounts('wall_sit', fromAround(still(wallSit(depth), 10_400), [0, 45, 90, -70]), seconds)).toEqual([]);
+  expect(miscounts('wall_sit', fromAround(still(wallSit(depth), 10_400), [0, 45, 90, -70]), seconds)).toEqual(
+    [],
+  );
 });
 
 test('the count is the same at any frame rate', () => {
-  expect([4, 7.5, 15, 60].map((fps) => lastReading('plank', held(20_400, { fps })).count)).toEqual([20, 20, 20, 20]);
+  expect([4, 7.5, 15, 60].map((fps) => lastReading('plank', held(20_400, { fps })).count)).toEqual([
+    20, 20, 20, 20,
+  ]);
 });
 
 test('seconds add up across breaks, and the breaks earn nothing', () => {
@@ -33,7 +40,10 @@ test.each([800, 2500, 5000])('%i ms out of frame earn nothing', (awayMs) => {
 });
 
 test('a pause earns nothing', () => {
-  const paused = held(10_400).map((pose) => ({ ...pose, timeMs: pose.timeMs + (pose.timeMs > 5000 ? 60_000 : 0) }));
+  const paused = held(10_400).map((pose) => ({
+    ...pose,
+    timeMs: pose.timeMs + (pose.timeMs > 5000 ? 60_000 : 0),
+  }));
   expect(countPoses('plank', paused)).toBe(10);
 });
 
@@ -48,6 +58,9 @@ test('a hold needs a confidence of 0.6', () => {
 });
 
 test('a hand-held camera does not break a hold', () => {
-  const moving = (timeMs: number) => ({ aimUpM: 0.1 * Math.sin(timeMs / 300), rollDeg: 2 * Math.sin(timeMs / 700) });
+  const moving = (timeMs: number) => ({
+    aimUpM: 0.1 * Math.sin(timeMs / 300),
+    rollDeg: 2 * Math.sin(timeMs / 700),
+  });
   expect(countPoses('plank', held(10_400, { moving }))).toBe(10);
 });

@@ -21,7 +21,10 @@ test.each(Object.keys(NEAR_MISSES))('%s counts as nothing', (name) => {
   expect(EXERCISE_IDS.flatMap((id) => miscounts(id, views, 0))).toEqual([]);
 });
 
-test.each(Object.entries(GETTING_INTO_POSITION))('getting into position for %s counts nothing', (id, motion) => {
-  const yaws = id === 'mountain_climber' ? [60, 90, 135] : YAWS;
-  expect(miscounts(id as ExerciseId, fromAround(padded(motion, 400), yaws), 0)).toEqual([]);
-});
+test.each(Object.entries(GETTING_INTO_POSITION))(
+  'getting into position for %s counts nothing',
+  (id, motion) => {
+    const yaws = id === 'mountain_climber' ? [60, 90, 135] : YAWS;
+    expect(miscounts(id as ExerciseId, fromAround(padded(motion, 400), yaws), 0)).toEqual([]);
+  },
+);

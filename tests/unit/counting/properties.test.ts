@@ -9,7 +9,8 @@ import { edited, lastReading, readings } from './readings';
 const SEEDED = { seed: 20_270_106, numRuns: 60 };
 const anyId = fc.constantFrom(...EXERCISE_IDS);
 const oddNumber = fc.oneof(fc.constantFrom(NaN, Infinity, -Infinity, 0, -1, 1e308), fc.double());
-const between = (min: number, max: number) => fc.integer({ min: min * 100, max: max * 100 }).map((n) => n / 100);
+const between = (min: number, max: number) =>
+  fc.integer({ min: min * 100, max: max * 100 }).map((n) => n / 100);
 
 const anySet = fc
   .record({
@@ -23,7 +24,11 @@ const anySet = fc
     fps: fc.integer({ min: 12, max: 30 }),
     seed: fc.nat(1000),
   })
-  .map(({ id, reps, range, ...filming }) => ({ id, reps, poses: () => film(SETS[id].of(reps, range), filming) }));
+  .map(({ id, reps, range, ...filming }) => ({
+    id,
+    reps,
+    poses: () => film(SETS[id].of(reps, range), filming),
+  }));
 
 test('any good set from any fair camera counts exactly', () => {
   fc.assert(
@@ -61,7 +66,10 @@ test('whatever is spoiled in a frame, readings stay in range and the count never
       const isShare = (value: number) => value >= 0 && value <= 1;
       return readings(id, spoiled).every(
         ({ count, depth, meanConfidence }, i, all) =>
-          Number.isInteger(count) && count >= (all[i - 1]?.count ?? 0) && isShare(depth) && isShare(meanConfidence),
+          Number.isInteger(count) &&
+          count >= (all[i - 1]?.count ?? 0) &&
+          isShare(depth) &&
+          isShare(meanConfidence),
       );
     }),
     SEEDED,
@@ -80,7 +88,9 @@ test.each(EXERCISE_IDS)('degenerate keypoints count no %s', (id) => {
     (i) => (i % 3 === 2 ? 0.9 : 200 + random()),
     (i) => (i % 3 === 2 ? 0.9 : 480 * random()),
   ];
-  const spoiled = fills.map((fill) => edited(frames, (points, frame) => points.forEach((_, i) => (points[i] = fill(i, frame)))));
+  const spoiled = fills.map((fill) =>
+    edited(frames, (points, frame) => points.forEach((_, i) => (points[i] = fill(i, frame)))),
+  );
   const empty = frames.map((pose) => ({ ...pose, points: [] }));
   expect([...spoiled, empty].map((poses) => countPoses(id, poses))).toEqual([0, 0, 0, 0, 0, 0, 0, 0]);
 });

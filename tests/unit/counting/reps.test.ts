@@ -27,7 +27,14 @@ describe.each(REP_IDS)('%s', (id) => {
   });
 
   test('counts the same at any frame rate, with more jitter, and on a tilted phone', () => {
-    const filmings = [{ fps: 10 }, { fps: 24 }, { fps: 60 }, { jitterM: 0.018 }, { rollDeg: 8 }, { rollDeg: -8 }];
+    const filmings = [
+      { fps: 10 },
+      { fps: 24 },
+      { fps: 60 },
+      { jitterM: 0.018 },
+      { rollDeg: 8 },
+      { rollDeg: -8 },
+    ];
     const counts = filmings.map((filming) => lastReading(id, film(of(5), { ...SIDE_ON, ...filming })).count);
     expect(counts).toEqual(filmings.map(() => 5));
   });
@@ -57,7 +64,10 @@ describe.each(REP_IDS)('%s', (id) => {
   test('is not thrown by dropped, repeated or frozen frames', () => {
     const dropped = set.filter((_, frame) => frame % 4 !== 3);
     const repeated = set.flatMap((pose) => [pose, pose]);
-    const frozen = set.map((pose, frame) => ({ ...set[frame - (frame % 5 === 4 ? 1 : 0)]!, timeMs: pose.timeMs }));
+    const frozen = set.map((pose, frame) => ({
+      ...set[frame - (frame % 5 === 4 ? 1 : 0)]!,
+      timeMs: pose.timeMs,
+    }));
     expect([dropped, repeated, frozen].map((poses) => lastReading(id, poses).count)).toEqual([6, 6, 6]);
   });
 
@@ -67,7 +77,13 @@ describe.each(REP_IDS)('%s', (id) => {
     const flickering = edited(jittery, (points) => {
       if (random() > 0.25) return;
       const at = 3 * Math.floor(5 + random() * 12);
-      points.splice(at, 3, points[at]! + 200 * (random() - 0.5), points[at + 1]! + 200 * (random() - 0.5), random() * 0.7);
+      points.splice(
+        at,
+        3,
+        points[at]! + 200 * (random() - 0.5),
+        points[at + 1]! + 200 * (random() - 0.5),
+        random() * 0.7,
+      );
     });
     expect(countPoses(id, flickering)).toBe(0);
   });
@@ -80,7 +96,9 @@ describe.each(REP_IDS)('%s', (id) => {
       (timeMs: number) => ({ heightM: 1 + 0.9 * wave(timeMs) }),
       (timeMs: number) => ({ distanceM: 3.2 + wave(timeMs) }),
     ];
-    const views = movements.flatMap((moving) => fromAround(still(of(1).at(0), 6000), [yaws[0]!, 90], { moving }));
+    const views = movements.flatMap((moving) =>
+      fromAround(still(of(1).at(0), 6000), [yaws[0]!, 90], { moving }),
+    );
     expect(miscounts(id, views, 0)).toEqual([]);
   });
 
@@ -105,8 +123,13 @@ test('counts push-ups from the knees, full sit-ups and climbers at a run', () =>
 
 test('counts very slow and very quick reps', () => {
   const count = (id: 'squat' | 'pushup', periodMs: number) =>
-    countPoses(id, film(padded(swings(bodies[id], 3, periodMs)), { yawDeg: 40 }));
-  expect([count('squat', 20_000), count('squat', 800), count('pushup', 9000), count('pushup', 500)]).toEqual([3, 3, 3, 3]);
+    countPoses(
+      id,
+      film(padded(swings(id === 'squat' ? bodies.squat : bodies.pushup, 3, periodMs)), { yawDeg: 40 }),
+    );
+  expect([count('squat', 20_000), count('squat', 800), count('pushup', 9000), count('pushup', 500)]).toEqual([
+    3, 3, 3, 3,
+  ]);
 });
 
 test('does not count the rep that was under way when it began', () => {
@@ -143,12 +166,22 @@ describe('another person', () => {
     poses.map((pose, frame) => (isOthers(pose.timeMs) ? other[frame]! : pose));
 
   test('costs no rep by drawing the model away for moments', () => {
-    expect(countPoses('squat', takingOver((timeMs) => timeMs % 1700 > 1350))).toBe(6);
+    expect(
+      countPoses(
+        'squat',
+        takingOver((timeMs) => timeMs % 1700 > 1350),
+      ),
+    ).toBe(6);
   });
 
   test('adds none of their own', () => {
     const resting = film(still(bodies.STANDING, 13_000), { aimRightM: 0.7 });
-    expect(countPoses('squat', takingOver((timeMs) => timeMs % 6000 > 3300, resting))).toBe(0);
+    expect(
+      countPoses(
+        'squat',
+        takingOver((timeMs) => timeMs % 6000 > 3300, resting),
+      ),
+    ).toBe(0);
   });
 
   test('does not stop the member from carrying on in a new place', () => {
