@@ -3,7 +3,7 @@ import { serveStatic } from '@hono/node-server/serve-static';
 import { sql } from 'drizzle-orm';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
-import { join } from 'node:path';
+import { extname, join } from 'node:path';
 
 import { ApiError, ENDPOINTS } from '@/types/api';
 
@@ -43,9 +43,10 @@ function createApi(context: Context): Hono {
 function browserBuild(root: string): Hono {
   const page = serveStatic({ path: join(root, 'index.html') });
   const apiOnly = new Set([ENDPOINTS.time.path, ENDPOINTS.health.path]);
-  return new Hono().get('*', serveStatic({ root }), async (c, next) => {
+  const file = serveStatic({ root });
+  return new Hono().get('*', async (c, next) => {
     const isPageLoad = c.req.header('Accept')?.includes('text/html') && !c.req.header('Authorization');
-    if (!isPageLoad || apiOnly.has(c.req.path)) return next();
+    if (!isPageLoad || apiOnly.has(c.req.path) || extname(c.req.path)) return file(c, next);
     c.header('Cache-Control', 'no-store');
     return page(c, next);
   });

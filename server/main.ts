@@ -57,7 +57,8 @@ async function main(): Promise<void> {
   await store.close();
 }
 
-main().catch((error: unknown) => {
-  console.error(`The server stopped. ${error instanceof Error ? error.message : String(error)}`);
+main().catch((error: NodeJS.ErrnoException) => {
+  // A connection refused at each of a host's addresses has a code but no message.
+  console.error(`The server stopped. ${error.message || error.code}`);
   process.exit(1);
 });

@@ -1,5 +1,4 @@
 import { Hono, type Context } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import type { z } from 'zod';
 
 import {
@@ -12,6 +11,8 @@ import {
   type Input,
   type Output,
 } from '@/types/api';
+
+import { readJson } from './body';
 
 export interface Member {
   userId: string;
@@ -41,25 +42,6 @@ export interface Backend {
 
 const BODY_KIB = { sync: 1024, other: 64 };
 
-const limitBody = (kib: number) =>
-  bodyLimit({
-    maxSize: kib * 1024,
-    onError(c) {
-      // The rest of the body is never read, so the connection can't carry another request.
-      c.header('Connection', 'close');
-      throw new ApiError('too_large', `The body is over the limit of ${kib} KiB.`);
-    },
-  });
-
-async function readBody(c: Context): Promise<unknown> {
-  try {
-    const text = await c.req.text();
-    return text.trim() === '' ? {} : (JSON.parse(text) as unknown);
-  } catch {
-    throw new ApiError('invalid', 'The body is not valid JSON.');
-  }
-}
-
 function validate(schema: z.ZodType, given: unknown): unknown {
   const { data, error } = schema.safeParse(given);
   if (!error) return data;
@@ -88,12 +70,13 @@ export function createRouter({ handlers, authenticate, networkOf }: Backend): Ho
   const router = new Hono().onError(replyWithError);
   for (const name of Object.keys(ENDPOINTS) as EndpointName[]) {
     const { method, path, access, input } = ENDPOINTS[name];
-    const handle = async (c: Context) => {
+    const bodyKib = name === 'push' ? BODY_KIB.sync : BODY_KIB.other;
+    router.on(method, path, async (c) => {
       // A cached /time would turn a phone's day back.
       c.header('Cache-Control', 'no-store');
       const token = /^Bearer +(\S+)$/i.exec(c.req.header('Authorization') ?? '')?.[1] ?? '';
       const member = access === 'member' ? await authenticate(token) : null;
-      const given = method === 'GET' ? c.req.query() : await readBody(c);
+      const given = method === 'GET' ? c.req.query() : await readJson(c.req, bodyKib);
       if (name === 'push' && isFromNewerVersion(given)) {
         throw new ApiError(
           'newer_version',
@@ -103,10 +86,7 @@ export function createRouter({ handlers, authenticate, networkOf }: Backend): Ho
       return c.json(
         await (handlers[name] as AnyHandler)(validate(input, given), { member, network: networkOf(c) }),
       );
-    };
-    if (method !== 'GET')
-      router.on(method, path, limitBody(name === 'push' ? BODY_KIB.sync : BODY_KIB.other));
-    router.on(method, path, handle);
+    });
   }
   return router;
 }

@@ -168,11 +168,11 @@ for (const { name, options, start } of BACKENDS) {
       });
 
       test('a refresh token ends once either of its successors is used', async () => {
-        for (const useSuccessor of [pull, refresh]) {
+        for (const present of [pull, refresh]) {
           const first = await backend.signIn();
           const second = await refresh(first);
           assert.notEqual(second.refreshToken, first.refreshToken);
-          await useSuccessor(second);
+          await present(second);
           await assert.rejects(refresh(first), { code: 'unauthorized' });
           assert.equal((await refresh(second)).userId, first.userId);
         }
@@ -356,6 +356,17 @@ for (const { name, options, start } of BACKENDS) {
         ['a huge address', 'POST /auth/otp/start', { email: 'a'.repeat(70_000) }, 413, /64 KiB/],
         ['a short code', 'POST /auth/otp/verify', { email: 'a@example.com', code: '123' }, 400, /six digits/],
       ];
+      test('an oversized body of undeclared length gets 413, and the next request works', async () => {
+        const member = await backend.signIn();
+        const headers = { Authorization: `Bearer ${member.accessToken}` };
+        const body = new Blob([' '.repeat(2 << 20)]).stream();
+        assert.equal(
+          (await backend.fetch('/profile', { method: 'PUT', headers, body, duplex: 'half' })).status,
+          413,
+        );
+        assert.deepEqual(await member.records(), []);
+      });
+
       for (const [fault, request, body, status, message] of CASES) {
         test(`${fault} gets ${status} with the reason, and nothing is stored`, async () => {
           const member = await backend.signIn();

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import * as Passkeys from 'react-native-passkeys';
 
+import { Refusal } from '@/lib/rules/member';
 import { API_URL } from '@/lib/services/api';
 
 import type { Authenticator } from './account';
@@ -17,12 +18,8 @@ const ALREADY_HELD = /InvalidStateError/;
 function explain(error: unknown): null {
   const text = String(error);
   if (DISMISSED.test(text)) return null;
-  throw new Error(
-    ALREADY_HELD.test(text)
-      ? 'This phone already has a passkey for your account.'
-      : "A passkey couldn't be used on this phone. E-mail codes still work.",
-    { cause: error },
-  );
+  if (ALREADY_HELD.test(text)) throw new Refusal('This phone already has a passkey for your account.');
+  throw new Error("A passkey couldn't be used on this phone. E-mail codes still work.", { cause: error });
 }
 
 export const authenticator: Authenticator = {
