@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setTimeout } from 'node:timers/promises';
 
 import { DEFAULT_DATE, openApp } from '@/tests/support/app';
 import { needsChromium } from '@/tests/support/chromium';
+import { until } from '@/tests/support/server-process';
 import { completedOn, meetsShield, pickApps, shieldedWhileKilled } from '@/tests/support/shield';
 
 test('Daily relock', needsChromium, async (t) => {
@@ -27,11 +27,10 @@ test('Daily relock', needsChromium, async (t) => {
   assert.equal(await meetsShield(page), true);
 
   const account = await app.backend.signIn(app.email);
-  let statuses: Record<string, string> = {};
-  for (let tries = 0; tries < 200 && !statuses['2026-03-05']; tries++) {
-    await setTimeout(100);
-    const missions = (await account.records()).filter(({ kind }) => kind === 'mission');
-    statuses = Object.fromEntries(missions.map(({ body }) => [body.date, body.status]));
-  }
-  assert.deepEqual(statuses, { [DEFAULT_DATE]: 'completed', '2026-03-05': 'pending' });
+  const missions = async () => (await account.records()).filter(({ kind }) => kind === 'mission');
+  await until(async () => (await missions()).length > 1);
+  assert.deepEqual((await missions()).map(({ body }) => `${body.date} ${body.status}`).sort(), [
+    '2026-03-04 completed',
+    '2026-03-05 pending',
+  ]);
 });

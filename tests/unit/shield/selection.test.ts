@@ -116,3 +116,14 @@ describe('turning Screen Time off', () => {
     expect(phone.status()).toMatchObject({ permission: 'granted', blocking: true, voided: false });
   });
 });
+
+test('a selection as the first release stores it still blocks', async () => {
+  const phone = newPhone(NOON);
+  phone.system.authorization = 2;
+  phone.system.defaults.selections.blocked = phone.ios.pick({ apps: ['Clips'] }).familyActivitySelection!;
+  phone.system.defaults.values.selectionNotes =
+    '{"apps":1,"categories":0,"websites":0,"scheduled":false,"voided":false}';
+  await phone.open();
+  expect(phone.blocks()).toBe(true);
+  expect(phone.status().selection).toMatchObject({ apps: 1 });
+});
