@@ -62,7 +62,7 @@ export function libraryDouble(
     setFamilyActivitySelectionId({ id, familyActivitySelection }) {
       system.defaults.selections[id] = familyActivitySelection;
     },
-    getFamilyActivitySelectionId: (id) => system.defaults.selections[id] as string,
+    getFamilyActivitySelectionId: (id) => system.defaults.selections[id],
 
     blockSelection: ({ activitySelectionId = '' }) => addToBlocklist(system, activitySelectionId),
     resetBlocks: () => setBlocklist(system, NOTHING),
