@@ -2,22 +2,26 @@ import { IOSConfig } from 'expo/config-plugins';
 
 type BuildSettings = Record<string, string | undefined>;
 
-/** The part of the `xcode` package's project that is read here. It ships no types. */
-interface Project {
-  pbxXCBuildConfigurationSection(): Record<string, { buildSettings?: Record<string, unknown> }>;
+interface Configuration {
+  name?: string;
+  buildSettings?: Record<string, unknown>;
 }
 
-/** The settings of each target's Debug and Release build in the generated Xcode project. */
+/** The part of the `xcode` package's project that is read here. It ships no types. */
+interface Project {
+  pbxXCBuildConfigurationSection(): Record<string, Configuration>;
+}
+
+const { getPbxproj, unquote } = IOSConfig.XcodeUtils;
+
+const isTarget = ({ buildSettings }: Configuration) => Boolean(buildSettings?.PRODUCT_BUNDLE_IDENTIFIER);
+
+/** Each target's Debug and Release settings in the generated Xcode project, with those it inherits. */
 export function xcodeBuilds(): BuildSettings[] {
-  const project = IOSConfig.XcodeUtils.getPbxproj('.') as Project;
-  return Object.values(project.pbxXCBuildConfigurationSection())
-    .map(({ buildSettings = {} }) =>
-      Object.fromEntries(
-        Object.entries(buildSettings).map(([name, value]) => [
-          name,
-          IOSConfig.XcodeUtils.unquote(String(value)),
-        ]),
-      ),
-    )
-    .filter((settings) => settings.PRODUCT_BUNDLE_IDENTIFIER);
+  const configurations = Object.values((getPbxproj('.') as Project).pbxXCBuildConfigurationSection());
+  return configurations.filter(isTarget).map((target) => {
+    const project = configurations.find((other) => !isTarget(other) && other.name === target.name);
+    const settings = Object.entries({ ...project?.buildSettings, ...target.buildSettings });
+    return Object.fromEntries(settings.map(([name, value]) => [name, unquote(String(value))]));
+  });
 }
