@@ -13,7 +13,7 @@ import { challengeFor, challengesOfWeek } from './challenges';
 import { datesOfWeek, mondayOf, shiftDate, toInstant } from './dates';
 import type { Journal } from './journal';
 import { isOpen, newMission, recordMission, revise, settleRewards, withWork, type Context } from './mission';
-import { assumedTime, followDevice, settleProvisional, type Provisional } from './provisional';
+import { assumedStreak, assumedTime, followDevice, settleProvisional, type Provisional } from './provisional';
 import { laterProfile } from './tally';
 import { turnDays } from './turnover';
 import { localDate } from './zones';
@@ -84,6 +84,13 @@ export class Member {
     ];
     if (spentOn.length === 0) return 'available';
     return spentOn.some((date) => date >= mondayOf(this.mission.date)) ? 'spent' : 'waiting';
+  }
+
+  /** The streak as the mission's day began. */
+  get streakBefore(): number {
+    const { journal, provisional, confirmedMission } = this;
+    if (!provisional) return journal.morning(confirmedMission.date).streak;
+    return assumedStreak(journal.through(confirmedMission.date).streak, confirmedMission, provisional);
   }
 
   get handover(): Handover {

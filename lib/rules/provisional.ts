@@ -4,7 +4,16 @@ import type { ClockReading } from '@/types/time';
 import { challengeFor } from './challenges';
 import { shiftDate } from './dates';
 import type { Journal } from './journal';
-import { isOpen, newMission, recordMission, revise, settleRewards, withWork, type Context } from './mission';
+import {
+  isEarned,
+  isOpen,
+  newMission,
+  recordMission,
+  revise,
+  settleRewards,
+  withWork,
+  type Context,
+} from './mission';
 import { turnDays } from './turnover';
 import { localDate } from './zones';
 
@@ -49,6 +58,17 @@ export function followDevice(
   const mission = newMission(journal.through(confirmed.date), date, assumedMs, context);
   const days = [...(provisional?.days ?? []), { mission, sessions: [], stamp: now }];
   return { assumedMs, uptimeMs: now.uptimeMs, days };
+}
+
+/** The streak that the newest provisional day would add to, if the device's dates prove true. */
+export function assumedStreak(streak: number, confirmed: Mission, { days }: Provisional): number {
+  let previous = confirmed;
+  let run = isEarned(confirmed) ? streak - 1 : 0;
+  for (const { mission } of days) {
+    run = isEarned(previous) && mission.date === shiftDate(previous.date, 1) ? run + 1 : 0;
+    previous = mission;
+  }
+  return run;
 }
 
 /**

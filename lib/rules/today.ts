@@ -58,7 +58,6 @@ export function todayOf(member: Member): Today {
   const earnings = journal.on(mission.date, 'ledger');
   const remainingMs = Date.parse(mission.deadline) - member.nowMs;
   const weekStart = mondayOf(mission.date);
-  const streakBefore = member.provisional ? tally.streak : journal.morning(mission.date).streak;
   return {
     mission,
     unlocked: isEarned(mission),
@@ -68,7 +67,7 @@ export function todayOf(member: Member): Today {
     joker: member.joker,
     reward:
       earnings.find(({ cause }) => cause === 'mission') ??
-      missionReward(mission.date, mission.targets, streakBefore + 1),
+      missionReward(mission.date, mission.targets, member.streakBefore + 1),
     earnings,
     profile: member.profile,
     isPro: context.isPro,

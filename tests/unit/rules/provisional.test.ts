@@ -110,3 +110,15 @@ test("a new week's joker, any miss and Monday's adjustment wait for the server",
     progress: { currentStreak: 0, bestStreak: 2 },
   });
 });
+
+test('the XP shown as waiting is what the server then pays', async () => {
+  const phone = await afterMission('2027-01-04T20:00:00Z');
+  phone.reboot(12 * HOUR_MS);
+  const shown = [44];
+  for (const daysLater of [0, 1, 2]) {
+    phone.pass(daysLater * DAY_MS);
+    shown.push((await completeMission(phone.training)).reward.amount);
+  }
+  await phone.reachServer();
+  expect(stored(phone, 'ledger').map(({ amount }) => amount)).toEqual(shown);
+});
