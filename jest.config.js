@@ -7,6 +7,8 @@ module.exports = {
   roots: ['<rootDir>/tests/unit'],
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 120_000,
+  // Looking up a global is slow in Jest's sandbox, and the counter's tests do little else.
+  sandboxInjectedGlobals: ['Math'],
   transformIgnorePatterns: [
     untransformed.replace('.pnpm|', '.pnpm|@rn-primitives|@shopify/flash-list|jose|'),
     ...others,
