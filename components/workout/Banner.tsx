@@ -46,17 +46,17 @@ function messageFor({
 }
 
 /** The one thing that the member should read now, if any. */
-export function Banner({ state }: { state: WorkoutState }) {
+export function Banner({ state, size }: { state: WorkoutState; size: number }) {
   const message = messageFor(state);
   if (!message) return null;
   const { box, text } = TONES[message.tone];
   return (
     <View accessible role="alert" className={`max-w-full self-center rounded-2xl px-5 py-2.5 ${box}`}>
-      <FarText size={message.tone === 'plain' ? 28 : 36} className={`text-center ${text}`}>
+      <FarText size={message.tone === 'plain' ? size * 0.8 : size} className={`text-center ${text}`}>
         {message.title}
       </FarText>
       {message.detail !== undefined && (
-        <FarText size={20} className={`text-center font-semibold ${text}`}>
+        <FarText size={size * 0.55} className={`text-center font-semibold ${text}`}>
           {message.detail}
         </FarText>
       )}

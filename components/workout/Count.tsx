@@ -20,7 +20,7 @@ interface Props extends Pick<WorkoutState, 'exerciseId' | 'count' | 'target'> {
 }
 
 const DIGIT_WIDTH = 0.7;
-const ASIDE_WIDTH = 110;
+const ASIDE_WIDTH = 120;
 
 export function Count({ exerciseId, count, target, size, width }: Props) {
   const digits = String(target ?? count).length;
@@ -36,7 +36,7 @@ export function Count({ exerciseId, count, target, size, width }: Props) {
   const swell = useAnimatedStyle(() => ({ transform: [{ scale: scale.value }] }));
 
   return (
-    <View className="gap-1" style={{ width }}>
+    <View className="gap-1 rounded-2xl bg-black/60 px-4 pb-3 pt-1" style={{ width }}>
       <View
         accessible
         role="status"

@@ -27,10 +27,13 @@ export function FramingGuide({ exerciseId, state }: Props) {
     <View
       aria-hidden
       testID="framing-guide"
-      className={classes('absolute inset-0 rounded-2xl p-4 pt-[100px]', state === 'posing' && 'bg-black/40')}
+      className={classes(
+        'absolute inset-0 rounded-2xl p-4  justify-end',
+        state === 'posing' && 'bg-black/40',
+      )}
     >
       {state === 'posing' && (
-        <Svg width="100%" height="100%" viewBox={`${box.left} ${box.top} ${box.width} ${box.height}`}>
+        <Svg width="100%" height="78%" viewBox={`${box.left} ${box.top} ${box.width} ${box.height}`}>
           <G opacity={0.5} fill="none" stroke="white" strokeLinecap="round" strokeLinejoin="round">
             {(['far', 'torso', 'head', 'near'] as const).map((layer) => (
               <Path key={layer} d={frames[0]![layer]} strokeWidth={STROKE_WIDTHS[layer]} />

@@ -21,7 +21,7 @@ interface Props {
   room: Size;
 }
 
-const SIDE_COLUMN_WIDTH = { count: 320, setup: 390 };
+const SIDE_COLUMN_WIDTH = { count: 300, setup: 390 };
 
 function guideState({ phase, hint }: WorkoutState) {
   if (hint) return hint === 'step_in' || hint === 'start_pose' ? 'posing' : 'adjusting';
@@ -42,7 +42,11 @@ export function LiveHud({ workout, state, room }: Props) {
     stage === 'setup' ? (
       <SetupCard {...state} />
     ) : (
-      <Count {...state} width={width} size={Math.min(180, room.height * (wide ? 0.45 : 0.24))} />
+      <Count
+        {...state}
+        width={width}
+        size={Math.min(180, room.height * (wide ? 0.42 : kind === 'cycles' ? 0.15 : 0.22))}
+      />
     );
   const guide = (stage === 'setup' || phase === 'away') && !breath && (
     <FramingGuide exerciseId={exerciseId} state={guideState(state)} />
@@ -50,7 +54,7 @@ export function LiveHud({ workout, state, room }: Props) {
   const gauge = stage === 'counting' && phase !== 'away' && kind !== 'cycles';
   const controls = <Controls workout={workout} state={state} />;
   const overBody = (
-    <View className="min-h-[140px] flex-1">
+    <View className="min-h-[100px] flex-1">
       {!wide && guide}
       {breath && <BreathingCircle onFrame={workout.onFrame} breath={breath} wordless={state.hint !== null} />}
       {gauge && (
@@ -66,7 +70,7 @@ export function LiveHud({ workout, state, room }: Props) {
           gauge && wide && 'pr-16',
         )}
       >
-        <Banner state={state} />
+        <Banner state={state} size={Math.min(36, Math.max(room.width, room.height) / 19)} />
       </View>
     </View>
   );

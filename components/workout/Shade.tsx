@@ -1,26 +1,15 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet } from 'react-native';
 
-const dark = (opacity: number) => `rgba(0, 0, 0, ${opacity})`;
+const FADE_HEIGHT = 110;
 
-/** Darkens the picture behind the title and the count, so that they stay readable in a bright room. */
-export function Shade({ wide }: { wide: boolean }) {
+/** Darkens the picture behind the title bar, so that it stays readable in a bright room. */
+export function Shade({ topInset }: { topInset: number }) {
+  const height = topInset + FADE_HEIGHT;
   return (
-    <>
-      <LinearGradient
-        colors={[dark(0.75), dark(0.55), dark(0)]}
-        locations={wide ? [0, 0.14, 0.32] : [0, 0.33, 0.5]}
-        style={StyleSheet.absoluteFill}
-      />
-      {wide && (
-        <LinearGradient
-          colors={[dark(0.6), dark(0.5), dark(0)]}
-          locations={[0, 0.34, 0.52]}
-          start={{ x: 0, y: 0.5 }}
-          end={{ x: 1, y: 0.5 }}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </>
+    <LinearGradient
+      colors={['rgba(0, 0, 0, 0.75)', 'rgba(0, 0, 0, 0.6)', 'rgba(0, 0, 0, 0)']}
+      locations={[0, 1 - (0.6 * FADE_HEIGHT) / height, 1]}
+      style={{ position: 'absolute', top: 0, left: 0, right: 0, height }}
+    />
   );
 }

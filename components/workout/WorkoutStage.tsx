@@ -85,7 +85,7 @@ export function WorkoutStage({ workout, onLeave }: { workout: Workout; onLeave: 
         className={interruption ? 'bg-background' : undefined}
         style={{ ...size, transform: [{ rotate: `${degrees}deg` }] }}
       >
-        {!interruption && <Shade wide={room.width > room.height} />}
+        {!interruption && <Shade topInset={insets.top} />}
         {!interruption && projection && (
           <Skeleton
             onFrame={workout.onFrame}

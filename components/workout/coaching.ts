@@ -103,6 +103,6 @@ export const BREATH_CUES = {
 } as const;
 
 export const midnightWarning = (minutes: number): string =>
-  `Today's mission ends at midnight, in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`;
+  `Mission ends at midnight, in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`;
 
 export const NEW_DAY = "It is past midnight. Your reps now count toward today's new mission.";

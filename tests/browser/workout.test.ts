@@ -21,8 +21,9 @@ import { installProbes, readProbes, setHidden } from '@/tests/support/workout-pr
 
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true }).waitFor();
 
-/** Waits until a tracked joint is drawn on each near-side joint of the figure's arm, as the video shows it. */
-function skeletonLiesOnArm(page: Page, picture: Picture) {
+/** Waits until a tracked joint is drawn on the figure's shoulder and on its hip, as the video shows them. */
+function skeletonLiesOnBody(page: Page, picture: Picture) {
+  const { arms, legs } = bodyAt('pushup', 0);
   const { at, scale } = placement('pushup', picture);
   return page.waitForFunction(
     ({ joints, tolerance, width }) => {
@@ -48,7 +49,7 @@ function skeletonLiesOnArm(page: Page, picture: Picture) {
       );
     },
     // Within 5% of the body's height.
-    { joints: bodyAt('pushup', 0).arms[1].map(at), tolerance: 5 * scale, width: picture.width },
+    { joints: [arms[1][0], legs[1][0]].map(at), tolerance: 5 * scale, width: picture.width },
   );
 }
 
@@ -117,18 +118,14 @@ describe('one workout, from Start to midnight', needsChromium, () => {
   test('draws frames without rendering React', async () => {
     await page.getByRole('alert').waitFor({ state: 'hidden' });
     // The last rep's save and sync may still be rendering, so this waits for a quiet run of frames.
-    let [start, end] = [await readProbes(page), await readProbes(page)];
-    for (
-      let attempt = 0;
-      attempt < 5 && (end.frames === start.frames || end.commits > start.commits);
-      attempt++
-    ) {
-      start = await readProbes(page);
-      await page.waitForFunction(`probes.frames >= ${start.frames + 20}`);
-      end = await readProbes(page);
+    const commitsInRuns: number[] = [];
+    while (commitsInRuns.length < 5 && commitsInRuns.at(-1) !== 0) {
+      const { frames, commits } = await readProbes(page);
+      assert.ok(commits > 0, 'the probe sees no commits');
+      await page.waitForFunction(`probes.frames >= ${frames + 20}`);
+      commitsInRuns.push((await readProbes(page)).commits - commits);
     }
-    assert.ok(start.commits > 0 && end.frames >= start.frames + 20);
-    assert.equal(end.commits, start.commits);
+    assert.equal(commitsInRuns.at(-1), 0);
   });
 
   test('leaving the app pauses, releases the camera and rests the model', async () => {
@@ -172,7 +169,7 @@ describe('one workout, from Start to midnight', needsChromium, () => {
       await member.pose('pushup');
       for (const facing of ['back', 'front']) {
         await press(page, `Use the ${facing} camera`);
-        await skeletonLiesOnArm(page, picture);
+        await skeletonLiesOnBody(page, picture);
       }
     }
   });

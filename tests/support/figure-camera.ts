@@ -10,7 +10,6 @@ import type { ExerciseId } from '@/types/exercise';
 import { drawFigure, emptyRoom, paint, UPRIGHT, type Picture, type Stroke } from './figure';
 
 const FILE_FPS = 15;
-const FILE_PICTURE: Picture = { width: 360, height: 480 };
 
 function toYuv420(rgb: Uint8Array, { width, height }: Picture): Uint8Array {
   const area = width * height;
@@ -26,20 +25,23 @@ function toYuv420(rgb: Uint8Array, { width, height }: Picture): Uint8Array {
 }
 
 /** A file for `openApp({ camera })`, in which the figure does one exercise slowly and for ever. */
-export function figureCamera(exerciseId: ExerciseId = 'squat'): string {
+export function figureCamera(
+  exerciseId: ExerciseId = 'squat',
+  picture: Picture = { width: 360, height: 480 },
+): string {
   const moving = Math.round((MOVEMENTS[exerciseId].periodMs * FILE_FPS) / 1000);
   const resting = exerciseId === 'breathing' ? 0 : FILE_FPS / 3;
   const scenes = Array.from({ length: resting + moving }, (_, frame) =>
-    drawFigure(exerciseId, Math.max(0, frame - resting) / moving, FILE_PICTURE),
+    drawFigure(exerciseId, Math.max(0, frame - resting) / moving, picture),
   );
   const hash = createHash('sha1').update(JSON.stringify(scenes)).digest('hex').slice(0, 8);
   const file = path.resolve(`.cache/camera/${exerciseId}-${hash}.y4m`);
   if (existsSync(file)) return file;
 
-  const header = `YUV4MPEG2 W${FILE_PICTURE.width} H${FILE_PICTURE.height} F${FILE_FPS}:1 Ip A1:1 C420jpeg\n`;
+  const header = `YUV4MPEG2 W${picture.width} H${picture.height} F${FILE_FPS}:1 Ip A1:1 C420jpeg\n`;
   const frames = scenes.flatMap((scene) => [
     Buffer.from('FRAME\n'),
-    toYuv420(paint(scene, FILE_PICTURE), FILE_PICTURE),
+    toYuv420(paint(scene, picture), picture),
   ]);
   mkdirSync(path.dirname(file), { recursive: true });
   // Test files run side by side, so the file appears whole or not at all.
