@@ -114,7 +114,7 @@ describe('accounts', needsChromium, () => {
     await press(app.page, 'Use joker');
     await confirm(app.page, 'Use joker');
     await see(app.page, 'Unlocked until midnight');
-    await until(async () => !(await meetsShield(app.page)));
+    assert.equal(await meetsShield(app.page), false);
 
     const page = await app.relaunch();
     await openTab(page, 'Profile');
@@ -147,7 +147,7 @@ describe('accounts', needsChromium, () => {
     await see(app.page, /^You were signed out/);
     await see(app.page, 'Locked');
     await app.signIn();
-    await until(() => meetsShield(app.page));
+    assert.equal(await meetsShield(app.page), true);
   });
 
   test('deleting the account while locked waits for the server, then wipes it and lifts the shield', async (t) => {
