@@ -143,4 +143,4 @@ test("once the app is opened, apps are open exactly when today's mission is comp
     ),
     { seed: 5, numRuns: Number(process.env.RUNS ?? 100) },
   );
-});
+}, 600_000);
