@@ -1,7 +1,7 @@
 import { SEEN_SCORE, type Body } from '../body';
-import { above, across, angleDeg, distance, elevationDeg, type Point } from '../geometry';
+import { above, across, angleDeg, elevationDeg, type Point } from '../geometry';
 import type { RepRule } from '../rule';
-import { atPeak, humanPace, kneeAngleDeg, sink, torsoElevationDeg, wholeBody } from './measures';
+import { atPeak, faceUp, humanPace, kneeAngleDeg, sink, torsoElevationDeg, wholeBody } from './measures';
 
 /** A crunch lifts the upper body by 15° to 35°, a sit-up by 70° or more. */
 const FULL_CURL_DEG = 12;
@@ -16,12 +16,6 @@ const curlDeg = (body: Body) => elevationDeg(body.hip, upperBack(body));
 const foldDeg = (body: Body) => angleDeg(upperBack(body), body.hip, body.knee);
 
 const hasKneesUp = (body: Body) => above(body.knee, body.hip) > 0.1 * body.sizePx && kneeAngleDeg(body) < 140;
-
-/** How far the nose is from the spine's line toward the ceiling or, once sitting, the feet. Negative face down. */
-function faceUp({ nose, ear, hip, ankle, torsoPx }: Body): number {
-  const cross = (ear.x - hip.x) * (nose.y - hip.y) - (ear.y - hip.y) * (nose.x - hip.x);
-  return (Math.sign(ankle.x - hip.x) * cross) / distance(hip, ear) / torsoPx;
-}
 
 export const crunch: RepRule = {
   kind: 'reps',

@@ -1,6 +1,6 @@
 import { breadth, seenSides, SEEN_SCORE, type Body, type Side } from '../body';
 import { elevationDeg } from '../geometry';
-import { least, most } from '../maths';
+import { least, mean, range } from '../maths';
 import type { Rep, RepRule } from '../rule';
 import {
   atPeak,
@@ -26,8 +26,7 @@ function armRaiseDeg({ shoulder, elbow, wrist }: Side): number {
 const lowerArmDeg = (body: Body) => least(seenSides(body, 'elbow'), armRaiseDeg);
 
 /** How much wider the feet are with the arms up, in torsos. */
-const spread = (rep: Rep) =>
-  (most(rep.peak, stance) - least([rep.start, rep.end], stance)) / rep.start.torsoPx;
+const spread = (rep: Rep) => (atPeak(rep, stance) - mean([rep.start, rep.end], stance)) / rep.start.torsoPx;
 
 /** How far the body lands with the arms up, after one hop and before the next, in torsos. */
 function landing({ frames, peak, start }: Rep): number {
@@ -38,7 +37,7 @@ function landing({ frames, peak, start }: Rep): number {
   return (lowest.hip.y - Math.max(before, after)) / start.torsoPx;
 }
 
-const MIN_SPREAD = 0.3;
+const MIN_SPREAD = 0.25;
 /** Side-on the feet open along the line of sight, so the two hops have to show it. */
 const isSideOn = (rep: Rep) => atPeak(rep, breadth) < 0.4 && breadth(rep.start) < 0.45;
 
@@ -62,13 +61,20 @@ export const jumpingJack: RepRule = {
       name: 'it is two hops',
       unless: (rep) => !isSideOn(rep),
       measure: landing,
-      min: 0.05,
+      min: 0.09,
+      hint: 'face_camera',
+    },
+    {
+      name: 'with the feet off the floor',
+      unless: (rep) => !isSideOn(rep),
+      measure: ({ frames, start }) => range(frames, ({ ankle }) => ankle.y) / start.torsoPx,
+      min: 0.08,
       hint: 'face_camera',
     },
     {
       name: 'the legs stay long, unlike a squat or a lunge',
       measure: (rep) => 1 - atPeak(rep, hipHeight) / Math.max(hipHeight(rep.start), hipHeight(rep.end)),
-      max: 0.3,
+      max: 0.33,
     },
   ],
   hints: { tooShallow: () => 'arms_higher', notReturned: 'start_pose' },

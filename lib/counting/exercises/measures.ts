@@ -1,6 +1,6 @@
 import { breadth, type Body, type Part, type Side } from '../body';
 import type { Gate } from '../gates';
-import { above, across, angleDeg, elevationDeg } from '../geometry';
+import { above, across, angleDeg, distance, elevationDeg } from '../geometry';
 import { median, range } from '../maths';
 import type { Rep } from '../rule';
 
@@ -22,6 +22,12 @@ export const thighRise = ({ hip, knee, ankle }: Side): number =>
 export const hipHeight = ({ hip, ankle }: Side): number => above(hip, ankle);
 export const shoulderHeight = ({ shoulder, wrist }: Side): number => above(shoulder, wrist);
 export const stance = ({ sides }: Body): number => across(sides[0].ankle, sides[1].ankle);
+
+/** How far the nose is from the spine's line toward the ceiling or, once sitting, the feet. Negative face down. */
+export function faceUp({ nose, ear, hip, ankle, torsoPx }: Body): number {
+  const cross = (ear.x - hip.x) * (nose.y - hip.y) - (ear.y - hip.y) * (nose.x - hip.x);
+  return (Math.sign(ankle.x - hip.x) * cross) / distance(hip, ear) / torsoPx;
+}
 
 /** On the floor with the head toward the camera, where the torso hides the legs. */
 export const isHeadOn = (body: Body): boolean => breadth(body) > 0.8;

@@ -1,8 +1,8 @@
-import { seenSides, type Body, type Part } from '../body';
+import { SEEN_SCORE, seenSides, type Body, type Part } from '../body';
 import { above, aboveLine, elevationDeg } from '../geometry';
 import { least } from '../maths';
 import type { HoldRule } from '../rule';
-import { hipAngleDeg, kneeAngleDeg, legsInView, wholeBody } from './measures';
+import { faceUp, hipAngleDeg, kneeAngleDeg, legsInView, wholeBody } from './measures';
 
 /** Height over the floor, which runs from the elbows or hands to the feet, as a share of the shoulders'. */
 function clearance(body: Body, part: Part): number {
@@ -36,6 +36,12 @@ export const plank: HoldRule = {
       name: 'the chest faces the floor',
       measure: ({ sides, torsoPx }) => Math.abs(above(sides[0].shoulder, sides[1].shoulder)) / torsoPx,
       max: 0.45,
+    },
+    {
+      name: 'and so does the face',
+      unless: ({ nose }) => nose.score < SEEN_SCORE,
+      measure: faceUp,
+      max: 0.08,
     },
     {
       name: 'both legs are straight',

@@ -62,7 +62,7 @@ export const jumpingJack =
   (range = 1): Shape =>
   (extent) => {
     const legsDeg = both(2 + 18 * range * extent);
-    const liftM = 0.09 * Math.sin(Math.PI * extent);
+    const liftM = 0.13 * Math.sin(Math.PI * extent);
     return posture({ ...armsOut(8 + 152 * range * extent), thighOut: legsDeg, shinOut: legsDeg, liftM });
   };
 

@@ -110,6 +110,7 @@ export const NEAR_MISSES: Record<string, Motion> = {
   'lying face down': still(PRONE, 6000),
   sphinx: padded(through(1500, PRONE, posture({ torso: 56, ...arms(0, 90) }, PRONE)), 4000),
   cobras: padded(swings(cobra, 5, 3000)),
+  'a reverse plank': still(posture({ torso: -67, ...legs(67, 67), ...arms(0, 0) }), 6000),
   'downward dog': still(posture({ torso: 132, ...legs(-35, -35), ...arms(45, 45) }), 6000),
   'glute bridges': reps(LYING, { torso: -120, ...legs(112, 15) }),
   'leg raises': reps(posture(legs(92, 92), LYING), legs(175, 175)),
