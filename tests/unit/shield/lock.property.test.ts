@@ -39,6 +39,9 @@ interface Truth {
   picked: string[];
   granted: boolean;
   earnedAtMs: number;
+  provisional?: boolean;
+  /** A provisional day met another reboot, so nothing can prove when its work was done. */
+  undatable?: boolean;
 }
 
 const refused = (action: Promise<unknown>) =>
@@ -48,7 +51,8 @@ const refused = (action: Promise<unknown>) =>
   );
 
 async function openAndCheck(phone: LockedPhone, truth: Truth) {
-  const { mission } = await phone.open();
+  const { mission, provisional } = await phone.open();
+  truth.provisional = provisional;
   const earned = mission.status === 'completed' || mission.status === 'joker';
   const shouldBlock = earned ? [] : truth.picked;
   expect(APPS.filter((app) => phone.blocks(app))).toEqual(shouldBlock);
@@ -57,6 +61,7 @@ async function openAndCheck(phone: LockedPhone, truth: Truth) {
 
   const { online, trueMs } = phone.device;
   if (online) {
+    if (truth.undatable) Object.assign(truth, { earnedAtMs: trueMs, undatable: false });
     expect(Date.parse(mission.deadline)).toBeGreaterThan(trueMs);
     // Travel can skip a date of which under twelve hours are left.
     expect(mission.date <= localDate(trueMs + 12 * HOUR, 'Pacific/Kiritimati')).toBe(true);
@@ -83,7 +88,10 @@ async function play(phone: LockedPhone, truth: Truth, { kind, value }) {
   if (kind === 'zone') device.timeZone = value;
   if (kind === 'online') device.online = value;
   if (kind === 'kill') phone.kill();
-  if (kind === 'reboot') phone.reboot(value);
+  if (kind === 'reboot') {
+    phone.reboot(value);
+    truth.undatable ||= truth.provisional;
+  }
   if (kind === 'crash' && phone.isRunning) await crash(phone, value);
   if (kind === 'use') await phone.use();
   if (kind === 'repeat')
