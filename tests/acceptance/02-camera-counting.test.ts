@@ -4,9 +4,9 @@ import { test } from 'node:test';
 import type { Page } from 'playwright-core';
 
 import { needsChromium } from '@/tests/support/chromium';
-import { clipCamera, needsClips } from '@/tests/support/clip-camera';
+import { clipCamera, loadClip, needsClips } from '@/tests/support/clip-camera';
 import { puppetCamera } from '@/tests/support/figure-camera';
-import { countingStarts, countShows, openMission, startWorkout, watch } from '@/tests/support/workout';
+import { countingStarts, countShows, openMission, press, startWorkout, watch } from '@/tests/support/workout';
 
 const ONE_TO_TWENTY = Array.from({ length: 20 }, (_, index) => `${index + 1} of 20 reps`);
 
@@ -34,9 +34,10 @@ test('Camera counting', needsChromium, async (t) => {
   assert.deepEqual(await counts(), ['0 of 20 reps', ...ONE_TO_TWENTY]);
 });
 
-test('Camera counting, on real video', needsClips, async (t) => {
+test('Camera counting, on real video and through a whole mission', needsClips, async (t) => {
   // 19 squats in 41 seconds, played in a loop.
-  const { page } = await openMission(t, { camera: clipCamera(t, 'squat-01') });
+  const camera = clipCamera(t, 'squat-01');
+  const { page } = await openMission(t, { camera });
   const counts = await watch(page, '[role=status][aria-label$=reps]', 'aria-label');
   await startWorkout(page);
   await countShows(page, /^[1-9]\d* of/);
@@ -46,4 +47,18 @@ test('Camera counting, on real video', needsClips, async (t) => {
 
   await assertBarIsFull(page);
   assert.deepEqual((await counts()).slice(-20), ONE_TO_TWENTY);
+
+  for (const [clip, next] of [
+    ['pushup-06', 'Jumping jacks'],
+    ['jumping_jack-02', 'Mission complete'],
+  ]) {
+    await press(page, 'Pause');
+    loadClip(camera, clip);
+    await press(page, 'Resume');
+    await page.getByRole('heading', { name: next }).waitFor({ timeout: 120_000 });
+  }
+  await press(page, 'Done');
+  await page.reload();
+  await page.getByText('Unlocked until midnight', { exact: true }).waitFor();
+  await page.getByText('+44 XP').waitFor();
 });

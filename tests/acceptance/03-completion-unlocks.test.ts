@@ -3,7 +3,6 @@ import { test } from 'node:test';
 
 import { needsChromium } from '@/tests/support/chromium';
 import { puppetCamera } from '@/tests/support/figure-camera';
-import { until } from '@/tests/support/server-process';
 import { meetsShield, pickApps } from '@/tests/support/shield';
 import { countingStarts, firstMission, openMission, press, startWorkout } from '@/tests/support/workout';
 
@@ -39,7 +38,7 @@ test('Completion unlocks', needsChromium, async (t) => {
     .waitFor();
   await press(page, 'Done');
   await page.getByText('Unlocked until midnight', { exact: true }).waitFor();
-  await until(async () => !(await meetsShield(page)));
+  assert.equal(await meetsShield(page), false);
 
   const reopened = await app.relaunch(() => app.context.setOffline(false));
   await reopened.getByText('Unlocked until midnight', { exact: true }).waitFor();

@@ -16,11 +16,9 @@ export const needsClips = {
     (spawnSync('ffmpeg', ['-version']).status !== 0 && 'ffmpeg was not found'),
 };
 
-/** A real clip as a file for `openApp({ camera })`, through an ffmpeg filter. It is deleted after the test. */
-export function clipCamera(t: Pick<TestContext, 'after'>, name: string, filter = 'null'): string {
-  const folder = mkdtempSync(path.join(tmpdir(), 'camera-'));
-  t.after(() => rmSync(folder, { recursive: true }));
-  const file = path.join(folder, 'clip.y4m');
+/** Puts a real clip, through an ffmpeg filter, in a camera's file. Chromium reads it when the camera next starts. */
+export function loadClip(file: string, name: string, filter = 'null'): void {
+  rmSync(file, { force: true });
   const input = path.join(CLIPS, `${name}.mp4`);
   execFileSync('ffmpeg', [
     '-v',
@@ -33,5 +31,13 @@ export function clipCamera(t: Pick<TestContext, 'after'>, name: string, filter =
     'yuv420p',
     file,
   ]);
+}
+
+/** A real clip as a file for `openApp({ camera })`. It is deleted after the test. */
+export function clipCamera(t: TestContext, name: string, filter?: string): string {
+  const folder = mkdtempSync(path.join(tmpdir(), 'camera-'));
+  t.after(() => rmSync(folder, { recursive: true }));
+  const file = path.join(folder, 'clip.y4m');
+  loadClip(file, name, filter);
   return file;
 }
