@@ -4,7 +4,8 @@ import { readSettings } from '@/server/settings';
 
 /** Runs the backend beside Expo's development server. Arguments go to `expo start`; when either ends, both do. */
 const { port } = readSettings(process.env);
-const env = { EXPO_PUBLIC_API_URL: `http://localhost:${port}`, ...process.env };
+// Nothing is signed here, but the shield's config plugin warns on every start without a team.
+const env = { APPLE_TEAM_ID: 'unused', EXPO_PUBLIC_API_URL: `http://localhost:${port}`, ...process.env };
 
 const children = [
   spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], { stdio: ['ignore', 'inherit', 'inherit'] }),
