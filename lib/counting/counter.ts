@@ -32,6 +32,7 @@ class ExerciseCounter implements Counter {
   private readonly member = new MemberLock();
   private readonly hints = new HintSteadier();
   private reading: CounterReading;
+  private picture = { width: 0, height: 0 };
   private previousPoseMs = NaN;
   /** Runs only while frames arrive, so a pause is no time at all. */
   private clockMs = 0;
@@ -56,6 +57,9 @@ class ExerciseCounter implements Counter {
 
   push(pose: Pose): CounterReading {
     if (!this.tick(pose.timeMs)) return this.reading;
+    // A turned phone or the other camera makes every position learnt so far meaningless.
+    if (pose.width !== this.picture.width || pose.height !== this.picture.height) this.member.release();
+    this.picture = pose;
     const { clockMs, rule, reading } = this;
     const body = readBody(pose, clockMs, rule.tracked);
     const isMember = isReadable(body, pose) && this.isMember(body);

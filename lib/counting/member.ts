@@ -24,6 +24,7 @@ export class MemberLock {
   private sinceMs = 0;
   private anyoneAtMs = 0;
 
+  /** Whoever is seen next is a newcomer. */
   release(): void {
     this.last = null;
   }

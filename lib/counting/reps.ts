@@ -49,7 +49,7 @@ export class RepTracker implements Tracker {
     if (this.offPostureMs > POSTURE_GRACE_MS) this.interrupt();
     this.inStartMs = offStart ? 0 : this.inStartMs + elapsedMs;
     const isSettled = this.inStartMs > SETTLED_MS;
-    if (this.swing && isSettled && this.rule.hasWalked?.(this.swing.start, body)) this.swing = null;
+    if (this.swing && isSettled && this.rule.hasRescaled?.(this.swing.start, body)) this.swing = null;
     if (!this.swing) {
       if (!offStart) this.begin(body, measured, isFramed);
       return this.report({ problem: offStart });

@@ -36,8 +36,8 @@ export interface RepRule extends Seeing {
   maxDepthPerSecond: number;
   /** How quickly the resting level follows a member who shifts while in the start pose. */
   restFadeMs: number;
-  /** For a level in pixels: the member has changed their distance, so it must be learnt again. */
-  hasWalked?(start: Body, body: Body): boolean;
+  /** For a level in pixels: the member or the phone has changed their distance, so it must be learnt again. */
+  hasRescaled?(start: Body, body: Body): boolean;
   /** What tells this movement from others that move the same joint. */
   movement: readonly Gate<Rep>[];
   /**

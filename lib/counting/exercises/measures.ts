@@ -32,6 +32,10 @@ export function faceUp({ nose, ear, hip, ankle, torsoPx }: Body): number {
 /** On the floor with the head toward the camera, where the torso hides the legs. */
 export const isHeadOn = (body: Body): boolean => breadth(body) > 0.8;
 
+/** Two lengths have both shrunk under `limit` of what they were, or both grown as much. */
+export const scaleAlike = (limit: number, a: number, b: number): boolean =>
+  Math.max(a, b) < limit || Math.min(a, b) > 1 / limit;
+
 /** The typical value at a rep's far end. One bad frame does not decide it. */
 export const atPeak = (rep: Rep, measure: (body: Body) => number): number => median(rep.peak, measure);
 

@@ -7,6 +7,7 @@ import {
   hipAngleDeg,
   humanPace,
   isHeadOn,
+  scaleAlike,
   shoulderHeight,
   sink,
   wholeBody,
@@ -22,6 +23,9 @@ const arms = (body: Body) => seenSides(body, 'elbow', 'wrist');
 const upperArmRise = ({ shoulder, elbow, wrist }: Side) =>
   above(shoulder, elbow) / Math.max(above(elbow, wrist), 1e-6);
 const spanPx = ({ shoulder, wrist }: Body) => distance(shoulder, wrist);
+/** The hands and the feet stay put, so only distance changes this. */
+const footprintPx = ({ sides, wrist, ankle }: Body) =>
+  Math.max(across(sides[0].wrist, sides[1].wrist), across(wrist, ankle));
 const armPx = ({ shoulder, elbow, wrist }: Body) => distance(shoulder, elbow) + distance(elbow, wrist);
 /** How far the body stretches across the picture, in arm lengths. */
 const length = (body: Body) => across(body.shoulder, body.knee) / armPx(body);
@@ -84,6 +88,8 @@ export const pushup: RepRule = {
   smoothingMs: 30,
   maxDepthPerSecond: 12,
   restFadeMs: 12_000,
+  hasRescaled: (start, body) =>
+    scaleAlike(0.8, footprintPx(body) / footprintPx(start), armPx(body) / armPx(start)),
   movement: [
     humanPace(200),
     withoutStopping(8000),

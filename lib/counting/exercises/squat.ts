@@ -7,6 +7,7 @@ import {
   hipHeight,
   humanPace,
   notEndOn,
+  scaleAlike,
   sink,
   stance,
   standing,
@@ -27,10 +28,8 @@ const inLegs = (rep: Rep, measure: (body: Body) => number) => atPeak(rep, measur
 const chestLift = (rep: Rep) => atPeak(rep, ({ shoulder, hip }) => above(shoulder, hip)) / rep.start.torsoPx;
 
 /** Bending shortens the trunk or the shins in the picture. Only distance changes both alike. */
-function hasWalked(start: Body, body: Body): boolean {
-  const trunk = body.sizePx / start.sizePx;
-  const shin = shinHeight(body) / shinHeight(start);
-  const isRescaled = Math.max(trunk, shin) < 0.87 || Math.min(trunk, shin) > 1 / 0.87;
+function hasRescaled(start: Body, body: Body): boolean {
+  const isRescaled = scaleAlike(0.87, body.sizePx / start.sizePx, shinHeight(body) / shinHeight(start));
   return isRescaled && thighRise(body) > 0.85 * thighRise(start);
 }
 
@@ -60,7 +59,7 @@ export const squat: RepRule = {
   smoothingMs: 40,
   maxDepthPerSecond: 10,
   restFadeMs: 6000,
-  hasWalked,
+  hasRescaled,
   movement: [
     humanPace(350),
     {

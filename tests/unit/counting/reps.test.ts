@@ -152,6 +152,21 @@ test('keeps counting when the member steps nearer or further between reps', () =
   expect(miscounts('squat', fromAround(padded(motion), [0]), 6)).toEqual([]);
 });
 
+test('turning the phone or moving it away starts afresh, and counts nothing itself', () => {
+  const top = (filming = {}) => film(still(bodies.HIGH_PLANK, 1500), { ...SIDE_ON, ...filming });
+  const smaller = top().map((pose) => ({
+    ...pose,
+    width: pose.width * 0.7,
+    height: pose.height * 0.7,
+    points: pose.points.map((value, i) => (i % 3 === 2 ? value : value * 0.7)),
+  }));
+  for (const changed of [smaller, top({ distanceM: 4.4 })]) {
+    expect(lastReading('pushup', splice(top(), changed)).depth).toBeLessThan(0.3);
+    const backAgain = splice(top(), changed, top(), film(SETS.pushup.of(2), SIDE_ON));
+    expect(lastReading('pushup', backAgain).count).toBe(2);
+  }
+});
+
 test('a rep shows within 150 ms of the knees passing back through 150°', () => {
   const crossingMs = 600 + 2200 * (1 - Math.acos(1 - (2 * 30) / 113) / (2 * Math.PI));
   const shown = readings('squat', film(SETS.squat.of(1), SIDE_ON)).find(({ count }) => count === 1)!;
