@@ -36,7 +36,7 @@ export function Count({ exerciseId, count, target, size, width }: Props) {
   const swell = useAnimatedStyle(() => ({ transform: [{ scale: scale.value }] }));
 
   return (
-    <View className="gap-1 rounded-2xl bg-black/60 px-4 pb-3 pt-1" style={{ width }}>
+    <View className="gap-1 rounded-2xl bg-black/60 px-4 pb-3 pt-1">
       <View
         accessible
         role="status"

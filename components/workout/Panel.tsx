@@ -15,7 +15,7 @@ interface Props {
 /** Stands in for the camera while it is not running, and says what to do next. */
 export function Panel({ icon, title, message, children }: Props) {
   return (
-    <ScrollView contentContainerClassName="w-full max-w-md grow justify-center gap-3 self-center py-4">
+    <ScrollView contentContainerClassName="w-full max-w-md grow justify-center gap-3 self-center px-2.5 py-4">
       <View className="items-center gap-2 pb-3">
         <View className="rounded-full bg-accent-soft p-4">
           <Icon of={icon} color="accent-ink" size={32} />

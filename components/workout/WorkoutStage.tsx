@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -83,7 +83,7 @@ export function WorkoutStage({ workout, onLeave }: { workout: Workout; onLeave: 
       )}
       <View
         className={interruption ? 'bg-background' : undefined}
-        style={{ ...size, transform: [{ rotate: `${degrees}deg` }] }}
+        style={degrees ? { ...size, transform: [{ rotate: `${degrees}deg` }] } : StyleSheet.absoluteFill}
       >
         {!interruption && <Shade topInset={insets.top} />}
         {!interruption && projection && (
