@@ -1,7 +1,7 @@
 import { COUNTING_CONFIDENCE, type Body } from './body';
 import { objection } from './gates';
 import { above } from './geometry';
-import { mean, median, most, range } from './maths';
+import { median, most, range } from './maths';
 import type { HoldRule, Problem, Step, Tracker } from './rule';
 
 const WINDOW_MS = 1000;
@@ -58,7 +58,7 @@ export class HoldTracker implements Tracker {
   }
 
   private doubt(bodies: Body[]): Problem | null {
-    if (mean(bodies, (body) => body.confidence) < COUNTING_CONFIDENCE) return 'unsure';
+    if (most(bodies, (body) => body.confidence) < COUNTING_CONFIDENCE) return 'unsure';
     return drift(bodies) <= MAX_DRIFT ? null : 'hold_still';
   }
 

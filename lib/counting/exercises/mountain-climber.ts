@@ -1,5 +1,5 @@
 import { SEEN_SCORE, type Body, type Side } from '../body';
-import { above, aboveLine, across, angleDeg } from '../geometry';
+import { above, aboveLine, across, angleDeg, distance } from '../geometry';
 import { least, most } from '../maths';
 import type { RepRule } from '../rule';
 import {
@@ -91,6 +91,13 @@ export const mountainClimber: RepRule = {
       name: 'it is more than a flicker of one frame',
       measure: ({ frames }) => frames.filter((body) => splitDeg(body) > MIN_SWEEP_DEG + 5).length,
       min: 2,
+    },
+    {
+      name: 'the foot comes forward with its knee',
+      measure: (rep) =>
+        most(rep.peak, ({ sides, torsoPx }) => distance(sides[0].ankle, sides[1].ankle) / torsoPx),
+      min: 0.22,
+      hint: 'knees_further',
     },
     {
       name: 'a set does not start by stepping back from all fours',

@@ -54,7 +54,7 @@ test('a joint lost for a frame and a stalled camera cost nothing', () => {
 });
 
 test('a hold needs a confidence of 0.6', () => {
-  expect([0.55, 0.65].map((score) => countPoses('plank', held(5400, { score })))).toEqual([0, 5]);
+  expect([0.55, 0.62].map((score) => countPoses('plank', held(5400, { score })))).toEqual([0, 5]);
 });
 
 test('a hand-held camera does not break a hold', () => {
