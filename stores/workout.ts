@@ -18,7 +18,7 @@ const MIN_SETUP_SEC = 4;
 export const TARGET_MET_MS = 2000;
 
 /** What the screen shows. It changes with a rep or a hint, never with a mere frame. */
-export interface WorkoutState {
+export interface WorkoutDisplay {
   exerciseId: ExerciseId;
   stage: 'setup' | 'counting' | 'met';
   count: number;
@@ -67,7 +67,7 @@ export function createWorkout({ mission, extra, training, createCounter, newId }
   let date = mission.date;
   let metTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const store = createStore<WorkoutState>(() => ({
+  const store = createStore<WorkoutDisplay>(() => ({
     ...fresh(bout.totals.exerciseId),
     ...progress([]),
     paused: false,
@@ -90,7 +90,7 @@ export function createWorkout({ mission, extra, training, createCounter, newId }
     };
   }
 
-  function set(change: Partial<WorkoutState>) {
+  function set(change: Partial<WorkoutDisplay>) {
     const next = { ...store.getState(), ...change };
     if (!shallow(store.getState(), next)) store.setState(next);
   }
@@ -106,7 +106,7 @@ export function createWorkout({ mission, extra, training, createCounter, newId }
   }
 
   /** Applies a change together with whatever follows from the mission as it now stands. */
-  function update(change: Partial<WorkoutState> = {}) {
+  function update(change: Partial<WorkoutDisplay> = {}) {
     const state = { ...store.getState(), ...change };
     const saved = saves.read();
     if (!extra && !state.outcome) {
@@ -138,7 +138,7 @@ export function createWorkout({ mission, extra, training, createCounter, newId }
     metTimer = undefined;
   }
 
-  function halt(change: Partial<WorkoutState>) {
+  function halt(change: Partial<WorkoutDisplay>) {
     bout.interrupt();
     save();
     set({ hint: null, breath: null, ...change });
@@ -153,7 +153,7 @@ export function createWorkout({ mission, extra, training, createCounter, newId }
 
     const { phase, hint, cueMs, count, frameIntervalMs } = reading;
     const size = { width: pose.width, height: pose.height };
-    const change: Partial<WorkoutState> = {
+    const change: Partial<WorkoutDisplay> = {
       frameIntervalMs,
       picture: shallow(picture, size) ? picture : size,
     };

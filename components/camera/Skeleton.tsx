@@ -27,7 +27,7 @@ export function Skeleton({ onFrame, projection, view, tone }: Props) {
     [onFrame, paths, projection],
   );
   return (
-    <Svg aria-hidden testID="skeleton" {...view} style={StyleSheet.absoluteFill}>
+    <Svg role="img" aria-label="Skeleton of your pose" {...view} style={StyleSheet.absoluteFill}>
       <LivePath paths={paths} layer="bones" stroke="white" strokeOpacity={0.7} strokeWidth={3} />
       <LivePath paths={paths} layer="joints" stroke="white" strokeWidth={8} />
       <LivePath paths={paths} layer="trackedBones" stroke={palette[tone]} strokeWidth={6} />

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { EXERCISES } from '@/lib/rules/exercises';
 import { isMet } from '@/lib/rules/program';
-import type { WorkoutState } from '@/stores/workout';
+import type { WorkoutDisplay } from '@/stores/workout';
 
 import { hintText } from './coaching';
 import { FarText } from './FarText';
@@ -27,7 +27,7 @@ function messageFor({
   breath,
   targets,
   picture,
-}: WorkoutState): Message | null {
+}: WorkoutDisplay): Message | null {
   if (stage === 'met') {
     const next = targets.find((target) => !isMet(target));
     return { tone: 'success', title: 'Done', detail: next && `Next: ${EXERCISES[next.exerciseId].name}` };
@@ -46,7 +46,7 @@ function messageFor({
 }
 
 /** The one thing that the member should read now, if any. */
-export function Banner({ state, size }: { state: WorkoutState; size: number }) {
+export function Banner({ state, size }: { state: WorkoutDisplay; size: number }) {
   const message = messageFor(state);
   if (!message) return null;
   const { box, text } = TONES[message.tone];

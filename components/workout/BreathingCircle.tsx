@@ -40,14 +40,7 @@ export function BreathingCircle({ onFrame, breath, wordless }: Props) {
   return (
     <View className="flex-1 items-center justify-center gap-2">
       <View className="max-h-[340px] w-full flex-1">
-        <Svg
-          aria-hidden
-          testID="breathing-circle"
-          width="100%"
-          height="100%"
-          viewBox="0 0 100 100"
-          style={{ position: 'absolute' }}
-        >
+        <Svg aria-hidden width="100%" height="100%" viewBox="0 0 100 100" style={{ position: 'absolute' }}>
           <Circle
             cx={50}
             cy={50}

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { isMet } from '@/lib/rules/program';
-import type { Workout, WorkoutState } from '@/stores/workout';
+import type { Workout, WorkoutDisplay } from '@/stores/workout';
 
 interface Props {
   workout: Workout;
-  state: WorkoutState;
+  state: WorkoutDisplay;
 }
 
 const OVER_CAMERA = 'grow basis-[120px] bg-card/80';

@@ -9,11 +9,11 @@ import Animated, {
 
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { EXERCISES, unitOf } from '@/lib/rules/exercises';
-import type { WorkoutState } from '@/stores/workout';
+import type { WorkoutDisplay } from '@/stores/workout';
 
 import { FarText } from './FarText';
 
-interface Props extends Pick<WorkoutState, 'exerciseId' | 'count' | 'target'> {
+interface Props extends Pick<WorkoutDisplay, 'exerciseId' | 'count' | 'target'> {
   /** The height of the digits, if there is room. */
   size: number;
   width: number;

@@ -20,7 +20,7 @@ export function DepthGauge({ onFrame, label }: { onFrame: Workout['onFrame']; la
   return (
     <View aria-hidden className="max-h-[280px] flex-1 items-center gap-1.5">
       <View className="w-[30px] flex-1 overflow-hidden rounded-full border-2 border-white bg-black/60">
-        <Animated.View testID="depth" style={[{ flex: 1, transformOrigin: 'bottom' }, fill]} />
+        <Animated.View style={[{ flex: 1, transformOrigin: 'bottom' }, fill]} />
       </View>
       <View className="rounded-full bg-black/70 px-2 py-[3px]">
         <FarText size={12} className="font-semibold">

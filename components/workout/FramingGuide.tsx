@@ -25,12 +25,9 @@ export function FramingGuide({ exerciseId, state }: Props) {
   const { frames, box } = useMemo(() => drawMovement(exerciseId), [exerciseId]);
   return (
     <View
-      aria-hidden
-      testID="framing-guide"
-      className={classes(
-        'absolute inset-0 rounded-2xl p-4  justify-end',
-        state === 'posing' && 'bg-black/40',
-      )}
+      role="img"
+      aria-label="Framing guide"
+      className={classes('absolute inset-0 rounded-2xl p-4 justify-end', state === 'posing' && 'bg-black/40')}
     >
       {state === 'posing' && (
         <Svg width="100%" height="78%" viewBox={`${box.left} ${box.top} ${box.width} ${box.height}`}>

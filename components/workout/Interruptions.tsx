@@ -6,13 +6,13 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { unitOf } from '@/lib/rules/exercises';
 import type { CameraFailure } from '@/lib/services/camera/camera';
-import type { Workout, WorkoutState } from '@/stores/workout';
+import type { Workout, WorkoutDisplay } from '@/stores/workout';
 
 import { OnwardButton } from './Controls';
 import { Panel } from './Panel';
 import { SetupCard } from './SetupCard';
 
-export function Paused({ workout, state }: { workout: Workout; state: WorkoutState }) {
+export function Paused({ workout, state }: { workout: Workout; state: WorkoutDisplay }) {
   const { exerciseId, count, target } = state;
   const done = `${count}${target === null ? '' : ` of ${target}`} ${unitOf(exerciseId, target ?? count)}`;
   return (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Size } from '@/components/camera/projection';
 import { EXERCISES } from '@/lib/rules/exercises';
 import { classes } from '@/lib/theme/classes';
-import type { Workout, WorkoutState } from '@/stores/workout';
+import type { Workout, WorkoutDisplay } from '@/stores/workout';
 
 import { Banner } from './Banner';
 import { BreathingCircle } from './BreathingCircle';
@@ -16,14 +16,14 @@ import { SetupCard } from './SetupCard';
 
 interface Props {
   workout: Workout;
-  state: WorkoutState;
+  state: WorkoutDisplay;
   /** The room inside the screen's margins. */
   room: Size;
 }
 
 const SIDE_COLUMN_WIDTH = { count: 300, setup: 390 };
 
-function guideState({ phase, hint }: WorkoutState) {
+function guideState({ phase, hint }: WorkoutDisplay) {
   if (hint) return hint === 'step_in' || hint === 'start_pose' ? 'posing' : 'adjusting';
   return phase === 'counting' ? 'ready' : 'posing';
 }

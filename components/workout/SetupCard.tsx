@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { EXERCISES, unitOf } from '@/lib/rules/exercises';
-import type { WorkoutState } from '@/stores/workout';
+import type { WorkoutDisplay } from '@/stores/workout';
 
 import { COACHING } from './coaching';
 import { MovementFigure } from './figure/MovementFigure';
@@ -14,7 +14,7 @@ export function SetupCard({
   exerciseId,
   count,
   target,
-}: Pick<WorkoutState, 'exerciseId' | 'count' | 'target'>) {
+}: Pick<WorkoutDisplay, 'exerciseId' | 'count' | 'target'>) {
   const { phone, place, move } = COACHING[exerciseId];
   const left = target === null ? null : target - count;
   return (

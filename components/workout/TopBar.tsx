@@ -7,12 +7,12 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { EXERCISES } from '@/lib/rules/exercises';
-import type { WorkoutState } from '@/stores/workout';
+import type { WorkoutDisplay } from '@/stores/workout';
 import { useWorkoutPreferences } from '@/stores/workout-preferences';
 
 import { FarText } from './FarText';
 
-interface Props extends Pick<WorkoutState, 'exerciseId' | 'targets'> {
+interface Props extends Pick<WorkoutDisplay, 'exerciseId' | 'targets'> {
   onLeave: () => void;
 }
 

@@ -1,7 +1,7 @@
 import { EXERCISES, unitOf } from '@/lib/rules/exercises';
 import { isMet } from '@/lib/rules/program';
 import type { Voice } from '@/lib/services/voice';
-import type { Workout, WorkoutState } from '@/stores/workout';
+import type { Workout, WorkoutDisplay } from '@/stores/workout';
 import type { Hint } from '@/types/counting';
 import type { ExerciseId } from '@/types/exercise';
 
@@ -14,14 +14,14 @@ const HINT_REPEAT_MS = 8000;
 /** Someone who has left the room is not nagged for ever. */
 const HINT_REPEATS = 3;
 
-function introduction({ exerciseId, count, target }: WorkoutState): string {
+function introduction({ exerciseId, count, target }: WorkoutDisplay): string {
   const { place, move } = COACHING[exerciseId];
   const left = target === null ? 0 : target - count;
   const amount = left ? ` ${left} ${unitOf(exerciseId, left)}${count ? ' to go' : ''}.` : '';
   return `${EXERCISES[exerciseId].name}.${amount} ${place} ${move}`;
 }
 
-function isWorthSaying({ exerciseId, count, target }: WorkoutState, countBefore: number): boolean {
+function isWorthSaying({ exerciseId, count, target }: WorkoutDisplay, countBefore: number): boolean {
   if (!COUNTED_IN_FIVES.includes(exerciseId) || count === 1) return true;
   return Math.floor(count / 5) > Math.floor(countBefore / 5) || (target !== null && target - count === 3);
 }
@@ -39,13 +39,13 @@ export function announce(store: Workout['store'], { voice, haptics }: Senses): (
   /** The breathing cue starts as soon as the member sits, and must not talk over the introduction. */
   let introducing = false;
 
-  function introduce(state: WorkoutState) {
+  function introduce(state: WorkoutDisplay) {
     said.clear();
     introducing = true;
     voice.say(state.newDay ? `${NEW_DAY} ${introduction(state)}` : introduction(state));
   }
 
-  function onChange(state: WorkoutState, before: WorkoutState) {
+  function onChange(state: WorkoutDisplay, before: WorkoutDisplay) {
     const { exerciseId, stage, count, breath } = state;
     if (state.paused || state.failure || state.outcome === 'finished') return voice.hush();
     const resumed = before.paused || before.failure !== null;

@@ -35,7 +35,7 @@ function skeletonLiesOnBody(page: Page, picture: Picture) {
         box.height / video.videoHeight,
       );
       const flip = new DOMMatrix(transform).a;
-      const path = document.querySelector<SVGPathElement>('[data-testid=skeleton] path:last-child');
+      const path = document.querySelector<SVGPathElement>('[aria-label^=Skeleton] path:last-child');
       const drawn = [...(path?.getAttribute('d') ?? '').matchAll(/M(-?\d+) (-?\d+)h/g)].map(([, x, y]) =>
         new DOMPoint(+x, +y).matrixTransform(path!.getScreenCTM()!),
       );
@@ -96,7 +96,7 @@ describe('one workout, from Start to midnight', needsChromium, () => {
       drawn,
     ] as const);
     await page.getByText('Stand the phone upright').waitFor();
-    await page.getByTestId('framing-guide').waitFor();
+    await page.getByRole('img', { name: 'Framing guide' }).waitFor();
     await member.pose('squat');
     await countShows(page, '0 of 20 reps');
   });
@@ -148,7 +148,7 @@ describe('one workout, from Start to midnight', needsChromium, () => {
     await bannerShows(page, 'Could not start video source');
     await member.breakDown(null);
     await press(page, 'Try again');
-    await page.getByTestId('skeleton').waitFor();
+    await page.getByRole('img', { name: 'Skeleton' }).waitFor();
     await squat();
     assert.equal(await readCount(page), 2);
   });
