@@ -1,3 +1,5 @@
+import { createTurns } from '@/lib/services/turns';
+
 import { migrate } from './migrations';
 
 export type SqlValue = string | number | null;
@@ -20,7 +22,7 @@ export interface Database {
 export function createDatabase(open: () => Promise<Sql>): Database {
   let connection: Sql | undefined;
   let migrated = false;
-  let queue: Promise<unknown> = Promise.resolve();
+  const takeTurn = createTurns();
 
   async function run<T>(task: (sql: Sql) => Promise<T>): Promise<T> {
     const sql = (connection ??= await open());
@@ -33,11 +35,5 @@ export function createDatabase(open: () => Promise<Sql>): Database {
     return result;
   }
 
-  return {
-    transact(task) {
-      const result = queue.then(() => run(task));
-      queue = result.catch(() => undefined);
-      return result;
-    },
-  };
+  return { transact: (task) => takeTurn(() => run(task)) };
 }

@@ -12,7 +12,16 @@ import type {
 import { challengeFor, challengesOfWeek } from './challenges';
 import { datesOfWeek, mondayOf, shiftDate, toInstant } from './dates';
 import type { Journal } from './journal';
-import { isOpen, newMission, recordMission, revise, settleRewards, withWork, type Context } from './mission';
+import {
+  isOpen,
+  missIfOpen,
+  newMission,
+  recordMission,
+  revise,
+  settleRewards,
+  withWork,
+  type Context,
+} from './mission';
 import { assumedStreak, assumedTime, followDevice, settleProvisional, type Provisional } from './provisional';
 import { laterProfile } from './tally';
 import { turnDays } from './turnover';
@@ -214,9 +223,7 @@ export class Member {
     const dates = records.flatMap((record) => (record.kind === 'mission' ? [record.body.date] : []));
     for (const date of before ? [before, ...dates] : dates) {
       const mission = journal.get('mission', date);
-      if (mission && date < this.confirmedDate && isOpen(mission)) {
-        journal.put({ kind: 'mission', body: revise(mission, { status: 'missed' }) });
-      }
+      if (mission && date < this.confirmedDate) missIfOpen(journal, mission);
     }
     this.settle();
     this.catchUp();

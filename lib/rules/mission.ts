@@ -78,6 +78,11 @@ export function withWork(
   });
 }
 
+/** Closes a mission whose day is over. */
+export function missIfOpen(journal: Journal, mission: Mission): void {
+  if (isOpen(mission)) journal.put({ kind: 'mission', body: revise(mission, { status: 'missed' }) });
+}
+
 /** Pays whatever challenges and badges have come due. Safe to repeat. */
 export function settleRewards(journal: Journal, date: IsoDate, atMs: number): void {
   settleChallenges(journal, date, atMs);

@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { daysBetween, shiftDate } from './dates';
 import type { Journal } from './journal';
-import { isOpen, newMission, revise, settleRewards, type Context } from './mission';
+import { missIfOpen, newMission, settleRewards, type Context } from './mission';
 import { endOfDate } from './zones';
 
 /** A date that a change of zone leaves shorter than this was lost to travel. */
@@ -15,7 +15,7 @@ const DAYS_BETWEEN_SKIPS = 30;
  */
 export function turnDays(journal: Journal, untilMs: number, context: Context): void {
   for (let ended = journal.mission; ended && Date.parse(ended.deadline) <= untilMs; ended = journal.mission) {
-    if (isOpen(ended)) journal.put({ kind: 'mission', body: revise(ended, { status: 'missed' }) });
+    missIfOpen(journal, ended);
 
     const startMs = Date.parse(ended.deadline);
     let date = shiftDate(ended.date, 1);

@@ -1,7 +1,9 @@
+import { createTurns } from '@/lib/services/turns';
+
 import type { NotificationPermission, Notifier } from './notifier';
 
 export function createReminder(notifier: Notifier) {
-  let queue: Promise<unknown> = Promise.resolve();
+  const takeTurn = createTurns();
 
   async function apply(time: string | null): Promise<NotificationPermission> {
     const permission = await notifier.permission();
@@ -11,11 +13,7 @@ export function createReminder(notifier: Notifier) {
 
   return {
     /** Makes the phone's schedule match `time`; null is off. Calls take turns, so the last one stands. */
-    follow(time: string | null): Promise<NotificationPermission> {
-      const result = queue.then(() => apply(time));
-      queue = result.catch(() => undefined);
-      return result;
-    },
+    follow: (time: string | null) => takeTurn(() => apply(time)),
     requestPermission: () => notifier.requestPermission(),
   };
 }

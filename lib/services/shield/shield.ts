@@ -1,6 +1,7 @@
 import { Refusal } from '@/lib/rules/member';
 import type { Today } from '@/lib/rules/today';
 import type { Training } from '@/lib/services/training/training';
+import { createTurns } from '@/lib/services/turns';
 
 import { AUTHORIZATION, type ScreenTime } from './library';
 import { block, IDLE, reconcile, type OpenUntil, type ShieldStatus } from './reconcile';
@@ -26,7 +27,7 @@ export function createShield({ screenTime, training }: ShieldDependencies) {
   const available = screenTime.isAvailable();
   const listeners = new Set<() => void>();
   let status: ShieldStatus | null = available ? null : { ...IDLE, permission: 'unavailable' };
-  let queue: Promise<unknown> = Promise.resolve();
+  const takeTurn = createTurns();
   let waiting: Promise<void> | null = null;
   let lastOpenUntil: OpenUntil = null;
   let unsure = false;
@@ -52,9 +53,13 @@ export function createShield({ screenTime, training }: ShieldDependencies) {
 
   function inTurn(change?: () => void | Promise<void>): Promise<void> {
     if (!available) return Promise.resolve();
-    const result = queue.then(change).finally(align);
-    queue = result.catch(() => undefined);
-    return result;
+    return takeTurn(async () => {
+      try {
+        await change?.();
+      } finally {
+        await align();
+      }
+    });
   }
 
   /** Calls made while one is still waiting share it. */

@@ -8,6 +8,7 @@ import type { Context } from '@/lib/rules/mission';
 import type { Provisional } from '@/lib/rules/provisional';
 import { todayOf, type Today } from '@/lib/rules/today';
 import type { Clock } from '@/lib/services/clock/clock';
+import { createTurns } from '@/lib/services/turns';
 import type { ExerciseId } from '@/types/exercise';
 import type { AccountRecord, IsoDate, Tailoring } from '@/types/records';
 
@@ -36,7 +37,7 @@ interface Outcome {
  */
 export function createTraining({ database, clock, isProAt, newId }: TrainingDependencies) {
   const listeners = new Set<TrainingListener>();
-  let queue: Promise<unknown> = Promise.resolve();
+  const takeTurn = createTurns();
 
   async function deviceIdOf(sql: Sql): Promise<string> {
     const known = await deviceIdState.read(sql);
@@ -69,7 +70,7 @@ export function createTraining({ database, clock, isProAt, newId }: TrainingDepe
 
   /** The clock is read in turn too, so that time never runs backwards between two transactions. */
   function inTurn(task: (sql: Sql, context: Context) => Promise<Outcome>): Promise<Today | null> {
-    const result = queue.then(async () => {
+    return takeTurn(async () => {
       const now = await clock.read();
       const isPro = await isProAt(now.trustedMs);
       const { today, wrote } = await database.transact(async (sql) =>
@@ -78,8 +79,6 @@ export function createTraining({ database, clock, isProAt, newId }: TrainingDepe
       for (const listener of listeners) listener(today, wrote);
       return today;
     });
-    queue = result.catch(() => undefined);
-    return result;
   }
 
   const act = (action?: (member: Member) => void) =>
