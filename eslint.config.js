@@ -6,9 +6,10 @@ const typescript = require('typescript-eslint');
 const LAYERS = [
   ['app'],
   ['components'],
-  ['lib/hooks', 'stores'],
+  ['lib/hooks'],
+  ['stores'],
   ['lib/services', 'lib/db'],
-  ['lib/rules', 'lib/counting', 'lib/pose'],
+  ['lib/rules', 'lib/counting', 'lib/pose', 'lib/utils'],
   ['types'],
 ];
 const PURE_ROOMS = LAYERS.slice(-2).flat();
@@ -20,6 +21,7 @@ const zones = [
     from: paths([...LAYERS.slice(0, index).flat(), 'server', 'scripts', 'tests', 'bench']),
   })),
   { target: paths(['app', 'components']), from: './lib/db', message: 'Screens call hooks, never SQL.' },
+  { target: './lib/db', from: './lib/services' },
   { target: './server', from: paths(LAYERS.slice(0, -2).flat()) },
 ];
 

@@ -108,7 +108,7 @@ void test("Android's manifest asks for the camera, the network and vibration, an
   assert.ok(names(true).includes('RECORD_AUDIO'));
 });
 
-void test('the double and its panel are in the browser bundle alone', () => {
+void test('the simulator and its panel are in the browser bundle alone', () => {
   const marks = ['simulated-iphone', 'MonitoringError.unauthorized', 'Example iPhone'];
   const found = (platform: string, among: string[]) =>
     among.filter((mark) => bundleOf(platform).includes(mark));

@@ -2,9 +2,9 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
 import { daysBetween, shiftDate } from '@/lib/rules/dates';
-import type { Journal } from '@/lib/rules/journal';
+import type { AccountHistory } from '@/lib/rules/account-history';
 import { rankOf, RANKS } from '@/lib/rules/ranks';
-import { LEVELS, tailoringSchema, type IsoDate } from '@/types/records';
+import { LEVELS, programSettingsSchema, type IsoDate } from '@/types/records';
 
 import { simulate } from './simulation';
 
@@ -19,7 +19,7 @@ const optionsSchema = z.object({
   age: text
     .transform((age) => (/^\d+$/.test(age) ? Number(age) : NaN))
     .refine(
-      (age) => tailoringSchema.shape.ageYears.safeParse(age).success,
+      (age) => programSettingsSchema.shape.ageYears.safeParse(age).success,
       'must be a whole number from 13 to 99.',
     ),
   start: text.pipe(
@@ -41,9 +41,9 @@ const optionsSchema = z.object({
     ),
 });
 
-function dayLine(journal: Journal, date: IsoDate): string {
-  const mission = journal.get('mission', date);
-  const { difficulty, totalXp, streak } = journal.through(date);
+function dayLine(history: AccountHistory, date: IsoDate): string {
+  const mission = history.get('mission', date);
+  const { difficulty, totalXp, streak } = history.through(date);
   return JSON.stringify({
     date,
     status: mission?.status,
@@ -56,8 +56,8 @@ function dayLine(journal: Journal, date: IsoDate): string {
   });
 }
 
-function rankLines(journal: Journal, lastDate: IsoDate): string[] {
-  const { startedOn, promotions, totalXp } = journal.through(lastDate);
+function rankLines(history: AccountHistory, lastDate: IsoDate): string[] {
+  const { startedOn, promotions, totalXp } = history.through(lastDate);
   const dates = [startedOn, ...promotions.map(({ date }) => date)];
   return RANKS.map(({ name, xp }, index) => {
     const date = dates[index];
@@ -88,10 +88,10 @@ function run(): string[] {
   }
 
   const { json, level, age, start, days } = options.data;
-  const { journal } = simulate({ level, ageYears: age, goal: 'general', start, moves: days });
+  const { history } = simulate({ level, ageYears: age, goal: 'general', start, moves: days });
   return json
-    ? days.map((_, day) => dayLine(journal, shiftDate(start, day)))
-    : rankLines(journal, shiftDate(start, days.length - 1));
+    ? days.map((_, day) => dayLine(history, shiftDate(start, day)))
+    : rankLines(history, shiftDate(start, days.length - 1));
 }
 
 try {

@@ -36,7 +36,7 @@ export function accountHandlers(context: Context): Pick<Handlers, 'pull' | 'push
     .prepare('');
 
   return {
-    async pull({ since }, { member: { userId } }) {
+    async pull({ since }, { user: { userId } }) {
       const rows = await changedSince.execute({ userId, since });
       const page = rows.slice(0, RECORDS_PER_REQUEST);
       return {
@@ -47,7 +47,7 @@ export function accountHandlers(context: Context): Pick<Handlers, 'pull' | 'push
       };
     },
 
-    push: ({ records: incoming }, { member: { userId } }) =>
+    push: ({ records: incoming }, { user: { userId } }) =>
       db.transaction(async (tx) => {
         // Writers to one account take turns, so sequence numbers commit in order and no cursor skips one.
         const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
@@ -84,10 +84,10 @@ export function accountHandlers(context: Context): Pick<Handlers, 'pull' | 'push
         return { previousCursor: user.sequence, cursor };
       }),
 
-    deleteAccount: (_, { member }) =>
+    deleteAccount: (_, { user }) =>
       db.transaction(async (tx) => {
-        const address = digest(context, member.email);
-        await tx.delete(users).where(eq(users.id, member.userId));
+        const address = digest(context, user.email);
+        await tx.delete(users).where(eq(users.id, user.userId));
         await tx.delete(codes).where(eq(codes.addressDigest, address));
         await tx.delete(rateLimits).where(eq(rateLimits.subjectDigest, address));
         return {};

@@ -14,7 +14,7 @@ import {
 
 import { readJson } from './body';
 
-export interface Member {
+export interface SignedInUser {
   userId: string;
   email: string;
 }
@@ -22,7 +22,7 @@ export interface Member {
 interface Caller<Access> {
   /** What rate limits count by. */
   network: string;
-  member: Access extends 'member' ? Member : null;
+  user: Access extends 'member' ? SignedInUser : null;
 }
 
 export type Handlers = {
@@ -36,7 +36,7 @@ type AnyHandler = (input: unknown, caller: Caller<'anyone' | 'member'>) => Promi
 
 export interface Backend {
   handlers: Handlers;
-  authenticate: (accessToken: string) => Promise<Member>;
+  authenticate: (accessToken: string) => Promise<SignedInUser>;
   networkOf: (request: Context) => string;
 }
 
@@ -75,7 +75,7 @@ export function createRouter({ handlers, authenticate, networkOf }: Backend): Ho
       // A cached /time would turn a phone's day back.
       c.header('Cache-Control', 'no-store');
       const token = /^Bearer +(\S+)$/i.exec(c.req.header('Authorization') ?? '')?.[1] ?? '';
-      const member = access === 'member' ? await authenticate(token) : null;
+      const user = access === 'member' ? await authenticate(token) : null;
       const given = method === 'GET' ? c.req.query() : await readJson(c.req, bodyKib);
       if (name === 'push' && isFromNewerVersion(given)) {
         throw new ApiError(
@@ -84,7 +84,7 @@ export function createRouter({ handlers, authenticate, networkOf }: Backend): Ho
         );
       }
       return c.json(
-        await (handlers[name] as AnyHandler)(validate(input, given), { member, network: networkOf(c) }),
+        await (handlers[name] as AnyHandler)(validate(input, given), { user, network: networkOf(c) }),
       );
     });
   }

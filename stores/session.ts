@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { SyncState } from '@/lib/services/sync/scheduler';
+import type { Scheduler, SyncState } from '@/lib/services/sync/scheduler';
 
 interface SessionState {
   status: 'loading' | 'signed_out' | 'signed_in';
@@ -9,7 +9,8 @@ interface SessionState {
   /** Why the member is signed out, unless they asked to be. */
   reason?: 'expired' | 'deleted';
   sync: SyncState;
-  syncNow?: () => void;
+  /** Runs while someone is signed in. */
+  scheduler?: Scheduler;
 }
 
 export const NOBODY = { userId: null, email: null, reason: undefined, sync: { phase: 'waiting' } } as const;

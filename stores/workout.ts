@@ -9,8 +9,8 @@ import type { ExerciseId } from '@/types/exercise';
 import type { Pose } from '@/types/pose';
 import type { Mission, Target } from '@/types/records';
 
-import { startBout } from './workout-bout';
-import { createSaves, type WorkoutTraining } from './workout-saves';
+import { trackSession } from '@/lib/services/workout/session-tracker';
+import { createSaves, type WorkoutTraining } from '@/lib/services/workout/save-queue';
 
 /** How long the demonstration stays up for someone who is already in position. Reps count meanwhile. */
 const MIN_SETUP_SEC = 4;
@@ -59,16 +59,16 @@ const fresh = (exerciseId: ExerciseId) =>
 export function createWorkout({ mission, extra, training, createCounter, newId }: WorkoutOptions) {
   const saves = createSaves(training, mission, () => update());
   const frameListeners = new Set<FrameListener>();
-  const newBout = (exerciseId: ExerciseId) =>
-    startBout({ id: newId(), exerciseId, forMission: !extra }, createCounter(exerciseId));
+  const newSession = (exerciseId: ExerciseId) =>
+    trackSession({ id: newId(), exerciseId, forMission: !extra }, createCounter(exerciseId));
 
   const first = mission.targets.find((target) => !isMet(target));
-  let bout = newBout(extra ?? (first ?? mission.targets[0]!).exerciseId);
+  let session = newSession(extra ?? (first ?? mission.targets[0]!).exerciseId);
   let date = mission.date;
   let metTimer: ReturnType<typeof setTimeout> | undefined;
 
   const store = createStore<WorkoutDisplay>(() => ({
-    ...fresh(bout.totals.exerciseId),
+    ...fresh(session.totals.exerciseId),
     ...progress([]),
     paused: false,
     picture: null,
@@ -79,8 +79,8 @@ export function createWorkout({ mission, extra, training, createCounter, newId }
 
   function progress(shown: Target[]) {
     const { targets, error: saveError } = saves.read();
-    if (extra) return { count: bout.totals.count, target: null, targets: shown, saveError };
-    const current = targets.find(({ exerciseId }) => exerciseId === bout.totals.exerciseId);
+    if (extra) return { count: session.totals.count, target: null, targets: shown, saveError };
+    const current = targets.find(({ exerciseId }) => exerciseId === session.totals.exerciseId);
     const same = targets.every((target, index) => shallow(target, shown[index]));
     return {
       count: current?.done ?? 0,
@@ -96,12 +96,12 @@ export function createWorkout({ mission, extra, training, createCounter, newId }
   }
 
   function save() {
-    if (bout.totals.count > 0) saves.log({ ...bout.totals });
+    if (session.totals.count > 0) saves.log({ ...session.totals });
   }
 
   function switchTo(exerciseId: ExerciseId) {
     save();
-    bout = newBout(exerciseId);
+    session = newSession(exerciseId);
     return fresh(exerciseId);
   }
 
@@ -139,7 +139,7 @@ export function createWorkout({ mission, extra, training, createCounter, newId }
   }
 
   function halt(change: Partial<WorkoutDisplay>) {
-    bout.interrupt();
+    session.interrupt();
     save();
     set({ hint: null, breath: null, ...change });
   }
@@ -147,8 +147,8 @@ export function createWorkout({ mission, extra, training, createCounter, newId }
   function onPose(pose: Pose) {
     const { paused, failure, outcome, stage, picture } = store.getState();
     if (paused || failure || outcome) return;
-    const countBefore = bout.totals.count;
-    const reading = bout.push(pose);
+    const countBefore = session.totals.count;
+    const reading = session.push(pose);
     for (const listener of frameListeners) listener(pose, reading);
 
     const { phase, hint, cueMs, count, frameIntervalMs } = reading;
@@ -158,7 +158,7 @@ export function createWorkout({ mission, extra, training, createCounter, newId }
       picture: shallow(picture, size) ? picture : size,
     };
     if (stage !== 'met') {
-      const started = count > 0 || (phase === 'counting' && bout.totals.durationSec >= MIN_SETUP_SEC);
+      const started = count > 0 || (phase === 'counting' && session.totals.durationSec >= MIN_SETUP_SEC);
       change.stage = started ? 'counting' : stage;
       change.hint = hint;
       change.phase = phase;
@@ -192,7 +192,7 @@ export function createWorkout({ mission, extra, training, createCounter, newId }
 
     /** Ends an extra session. */
     finish: () => halt({ outcome: 'finished' }),
-    totals: () => bout.totals,
+    totals: () => session.totals,
 
     /** For what moves with every frame, outside React. Returns the way to stop. */
     onFrame: (listener: FrameListener): (() => void) => {

@@ -21,14 +21,14 @@ const timeZone = z.string().regex(/^[\w+:/-]{1,64}$/);
 const AGE_RULE = 'Enter your age as a whole number from 13 to 99.';
 
 /** What a program is tailored to. */
-export const tailoringSchema = z.object({
+export const programSettingsSchema = z.object({
   ageYears: z.int(AGE_RULE).min(13, AGE_RULE).max(99, AGE_RULE),
   level: z.enum(LEVELS),
   goal: z.enum(GOALS),
 });
 
 /** One version of the profile. Old versions stay, because difficulty is derived from the history. */
-const profile = tailoringSchema.extend({
+const profile = programSettingsSchema.extend({
   id,
   appliesFrom: date,
   createdAt: instant,
@@ -120,9 +120,9 @@ export type AccountRecord = z.infer<typeof recordSchema>;
 export type RecordKind = AccountRecord['kind'];
 export type Bodies = { [R in AccountRecord as R['kind']]: R['body'] };
 
-export type Tailoring = z.infer<typeof tailoringSchema>;
-export type Level = Tailoring['level'];
-export type Goal = Tailoring['goal'];
+export type ProgramSettings = z.infer<typeof programSettingsSchema>;
+export type Level = ProgramSettings['level'];
+export type Goal = ProgramSettings['goal'];
 export type UserProfile = Bodies['profile'];
 export type Mission = Bodies['mission'];
 export type MissionStatus = Mission['status'];

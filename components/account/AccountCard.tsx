@@ -13,14 +13,14 @@ import { passkeysAvailable, useAddPasskey, useDeleteAccount, useSignOut } from '
 import { useSession } from '@/stores/session';
 
 const SYNC_TAGS = {
-  waiting: { label: 'Syncing', tone: 'subtle' },
-  syncing: { label: 'Syncing', tone: 'subtle' },
+  waiting: { label: 'Syncing', tone: 'muted' },
+  syncing: { label: 'Syncing', tone: 'muted' },
   synced: { label: 'Up to date', tone: 'success' },
   failed: { label: 'Sync is waiting', tone: 'warning' },
 } as const;
 
 export function AccountCard() {
-  const { email, sync, syncNow } = useSession();
+  const { email, sync, scheduler } = useSession();
   const addPasskey = useAddPasskey();
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
@@ -34,12 +34,12 @@ export function AccountCard() {
 
   return (
     <Card title="Account" aside={<Tag {...SYNC_TAGS[sync.phase]} />}>
-      <Text tone="subtle" selectable>
+      <Text tone="muted" selectable>
         {email}
       </Text>
       {sync.phase === 'failed' && (
         <Notice tone="warning" title="Your progress is saved on this phone" message={sync.error.message}>
-          <Button label="Sync now" variant="outline" onPress={syncNow} />
+          <Button label="Sync now" variant="outline" onPress={scheduler?.now} />
         </Notice>
       )}
       <Failure error={addPasskey.error} />

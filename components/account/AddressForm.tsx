@@ -61,7 +61,7 @@ export function AddressForm({ email, onSent }: Props) {
           onPress={signInWithPasskey}
         />
       )}
-      <Text variant="small" tone="subtle" className="text-center">
+      <Text variant="small" tone="muted" className="text-center">
         New here? The code creates your account.
       </Text>
     </Card>

@@ -23,7 +23,7 @@ export function CodeScreen({ email, onBack }: { email: string; onBack: () => voi
 
   return (
     <Screen title="Check your e-mail" back={onBack}>
-      <Text tone="subtle">
+      <Text tone="muted">
         Enter the six digits that we sent to <Text variant="label">{email}</Text>.
       </Text>
       <Controller

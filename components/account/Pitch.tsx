@@ -15,7 +15,7 @@ export function Pitch() {
         <Text variant="display" role="heading" aria-level={1}>
           Move first.{'\n'}Scroll later.
         </Text>
-        <Text tone="subtle">
+        <Text tone="muted">
           The apps you choose stay locked until a short daily workout is done. The camera counts your reps,
           and its pictures never leave your phone.
         </Text>

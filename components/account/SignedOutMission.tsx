@@ -14,7 +14,7 @@ export function SignedOutMission({ unlocked }: { unlocked: boolean }) {
       title={unlocked ? 'Unlocked until midnight' : 'Locked'}
       aside={<Icon of={unlocked ? LockOpen : Lock} color={unlocked ? 'success-ink' : 'accent'} />}
     >
-      <Text variant="small" tone="subtle">
+      <Text variant="small" tone="muted">
         {unlocked
           ? 'Your progress is saved on this phone, and syncs when you sign in again.'
           : "Your apps stay locked while you're signed out. Today's mission still opens them."}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { openExercise } from '@/components/extra/open-exercise';
-import { figure } from '@/components/ladder/wording';
+import { formatNumber } from '@/lib/utils/format';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EXERCISE_ICONS } from '@/components/ui/exercise-icons';
@@ -23,7 +23,7 @@ interface Props {
 export function ChallengeCard({ challenge, isPro }: Props) {
   const { exerciseId, goal, progress, rewardXp, joined, paid } = challenge;
   const { name } = EXERCISES[exerciseId];
-  const amount = `${figure(goal)} ${unitOf(exerciseId, goal)}`;
+  const amount = `${formatNumber(goal)} ${unitOf(exerciseId, goal)}`;
   return (
     <Card
       role="group"
@@ -34,7 +34,7 @@ export function ChallengeCard({ challenge, isPro }: Props) {
       <View className="flex-row items-center gap-3">
         <Icon of={EXERCISE_ICONS[exerciseId]} />
         <Text className="flex-1 tabular-nums">
-          {joined ? `${figure(progress)} of ${amount}` : `${amount} by Sunday night`}
+          {joined ? `${formatNumber(progress)} of ${amount}` : `${amount} by Sunday night`}
         </Text>
       </View>
       {joined && <ProgressBar label={`${name} challenge`} value={progress} max={goal} />}

@@ -21,10 +21,10 @@ export function ChallengesScreen() {
       title="Challenges"
       inTabs
       aside={
-        !provisional && <Tag tone="subtle" label={daysLeft === 1 ? 'Last day' : `${daysLeft} days left`} />
+        !provisional && <Tag tone="muted" label={daysLeft === 1 ? 'Last day' : `${daysLeft} days left`} />
       }
     >
-      <Text tone="subtle">
+      <Text tone="muted">
         Three new ones every Monday. Missions and extra sessions count from the moment you join.
       </Text>
       {provisional && (

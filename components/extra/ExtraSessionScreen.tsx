@@ -1,4 +1,4 @@
-import { figure } from '@/components/ladder/wording';
+import { formatNumber } from '@/lib/utils/format';
 import { Card } from '@/components/ui/Card';
 import { EXERCISE_ICONS } from '@/components/ui/exercise-icons';
 import { LinkRow } from '@/components/ui/LinkRow';
@@ -16,7 +16,7 @@ export function ExtraSessionScreen() {
   const running = challenges.filter(({ joined, completedOn }) => isPro && joined && !completedOn);
   return (
     <Screen title="Extra session" back>
-      <Text tone="subtle">
+      <Text tone="muted">
         Train for as long as you like. It counts toward your challenges and badges, but not toward
         today&apos;s mission.
       </Text>
@@ -30,7 +30,7 @@ export function ExtraSessionScreen() {
               label={EXERCISES[id].name}
               detail={
                 challenge &&
-                `Challenge: ${figure(challenge.progress)} of ${figure(challenge.goal)} ${unitOf(id, challenge.goal)}`
+                `Challenge: ${formatNumber(challenge.progress)} of ${formatNumber(challenge.goal)} ${unitOf(id, challenge.goal)}`
               }
               aside={EXERCISES[id].proOnly && !isPro && <Tag label="Pro" />}
               onPress={() => openExercise(id, isPro)}

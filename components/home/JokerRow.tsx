@@ -7,7 +7,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useSpendJoker } from '@/lib/hooks/use-today';
-import type { JokerState } from '@/lib/rules/member';
+import type { JokerState } from '@/lib/rules/account';
 import type { Today } from '@/lib/rules/today';
 import type { IsoDate } from '@/types/records';
 
@@ -35,10 +35,10 @@ export function JokerRow({ today }: { today: Today }) {
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
       <View accessible className="shrink grow-[9] basis-40 flex-row items-center gap-3">
-        <Icon of={Ticket} color={usable ? 'accent' : 'subtle'} />
+        <Icon of={Ticket} color={usable ? 'accent' : 'muted-foreground'} />
         <View className="flex-1">
           <Text variant="label">{title}</Text>
-          <Text variant="small" tone="subtle">
+          <Text variant="small" tone="muted">
             {joker === 'available' && unlocked ? 'Not needed today' : detail}
           </Text>
         </View>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { xpText } from '@/components/ladder/wording';
+import { formatXp } from '@/lib/utils/format';
 import { Card } from '@/components/ui/Card';
 import { EXERCISE_ICONS } from '@/components/ui/exercise-icons';
 import { Icon } from '@/components/ui/Icon';
@@ -13,10 +13,12 @@ import type { Today } from '@/lib/rules/today';
 import { adjustmentSentence } from './wording';
 
 function Reward({ today: { mission, provisional, reward } }: { today: Today }) {
-  if (mission.status === 'joker') return <Tag tone="subtle" label="Joker day, no XP" />;
-  if (mission.status !== 'completed') return <Tag label={`+${xpText(reward.amount)}`} />;
-  if (provisional) return <Tag tone="warning" label={`Done, ${xpText(reward.amount)} waiting`} />;
-  return <Tag tone="success" label={mission.xpEarned > 0 ? `Done, +${xpText(mission.xpEarned)}` : 'Done'} />;
+  if (mission.status === 'joker') return <Tag tone="muted" label="Joker day, no XP" />;
+  if (mission.status !== 'completed') return <Tag label={`+${formatXp(reward.amount)}`} />;
+  if (provisional) return <Tag tone="warning" label={`Done, ${formatXp(reward.amount)} waiting`} />;
+  return (
+    <Tag tone="success" label={mission.xpEarned > 0 ? `Done, +${formatXp(mission.xpEarned)}` : 'Done'} />
+  );
 }
 
 export function MissionCard({ today }: { today: Today }) {
@@ -30,7 +32,7 @@ export function MissionCard({ today }: { today: Today }) {
             <Text variant="label" className="shrink grow">
               {EXERCISES[exerciseId].name}
             </Text>
-            <Text variant="small" tone="subtle" className="tabular-nums">
+            <Text variant="small" tone="muted" className="tabular-nums">
               {done} / {target} {unitOf(exerciseId, target)}
             </Text>
           </View>
@@ -38,7 +40,7 @@ export function MissionCard({ today }: { today: Today }) {
         </View>
       ))}
       {adjustment !== null && (
-        <Text variant="small" tone="subtle" className="mt-1">
+        <Text variant="small" tone="muted" className="mt-1">
           {adjustment}
         </Text>
       )}

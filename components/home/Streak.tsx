@@ -1,7 +1,7 @@
 import Flame from 'lucide-react-native/icons/flame';
 import { View } from 'react-native';
 
-import { figure } from '@/components/ladder/wording';
+import { formatNumber } from '@/lib/utils/format';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { Today } from '@/lib/rules/today';
@@ -12,12 +12,12 @@ export function Streak({ today }: { today: Today }) {
   const streak = today.progress.currentStreak;
   return (
     <View accessible className="shrink flex-row items-center gap-2">
-      <Icon of={Flame} size={26} color={streak > 0 ? 'warning' : 'subtle'} />
+      <Icon of={Flame} size={26} color={streak > 0 ? 'warning' : 'muted-foreground'} />
       <View className="shrink">
         <Text variant="small" className="font-semibold tabular-nums">
-          {figure(streak)}-day streak
+          {formatNumber(streak)}-day streak
         </Text>
-        <Text variant="caption" tone="subtle">
+        <Text variant="caption" tone="muted">
           {streakBonusText(today)}
         </Text>
       </View>

@@ -41,7 +41,11 @@ export function BadgeMedal({ badgeId, earned = true }: { badgeId: string; earned
     <View>
       <Metalwork pieces={MEDAL} size={MEDAL_PX} unearned={!earned} />
       <View className="absolute inset-0 items-center justify-center">
-        <Icon of={ICONS[family] ?? Trophy} color={earned ? 'white' : 'subtle'} size={22} />
+        <Icon
+          of={ICONS[family] ?? Trophy}
+          color={earned ? 'primary-foreground' : 'muted-foreground'}
+          size={22}
+        />
       </View>
     </View>
   );

@@ -6,23 +6,24 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { RANKS } from '@/lib/rules/ranks';
-import type { Tally } from '@/lib/rules/tally';
+import type { Stats } from '@/lib/rules/stats';
 
 import { Insignia } from './insignia/Insignia';
 import { LANDING_MS, Unveiling } from './Unveiling';
-import { counted, effortTo, xpText } from './wording';
+import { formatXp, pluralize } from '@/lib/utils/format';
+import { effortTo } from './wording';
 
 interface Props {
   rankIndex: number;
-  tally: Tally;
+  stats: Stats;
   onClose: () => void;
 }
 
-export function Ceremony({ rankIndex, tally, onClose }: Props) {
+export function Ceremony({ rankIndex, stats, onClose }: Props) {
   const insets = useSafeAreaInsets();
   const { name } = RANKS[rankIndex] ?? RANKS[0];
   const next = RANKS[rankIndex + 1];
-  const effort = effortTo(tally, rankIndex);
+  const effort = effortTo(stats, rankIndex);
 
   useEffect(() => {
     const timer = setTimeout(() => {
@@ -55,8 +56,8 @@ export function Ceremony({ rankIndex, tally, onClose }: Props) {
           </Text>
         </View>
         {effort && (
-          <Text tone="subtle" className="text-center">
-            {counted(effort.days, 'day')} and {counted(effort.reps, 'rep')} got you here.
+          <Text tone="muted" className="text-center">
+            {pluralize(effort.days, 'day')} and {pluralize(effort.reps, 'rep')} got you here.
           </Text>
         )}
         <View className="mt-6 flex-row gap-[5px]">
@@ -64,9 +65,9 @@ export function Ceremony({ rankIndex, tally, onClose }: Props) {
             <Insignia key={rank.name} rankIndex={index} size={24} unearned={index > rankIndex} />
           ))}
         </View>
-        <Text variant="small" tone="subtle" className="text-center">
+        <Text variant="small" tone="muted" className="text-center">
           {next
-            ? `Next: ${next.name} at ${xpText(next.xp)}`
+            ? `Next: ${next.name} at ${formatXp(next.xp)}`
             : 'The top of the ladder. Your XP keeps counting.'}
         </Text>
       </ScrollView>

@@ -10,7 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { unitOf } from '@/lib/rules/exercises';
 import type { LedgerEntry, Target } from '@/types/records';
 
-import { entryName, partName, xpText } from './wording';
+import { formatXp } from '@/lib/utils/format';
+import { entryName, partName } from './wording';
 
 interface Line {
   icon: LucideIcon;
@@ -47,7 +48,7 @@ export function Earnings({ entries, targets }: { entries: LedgerEntry[]; targets
           <Icon of={icon} color={icon === Flame ? 'warning' : 'accent'} />
           <Text className="shrink">{name}</Text>
           {detail !== undefined && (
-            <Text variant="small" tone="subtle">
+            <Text variant="small" tone="muted">
               {detail}
             </Text>
           )}
@@ -62,7 +63,7 @@ export function Earnings({ entries, targets }: { entries: LedgerEntry[]; targets
         className="flex-row flex-wrap justify-between border-t border-border pt-3"
       >
         <Text className="font-semibold">Total</Text>
-        <Text className="font-semibold tabular-nums">{xpText(sumOf(entries))}</Text>
+        <Text className="font-semibold tabular-nums">{formatXp(sumOf(entries))}</Text>
       </View>
     </Card>
   );

@@ -21,7 +21,7 @@ import { useSession } from '@/stores/session';
 import { BadgeMedal } from './BadgeMedal';
 import { Earnings, sumOf } from './Earnings';
 import { RankClimb } from './RankClimb';
-import { counted, xpText } from './wording';
+import { formatXp, pluralize } from '@/lib/utils/format';
 
 function Stat({
   icon,
@@ -38,7 +38,7 @@ function Stat({
     <Card accessible className="grow basis-28 gap-1">
       <View className="flex-row items-center gap-2">
         <Icon of={icon} color={color} size={18} />
-        <Text variant="small" tone="subtle">
+        <Text variant="small" tone="muted">
           {name}
         </Text>
       </View>
@@ -59,7 +59,7 @@ function NewBadges({ today: { badges, mission } }: { today: Today }) {
           <BadgeMedal badgeId={id} />
           <View className="grow basis-24">
             <Text variant="label">{name}</Text>
-            <Text variant="small" tone="subtle">
+            <Text variant="small" tone="muted">
               {description}
             </Text>
           </View>
@@ -94,12 +94,12 @@ export function MissionCompleteScreen() {
         <Text variant="title" className="text-center">
           Mission complete
         </Text>
-        <Text tone="subtle" className="text-center">
+        <Text tone="muted" className="text-center">
           Your apps are unlocked until midnight.
         </Text>
         {entries.length > 0 && (
-          <Text variant="display" tone={provisional ? 'subtle' : 'accent'} className="mt-2 text-center">
-            +{xpText(sumOf(entries))}
+          <Text variant="display" tone={provisional ? 'muted' : 'accent'} className="mt-2 text-center">
+            +{formatXp(sumOf(entries))}
           </Text>
         )}
       </View>
@@ -114,7 +114,7 @@ export function MissionCompleteScreen() {
       <NewBadges today={today} />
       {entries.length > 0 && <Earnings entries={entries} targets={mission.targets} />}
       <View className="flex-row flex-wrap gap-4">
-        <Stat icon={Flame} color="warning" name="Streak" value={counted(progress.currentStreak, 'day')} />
+        <Stat icon={Flame} color="warning" name="Streak" value={pluralize(progress.currentStreak, 'day')} />
         <Stat icon={Clock} name="Time" value={minutesText(mission.activeSec)} />
       </View>
     </Screen>

@@ -3,10 +3,11 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useMissionsToReach } from '@/lib/hooks/use-forecast';
 import { isOpen } from '@/lib/rules/mission';
-import { rungOf } from '@/lib/rules/ranks';
+import { rankSpanOf } from '@/lib/rules/ranks';
 import type { Today } from '@/lib/rules/today';
 
-import { goalOf, goalSentence, xpText } from './wording';
+import { formatXp } from '@/lib/utils/format';
+import { goalOf, goalSentence } from './wording';
 
 /** What today's mission has yet to add: it is still open, or done and waiting for the date to be confirmed. */
 export const xpAhead = ({ mission, provisional, reward }: Today): number =>
@@ -16,7 +17,7 @@ export const xpAhead = ({ mission, provisional, reward }: Today): number =>
 export function NextGoal({ today }: { today: Today }) {
   const { totalXp } = today.progress;
   const goalXp = goalOf(totalXp).xp;
-  const { nearGoalXp } = rungOf(totalXp);
+  const { nearGoalXp } = rankSpanOf(totalXp);
   const missions = useMissionsToReach(today, goalXp);
   return (
     <View className="gap-0.5">
@@ -24,8 +25,8 @@ export function NextGoal({ today }: { today: Today }) {
         {goalSentence(totalXp, xpAhead(today), missions)}
       </Text>
       {nearGoalXp < goalXp && (
-        <Text variant="small" tone="subtle">
-          {xpText(nearGoalXp - totalXp)} to the next mark on the way
+        <Text variant="small" tone="muted">
+          {formatXp(nearGoalXp - totalXp)} to the next mark on the way
         </Text>
       )}
     </View>

@@ -10,7 +10,7 @@ import { Ceremony } from './Ceremony';
  * it, so a kill never loses it. If that save fails it steps aside until the next launch.
  */
 export function Promotions() {
-  const { uncelebratedRanks, tally } = useToday();
+  const { uncelebratedRanks, stats } = useToday();
   const celebrate = useCelebrate();
   const [rankIndex] = uncelebratedRanks;
   if (rankIndex === undefined || celebrate.isError) return null;
@@ -24,7 +24,7 @@ export function Promotions() {
       navigationBarTranslucent
       onRequestClose={close}
     >
-      <Ceremony key={rankIndex} rankIndex={rankIndex} tally={tally} onClose={close} />
+      <Ceremony key={rankIndex} rankIndex={rankIndex} stats={stats} onClose={close} />
     </Modal>
   );
 }

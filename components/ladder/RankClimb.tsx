@@ -2,23 +2,24 @@ import { useEffect, useState } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { rungOf } from '@/lib/rules/ranks';
+import { rankSpanOf } from '@/lib/rules/ranks';
 import type { Today } from '@/lib/rules/today';
 
 import { NextGoal, xpAhead } from './NextGoal';
 import { Promotions } from './PromotionHost';
 import { RankHeader } from './RankHeader';
-import { figure, markPassed } from './wording';
+import { formatNumber } from '@/lib/utils/format';
+import { markPassed } from './wording';
 import { FILL_MS, XpBar } from './XpBar';
 
 const REST_MS = 300;
 
-/** Fills the bar with the XP just earned, a rung at a time, and only then holds any ceremony. */
+/** Fills the bar with the XP just earned, a span at a time, and only then holds any ceremony. */
 export function RankClimb({ today, earnedXp }: { today: Today; earnedXp: number }) {
   const { totalXp } = today.progress;
   const [reachedXp, setReachedXp] = useState(totalXp - earnedXp);
-  const rung = rungOf(reachedXp);
-  const stopXp = Math.min(totalXp, rung.toXp);
+  const span = rankSpanOf(reachedXp);
+  const stopXp = Math.min(totalXp, span.toXp);
   const markXp = markPassed(totalXp - earnedXp, totalXp);
 
   useEffect(() => {
@@ -28,11 +29,11 @@ export function RankClimb({ today, earnedXp }: { today: Today; earnedXp: number 
 
   return (
     <Card>
-      <RankHeader rank={rung.rank} totalXp={totalXp} />
-      <XpBar key={rung.fromXp} rung={rung} fromXp={reachedXp} totalXp={stopXp} aheadXp={xpAhead(today)} />
+      <RankHeader rank={span.rank} totalXp={totalXp} />
+      <XpBar key={span.fromXp} span={span} fromXp={reachedXp} totalXp={stopXp} aheadXp={xpAhead(today)} />
       {markXp !== undefined && (
         <Text variant="small" tone="accent" className="-mb-2 font-semibold">
-          You passed the {figure(markXp)} mark
+          You passed the {formatNumber(markXp)} mark
         </Text>
       )}
       <NextGoal today={today} />

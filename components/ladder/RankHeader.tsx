@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { rankIndexOf, RANKS, type Rank } from '@/lib/rules/ranks';
 
 import { Insignia } from './insignia/Insignia';
-import { xpText } from './wording';
+import { formatXp } from '@/lib/utils/format';
 
 export function RankHeader({ rank, totalXp }: { rank: Rank; totalXp: number }) {
   const rankIndex = rankIndexOf(rank.xp);
@@ -13,11 +13,11 @@ export function RankHeader({ rank, totalXp }: { rank: Rank; totalXp: number }) {
       <Insignia rankIndex={rankIndex} size={48} />
       <View className="shrink grow">
         <Text variant="heading">{rank.name}</Text>
-        <Text variant="small" tone="subtle">
+        <Text variant="small" tone="muted">
           Rank {rankIndex + 1} of {RANKS.length}
         </Text>
       </View>
-      <Text className="font-semibold tabular-nums">{xpText(totalXp)}</Text>
+      <Text className="font-semibold tabular-nums">{formatXp(totalXp)}</Text>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { Card } from '@/components/ui/Card';
 import { useTodayInView } from '@/lib/hooks/use-forecast';
-import { rungOf } from '@/lib/rules/ranks';
+import { rankSpanOf } from '@/lib/rules/ranks';
 
 import { NextGoal, xpAhead } from './NextGoal';
 import { RankHeader } from './RankHeader';
@@ -10,11 +10,11 @@ import { XpBar } from './XpBar';
 export function RankSummary() {
   const today = useTodayInView();
   const { totalXp } = today.progress;
-  const rung = rungOf(totalXp);
+  const span = rankSpanOf(totalXp);
   return (
     <Card>
-      <RankHeader rank={rung.rank} totalXp={totalXp} />
-      <XpBar key={rung.fromXp} rung={rung} totalXp={totalXp} aheadXp={xpAhead(today)} />
+      <RankHeader rank={span.rank} totalXp={totalXp} />
+      <XpBar key={span.fromXp} span={span} totalXp={totalXp} aheadXp={xpAhead(today)} />
       <NextGoal today={today} />
     </Card>
   );

@@ -3,15 +3,15 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import type { Rung } from '@/lib/rules/ranks';
+import type { RankSpan } from '@/lib/rules/ranks';
 import { usePalette } from '@/lib/theme/use-palette';
 
-import { figure, xpText } from './wording';
+import { formatNumber, formatXp } from '@/lib/utils/format';
 
 export const FILL_MS = 900;
 
 interface Props {
-  rung: Rung;
+  span: RankSpan;
   totalXp: number;
   /** Drawn pale, ahead of the total. */
   aheadXp?: number;
@@ -19,10 +19,10 @@ interface Props {
   fromXp?: number;
 }
 
-/** One rung of the ladder, notched at its marks. It lies on a card, whose colour the notches take. */
-export function XpBar({ rung, totalXp, aheadXp = 0, fromXp = totalXp }: Props) {
+/** One span of the ladder, notched at its marks. It lies on a card, whose colour the notches take. */
+export function XpBar({ span, totalXp, aheadXp = 0, fromXp = totalXp }: Props) {
   const { primary, accent: accent } = usePalette();
-  const percentAt = (xp: number) => 100 * Math.min((xp - rung.fromXp) / (rung.toXp - rung.fromXp), 1);
+  const percentAt = (xp: number) => 100 * Math.min((xp - span.fromXp) / (span.toXp - span.fromXp), 1);
   const percent = percentAt(totalXp);
 
   const filled = useSharedValue(percentAt(fromXp));
@@ -35,11 +35,11 @@ export function XpBar({ rung, totalXp, aheadXp = 0, fromXp = totalXp }: Props) {
     <View
       accessible
       role="progressbar"
-      aria-label={rung.next ? `XP to ${rung.next.name}` : 'XP as Master'}
-      aria-valuemin={rung.fromXp}
-      aria-valuemax={rung.toXp}
-      aria-valuenow={Math.min(totalXp, rung.toXp)}
-      aria-valuetext={`${figure(totalXp)} of ${xpText(rung.toXp)}`}
+      aria-label={span.next ? `XP to ${span.next.name}` : 'XP as Master'}
+      aria-valuemin={span.fromXp}
+      aria-valuemax={span.toXp}
+      aria-valuenow={Math.min(totalXp, span.toXp)}
+      aria-valuetext={`${formatNumber(totalXp)} of ${formatXp(span.toXp)}`}
       className="h-3 overflow-hidden rounded-full bg-border/70"
     >
       {aheadXp > 0 && (
@@ -56,7 +56,7 @@ export function XpBar({ rung, totalXp, aheadXp = 0, fromXp = totalXp }: Props) {
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
-      {rung.marksXp.map((xp) => (
+      {span.marksXp.map((xp) => (
         <View
           key={xp}
           className="absolute -ml-px h-full w-[3px] bg-card"

@@ -9,7 +9,7 @@ import { ShieldFailure } from './ShieldFailure';
 
 const PROMPTS = {
   off: {
-    tone: 'danger',
+    tone: 'destructive',
     title: 'Screen Time access is off',
     message: 'Nothing is blocked until you allow it. Your mission still counts.',
     action: 'Turn blocking on',

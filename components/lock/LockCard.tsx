@@ -10,7 +10,7 @@ import type { ShieldStatus } from '@/lib/services/shield/reconcile';
 import { describeSelection } from '@/lib/services/shield/selection';
 
 const LOOKS = {
-  locked: { title: 'Locked', icon: Lock, ground: 'bg-primary', ink: 'white' },
+  locked: { title: 'Locked', icon: Lock, ground: 'bg-primary', ink: 'primary-foreground' },
   unlocked: {
     title: 'Unlocked until midnight',
     icon: LockOpen,
@@ -41,11 +41,11 @@ export function LockCard({ unlocked, status }: { unlocked: boolean; status: Shie
       </View>
       <View className="flex-1">
         <Text className="text-lg font-semibold">{title}</Text>
-        <Text variant="small" tone="subtle">
+        <Text variant="small" tone="muted">
           {detail}
         </Text>
       </View>
-      <Icon of={ChevronRight} color="subtle" />
+      <Icon of={ChevronRight} color="muted-foreground" />
     </Pressable>
   );
 }

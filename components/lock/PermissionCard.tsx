@@ -9,7 +9,7 @@ export function PermissionCard({ refused }: { refused: boolean }) {
   const request = useRequestScreenTime();
   return (
     <Card title="Screen Time">
-      <Text tone="subtle">
+      <Text tone="muted">
         iOS does the blocking, and asks for your permission first. Then you pick the apps.
       </Text>
       {(refused || request.isError) && <ScreenTimeHelp />}

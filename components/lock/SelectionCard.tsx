@@ -32,14 +32,14 @@ export function SelectionCard({ draft: { selection, excess, save }, aside, child
               </Text>
             </View>
           ))}
-          <Text variant="small" tone="subtle">
+          <Text variant="small" tone="muted">
             iOS keeps their names private. Only its picker shows which they are.
           </Text>
         </>
       ) : (
-        <Text tone="subtle">No apps picked. Choose the ones that take most of your time.</Text>
+        <Text tone="muted">No apps picked. Choose the ones that take most of your time.</Text>
       )}
-      {excess !== undefined && <Notice tone="danger" title="Too many to block" message={excess} />}
+      {excess !== undefined && <Notice tone="destructive" title="Too many to block" message={excess} />}
       <Failure error={save.error} />
       {children}
     </Card>

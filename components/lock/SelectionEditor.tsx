@@ -49,7 +49,7 @@ export function SelectionEditor({
         />
         {draft.changed && <Button label="Discard changes" variant="ghost" onPress={draft.discard} />}
         {frozen && (
-          <Text variant="small" tone="subtle">
+          <Text variant="small" tone="muted">
             {"You can edit this list once today's mission is done."}
           </Text>
         )}

@@ -16,7 +16,7 @@ export function ShieldFailure({ failure }: Pick<ShieldStatus, 'failure'>) {
   const retry = useRequestScreenTime();
   return (
     failure && (
-      <Notice tone="danger" {...WORDS[failure]}>
+      <Notice tone="destructive" {...WORDS[failure]}>
         <Button label="Try again" variant="outline" busy={retry.isPending} onPress={() => retry.mutate()} />
       </Notice>
     )

@@ -46,7 +46,7 @@ export function AppsStep({ place, draft, busy, error }: Props) {
             selection={draft.selection}
             onPick={draft.pick}
           />
-          <Text variant="small" tone="subtle">
+          <Text variant="small" tone="muted">
             {inherited
               ? "These are already blocked on this phone. You can edit the list once today's mission is done."
               : "They lock as soon as you finish here. After that you can edit the list once the day's mission is done."}

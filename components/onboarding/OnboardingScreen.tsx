@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import { TailoringFields } from '@/components/profile/TailoringFields';
+import { ProgramSettingsFields } from '@/components/profile/ProgramSettingsFields';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useSelectionDraft } from '@/lib/hooks/use-selection-draft';
 import { useShieldStatus } from '@/lib/hooks/use-shield';
-import { useTailoringForm } from '@/lib/hooks/use-tailoring-form';
+import { useProgramSettingsForm } from '@/lib/hooks/use-program-settings-form';
 import { useBegin } from '@/lib/hooks/use-today';
 
 import { AppsStep } from './AppsStep';
@@ -18,7 +18,7 @@ const STEPS = ['about', 'camera', 'screenTime', 'apps'] as const;
 
 /** Nothing is saved before the last step, and the answers live here, so going back keeps them. */
 export function OnboardingScreen() {
-  const form = useTailoringForm();
+  const form = useProgramSettingsForm();
   const draft = useSelectionDraft();
   const begin = useBegin();
   const permission = useShieldStatus()?.permission;
@@ -40,9 +40,9 @@ export function OnboardingScreen() {
     onBack: index === 0 ? undefined : () => setIndex(index - 1),
     onNext: () => setIndex(index + 1),
   };
-  const finish = form.handleSubmit((tailoring) => {
-    if (permission === 'granted') draft.save.mutate(undefined, { onSuccess: () => begin.mutate(tailoring) });
-    else begin.mutate(tailoring);
+  const finish = form.handleSubmit((settings) => {
+    if (permission === 'granted') draft.save.mutate(undefined, { onSuccess: () => begin.mutate(settings) });
+    else begin.mutate(settings);
   });
 
   switch (steps[index]) {
@@ -53,8 +53,8 @@ export function OnboardingScreen() {
           title="About you"
           footer={<Button label="Continue" onPress={form.handleSubmit(place.onNext)} />}
         >
-          <Text tone="subtle">These set your first targets. You can change them later.</Text>
-          <TailoringFields form={form} />
+          <Text tone="muted">These set your first targets. You can change them later.</Text>
+          <ProgramSettingsFields form={form} />
         </Step>
       );
     case 'camera':

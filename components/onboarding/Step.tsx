@@ -21,7 +21,7 @@ interface Props {
 
 export function Step({ place: { number, count, onBack }, title, footer, children }: Props) {
   const counter = (
-    <Text variant="small" tone="subtle">
+    <Text variant="small" tone="muted">
       Step {number} of {count}
     </Text>
   );

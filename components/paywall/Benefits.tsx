@@ -32,7 +32,7 @@ export function Benefits() {
           </View>
           <View className="flex-1">
             <Text variant="label">{label}</Text>
-            <Text variant="small" tone="subtle">
+            <Text variant="small" tone="muted">
               {detail}
             </Text>
           </View>

@@ -19,14 +19,14 @@ export function OfferCard() {
           <Text className="text-center text-2xl font-bold">
             {offer.period ? `${offer.price} a ${offer.period}` : offer.price}
           </Text>
-          <Text variant="small" tone="subtle" className="text-center">
+          <Text variant="small" tone="muted" className="text-center">
             {offer.terms}
           </Text>
           <Failure error={buy.error} />
           <Button label="Buy" busy={buy.isPending} onPress={() => buy.mutate()} />
         </>
       ) : error ? (
-        <Notice tone="danger" title="The price could not be loaded" message={error.message}>
+        <Notice tone="destructive" title="The price could not be loaded" message={error.message}>
           <Button label="Try again" variant="outline" onPress={() => void refetch()} />
         </Notice>
       ) : (

@@ -8,7 +8,9 @@ export function RestoreButton({ disabled }: { disabled?: boolean }) {
   const restore = useRestorePro();
   return (
     <>
-      {restore.error && <Notice tone="danger" title="Could not restore" message={restore.error.message} />}
+      {restore.error && (
+        <Notice tone="destructive" title="Could not restore" message={restore.error.message} />
+      )}
       {restore.data === true && isPro && <Notice tone="success" message="Pro is restored." />}
       {restore.data === false && !isPro && <Notice message="No earlier purchase was found." />}
       <Button

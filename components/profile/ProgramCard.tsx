@@ -4,23 +4,23 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Failure, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { asTyped, useTailoringForm } from '@/lib/hooks/use-tailoring-form';
+import { asTyped, useProgramSettingsForm } from '@/lib/hooks/use-program-settings-form';
 import { useEditProfile, useToday } from '@/lib/hooks/use-today';
-import { tailoringSchema } from '@/types/records';
+import { programSettingsSchema } from '@/types/records';
 
-import { TailoringFields } from './TailoringFields';
+import { ProgramSettingsFields } from './ProgramSettingsFields';
 
-const FIELDS = tailoringSchema.keyof().options;
+const FIELDS = programSettingsSchema.keyof().options;
 
 export function ProgramCard() {
-  const { profile, tally } = useToday();
-  const form = useTailoringForm(profile);
+  const { profile, stats } = useToday();
+  const form = useProgramSettingsForm(profile);
   const edit = useEditProfile();
   const { isDirty } = form.formState;
-  const changesTomorrow = FIELDS.some((field) => profile[field] !== tally.profile[field]);
+  const changesTomorrow = FIELDS.some((field) => profile[field] !== stats.profile[field]);
 
-  const submit = form.handleSubmit((tailoring) =>
-    edit.mutate(tailoring, { onSuccess: () => form.reset(asTyped(tailoring), { keepDirtyValues: false }) }),
+  const submit = form.handleSubmit((settings) =>
+    edit.mutate(settings, { onSuccess: () => form.reset(asTyped(settings), { keepDirtyValues: false }) }),
   );
   function save() {
     // A wrong age is scrolled into view by taking the focus, which it can do only after giving it up.
@@ -30,10 +30,10 @@ export function ProgramCard() {
 
   return (
     <Card title="Your program" className="gap-4">
-      <Text variant="small" tone="subtle" className="-mt-2">
+      <Text variant="small" tone="muted" className="-mt-2">
         Changes apply from tomorrow.
       </Text>
-      <TailoringFields form={form} />
+      <ProgramSettingsFields form={form} />
       <Failure error={edit.error} />
       {!isDirty && changesTomorrow && (
         <Notice

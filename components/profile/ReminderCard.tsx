@@ -31,7 +31,7 @@ export function ReminderCard() {
   const submit = form.handleSubmit(({ time }) => save(time));
 
   return (
-    <Card title="Daily reminder" aside={saved === null && <Tag label="Off" tone="subtle" />}>
+    <Card title="Daily reminder" aside={saved === null && <Tag label="Off" tone="muted" />}>
       <Controller
         control={form.control}
         name="time"

@@ -8,7 +8,7 @@ export function ReminderStatus({ time, onAllow }: { time: string; onAllow: () =>
   const { data: permission, error, refetch } = useReminderSchedule();
   if (error) {
     return (
-      <Notice tone="danger" message="The time is saved, but the reminder could not be scheduled.">
+      <Notice tone="destructive" message="The time is saved, but the reminder could not be scheduled.">
         <Button label="Try again" variant="outline" onPress={() => void refetch()} />
       </Notice>
     );

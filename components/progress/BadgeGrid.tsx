@@ -2,7 +2,7 @@ import { Fragment, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { BadgeMedal } from '@/components/ladder/BadgeMedal';
-import { dayText } from '@/components/ladder/wording';
+import { formatDay } from '@/lib/utils/format';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Tag } from '@/components/ui/Tag';
@@ -23,7 +23,7 @@ const twoLines = (name: string): string => name.replace(/ (?=\S+$)/, '\n');
 
 function BadgeDetail({ badge, today }: { badge: Badge; today: Today }) {
   const award = awardOf(today, badge);
-  const value = Math.min(badge.measure(today.tally), badge.goal);
+  const value = Math.min(badge.measure(today.stats), badge.goal);
   return (
     <View className="gap-2 rounded-lg border border-border p-3">
       <Text variant="small" className="font-medium">
@@ -31,9 +31,9 @@ function BadgeDetail({ badge, today }: { badge: Badge; today: Today }) {
       </Text>
       {!award && <ProgressBar label={badge.name} value={value} max={badge.goal} />}
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="small" tone="subtle" className="shrink">
+        <Text variant="small" tone="muted" className="shrink">
           {award
-            ? `Earned on ${dayText(award.awardedOn, today.tally.date)}`
+            ? `Earned on ${formatDay(award.awardedOn, today.stats.date)}`
             : `${Math.floor((100 * value) / badge.goal)}% of the way`}
         </Text>
         {badge.proOnly && <Tag label="Pro" />}
@@ -49,7 +49,7 @@ export function BadgeGrid({ today }: { today: Today }) {
     <Card
       title="Badges"
       aside={
-        <Text variant="small" tone="subtle">
+        <Text variant="small" tone="muted">
           {BADGES.filter((badge) => awardOf(today, badge)).length} of {BADGES.length}
         </Text>
       }
@@ -72,7 +72,7 @@ export function BadgeGrid({ today }: { today: Today }) {
                   )}
                 >
                   <BadgeMedal badgeId={badge.id} earned={earned} />
-                  <Text variant="caption" tone={earned ? 'plain' : 'subtle'} className="px-0.5 text-center">
+                  <Text variant="caption" tone={earned ? 'plain' : 'muted'} className="px-0.5 text-center">
                     {twoLines(badge.name)}
                   </Text>
                   {badge.proOnly && (

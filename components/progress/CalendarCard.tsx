@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { counted, dateText } from '@/components/ladder/wording';
+import { formatDate, pluralize } from '@/lib/utils/format';
 import { Card } from '@/components/ui/Card';
 import { Failure } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useMonth } from '@/lib/hooks/use-history';
-import type { Tally } from '@/lib/rules/tally';
+import type { Stats } from '@/lib/rules/stats';
 import { classes } from '@/lib/theme/classes';
 import type { IsoDate, MissionStatus } from '@/types/records';
 
@@ -17,13 +17,13 @@ const OPEN = { name: 'Not done yet', box: 'border-2 border-accent', text: 'text-
 
 /** Each differs in shape as well as in colour. */
 const LOOKS: Record<MissionStatus, typeof OPEN> = {
-  completed: { name: 'Done', box: 'bg-primary', text: 'text-white' },
+  completed: { name: 'Done', box: 'bg-primary', text: 'text-primary-foreground' },
   joker: {
     name: 'Joker',
     box: 'rounded-[4px] border border-warning bg-warning-soft',
     text: 'text-warning-ink',
   },
-  missed: { name: 'Missed', box: 'border border-dashed border-outline', text: 'text-subtle' },
+  missed: { name: 'Missed', box: 'border border-dashed border-outline', text: 'text-muted-foreground' },
   pending: OPEN,
   in_progress: OPEN,
 };
@@ -38,7 +38,7 @@ function Day({ date, status }: { date: IsoDate; status?: MissionStatus }) {
       {...(look && {
         accessible: true,
         role: 'img',
-        'aria-label': `${dateText(date, 'd MMMM')}: ${look.name}`,
+        'aria-label': `${formatDate(date, 'd MMMM')}: ${look.name}`,
       })}
       className={classes(
         'aspect-square w-[88%] max-w-[36px] items-center justify-center rounded-full',
@@ -47,7 +47,7 @@ function Day({ date, status }: { date: IsoDate; status?: MissionStatus }) {
     >
       <Text
         maxFontSizeMultiplier={1.3}
-        className={classes(GRID_TEXT, look?.text ?? 'font-normal text-subtle')}
+        className={classes(GRID_TEXT, look?.text ?? 'font-normal text-muted-foreground')}
       >
         {Number(date.slice(8))}
       </Text>
@@ -55,33 +55,33 @@ function Day({ date, status }: { date: IsoDate; status?: MissionStatus }) {
   );
 }
 
-export function CalendarCard({ tally }: { tally: Tally }) {
+export function CalendarCard({ stats }: { stats: Stats }) {
   const [back, setBack] = useState(0);
-  const month = monthBefore(tally.date, back);
+  const month = monthBefore(stats.date, back);
   const { data: statuses, error } = useMonth(month);
   return (
     <Card
       title="Calendar"
       aside={
-        tally.bestStreak > 0 && (
-          <Text variant="small" tone="subtle">
-            Best streak: {counted(tally.bestStreak, 'day')}
+        stats.bestStreak > 0 && (
+          <Text variant="small" tone="muted">
+            Best streak: {pluralize(stats.bestStreak, 'day')}
           </Text>
         )
       }
     >
       <Pager
         unit="month"
-        label={dateText(`${month}-01`, 'MMMM yyyy')}
+        label={formatDate(`${month}-01`, 'MMMM yyyy')}
         back={back}
-        atStart={tally.startedOn >= `${month}-01`}
+        atStart={stats.startedOn >= `${month}-01`}
         onChange={setBack}
       />
       <Failure error={error} />
       <View className="gap-[6px]">
         <View aria-hidden className="flex-row">
           {[...'MTWTFSS'].map((initial, day) => (
-            <Text key={day} maxFontSizeMultiplier={1.3} tone="subtle" className={`flex-1 ${GRID_TEXT}`}>
+            <Text key={day} maxFontSizeMultiplier={1.3} tone="muted" className={`flex-1 ${GRID_TEXT}`}>
               {initial}
             </Text>
           ))}
@@ -100,7 +100,7 @@ export function CalendarCard({ tally }: { tally: Tally }) {
         {[LOOKS.completed, LOOKS.joker, LOOKS.missed].map(({ name, box }) => (
           <View key={name} className="flex-row items-center gap-1.5">
             <View className={classes('h-3.5 w-3.5 rounded-full', box)} />
-            <Text variant="caption" tone="subtle">
+            <Text variant="caption" tone="muted">
               {name}
             </Text>
           </View>

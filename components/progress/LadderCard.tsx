@@ -10,15 +10,15 @@ import type { IsoDate } from '@/types/records';
 
 import { RankRow } from './RankRow';
 
-function footnote({ tally, progress }: Today, dates: (IsoDate | null)[]): string {
+function footnote({ stats, progress }: Today, dates: (IsoDate | null)[]): string {
   if (progress.rankIndex === RANKS.length - 1) return 'You hold every rank, and your XP keeps counting.';
-  if (tally.recent.length === 0) return 'Dates assume a mission a day, until you have a pace of your own.';
+  if (stats.recent.length === 0) return 'Dates assume a mission a day, until you have a pace of your own.';
   const pace = 'Dates follow your own pace over the last four weeks';
   return dates.includes(null) ? `${pace}, up to two years ahead.` : `${pace}.`;
 }
 
 export function LadderCard({ today }: { today: Today }) {
-  const { tally } = today;
+  const { stats } = today;
   const dates = useRankDates(today);
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   return (
@@ -28,14 +28,14 @@ export function LadderCard({ today }: { today: Today }) {
           <RankRow
             key={rank.name}
             rank={rank}
-            tally={tally}
+            stats={stats}
             date={dates[index] ?? null}
             open={index === openIndex}
             onToggle={() => setOpenIndex(index === openIndex ? null : index)}
           />
         ))}
       </View>
-      <Text variant="small" tone="subtle">
+      <Text variant="small" tone="muted">
         Diamonds are the marks inside a rank. {footnote(today, dates)}
       </Text>
     </Card>

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 
-import { dateText, entryName, partName, xpText } from '@/components/ladder/wording';
+import { formatDate, formatXp } from '@/lib/utils/format';
+import { entryName, partName } from '@/components/ladder/wording';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -19,16 +20,16 @@ function EntryRow({ entry }: { entry: LedgerEntry }) {
         <Text variant="label" className="shrink">
           {entryName(entry)}
         </Text>
-        <Text variant="small" tone="subtle">
-          {dateText(entry.date, 'EEE d MMM yyyy')}
+        <Text variant="small" tone="muted">
+          {formatDate(entry.date, 'EEE d MMM yyyy')}
         </Text>
         <Text tone="accent" className="ml-auto font-semibold tabular-nums">
-          +{xpText(entry.amount)}
+          +{formatXp(entry.amount)}
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-x-3">
         {entry.parts.map((part, i) => (
-          <Text key={i} variant="caption" tone="subtle" className="shrink">
+          <Text key={i} variant="caption" tone="muted" className="shrink">
             {partName(part)} +{part.xp}
           </Text>
         ))}
@@ -45,10 +46,10 @@ export function LedgerScreen() {
       back
       scroll={false}
       title="XP ledger"
-      aside={<Text className="font-semibold tabular-nums">{xpText(totalXp)}</Text>}
+      aside={<Text className="font-semibold tabular-nums">{formatXp(totalXp)}</Text>}
       footer={
         error && (
-          <Notice tone="danger" message={error.message}>
+          <Notice tone="destructive" message={error.message}>
             <Button label="Try again" variant="outline" onPress={() => void refetch()} />
           </Notice>
         )

@@ -8,7 +8,7 @@ export function NoHistory() {
       <Text variant="label" className="text-center">
         Your first mission is waiting
       </Text>
-      <Text variant="small" tone="subtle" className="text-center">
+      <Text variant="small" tone="muted" className="text-center">
         Complete it from Home, and your climb starts here.
       </Text>
     </View>

@@ -15,11 +15,11 @@ import { XpCard } from './XpCard';
 const Cards = memo(function Cards({ today }: { today: Today }) {
   return (
     <>
-      {today.tally.totalXp === 0 && <NoHistory />}
+      {today.stats.totalXp === 0 && <NoHistory />}
       <LadderCard today={today} />
-      {today.tally.totalXp > 0 && <XpCard tally={today.tally} />}
-      <CalendarCard tally={today.tally} />
-      <WeeklyRepsCard tally={today.tally} />
+      {today.stats.totalXp > 0 && <XpCard stats={today.stats} />}
+      <CalendarCard stats={today.stats} />
+      <WeeklyRepsCard stats={today.stats} />
       <BadgeGrid today={today} />
     </>
   );

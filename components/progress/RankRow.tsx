@@ -3,23 +3,24 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { Pressable, View } from 'react-native';
 
 import { Insignia } from '@/components/ladder/insignia/Insignia';
-import { counted, dayText, effortTo, figure, xpText } from '@/components/ladder/wording';
+import { formatDay, formatNumber, formatXp, pluralize } from '@/lib/utils/format';
+import { effortTo } from '@/components/ladder/wording';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { rankIndexOf, RANKS, rungOf, type Rank } from '@/lib/rules/ranks';
-import type { Tally } from '@/lib/rules/tally';
+import { rankIndexOf, RANKS, rankSpanOf, type Rank } from '@/lib/rules/ranks';
+import type { Stats } from '@/lib/rules/stats';
 import { classes } from '@/lib/theme/classes';
 import type { IsoDate } from '@/types/records';
 
 /** The marks inside a rank, filled as they are passed. */
 function Marks({ rank, totalXp }: { rank: Rank; totalXp: number }) {
-  const { next, marksXp } = rungOf(rank.xp);
+  const { next, marksXp } = rankSpanOf(rank.xp);
   if (!next || marksXp.length === 0) return null;
   const passed = marksXp.filter((xp) => xp <= totalXp).length;
   return (
     <View
       role="img"
-      aria-label={`${passed} of ${counted(marksXp.length, 'mark')}`}
+      aria-label={`${passed} of ${pluralize(marksXp.length, 'mark')}`}
       className="flex-row gap-[6px]"
     >
       {marksXp.map((xp, i) => (
@@ -35,7 +36,7 @@ function Marks({ rank, totalXp }: { rank: Rank; totalXp: number }) {
 function Fact({ name, value }: { name: string; value: string }) {
   return (
     <View accessible className="shrink">
-      <Text variant="caption" tone="subtle">
+      <Text variant="caption" tone="muted">
         {name}
       </Text>
       <Text className="font-semibold tabular-nums">{value}</Text>
@@ -44,21 +45,21 @@ function Fact({ name, value }: { name: string; value: string }) {
 }
 
 /** When a rank was reached and what it took, since sign-up and since the rank before. */
-function Story({ tally, rankIndex }: { tally: Tally; rankIndex: number }) {
-  const effort = effortTo(tally, rankIndex);
-  const before = effortTo(tally, rankIndex - 1);
+function Story({ stats, rankIndex }: { stats: Stats; rankIndex: number }) {
+  const effort = effortTo(stats, rankIndex);
+  const before = effortTo(stats, rankIndex - 1);
   if (!effort) return null;
   return (
     <View className="gap-1 pb-3 pl-[60px] pr-[8px]">
       <View className="flex-row flex-wrap gap-x-5 gap-y-1">
-        <Fact name={before ? 'Reached' : 'Joined'} value={dayText(effort.date, tally.date)} />
-        {before && <Fact name="Days" value={figure(effort.days)} />}
-        {before && <Fact name="Reps" value={figure(effort.reps)} />}
+        <Fact name={before ? 'Reached' : 'Joined'} value={formatDay(effort.date, stats.date)} />
+        {before && <Fact name="Days" value={formatNumber(effort.days)} />}
+        {before && <Fact name="Reps" value={formatNumber(effort.reps)} />}
       </View>
       {before && rankIndex > 1 && (
-        <Text variant="small" tone="subtle">
-          {counted(effort.days - before.days, 'day')} and {counted(effort.reps - before.reps, 'rep')} of them
-          as {RANKS[rankIndex - 1]?.name}
+        <Text variant="small" tone="muted">
+          {pluralize(effort.days - before.days, 'day')} and {pluralize(effort.reps - before.reps, 'rep')} of
+          them as {RANKS[rankIndex - 1]?.name}
         </Text>
       )}
     </View>
@@ -67,7 +68,7 @@ function Story({ tally, rankIndex }: { tally: Tally; rankIndex: number }) {
 
 interface Props {
   rank: Rank;
-  tally: Tally;
+  stats: Stats;
   /** When it was reached, or is expected. Null when it is out of sight at the member's pace. */
   date: IsoDate | null;
   open: boolean;
@@ -76,12 +77,13 @@ interface Props {
 
 const ROW = 'min-h-[56px] flex-row flex-wrap items-center gap-x-[12px] p-[8px]';
 
-export function RankRow({ rank, tally, date, open, onToggle }: Props) {
-  const { totalXp } = tally;
+export function RankRow({ rank, stats, date, open, onToggle }: Props) {
+  const { totalXp } = stats;
   const rankIndex = rankIndexOf(rank.xp);
   const reached = rank.xp <= totalXp;
   const current = rankIndex === rankIndexOf(totalXp);
-  const expected = date === tally.date ? 'within reach today' : date && `around ${dayText(date, tally.date)}`;
+  const expected =
+    date === stats.date ? 'within reach today' : date && `around ${formatDay(date, stats.date)}`;
 
   const summary = (
     <>
@@ -94,13 +96,13 @@ export function RankRow({ rank, tally, date, open, onToggle }: Props) {
             </Text>
             <Marks rank={rank} totalXp={totalXp} />
           </View>
-          <Text variant="small" tone="subtle">
+          <Text variant="small" tone="muted">
             {reached
-              ? `${current ? 'Your rank, from ' : ''}${xpText(rank.xp)}`
-              : `${xpText(rank.xp - totalXp)} to go${expected ? `, ${expected}` : ''}`}
+              ? `${current ? 'Your rank, from ' : ''}${formatXp(rank.xp)}`
+              : `${formatXp(rank.xp - totalXp)} to go${expected ? `, ${expected}` : ''}`}
           </Text>
         </View>
-        {reached && <Icon of={open ? ChevronUp : ChevronDown} color="subtle" />}
+        {reached && <Icon of={open ? ChevronUp : ChevronDown} color="muted-foreground" />}
       </View>
     </>
   );
@@ -117,7 +119,7 @@ export function RankRow({ rank, tally, date, open, onToggle }: Props) {
       <Pressable role="button" aria-expanded={open} onPress={onToggle} className={`${ROW} active:opacity-60`}>
         {summary}
       </Pressable>
-      {open && <Story tally={tally} rankIndex={rankIndex} />}
+      {open && <Story stats={stats} rankIndex={rankIndex} />}
     </View>
   );
 }

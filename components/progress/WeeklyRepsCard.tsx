@@ -2,38 +2,38 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { dayText, figure } from '@/components/ladder/wording';
+import { formatDay, formatNumber } from '@/lib/utils/format';
 import { Card } from '@/components/ui/Card';
 import { Failure } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useWeekTotals } from '@/lib/hooks/use-history';
 import { mondayOf, shiftDate } from '@/lib/rules/dates';
 import { EXERCISES, unitOf } from '@/lib/rules/exercises';
-import type { Tally } from '@/lib/rules/tally';
+import type { Stats } from '@/lib/rules/stats';
 import { usePalette } from '@/lib/theme/use-palette';
 
 import { Pager } from './Pager';
 
 const BAR_PX = 14;
 
-export function WeeklyRepsCard({ tally }: { tally: Tally }) {
+export function WeeklyRepsCard({ stats }: { stats: Stats }) {
   const { accent } = usePalette();
   const [back, setBack] = useState(0);
-  const monday = shiftDate(mondayOf(tally.date), -7 * back);
+  const monday = shiftDate(mondayOf(stats.date), -7 * back);
   const { data: totals, error } = useWeekTotals(monday);
   const most = totals?.[0]?.count ?? 1;
   return (
     <Card title="Weekly reps">
       <Pager
         unit="week"
-        label={['This week', 'Last week'][back] ?? `Week of ${dayText(monday, tally.date)}`}
+        label={['This week', 'Last week'][back] ?? `Week of ${formatDay(monday, stats.date)}`}
         back={back}
-        atStart={tally.startedOn >= monday}
+        atStart={stats.startedOn >= monday}
         onChange={setBack}
       />
       <Failure error={error} />
       {totals?.length === 0 && (
-        <Text variant="small" tone="subtle" className="py-2 text-center">
+        <Text variant="small" tone="muted" className="py-2 text-center">
           {back === 0 ? 'Your missions and extra sessions will show here.' : 'No exercise that week.'}
         </Text>
       )}
@@ -43,8 +43,8 @@ export function WeeklyRepsCard({ tally }: { tally: Tally }) {
             <Text variant="small" className="shrink font-medium">
               {EXERCISES[exerciseId].name}
             </Text>
-            <Text variant="small" tone="subtle" className="tabular-nums">
-              {figure(count)} {unitOf(exerciseId, count)}
+            <Text variant="small" tone="muted" className="tabular-nums">
+              {formatNumber(count)} {unitOf(exerciseId, count)}
             </Text>
           </View>
           <Svg aria-hidden width="100%" height={BAR_PX}>

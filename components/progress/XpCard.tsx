@@ -5,16 +5,16 @@ import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Failure } from '@/components/ui/Notice';
 import { useXpCurve } from '@/lib/hooks/use-history';
-import type { Tally } from '@/lib/rules/tally';
+import type { Stats } from '@/lib/rules/stats';
 
 import { XpChart } from './XpChart';
 
-export function XpCard({ tally }: { tally: Tally }) {
-  const { data: points = [], error } = useXpCurve(tally);
+export function XpCard({ stats }: { stats: Stats }) {
+  const { data: points = [], error } = useXpCurve(stats);
   return (
     <Card title="XP over time">
       <Failure error={error} />
-      <XpChart points={points} tally={tally} />
+      <XpChart points={points} stats={stats} />
       <LinkRow
         icon={ReceiptText}
         label="XP ledger"

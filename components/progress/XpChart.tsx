@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
-import { dayText, xpText } from '@/components/ladder/wording';
+import { formatDay, formatXp } from '@/lib/utils/format';
 import { Text } from '@/components/ui/Text';
 import type { XpPoint } from '@/lib/hooks/use-history';
 import { daysBetween } from '@/lib/rules/dates';
-import type { Tally } from '@/lib/rules/tally';
+import type { Stats } from '@/lib/rules/stats';
 import { usePalette } from '@/lib/theme/use-palette';
 
 import { chartLines } from './chart-scale';
@@ -16,8 +16,8 @@ const LABEL_PX = 16;
 const LABELS_WIDTH_PX = 76;
 const MARGIN_PX = 8;
 
-export function XpChart({ points, tally }: { points: XpPoint[]; tally: Tally }) {
-  const { startedOn, date: today, totalXp } = tally;
+export function XpChart({ points, stats }: { points: XpPoint[]; stats: Stats }) {
+  const { startedOn, date: today, totalXp } = stats;
   const palette = usePalette();
   const [widthPx, setWidthPx] = useState(0);
 
@@ -33,7 +33,7 @@ export function XpChart({ points, tally }: { points: XpPoint[]; tally: Tally }) 
     <View
       accessible
       role="img"
-      aria-label={`Chart: ${xpText(totalXp)} earned since ${dayText(startedOn, today)}`}
+      aria-label={`Chart: ${formatXp(totalXp)} earned since ${formatDay(startedOn, today)}`}
       onLayout={({ nativeEvent }) => setWidthPx(nativeEvent.layout.width)}
     >
       <Svg width="100%" height={PLOT_PX + 2 * MARGIN_PX}>
@@ -68,7 +68,7 @@ export function XpChart({ points, tally }: { points: XpPoint[]; tally: Tally }) 
         <Text
           key={name}
           allowFontScaling={false}
-          tone="subtle"
+          tone="muted"
           className="absolute right-0 text-[12px] leading-[16px]"
           style={{ top: yOf(xp) - LABEL_PX / 2, width: LABELS_WIDTH_PX }}
         >
@@ -76,10 +76,10 @@ export function XpChart({ points, tally }: { points: XpPoint[]; tally: Tally }) 
         </Text>
       ))}
       <View className="flex-row flex-wrap justify-between gap-x-2" style={{ marginRight: LABELS_WIDTH_PX }}>
-        <Text variant="caption" tone="subtle">
-          {dayText(startedOn, today)}
+        <Text variant="caption" tone="muted">
+          {formatDay(startedOn, today)}
         </Text>
-        <Text variant="caption" tone="subtle">
+        <Text variant="caption" tone="muted">
           Today
         </Text>
       </View>

@@ -1,5 +1,5 @@
-import { figure } from '@/components/ladder/wording';
-import { RANKS, rungOf } from '@/lib/rules/ranks';
+import { formatNumber } from '@/lib/utils/format';
+import { RANKS, rankSpanOf } from '@/lib/rules/ranks';
 
 export interface ChartLine {
   name: string;
@@ -7,13 +7,13 @@ export interface ChartLine {
 }
 
 /**
- * The lines that fit, highest first. The top one ends the present rung, so the next goal is always in the
+ * The lines that fit, highest first. The top one ends the present span, so the next goal is always in the
  * picture. A rank that would crowd the line above it, or the baseline, is left out.
  */
 export function chartLines(totalXp: number, heightPx: number, gapPx: number): [ChartLine, ...ChartLine[]] {
-  const { next, toXp } = rungOf(totalXp);
+  const { next, toXp } = rankSpanOf(totalXp);
   const gapXp = (gapPx * toXp) / heightPx;
-  const lines: [ChartLine, ...ChartLine[]] = [next ?? { name: figure(toXp), xp: toXp }];
+  const lines: [ChartLine, ...ChartLine[]] = [next ?? { name: formatNumber(toXp), xp: toXp }];
   let aboveXp = toXp;
   for (const rank of [...RANKS].reverse()) {
     const fits = aboveXp - rank.xp >= gapXp && (rank.xp >= gapXp / 2 || rank === RANKS.at(-1));

@@ -12,7 +12,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   return (
     <Screen title="Something went wrong" footer={<Button label="Back to Home" onPress={retry} />}>
       <Notice
-        tone="danger"
+        tone="destructive"
         message="This screen could not be shown. Your saved progress is safe. If it happens again, close the app and open it again."
       />
     </Screen>

@@ -13,7 +13,7 @@ export function OpenFailure({ error, onRetry }: { error: Error; onRetry: () => v
       footer={!inAnotherTab && <Button label="Try again" onPress={onRetry} />}
     >
       <Notice
-        tone="danger"
+        tone="destructive"
         message={
           inAnotherTab
             ? 'The app is open in another tab. Close that tab, then reload this one.'

@@ -3,7 +3,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { PromotionHost } from '@/components/ladder/PromotionHost';
-import { useServices } from '@/lib/hooks/use-services';
+import { useStartup } from '@/lib/hooks/use-startup';
 import { TodayContext, useTodayQuery } from '@/lib/hooks/use-today';
 import { useSession } from '@/stores/session';
 
@@ -11,7 +11,7 @@ import { OpenFailure } from './OpenFailure';
 
 /** Which screens exist follows from two facts: whether the member is signed in, and onboarded. */
 export function Routes() {
-  useServices();
+  useStartup();
   const status = useSession((session) => session.status);
   const { data: today, error, refetch } = useTodayQuery();
 

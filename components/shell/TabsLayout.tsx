@@ -3,10 +3,10 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column-in
 import House from 'lucide-react-native/icons/house';
 import Trophy from 'lucide-react-native/icons/trophy';
 import User from 'lucide-react-native/icons/user';
-import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { usePalette } from '@/lib/theme/use-palette';
 
 import { ResumeBar } from './ResumeBar';
 
@@ -17,42 +17,40 @@ const TABS = [
   { name: 'profile', title: 'Profile', icon: User },
 ];
 
+const BAR_HEIGHT_PX = 56;
+
 export function TabsLayout() {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
   return (
     <Tabs
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-      tabBar={({ state, navigation, insets }) => {
-        const current = state.routes[state.index]?.name;
-        return (
-          <View className="bg-background" style={{ paddingBottom: insets.bottom }}>
-            {current !== 'index' && <ResumeBar />}
-            <View role="tablist" className="flex-row border-t border-border">
-              {TABS.map(({ name, title, icon }) => (
-                <Pressable
-                  key={name}
-                  role="tab"
-                  aria-selected={name === current}
-                  onPress={() => navigation.navigate(name)}
-                  className="min-h-[56px] flex-1 items-center justify-center gap-0.5 py-1 active:opacity-60"
-                >
-                  <Icon of={icon} size={24} color={name === current ? 'accent' : 'subtle'} />
-                  {/* Tab labels keep their size under large text, as the system's own do. */}
-                  <Text
-                    allowFontScaling={false}
-                    tone={name === current ? 'accent' : 'subtle'}
-                    className="text-[12px] font-medium leading-[16px]"
-                  >
-                    {title}
-                  </Text>
-                </Pressable>
-              ))}
-            </View>
-          </View>
-        );
+      screenOptions={{
+        headerShown: false,
+        freezeOnBlur: true,
+        tabBarInactiveTintColor: palette['muted-foreground'],
+        tabBarStyle: { height: BAR_HEIGHT_PX + insets.bottom },
+        // Tab labels keep their size under large text, as the system's own do.
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
       }}
+      screenLayout={({ route, children }) => (
+        <>
+          {children}
+          {route.name !== 'index' && <ResumeBar />}
+        </>
+      )}
     >
-      {TABS.map(({ name, title }) => (
-        <Tabs.Screen key={name} name={name} options={{ title }} />
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarIcon: ({ focused }) => (
+              <Icon of={icon} size={24} color={focused ? 'accent' : 'muted-foreground'} />
+            ),
+          }}
+        />
       ))}
     </Tabs>
   );

@@ -1,3 +1,4 @@
+import { cva } from 'class-variance-authority';
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
 
@@ -7,16 +8,43 @@ import { usePalette } from '@/lib/theme/use-palette';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const VARIANTS = {
-  primary: { box: 'bg-primary', text: 'text-white', icon: 'white' },
-  outline: { box: 'border border-border bg-card', text: 'text-foreground', icon: 'foreground' },
-  ghost: { box: '', text: 'text-accent-ink', icon: 'accent-ink' },
-  danger: { box: 'bg-danger', text: 'text-white', icon: 'white' },
+const buttonVariants = cva(
+  'min-h-12 flex-row items-center justify-center gap-2 rounded-lg px-4 py-2 active:opacity-70',
+  {
+    variants: {
+      variant: {
+        primary: 'bg-primary',
+        outline: 'border border-border bg-card',
+        ghost: '',
+        destructive: 'bg-destructive',
+      },
+      disabled: { true: 'opacity-50' },
+    },
+  },
+);
+
+const labelVariants = cva('shrink text-center font-semibold', {
+  variants: {
+    variant: {
+      primary: 'text-primary-foreground',
+      outline: 'text-foreground',
+      ghost: 'text-accent-ink',
+      destructive: 'text-destructive-foreground',
+    },
+  },
+});
+
+/** Icons and spinners take no classes. */
+const ICON_COLORS = {
+  primary: 'primary-foreground',
+  outline: 'foreground',
+  ghost: 'accent-ink',
+  destructive: 'destructive-foreground',
 } as const;
 
 interface Props extends Omit<PressableProps, 'children'> {
   label: string;
-  variant?: keyof typeof VARIANTS;
+  variant?: keyof typeof ICON_COLORS;
   icon?: LucideIcon;
   /** Shows a spinner and takes no presses. */
   busy?: boolean;
@@ -31,27 +59,22 @@ export function Button({
   className,
   ...props
 }: Props) {
-  const look = VARIANTS[variant];
+  const iconColor = ICON_COLORS[variant];
   const palette = usePalette();
   return (
     <Pressable
       role="button"
       aria-busy={busy}
       disabled={disabled || busy}
-      className={classes(
-        'min-h-12 flex-row items-center justify-center gap-2 rounded-lg px-4 py-2 active:opacity-70',
-        look.box,
-        disabled && 'opacity-50',
-        className,
-      )}
+      className={classes(buttonVariants({ variant, disabled }), className)}
       {...props}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden color={look.icon === 'white' ? 'white' : palette[look.icon]} />
+        <ActivityIndicator aria-hidden color={palette[iconColor]} />
       ) : (
-        icon && <Icon of={icon} color={look.icon} />
+        icon && <Icon of={icon} color={iconColor} />
       )}
-      <Text className={classes('shrink text-center font-semibold', look.text)}>{label}</Text>
+      <Text className={labelVariants({ variant })}>{label}</Text>
     </Pressable>
   );
 }

@@ -1,9 +1,21 @@
 import * as RadioGroup from '@rn-primitives/radio-group';
+import { cva } from 'class-variance-authority';
 import { View } from 'react-native';
 
-import { classes } from '@/lib/theme/classes';
-
 import { Text } from './Text';
+
+const optionVariants = cva(
+  'min-h-12 flex-row items-center gap-3 rounded-lg border px-3 py-2 active:opacity-70',
+  {
+    variants: { selected: { true: 'border-accent bg-accent-soft', false: 'border-border' } },
+  },
+);
+
+const dotVariants = cva('h-[20px] w-[20px] rounded-full', {
+  variants: {
+    selected: { true: 'border-[6px] border-primary bg-primary-foreground', false: 'border border-outline' },
+  },
+});
 
 interface Props<Value extends string> {
   label: string;
@@ -27,20 +39,12 @@ export function ChoiceField<Value extends string>({ label, options, value, onCha
             key={option}
             value={option}
             aria-label={options[option].label}
-            className={classes(
-              'min-h-12 flex-row items-center gap-3 rounded-lg border px-3 py-2 active:opacity-70',
-              option === value ? 'border-accent bg-accent-soft' : 'border-border',
-            )}
+            className={optionVariants({ selected: option === value })}
           >
-            <View
-              className={classes(
-                'h-[20px] w-[20px] rounded-full',
-                option === value ? 'border-[6px] border-primary bg-white' : 'border border-outline',
-              )}
-            />
+            <View className={dotVariants({ selected: option === value })} />
             <View className="flex-1">
               <Text variant="label">{options[option].label}</Text>
-              <Text variant="small" tone="subtle">
+              <Text variant="small" tone="muted">
                 {options[option].detail}
               </Text>
             </View>

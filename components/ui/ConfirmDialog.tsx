@@ -35,13 +35,13 @@ export function ConfirmDialog({
           <AlertDialog.Content className="max-h-[85vh] w-[90vw] max-w-md rounded-xl border border-border bg-card">
             <ScrollView contentContainerClassName="gap-3 p-5">
               <AlertDialog.Title className="text-lg font-semibold text-foreground">{title}</AlertDialog.Title>
-              <AlertDialog.Description className="mb-1 text-base text-subtle">
+              <AlertDialog.Description className="mb-1 text-base text-muted-foreground">
                 {message}
               </AlertDialog.Description>
               <Failure error={error} />
               <Button
                 label={confirmLabel}
-                variant={destructive ? 'danger' : 'primary'}
+                variant={destructive ? 'destructive' : 'primary'}
                 busy={busy}
                 onPress={onConfirm}
               />

@@ -27,14 +27,14 @@ export function LinkRow({ icon, label, detail, aside, onPress }: Props) {
         <View className="shrink">
           <Text variant="label">{label}</Text>
           {detail !== undefined && (
-            <Text variant="small" tone="subtle">
+            <Text variant="small" tone="muted">
               {detail}
             </Text>
           )}
         </View>
         {aside}
       </View>
-      <Icon of={ChevronRight} color="subtle" />
+      <Icon of={ChevronRight} color="muted-foreground" />
     </Pressable>
   );
 }

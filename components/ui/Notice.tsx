@@ -1,3 +1,4 @@
+import { cva } from 'class-variance-authority';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
@@ -8,15 +9,21 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const TONES = {
-  accent: { box: 'bg-accent-soft', icon: Info },
-  success: { box: 'bg-success-soft', icon: CircleCheck },
-  warning: { box: 'bg-warning-soft', icon: TriangleAlert },
-  danger: { box: 'border border-danger bg-danger-soft', icon: CircleAlert },
-} as const;
+const noticeVariants = cva('gap-3 rounded-xl p-3', {
+  variants: {
+    tone: {
+      accent: 'bg-accent-soft',
+      success: 'bg-success-soft',
+      warning: 'bg-warning-soft',
+      destructive: 'border border-destructive bg-destructive-soft',
+    },
+  },
+});
+
+const ICONS = { accent: Info, success: CircleCheck, warning: TriangleAlert, destructive: CircleAlert };
 
 interface Props {
-  tone?: keyof typeof TONES;
+  tone?: keyof typeof ICONS;
   title?: string;
   message: string;
   /** The way out: usually one button. */
@@ -25,9 +32,9 @@ interface Props {
 
 export function Notice({ tone = 'accent', title, message, children }: Props) {
   return (
-    <View role={tone === 'danger' ? 'alert' : 'status'} className={`gap-3 rounded-xl p-3 ${TONES[tone].box}`}>
+    <View role={tone === 'destructive' ? 'alert' : 'status'} className={noticeVariants({ tone })}>
       <View className="flex-row gap-3">
-        <Icon of={TONES[tone].icon} color={`${tone}-ink`} />
+        <Icon of={ICONS[tone]} color={`${tone}-ink`} />
         <View className="flex-1 gap-0.5">
           {title !== undefined && (
             <Text variant="small" tone={tone} className="font-semibold">
@@ -44,5 +51,5 @@ export function Notice({ tone = 'accent', title, message, children }: Props) {
 
 /** Shows why an action failed, and nothing while it has not. */
 export function Failure({ error }: { error: Error | null | undefined }) {
-  return error ? <Notice tone="danger" message={error.message} /> : null;
+  return error ? <Notice tone="destructive" message={error.message} /> : null;
 }

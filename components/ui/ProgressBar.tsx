@@ -1,6 +1,10 @@
+import { cva } from 'class-variance-authority';
 import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { classes } from '@/lib/theme/classes';
+const fillVariants = cva('h-full rounded-full', {
+  variants: { isFull: { true: 'bg-success', false: 'bg-accent' } },
+});
 
 interface Props {
   label: string;
@@ -8,9 +12,11 @@ interface Props {
   max: number;
 }
 
-/** Turns green when full. */
+/** Glides to each new value, unless the member asks for reduced motion, and turns green when full. */
 export function ProgressBar({ label, value, max }: Props) {
   const now = Math.min(value, max);
+  const percent = (100 * now) / max;
+  const width = useAnimatedStyle(() => ({ height: '100%', width: withTiming(`${percent}%`) }), [percent]);
   return (
     <View
       accessible
@@ -21,10 +27,9 @@ export function ProgressBar({ label, value, max }: Props) {
       aria-valuenow={now}
       className="h-2 overflow-hidden rounded-full bg-muted"
     >
-      <View
-        className={classes('h-full rounded-full', now === max ? 'bg-success' : 'bg-accent')}
-        style={{ width: `${(100 * now) / max}%` }}
-      />
+      <Animated.View style={width}>
+        <View className={fillVariants({ isFull: now === max })} />
+      </Animated.View>
     </View>
   );
 }

@@ -1,17 +1,22 @@
+import { cva, type VariantProps } from 'class-variance-authority';
 import { View } from 'react-native';
 
 import { Text } from './Text';
 
-const GROUNDS = {
-  accent: 'bg-accent-soft',
-  success: 'bg-success-soft',
-  warning: 'bg-warning-soft',
-  subtle: 'bg-muted',
-} as const;
+const tagVariants = cva('rounded-full px-2.5 py-1', {
+  variants: {
+    tone: {
+      accent: 'bg-accent-soft',
+      success: 'bg-success-soft',
+      warning: 'bg-warning-soft',
+      muted: 'bg-muted',
+    },
+  },
+});
 
-export function Tag({ label, tone = 'accent' }: { label: string; tone?: keyof typeof GROUNDS }) {
+export function Tag({ label, tone = 'accent' }: { label: string } & VariantProps<typeof tagVariants>) {
   return (
-    <View className={`rounded-full px-2.5 py-1 ${GROUNDS[tone]}`}>
+    <View className={tagVariants({ tone })}>
       <Text variant="caption" tone={tone} className="font-semibold">
         {label}
       </Text>

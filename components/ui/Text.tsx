@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps } from 'react-native';
 
 import { classes } from '@/lib/theme/classes';
 
-const look = cva('', {
+const textVariants = cva('', {
   variants: {
     variant: {
       display: 'text-4xl font-bold tabular-nums tracking-tight',
@@ -16,11 +16,11 @@ const look = cva('', {
     },
     tone: {
       plain: 'text-foreground',
-      subtle: 'text-subtle',
+      muted: 'text-muted-foreground',
       accent: 'text-accent-ink',
       success: 'text-success-ink',
       warning: 'text-warning-ink',
-      danger: 'text-danger-ink',
+      destructive: 'text-destructive-ink',
     },
   },
   defaultVariants: { variant: 'body', tone: 'plain' },
@@ -28,12 +28,12 @@ const look = cva('', {
 
 const HEADING_LEVELS: Record<string, number> = { title: 1, heading: 2 };
 
-export function Text({ variant, tone, className, ...props }: TextProps & VariantProps<typeof look>) {
+export function Text({ variant, tone, className, ...props }: TextProps & VariantProps<typeof textVariants>) {
   const level = variant ? HEADING_LEVELS[variant] : undefined;
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      className={classes(look({ variant, tone }), className)}
+      className={classes(textVariants({ variant, tone }), className)}
       {...props}
     />
   );

@@ -1,3 +1,4 @@
+import { cva } from 'class-variance-authority';
 import type { Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
@@ -5,6 +6,10 @@ import { classes } from '@/lib/theme/classes';
 import { usePalette } from '@/lib/theme/use-palette';
 
 import { Text } from './Text';
+
+const inputVariants = cva('min-h-12 rounded-lg border bg-background px-3 text-base text-foreground', {
+  variants: { invalid: { true: 'border-destructive', false: 'border-outline' } },
+});
 
 interface Props extends TextInputProps {
   label: string;
@@ -20,16 +25,12 @@ export function TextField({ label, error, className, ...props }: Props) {
       <TextInput
         aria-label={label}
         aria-invalid={error !== undefined}
-        placeholderTextColor={palette.subtle}
-        className={classes(
-          'min-h-12 rounded-lg border bg-background px-3 text-base text-foreground',
-          error === undefined ? 'border-outline' : 'border-danger',
-          className,
-        )}
+        placeholderTextColor={palette['muted-foreground']}
+        className={classes(inputVariants({ invalid: error !== undefined }), className)}
         {...props}
       />
       {error !== undefined && (
-        <Text role="alert" variant="small" tone="danger">
+        <Text role="alert" variant="small" tone="destructive">
           {error}
         </Text>
       )}

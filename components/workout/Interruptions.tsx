@@ -33,7 +33,7 @@ export function Failed({ failure, onRetry }: { failure: CameraFailure; onRetry: 
   const { title, advice } = FAILURES[failure.source];
   return (
     <Panel icon={CameraOff} title={title} message={`Your reps so far are kept. ${advice}`}>
-      <Notice tone="danger" message={failure.cause} />
+      <Notice tone="destructive" message={failure.cause} />
       <Button label="Try again" onPress={onRetry} />
     </Panel>
   );

@@ -11,7 +11,7 @@ export function SaveFailure({ cause, onRetry }: { cause: string | null; onRetry:
   return (
     <ScrollView className="max-h-[150px] grow-0">
       <Notice
-        tone="danger"
+        tone="destructive"
         title="Not saved yet"
         message={`${cause} Your reps are kept, and saving is tried again.`}
       >

@@ -23,7 +23,7 @@ export function Panel({ icon, title, message, children }: Props) {
         <Text variant="heading" className="text-center text-2xl">
           {title}
         </Text>
-        <Text tone="subtle" className="text-center">
+        <Text tone="muted" className="text-center">
           {message}
         </Text>
       </View>

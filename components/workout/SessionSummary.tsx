@@ -21,7 +21,7 @@ function Figure({ icon, value, label }: { icon: LucideIcon; value: string; label
     <Card accessible className="grow basis-32 items-center gap-1">
       <Icon of={icon} size={24} />
       <Text variant="display">{value}</Text>
-      <Text variant="small" tone="subtle">
+      <Text variant="small" tone="muted">
         {label}
       </Text>
     </Card>
@@ -47,13 +47,13 @@ export function SessionSummary({ workout }: { workout: Workout }) {
       {challenge && (
         <Card title="Weekly challenge">
           <ProgressBar label="Weekly challenge" value={challenge.progress} max={challenge.goal} />
-          <Text variant="small" tone="subtle">
+          <Text variant="small" tone="muted">
             {Math.min(challenge.progress, challenge.goal)} of {challenge.goal}{' '}
             {unitOf(exerciseId, challenge.goal)}
           </Text>
         </Card>
       )}
-      <Text variant="small" tone="subtle">
+      <Text variant="small" tone="muted">
         Extra sessions count toward your charts, badges and joined challenges.
         {!unlocked && " Today's mission is still waiting."}
       </Text>

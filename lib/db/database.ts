@@ -1,4 +1,4 @@
-import { createTurns } from '@/lib/services/turns';
+import { createSerialQueue } from '@/lib/utils/serial-queue';
 
 import { migrate } from './migrations';
 
@@ -22,7 +22,7 @@ export interface Database {
 export function createDatabase(open: () => Promise<Sql>): Database {
   let connection: Sql | undefined;
   let migrated = false;
-  const takeTurn = createTurns();
+  const enqueue = createSerialQueue();
 
   async function run<T>(task: (sql: Sql) => Promise<T>): Promise<T> {
     const sql = (connection ??= await open());
@@ -35,5 +35,5 @@ export function createDatabase(open: () => Promise<Sql>): Database {
     return result;
   }
 
-  return { transact: (task) => takeTurn(() => run(task)) };
+  return { transact: (task) => enqueue(() => run(task)) };
 }

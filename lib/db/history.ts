@@ -1,5 +1,5 @@
 import { daysBetween, mondayOf, shiftDate } from '@/lib/rules/dates';
-import type { Tally } from '@/lib/rules/tally';
+import type { Stats } from '@/lib/rules/stats';
 import type { ExerciseId } from '@/types/exercise';
 import type { IsoDate, LedgerEntry, MissionStatus } from '@/types/records';
 
@@ -13,7 +13,7 @@ export interface XpPoint {
   totalXp: number;
 }
 
-export type XpSpan = Pick<Tally, 'startedOn' | 'date' | 'totalXp'>;
+export type XpSpan = Pick<Stats, 'startedOn' | 'date' | 'totalXp'>;
 
 const DAILY_CURVE_DAYS = 42;
 const SAMPLED_WEEKS = 24;

@@ -1,7 +1,7 @@
 import type { AccountRecord } from '@/types/records';
 
 import type { Sql } from './database';
-import { toRecord, type RecordRow } from './journals';
+import { toRecord, type RecordRow } from './account-history';
 
 /** The queue of writes is the records themselves: those changed here that the server has not confirmed. */
 export interface Outgoing {

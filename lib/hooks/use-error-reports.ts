@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { Refusal } from '@/lib/rules/member';
+import { Refusal } from '@/lib/rules/account';
 import { StoreFailure } from '@/lib/services/billing/billing';
 import { reportError, setCrashUser } from '@/lib/services/crash';
 import { useSession } from '@/stores/session';

@@ -2,10 +2,10 @@ import { EXERCISE_IDS } from '@/types/exercise';
 import type { IsoDate } from '@/types/records';
 
 import { toInstant } from './dates';
-import type { Journal } from './journal';
+import type { AccountHistory } from './account-history';
 import { MAX_DIFFICULTY } from './program';
 import { RANKS } from './ranks';
-import type { Tally } from './tally';
+import type { Stats } from './stats';
 
 export interface Badge {
   id: string;
@@ -13,17 +13,17 @@ export interface Badge {
   description: string;
   /** Earned when `measure` reaches it. */
   goal: number;
-  measure: (tally: Tally) => number;
+  measure: (stats: Stats) => number;
   /** Out of reach without Pro's exercises or challenges. */
   proOnly: boolean;
 }
 
 type Row = [id: string, name: string, description: string, goal: number, measure: Badge['measure']];
 
-const missions = (t: Tally) => t.missions;
-const streak = (t: Tally) => t.bestStreak;
-const xp = (t: Tally) => t.totalXp;
-const exercisesTried = (t: Tally) => EXERCISE_IDS.filter((id) => t.totals[id] > 0).length;
+const missions = (t: Stats) => t.missions;
+const streak = (t: Stats) => t.bestStreak;
+const xp = (t: Stats) => t.totalXp;
+const exercisesTried = (t: Stats) => EXERCISE_IDS.filter((id) => t.totals[id] > 0).length;
 
 const FREE: Row[] = [
   ['missions-1', 'First mission', 'Complete a mission', 1, missions],
@@ -66,11 +66,11 @@ export const BADGES: readonly Badge[] = [...FREE, ...PRO].map((row) => {
   return { id, name, description, goal, measure, proOnly: PRO.includes(row) };
 });
 
-export function awardBadges(journal: Journal, date: IsoDate, atMs: number): void {
-  const tally = journal.through(date);
+export function awardBadges(history: AccountHistory, date: IsoDate, atMs: number): void {
+  const stats = history.through(date);
   for (const { id, goal, measure } of BADGES) {
-    if (measure(tally) >= goal && !journal.get('badge', id)) {
-      journal.put({ kind: 'badge', body: { badgeId: id, awardedAt: toInstant(atMs), awardedOn: date } });
+    if (measure(stats) >= goal && !history.get('badge', id)) {
+      history.put({ kind: 'badge', body: { badgeId: id, awardedAt: toInstant(atMs), awardedOn: date } });
     }
   }
 }

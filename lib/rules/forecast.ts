@@ -3,7 +3,7 @@ import type { IsoDate } from '@/types/records';
 import { shiftDate } from './dates';
 import { isOpen, targetsOfDay } from './mission';
 import { RANKS } from './ranks';
-import { addDay, nextMorning, type Outcome, type Tally } from './tally';
+import { addDay, nextMorning, type Outcome, type Stats } from './stats';
 import type { Today } from './today';
 import { missionReward } from './xp';
 
@@ -13,36 +13,36 @@ const PLAYED_DAYS = 112;
 const SETTLED_DAYS = 28;
 const HORIZON_DAYS = 2 * 365;
 
-function sessionSecOf({ week, monday }: Tally): number {
+function sessionSecOf({ week, monday }: Stats): number {
   const sample = week.completed > 0 ? week : monday.adjustment;
   return sample?.completed ? sample.activeSec / sample.completed : USUAL_SESSION_SEC;
 }
 
 /** Plays the real rules forward, with today completed and the days after it repeating `pace`. */
-function* project(today: Today, pace: readonly Outcome[]): Generator<Tally> {
-  const activeSec = sessionSecOf(today.tally);
-  let { tally } = today;
+function* project(today: Today, pace: readonly Outcome[]): Generator<Stats> {
+  const activeSec = sessionSecOf(today.stats);
+  let { stats } = today;
   if (isOpen(today.mission) && !today.provisional) {
-    yield (tally = addDay(tally, { mission: { status: 'completed', activeSec }, ledger: [today.reward] }));
+    yield (stats = addDay(stats, { mission: { status: 'completed', activeSec }, ledger: [today.reward] }));
   }
   for (let day = 0; day < PLAYED_DAYS; day++) {
-    const morning = nextMorning(tally, today.profile);
+    const morning = nextMorning(stats, today.profile);
     const { date, streak } = morning;
     const status = pace[day % pace.length] ?? 'completed';
     const ledger =
       status === 'completed'
         ? [missionReward(date, targetsOfDay(morning, date, today.isPro), streak + 1)]
         : [];
-    yield (tally = addDay(morning, { mission: { status, activeSec }, ledger }));
+    yield (stats = addDay(morning, { mission: { status, activeSec }, ledger }));
   }
 }
 
 /** The missions, today's included, that a member who never misses needs to reach a total. */
 export function missionsToReach(today: Today, totalXp: number): number {
   let missions = 0;
-  for (const tally of project(today, ['completed'])) {
+  for (const stats of project(today, ['completed'])) {
     missions++;
-    if (tally.totalXp >= totalXp) break;
+    if (stats.totalXp >= totalXp) break;
   }
   return missions;
 }
@@ -53,12 +53,12 @@ export function missionsToReach(today: Today, totalXp: number): number {
  * a rank more than two years off.
  */
 export function rankDates(today: Today): (IsoDate | null)[] {
-  const { recent, startedOn } = today.tally;
+  const { recent, startedOn } = today.stats;
   const totals: number[] = [];
-  let last = today.tally;
-  for (const tally of project(today, recent.length > 0 ? recent : ['completed'])) {
+  let last = today.stats;
+  for (const stats of project(today, recent.length > 0 ? recent : ['completed'])) {
     if (last.promotions.length === RANKS.length - 1) break;
-    totals.push((last = tally).totalXp);
+    totals.push((last = stats).totalXp);
   }
   const xpPerDay = (last.totalXp - (totals.at(-1 - SETTLED_DAYS) ?? 0)) / SETTLED_DAYS;
   const reached = [startedOn, ...last.promotions.map(({ date }) => date)];

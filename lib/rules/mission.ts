@@ -5,9 +5,9 @@ import type { ClockReading } from '@/types/time';
 import { awardBadges } from './badges';
 import { settleChallenges } from './challenges';
 import { daysBetween, mondayOf, toInstant } from './dates';
-import type { Journal } from './journal';
+import type { AccountHistory } from './account-history';
 import { exercisesOfDay, isMet, targetOf } from './program';
-import type { Tally } from './tally';
+import type { Stats } from './stats';
 import { missionReward } from './xp';
 import { deadlineOf } from './zones';
 
@@ -29,7 +29,7 @@ export const revise = (mission: Mission, change: Partial<Mission>): Mission => (
 });
 
 export function targetsOfDay(
-  { profile, difficulty, startedOn }: Tally,
+  { profile, difficulty, startedOn }: Stats,
   date: IsoDate,
   isPro: boolean,
 ): Target[] {
@@ -40,15 +40,15 @@ export function targetsOfDay(
   }));
 }
 
-export function newMission(tally: Tally, date: IsoDate, startMs: number, context: Context): Mission {
+export function newMission(stats: Stats, date: IsoDate, startMs: number, context: Context): Mission {
   const { timeZone } = context.now;
   return {
     id: `${date}.${context.deviceId}`,
     date,
     programId: mondayOf(date),
-    difficulty: tally.difficulty,
+    difficulty: stats.difficulty,
     status: 'pending',
-    targets: targetsOfDay(tally, date, context.isPro),
+    targets: targetsOfDay(stats, date, context.isPro),
     xpEarned: 0,
     completedAt: null,
     deadline: toInstant(deadlineOf(date, startMs, timeZone)),
@@ -79,22 +79,22 @@ export function withWork(
 }
 
 /** Closes a mission whose day is over. */
-export function missIfOpen(journal: Journal, mission: Mission): void {
-  if (isOpen(mission)) journal.put({ kind: 'mission', body: revise(mission, { status: 'missed' }) });
+export function missIfOpen(history: AccountHistory, mission: Mission): void {
+  if (isOpen(mission)) history.put({ kind: 'mission', body: revise(mission, { status: 'missed' }) });
 }
 
 /** Pays whatever challenges and badges have come due. Safe to repeat. */
-export function settleRewards(journal: Journal, date: IsoDate, atMs: number): void {
-  settleChallenges(journal, date, atMs);
-  awardBadges(journal, date, atMs);
+export function settleRewards(history: AccountHistory, date: IsoDate, atMs: number): void {
+  settleChallenges(history, date, atMs);
+  awardBadges(history, date, atMs);
 }
 
 /** Writes a mission that was open, with the payment or the spent joker that its new status brings. */
-export function recordMission(journal: Journal, mission: Mission): void {
+export function recordMission(history: AccountHistory, mission: Mission): void {
   const { date, status, targets } = mission;
-  if (status === 'joker') journal.put({ kind: 'joker', body: { weekStart: mondayOf(date), usedOn: date } });
+  if (status === 'joker') history.put({ kind: 'joker', body: { weekStart: mondayOf(date), usedOn: date } });
   const reward =
-    status === 'completed' ? missionReward(date, targets, journal.morning(date).streak + 1) : null;
-  if (reward) journal.merge({ kind: 'ledger', body: reward }, 'local');
-  journal.put({ kind: 'mission', body: { ...mission, xpEarned: reward?.amount ?? 0 } });
+    status === 'completed' ? missionReward(date, targets, history.morning(date).streak + 1) : null;
+  if (reward) history.merge({ kind: 'ledger', body: reward }, 'local');
+  history.put({ kind: 'mission', body: { ...mission, xpEarned: reward?.amount ?? 0 } });
 }

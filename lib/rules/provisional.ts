@@ -3,7 +3,7 @@ import type { ClockReading } from '@/types/time';
 
 import { challengeFor } from './challenges';
 import { shiftDate } from './dates';
-import type { Journal } from './journal';
+import type { AccountHistory } from './account-history';
 import {
   isEarned,
   isOpen,
@@ -43,19 +43,19 @@ export function assumedTime(provisional: Provisional | null, now: ClockReading):
 
 /** Opens a provisional mission if the current one's deadline has passed on the device's clock. */
 export function followDevice(
-  journal: Journal,
+  history: AccountHistory,
   provisional: Provisional | null,
   context: Context,
 ): Provisional | null {
   const { now } = context;
-  const confirmed = journal.mission;
+  const confirmed = history.mission;
   const current = provisional?.days.at(-1)?.mission ?? confirmed;
   const assumedMs = assumedTime(provisional, now);
   if (!confirmed || !current || assumedMs < Date.parse(current.deadline)) return provisional;
 
   const shown = localDate(assumedMs, now.timeZone);
   const date = shown > current.date ? shown : shiftDate(current.date, 1);
-  const mission = newMission(journal.through(confirmed.date), date, assumedMs, context);
+  const mission = newMission(history.through(confirmed.date), date, assumedMs, context);
   const days = [...(provisional?.days ?? []), { mission, sessions: [], stamp: now }];
   return { assumedMs, uptimeMs: now.uptimeMs, days };
 }
@@ -90,19 +90,19 @@ function carriedOver(from: Mission, onto: Mission, atMs: number): Mission {
 }
 
 /** Enters each provisional day on its true date. A date that is already closed gains nothing but the reps. */
-export function settleProvisional(journal: Journal, { days }: Provisional, context: Context): void {
+export function settleProvisional(history: AccountHistory, { days }: Provisional, context: Context): void {
   for (const day of days) {
     const atMs = trueTime(day.stamp, context.now);
-    turnDays(journal, atMs, context);
-    const { mission } = journal;
+    turnDays(history, atMs, context);
+    const { mission } = history;
     if (!mission) continue;
     const { date } = mission;
     for (const session of day.sessions) {
-      const challengeId = challengeFor(journal, date, session.exerciseId, context.isPro);
+      const challengeId = challengeFor(history, date, session.exerciseId, context.isPro);
       const missionId = session.missionId && mission.id;
-      journal.put({ kind: 'session', body: { ...session, date, missionId, challengeId } });
+      history.put({ kind: 'session', body: { ...session, date, missionId, challengeId } });
     }
-    if (isOpen(mission)) recordMission(journal, carriedOver(day.mission, mission, atMs));
-    settleRewards(journal, date, atMs);
+    if (isOpen(mission)) recordMission(history, carriedOver(day.mission, mission, atMs));
+    settleRewards(history, date, atMs);
   }
 }

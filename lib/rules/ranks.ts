@@ -21,25 +21,25 @@ export const rankOf = (totalXp: number): Rank => RANKS[rankIndexOf(totalXp)] ?? 
 const MARK_XP = 500;
 
 /** The stretch of the ladder that a total lies on. */
-export interface Rung {
+export interface RankSpan {
   rank: Rank;
-  /** Null for a Master, whose rungs go on without end. */
+  /** Null for a Master, whose spans go on without end. */
   next: Rank | null;
   fromXp: number;
   toXp: number;
-  /** The totals that divide the rung evenly, without its two ends. */
+  /** The totals that divide the span evenly, without its two ends. */
   marksXp: number[];
-  /** The next mark, or the rung's end. */
+  /** The next mark, or the span's end. */
   nearGoalXp: number;
 }
 
-const MASTER_RUNG_XP = 3000;
+const MASTER_SPAN_XP = 3000;
 
-export function rungOf(totalXp: number): Rung {
+export function rankSpanOf(totalXp: number): RankSpan {
   const rank = rankOf(totalXp);
   const next = RANKS[rankIndexOf(totalXp) + 1] ?? null;
-  const fromXp = next ? rank.xp : totalXp - ((totalXp - rank.xp) % MASTER_RUNG_XP);
-  const toXp = next?.xp ?? fromXp + MASTER_RUNG_XP;
+  const fromXp = next ? rank.xp : totalXp - ((totalXp - rank.xp) % MASTER_SPAN_XP);
+  const toXp = next?.xp ?? fromXp + MASTER_SPAN_XP;
   const stretches = Math.ceil((toXp - fromXp) / MARK_XP);
   const marksXp = Array.from(
     { length: stretches - 1 },

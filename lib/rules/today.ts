@@ -1,20 +1,10 @@
-import type { ExerciseId } from '@/types/exercise';
 import type { BadgeAward, IsoDate, LedgerEntry, Mission, UserProfile } from '@/types/records';
 
 import { challengesOfWeek, type Challenge } from './challenges';
-import { mondayOf } from './dates';
-import { availableExercises } from './exercises';
-import type { JokerState, Member } from './member';
+import type { JokerState, Account } from './account';
 import { isEarned } from './mission';
-import type { Tally } from './tally';
+import type { Stats } from './stats';
 import { missionReward } from './xp';
-
-export interface Program {
-  id: string;
-  weekStart: IsoDate;
-  difficulty: number;
-  exercises: ExerciseId[];
-}
 
 export interface Progress {
   totalXp: number;
@@ -40,55 +30,47 @@ export interface Today {
   reward: LedgerEntry;
   /** The ledger's entries of today. */
   earnings: LedgerEntry[];
-  /** The newest version; `tally.profile` is the one that applies today. */
+  /** The newest version; `stats.profile` is the one that applies today. */
   profile: UserProfile;
   isPro: boolean;
-  program: Program;
   progress: Progress;
-  tally: Tally;
+  stats: Stats;
   challenges: Challenge[];
   badges: BadgeAward[];
   /** Indexes of the ranks reached whose ceremony is still to be shown, lowest first. */
   uncelebratedRanks: number[];
 }
 
-export function todayOf(member: Member): Today {
-  const { journal, mission, confirmedDate, context } = member;
-  const tally = journal.through(confirmedDate);
-  const earnings = journal.on(mission.date, 'ledger');
-  const remainingMs = Date.parse(mission.deadline) - member.nowMs;
-  const weekStart = mondayOf(mission.date);
+export function todayOf(account: Account): Today {
+  const { history, mission, confirmedDate, context } = account;
+  const stats = history.through(confirmedDate);
+  const earnings = history.on(mission.date, 'ledger');
+  const remainingMs = Date.parse(mission.deadline) - account.nowMs;
   return {
     mission,
     unlocked: isEarned(mission),
     deadlineDeviceMs: context.now.deviceMs + remainingMs,
     remainingMs,
-    provisional: member.provisional !== null,
-    joker: member.joker,
+    provisional: account.provisional !== null,
+    joker: account.joker,
     reward:
       earnings.find(({ cause }) => cause === 'mission') ??
-      missionReward(mission.date, mission.targets, member.streakBefore + 1),
+      missionReward(mission.date, mission.targets, account.streakBefore + 1),
     earnings,
-    profile: member.profile,
+    profile: account.profile,
     isPro: context.isPro,
-    program: {
-      id: weekStart,
-      weekStart,
-      difficulty: mission.difficulty,
-      exercises: availableExercises(context.isPro),
-    },
     progress: {
-      totalXp: tally.totalXp,
-      rankIndex: tally.promotions.length,
-      currentStreak: tally.streak,
-      bestStreak: tally.bestStreak,
-      lastCountedDate: tally.lastCountedDate,
+      totalXp: stats.totalXp,
+      rankIndex: stats.promotions.length,
+      currentStreak: stats.streak,
+      bestStreak: stats.bestStreak,
+      lastCountedDate: stats.lastCountedDate,
     },
-    tally,
-    challenges: challengesOfWeek(journal, confirmedDate),
-    badges: journal.on(null, 'badge'),
-    uncelebratedRanks: tally.promotions
+    stats,
+    challenges: challengesOfWeek(history, confirmedDate),
+    badges: history.on(null, 'badge'),
+    uncelebratedRanks: stats.promotions
       .map((_, i) => i + 1)
-      .filter((i) => !journal.get('ceremony', String(i))),
+      .filter((i) => !history.get('ceremony', String(i))),
   };
 }

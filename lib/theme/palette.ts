@@ -4,12 +4,13 @@ const light = {
   background: '0 0% 100%',
   card: '0 0% 100%',
   foreground: '240 10% 3.9%',
-  subtle: '240 4% 42%',
+  'muted-foreground': '240 4% 42%',
   muted: '240 4.8% 95.9%',
   border: '240 5.9% 90%',
   /** The outline of a field or an option, which needs 3:1 against its ground. */
   outline: '240 4% 56%',
   primary: '262 84% 58%',
+  'primary-foreground': '0 0% 100%',
   accent: '261 90% 66%',
   'accent-ink': '262 72% 50%',
   'accent-soft': '261 90% 97%',
@@ -19,9 +20,10 @@ const light = {
   warning: '38 92% 50%',
   'warning-ink': '26 90% 33%',
   'warning-soft': '44 96% 93%',
-  danger: '0 72% 48%',
-  'danger-ink': '0 72% 42%',
-  'danger-soft': '0 86% 97%',
+  destructive: '0 72% 48%',
+  'destructive-foreground': '0 0% 100%',
+  'destructive-ink': '0 72% 42%',
+  'destructive-soft': '0 86% 97%',
 };
 
 export type Palette = typeof light;
@@ -32,7 +34,7 @@ const dark: Palette = {
   background: '240 10% 3.9%',
   card: '240 10% 5.9%',
   foreground: '0 0% 98%',
-  subtle: '240 5% 64.9%',
+  'muted-foreground': '240 5% 64.9%',
   muted: '240 3.7% 15%',
   border: '240 3.7% 22%',
   outline: '240 4% 44%',
@@ -42,8 +44,8 @@ const dark: Palette = {
   'success-soft': '142 50% 10%',
   'warning-ink': '43 96% 60%',
   'warning-soft': '34 60% 11%',
-  'danger-ink': '0 91% 74%',
-  'danger-soft': '0 50% 13%',
+  'destructive-ink': '0 91% 74%',
+  'destructive-soft': '0 50% 13%',
 };
 
 export const HSL = { light, dark };

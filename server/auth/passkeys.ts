@@ -8,7 +8,7 @@ import { ApiError, type EndpointName, type Output } from '@/types/api';
 
 import { digest, secondsAhead, type Context } from '../context';
 import { challenges, passkeys, users } from '../db/schema';
-import type { Handlers, Member } from '../router';
+import type { Handlers, SignedInUser } from '../router';
 import { isDevelopmentOrigin, type Settings } from '../settings';
 import { limit } from './rate-limits';
 import type { Sessions } from './sessions';
@@ -38,7 +38,7 @@ const appOrigins = (settings: Settings): string[] => [
   ),
 ];
 
-export const registrationOptions = (domain: string, { userId, email }: Member, heldIds: string[]) =>
+export const registrationOptions = (domain: string, { userId, email }: SignedInUser, heldIds: string[]) =>
   ({
     rp: { id: domain, name: 'Workout Blocker' },
     user: { id: Buffer.from(userId).toString('base64url'), name: email, displayName: email },
@@ -90,19 +90,19 @@ export function passkeyHandlers(
   }
 
   return {
-    async startPasskeyRegistration(_, { member, network }) {
+    async startPasskeyRegistration(_, { user, network }) {
       const held = await db
         .select({ id: passkeys.id })
         .from(passkeys)
-        .where(eq(passkeys.userId, member.userId));
+        .where(eq(passkeys.userId, user.userId));
       const heldIds = held.map(({ id }) => id);
       return {
-        ...registrationOptions(domainOf(settings), member, heldIds),
-        ...(await ask(network, member.userId)),
+        ...registrationOptions(domainOf(settings), user, heldIds),
+        ...(await ask(network, user.userId)),
       };
     },
 
-    async verifyPasskeyRegistration(answer, { member: { userId } }) {
+    async verifyPasskeyRegistration(answer, { user: { userId } }) {
       const { registrationInfo } = await verifyRegistrationResponse({
         response: { ...answer, clientExtensionResults: {} },
         supportedAlgorithmIDs: ALGORITHMS,

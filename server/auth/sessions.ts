@@ -6,7 +6,7 @@ import { ApiError, type Credentials } from '@/types/api';
 
 import { secondsAhead, type Context } from '../context';
 import { sessions, users } from '../db/schema';
-import type { Member } from '../router';
+import type { SignedInUser } from '../router';
 
 export const TOKEN_LIFE_SEC = { access: 15 * 60, refresh: 180 * 24 * 60 * 60 };
 
@@ -36,15 +36,15 @@ export function createSessions(context: Context) {
     .where(eq(users.id, sql.placeholder('sub')))
     .prepare('');
 
-  async function issue(member: Member, sid: string, gen: number): Promise<Credentials> {
+  async function issue(user: SignedInUser, sid: string, gen: number): Promise<Credentials> {
     const sign = async (purpose: Purpose) =>
-      new SignJWT({ sub: member.userId, sid, gen } satisfies Claims)
+      new SignJWT({ sub: user.userId, sid, gen } satisfies Claims)
         .setProtectedHeader({ alg: 'HS256' })
         .setAudience(purpose)
         .setJti(randomUUID())
         .setExpirationTime(secondsAhead(context, TOKEN_LIFE_SEC[purpose]))
         .sign(await key);
-    return { accessToken: await sign('access'), refreshToken: await sign('refresh'), ...member };
+    return { accessToken: await sign('access'), refreshToken: await sign('refresh'), ...user };
   }
 
   async function claimsOf(token: string, audience: Purpose): Promise<Claims | null> {
@@ -71,27 +71,27 @@ export function createSessions(context: Context) {
     return {
       ...claims,
       superseded: claims.gen < found.generation,
-      member: { userId: claims.sub, email: found.email },
+      user: { userId: claims.sub, email: found.email },
     };
   }
 
   const expiry = () => ({ expiresAt: secondsAhead(context, TOKEN_LIFE_SEC.refresh) });
 
   return {
-    async open(member: Member): Promise<Credentials> {
+    async open(user: SignedInUser): Promise<Credentials> {
       const id = randomUUID();
-      await db.insert(sessions).values({ id, userId: member.userId, ...expiry() });
-      return issue(member, id, 0);
+      await db.insert(sessions).values({ id, userId: user.userId, ...expiry() });
+      return issue(user, id, 0);
     },
 
-    authenticate: async (accessToken: string): Promise<Member> =>
-      (await accept(accessToken, 'access')).member,
+    authenticate: async (accessToken: string): Promise<SignedInUser> =>
+      (await accept(accessToken, 'access')).user,
 
     async refresh(refreshToken: string): Promise<Credentials> {
-      const { member, sid, gen, superseded } = await accept(refreshToken, 'refresh');
+      const { user, sid, gen, superseded } = await accept(refreshToken, 'refresh');
       if (superseded) throw signInAgain();
       await db.update(sessions).set(expiry()).where(eq(sessions.id, sid));
-      return issue(member, sid, gen + 1);
+      return issue(user, sid, gen + 1);
     },
 
     async close(refreshToken: string): Promise<void> {

@@ -14,7 +14,7 @@ import type { AccountRecord } from '@/types/records';
 
 const counter = (name: string) => bigint(name, { mode: 'number' }).notNull();
 const expiresAt = () => timestamp('expires_at', { withTimezone: true }).notNull();
-const member = () => uuid('user_id').references(() => users.id, { onDelete: 'cascade' });
+const userReference = () => uuid('user_id').references(() => users.id, { onDelete: 'cascade' });
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
@@ -27,7 +27,7 @@ export const users = pgTable('users', {
 export const records = pgTable(
   'records',
   {
-    userId: member().notNull(),
+    userId: userReference().notNull(),
     /** `KIND/KEY`. */
     key: text().notNull(),
     sequence: counter('sequence'),
@@ -43,7 +43,7 @@ export const sessions = pgTable(
   'sessions',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: member().notNull(),
+    userId: userReference().notNull(),
     /** Of the newest tokens that the phone is known to have received. */
     generation: integer().notNull().default(0),
     expiresAt: expiresAt(),
@@ -55,7 +55,7 @@ export const passkeys = pgTable(
   'passkeys',
   {
     id: text().primaryKey(),
-    userId: member().notNull(),
+    userId: userReference().notNull(),
     publicKey: text('public_key').notNull(),
     counter: counter('counter'),
   },
@@ -65,7 +65,7 @@ export const passkeys = pgTable(
 /** Passkey challenges not yet answered. One for signing in has no user. */
 export const challenges = pgTable('challenges', {
   digest: text().primaryKey(),
-  userId: member(),
+  userId: userReference(),
   expiresAt: expiresAt(),
 });
 

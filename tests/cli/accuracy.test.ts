@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { existsSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
@@ -10,12 +10,9 @@ import { measure } from '@/scripts/accuracy/measure';
 import { report } from '@/scripts/accuracy/report';
 import { EXERCISE_IDS } from '@/types/exercise';
 
+import { CLIPS, WITHOUT_CLIPS } from '../support/real-clips';
 import { npmRun, scratchFolder, twoSquats, WITHOUT_FFMPEG } from '../support/videos';
 
-const CLIPS = path.resolve('../shared/clips');
-const WITHOUT_CLIPS = existsSync(path.join(CLIPS, 'labels.json'))
-  ? false
-  : `there are no real clips in ${CLIPS}`;
 /** Other processors round the model's sums differently, which may cost a rep or two. */
 const MAX_MISCOUNT = 0.01;
 

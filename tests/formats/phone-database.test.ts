@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { DATABASE_VERSION } from '@/lib/db/migrations';
 import { readOutbox } from '@/lib/db/outbox';
 import { createPhone } from '@/tests/support/phone';
-import { openSqlite } from '@/tests/support/sqlite';
+import { dumpOf, openSqlite } from '@/tests/support/sqlite';
 import { recordSchema } from '@/types/records';
 
 /** Samples are what a release really wrote. Never edit one: add another with each migration. */
@@ -37,9 +37,9 @@ for (let version = 1; version <= DATABASE_VERSION; version++) {
       [today.badges.length, today.uncelebratedRanks, today.challenges[0].progress],
       [7, [], 120],
     );
-    assert.deepEqual([today.tally.totals.squat, today.tally.lastSkipDate], [193, '2027-01-05']);
+    assert.deepEqual([today.stats.totals.squat, today.stats.lastSkipDate], [193, '2027-01-05']);
 
-    const rows = phone.sql.raw.prepare('SELECT kind, body FROM records').all() as {
+    const rows = phone.sql.raw.all('SELECT kind, body FROM records') as {
       kind: string;
       body: string;
     }[];
@@ -57,8 +57,8 @@ for (let version = 1; version <= DATABASE_VERSION; version++) {
 
 test('a phone database from a newer release is refused and left untouched', async () => {
   const phone = openSample(DATABASE_VERSION);
-  phone.sql.raw.pragma(`user_version = ${DATABASE_VERSION + 1}`);
-  const before = phone.sql.raw.serialize();
+  phone.sql.raw.exec(`PRAGMA user_version = ${DATABASE_VERSION + 1}`);
+  const before = dumpOf(phone.sql);
   await assert.rejects(phone.today(), /newer version of the app/);
-  assert.ok(phone.sql.raw.serialize().equals(before));
+  assert.deepEqual(dumpOf(phone.sql), before);
 });

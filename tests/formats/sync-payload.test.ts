@@ -6,6 +6,7 @@ import { createFakeBackend } from '@/tests/support/fake-backend';
 import { completeMission } from '@/tests/support/phone';
 import { createSyncedPhone } from '@/tests/support/synced-phone';
 import { SYNC_VERSION } from '@/types/api';
+import { dumpOf } from '../support/sqlite';
 
 /** Samples are what a release really sent. Never edit one: add another with each version. */
 async function phoneWithSample(version: number) {
@@ -38,11 +39,11 @@ for (let version = 1; version <= SYNC_VERSION; version++) {
 test('a sync payload from a newer release is refused, and neither side is touched', async () => {
   const { phone, member, sent } = await phoneWithSample(SYNC_VERSION);
   await completeMission(phone.training);
-  const before = phone.sql.raw.serialize();
+  const before = dumpOf(phone.sql);
   const newer = { version: SYNC_VERSION + 1, records: [{ kind: 'new' }], cursor: 999, more: false };
   phone.network.through = async (request, send) =>
     request === 'GET /profile' ? Response.json(newer) : send();
   await assert.rejects(phone.account.sync(), /Update the app/);
-  assert.ok(phone.sql.raw.serialize().equals(before));
+  assert.deepEqual(dumpOf(phone.sql), before);
   assert.deepEqual(await member.records(), sent);
 });

@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { toRecord } from '@/lib/db/journals';
+import { toRecord } from '@/lib/db/account-history';
 
 import { newAddress, runningClock, startBackend } from '../support/backend';
 import { createFakeBackend } from '../support/fake-backend';
 import { historyBefore } from '../support/history';
-import { bout, completeMission, TAILORING } from '../support/phone';
+import { sessionProgress, completeMission, PROGRAM_SETTINGS } from '../support/phone';
 import { sorted } from '../support/records';
 import { createSyncedPhone, type SyncedPhone } from '../support/synced-phone';
 
@@ -15,7 +15,7 @@ const MONDAY = '2026-03-02T12:00:00Z';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 const stored = (phone: SyncedPhone) =>
-  sorted(phone.sql.raw.prepare('SELECT kind, body FROM records').all().map(toRecord));
+  sorted(phone.sql.raw.all('SELECT kind, body FROM records').map(toRecord));
 
 /** Badges are in the order of their arrival. */
 const shown = async (phone: SyncedPhone) => {
@@ -28,7 +28,7 @@ async function member(backend = createFakeBackend()) {
   const email = newAddress();
   const phone = createSyncedPhone(backend, MONDAY);
   await phone.signIn(email);
-  await phone.training.begin(TAILORING);
+  await phone.training.begin(PROGRAM_SETTINGS);
   await phone.account.sync();
   const onServer = async () => sorted(await (await backend.signIn(email)).records());
   return { backend, email, phone, userId: phone.state!.userId, onServer };
@@ -37,7 +37,8 @@ async function member(backend = createFakeBackend()) {
 const MOVES = {
   C: (phone) => completeMission(phone.training),
   J: (phone) => phone.training.spendJoker().catch(() => undefined),
-  P: async (phone) => phone.training.logBout(bout((await phone.today()).mission.targets[0].exerciseId, 3)),
+  P: async (phone) =>
+    phone.training.saveProgress(sessionProgress((await phone.today()).mission.targets[0].exerciseId, 3)),
   E: (phone) => phone.training.editProfile({ ageYears: 45 }),
   S: (phone) => phone.account.sync(),
   '-': (phone) => phone.today(),
@@ -277,7 +278,7 @@ describe('a sign-in', () => {
 
     const other = await backend.signIn();
     await phone.signIn(other.email);
-    const { progress, joker, unlocked } = (await phone.training.begin(TAILORING))!;
+    const { progress, joker, unlocked } = (await phone.training.begin(PROGRAM_SETTINGS))!;
     await phone.account.sync();
     assert.deepEqual([progress.totalXp, joker, unlocked], [0, 'spent', true]);
     assert.deepEqual((await other.records()).map(({ kind }) => kind).sort(), ['joker', 'mission', 'profile']);
@@ -288,7 +289,7 @@ describe('a sign-in', () => {
 describe('deleting the account', () => {
   async function assertWiped(phone: SyncedPhone, userId: string) {
     assert.deepEqual([stored(phone), phone.shieldLifted, phone.keychain.text], [[], true, null]);
-    assert.ok(!JSON.stringify(phone.sql.raw.prepare('SELECT * FROM local_state').all()).includes(userId));
+    assert.ok(!JSON.stringify(phone.sql.raw.all('SELECT * FROM local_state')).includes(userId));
     assert.equal(phone.state!.status, 'signed_out');
   }
 

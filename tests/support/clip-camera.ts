@@ -1,18 +1,17 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { TestContext } from 'node:test';
 
 import { needsChromium } from './chromium';
-
-const CLIPS = path.resolve('../shared/clips');
+import { CLIPS, WITHOUT_CLIPS } from './real-clips';
 
 /** Options for a test on real video, which is not part of the project and is used where it is present. */
 export const needsClips = {
   skip:
     needsChromium.skip ||
-    (!existsSync(CLIPS) && 'the folder of real clips is not present') ||
+    WITHOUT_CLIPS ||
     (spawnSync('ffmpeg', ['-version']).status !== 0 && 'ffmpeg was not found'),
 };
 

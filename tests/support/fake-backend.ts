@@ -6,14 +6,14 @@ import { CODE_LIFE_SEC, CODE_TRIES } from '@/server/auth/codes';
 import { refusePasskey, registrationOptions } from '@/server/auth/passkeys';
 import { RATE_LIMITS, tooManyTries } from '@/server/auth/rate-limits';
 import { accountDeleted, signInAgain, TOKEN_LIFE_SEC } from '@/server/auth/sessions';
-import { createRouter, type Member } from '@/server/router';
+import { createRouter, type SignedInUser } from '@/server/router';
 import { ApiError, RECORDS_PER_REQUEST, SYNC_VERSION } from '@/types/api';
 import type { AccountRecord } from '@/types/records';
 
 import { membersOf } from './backend';
 
 interface Account {
-  member: Member;
+  user: SignedInUser;
   /** Oldest write first. */
   rows: Map<string, { record: AccountRecord; sequence: number }>;
   sequence: number;
@@ -38,8 +38,7 @@ export function createFakeBackend({ now = Date.now } = {}) {
   const challenges = new Set<string>();
   const passkeys = new Map<string, Account>();
 
-  const exists = (account?: Account) =>
-    account !== undefined && accounts.get(account.member.email) === account;
+  const exists = (account?: Account) => account !== undefined && accounts.get(account.user.email) === account;
 
   function limit(rule: keyof typeof RATE_LIMITS, email: string) {
     const { most, perSec } = RATE_LIMITS[rule];
@@ -55,7 +54,7 @@ export function createFakeBackend({ now = Date.now } = {}) {
       tokens.set(text, { purpose, session, generation, endsMs: now() + TOKEN_LIFE_SEC[purpose] * 1000 });
       return text;
     };
-    return { accessToken: token('access'), refreshToken: token('refresh'), ...session.account.member };
+    return { accessToken: token('access'), refreshToken: token('refresh'), ...session.account.user };
   }
 
   const openSession = (account: Account) => issue({ account, generation: 0, open: true }, 0);
@@ -82,7 +81,7 @@ export function createFakeBackend({ now = Date.now } = {}) {
 
   const router = createRouter({
     networkOf: () => '',
-    authenticate: async (token) => accept(token, 'access').session.account.member,
+    authenticate: async (token) => accept(token, 'access').session.account.user,
     handlers: {
       health: async () => ({ ok: true }),
       time: async () => ({ now: new Date(now()).toISOString() }),
@@ -103,7 +102,7 @@ export function createFakeBackend({ now = Date.now } = {}) {
         }
         codes.delete(email);
         if (!accounts.has(email)) {
-          accounts.set(email, { member: { userId: randomUUID(), email }, rows: new Map(), sequence: 0 });
+          accounts.set(email, { user: { userId: randomUUID(), email }, rows: new Map(), sequence: 0 });
         }
         return openSession(accounts.get(email)!);
       },
@@ -118,14 +117,14 @@ export function createFakeBackend({ now = Date.now } = {}) {
         return {};
       },
 
-      async startPasskeyRegistration(_, { member }) {
-        const held = [...passkeys].flatMap(([id, account]) => (account.member === member ? [id] : []));
-        return { ...registrationOptions('localhost', member, held), ...ask() };
+      async startPasskeyRegistration(_, { user }) {
+        const held = [...passkeys].flatMap(([id, account]) => (account.user === user ? [id] : []));
+        return { ...registrationOptions('localhost', user, held), ...ask() };
       },
-      async verifyPasskeyRegistration({ id, response }, { member }) {
+      async verifyPasskeyRegistration({ id, response }, { user }) {
         spendChallenge(response);
         if (exists(passkeys.get(id))) refusePasskey();
-        passkeys.set(id, accounts.get(member.email)!);
+        passkeys.set(id, accounts.get(user.email)!);
         return {};
       },
       startPasskeySignIn: async () => ({ rpId: 'localhost', userVerification: 'required', ...ask() }),
@@ -134,10 +133,8 @@ export function createFakeBackend({ now = Date.now } = {}) {
         return exists(passkeys.get(id)) ? openSession(passkeys.get(id)!) : refusePasskey();
       },
 
-      async pull({ since }, { member }) {
-        const rows = [...accounts.get(member.email)!.rows.values()].filter(
-          ({ sequence }) => sequence > since,
-        );
+      async pull({ since }, { user }) {
+        const rows = [...accounts.get(user.email)!.rows.values()].filter(({ sequence }) => sequence > since);
         const page = rows.slice(0, RECORDS_PER_REQUEST);
         return {
           version: SYNC_VERSION,
@@ -146,8 +143,8 @@ export function createFakeBackend({ now = Date.now } = {}) {
           more: rows.length > page.length,
         };
       },
-      async push({ records }, { member }) {
-        const account = accounts.get(member.email)!;
+      async push({ records }, { user }) {
+        const account = accounts.get(user.email)!;
         const previousCursor = account.sequence;
         const held = new Map([...account.rows.values()].map(({ record }) => [keyOf(record), record]));
         for (const [key, record] of winners(held, records)) {
@@ -156,8 +153,8 @@ export function createFakeBackend({ now = Date.now } = {}) {
         }
         return { previousCursor, cursor: account.sequence };
       },
-      async deleteAccount(_, { member }) {
-        accounts.delete(member.email);
+      async deleteAccount(_, { user }) {
+        accounts.delete(user.email);
         return {};
       },
     },

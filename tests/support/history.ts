@@ -8,7 +8,7 @@ import type { AccountRecord } from '@/types/records';
  * `today`, with today's mission pending and every ceremony seen.
  */
 export function historyBefore(today: string, days: string, script: Partial<Script> = {}): AccountRecord[] {
-  const { journal } = simulate({
+  const { history } = simulate({
     ageYears: 30,
     level: 'beginner',
     goal: 'general',
@@ -16,9 +16,9 @@ export function historyBefore(today: string, days: string, script: Partial<Scrip
     moves: [...days] as Move[],
     ...script,
   });
-  const ceremonies = Array.from({ length: rankIndexOf(journal.through(today).totalXp) }, (_, index) => ({
+  const ceremonies = Array.from({ length: rankIndexOf(history.through(today).totalXp) }, (_, index) => ({
     kind: 'ceremony' as const,
     body: { rankIndex: index + 1 },
   }));
-  return [...journal.changes.map(({ record }) => record), ...ceremonies];
+  return [...history.changes.map(({ record }) => record), ...ceremonies];
 }

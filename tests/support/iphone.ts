@@ -1,17 +1,17 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { createIphone } from '@/lib/services/shield/double/iphone';
-import { newSystem } from '@/lib/services/shield/double/system';
-import type { Picks } from '@/lib/services/shield/double/tokens';
+import { createIphone } from '@/lib/services/shield/simulator/iphone';
+import { newSystem } from '@/lib/services/shield/simulator/system';
+import type { Picks } from '@/lib/services/shield/simulator/tokens';
 import type { ScreenTime } from '@/lib/services/shield/library';
 import { selectionOf } from '@/lib/services/shield/selection';
 import { createShield } from '@/lib/services/shield/shield';
 import { createTraining } from '@/lib/services/training/training';
 
 import { createDevice } from './device';
-import { completeMission, TAILORING } from './phone';
+import { completeMission, PROGRAM_SETTINGS } from './phone';
 
-/** The real clock, training service and shield, on real SQLite, over the double of Screen Time. */
+/** The real clock, training service and shield, on real SQLite, over the simulator of Screen Time. */
 export function createLockedPhone(startAt: string, options?: Parameters<typeof createDevice>[1]) {
   const device = createDevice(startAt, options);
   const system = newSystem();
@@ -104,7 +104,7 @@ export function createLockedPhone(startAt: string, options?: Parameters<typeof c
       await phone.open();
       await phone.app.shield.requestPermission();
       await phone.select(names);
-      await phone.app.training.begin(TAILORING);
+      await phone.app.training.begin(PROGRAM_SETTINGS);
       await phone.settle();
       return phone;
     },

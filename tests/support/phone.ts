@@ -4,7 +4,7 @@ import type { ClockReading } from '@/types/time';
 
 import { openSqlite } from './sqlite';
 
-export const TAILORING = { ageYears: 30, level: 'beginner', goal: 'general' } as const;
+export const PROGRAM_SETTINGS = { ageYears: 30, level: 'beginner', goal: 'general' } as const;
 
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
@@ -50,26 +50,22 @@ export function createPhone(startAt: string, { timeZone = 'UTC', sql = openSqlit
   return phone;
 }
 
-export async function onboardedPhone(
-  startAt: string,
-  { timeZone = 'UTC', isPro = false, ...tailoring } = {},
-) {
+export async function onboardedPhone(startAt: string, { timeZone = 'UTC', isPro = false, ...settings } = {}) {
   const phone = createPhone(startAt, { timeZone, isPro });
-  await phone.training.begin({ ...TAILORING, ...tailoring });
+  await phone.training.begin({ ...PROGRAM_SETTINGS, ...settings });
   return phone;
 }
 
 /** The bodies of every stored record of a kind, in the order of their keys. */
 export const stored = ({ sql }, kind: string) =>
   sql.raw
-    .prepare('SELECT body FROM records WHERE kind = ? ORDER BY key')
-    .all(kind)
+    .all('SELECT body FROM records WHERE kind = ? ORDER BY key', kind)
     .map(({ body }) => JSON.parse(body));
 
-let bouts = 0;
+let sessions = 0;
 
-export const bout = (exerciseId, count: number, more = {}) => ({
-  id: `bout${++bouts}`,
+export const sessionProgress = (exerciseId, count: number, more = {}) => ({
+  id: `session${++sessions}`,
   exerciseId,
   forMission: true,
   count,
@@ -82,7 +78,7 @@ export const bout = (exerciseId, count: number, more = {}) => ({
 export async function completeMission(training: Training) {
   let today = (await training.refresh())!;
   for (const { exerciseId, target, done } of today.mission.targets) {
-    if (done < target) today = (await training.logBout(bout(exerciseId, target - done)))!;
+    if (done < target) today = (await training.saveProgress(sessionProgress(exerciseId, target - done)))!;
   }
   return today;
 }

@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { shiftDate } from '@/lib/rules/dates';
-import { createIphone } from '@/lib/services/shield/double/iphone';
+import { createIphone } from '@/lib/services/shield/simulator/iphone';
 
 import type { App } from './app';
 import { historyBefore } from './history';

@@ -1,16 +1,16 @@
-import BetterSqlite from 'better-sqlite3';
+import { Database } from 'node-sqlite3-wasm';
 
 import type { Sql } from '@/lib/db/database';
 
 /** Real SQLite behind expo-sqlite's async API. */
-export function openSqlite(file: string | Buffer = ':memory:'): Sql & { raw: BetterSqlite.Database } {
-  const raw = new BetterSqlite(file);
+export function openSqlite(file = ':memory:'): Sql & { raw: Database } {
+  const raw = new Database(file);
   return {
     raw,
-    execAsync: async (sql) => void raw.exec(sql),
-    runAsync: async (sql, params) => raw.prepare(sql).run(...params),
-    getFirstAsync: async (sql, params) => (raw.prepare(sql).get(...params) as never) ?? null,
-    getAllAsync: async (sql, params) => raw.prepare(sql).all(...params) as never,
+    execAsync: async (sql) => raw.exec(sql),
+    runAsync: async (sql, params) => raw.run(sql, params),
+    getFirstAsync: async (sql, params) => raw.get(sql, params) as never,
+    getAllAsync: async (sql, params) => raw.all(sql, params) as never,
     async withTransactionAsync(task) {
       raw.exec('BEGIN');
       try {
@@ -23,3 +23,11 @@ export function openSqlite(file: string | Buffer = ':memory:'): Sql & { raw: Bet
     },
   };
 }
+
+/** The version, the schema and every row, to show that nothing was changed. */
+export const dumpOf = ({ raw }: { raw: Database }) => ({
+  version: raw.get('PRAGMA user_version'),
+  tables: raw
+    .all("SELECT name, sql FROM sqlite_master WHERE type = 'table'")
+    .map(({ name, sql }) => ({ sql, rows: raw.all(`SELECT * FROM ${name}`) })),
+});

@@ -1,7 +1,7 @@
 import { readOutbox } from '@/lib/db/outbox';
 import { createAccount, type AccountState } from '@/lib/services/account/account';
 import { createApi, type Fetch } from '@/lib/services/api/client';
-import { createExchange } from '@/lib/services/sync/exchange';
+import { createSyncClient } from '@/lib/services/sync/sync-client';
 
 import { createPasskey } from './passkey';
 import { createPhone } from './phone';
@@ -50,9 +50,13 @@ export function createSyncedPhone(
   const account = createAccount({
     api,
     database,
-    vault: { read: async () => keychain.text, write: async (text) => void (keychain.text = text) },
+    tokenStore: { read: async () => keychain.text, write: async (text) => void (keychain.text = text) },
     authenticator: createPasskey(),
-    exchange: createExchange({ database, training, clock: { confirm: async () => void (await api.time()) } }),
+    syncClient: createSyncClient({
+      database,
+      training,
+      clock: { confirm: async () => void (await api.time()) },
+    }),
     async wipe(userId) {
       await training.eraseAccount(userId);
       phone.shieldLifted = true;

@@ -7,8 +7,8 @@ import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useShieldStatus } from '@/lib/hooks/use-shield';
 import { shield } from '@/lib/services/shield';
-import { iphone } from '@/lib/services/shield/double/in-browser';
-import type { ExampleApp } from '@/lib/services/shield/double/iphone';
+import { iphone } from '@/lib/services/shield/simulator/in-browser';
+import type { ExampleApp } from '@/lib/services/shield/simulator/iphone';
 
 import { EXAMPLE_APPS } from './example-apps';
 import { SystemSheet } from './SystemSheet';
@@ -37,7 +37,7 @@ export function SimulationPanel() {
   const close = () => setOpened(null);
   return (
     <Card title="Example iPhone" aside={<Tag label="Simulation" tone="warning" />}>
-      <Text variant="small" tone="subtle">
+      <Text variant="small" tone="muted">
         A browser cannot block real apps. Open one of these to see what an iPhone would do.
       </Text>
       <View className="flex-row flex-wrap gap-2">
@@ -55,7 +55,7 @@ export function SimulationPanel() {
       {granted && <Button label="Turn off Screen Time access" variant="ghost" onPress={revoke} />}
       {opened && (
         <SystemSheet title={opened.title} onClose={close}>
-          <Text tone="subtle">{opened.subtitle}</Text>
+          <Text tone="muted">{opened.subtitle}</Text>
           <Button label="Close" onPress={close} />
         </SystemSheet>
       )}

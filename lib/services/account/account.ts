@@ -1,10 +1,10 @@
 import { readOwner } from '@/lib/db/accounts';
 import type { Database } from '@/lib/db/database';
 import type { Api } from '@/lib/services/api/client';
-import type { Exchange } from '@/lib/services/sync/exchange';
+import type { SyncClient } from '@/lib/services/sync/sync-client';
 import { ApiError, type Credentials, type Input, type Output } from '@/types/api';
 
-import { createSession, isUnauthorized, readSaved, type Session, type Vault } from './session';
+import { createSession, isUnauthorized, readSaved, type Session, type TokenStore } from './session';
 
 /** The phone's passkey sheet. Null means that the member dismissed it. */
 export interface Authenticator {
@@ -14,9 +14,9 @@ export interface Authenticator {
 
 export interface AccountDependencies {
   api: Api;
-  vault: Vault;
+  tokenStore: TokenStore;
   database: Database;
-  exchange: Exchange;
+  syncClient: SyncClient;
   authenticator: Authenticator;
   /** Removes the account's data from this phone and lifts the shield. */
   wipe: (userId: string) => Promise<void>;
@@ -27,7 +27,14 @@ export type AccountState =
   | { status: 'signed_out'; reason?: 'expired' | 'deleted' };
 
 /** Who is signed in. Only deletion touches the local data, the queue or the shield. */
-export function createAccount({ api, vault, database, exchange, authenticator, wipe }: AccountDependencies) {
+export function createAccount({
+  api,
+  tokenStore,
+  database,
+  syncClient,
+  authenticator,
+  wipe,
+}: AccountDependencies) {
   const listeners = new Set<(state: AccountState) => void>();
   let current: Session | null = null;
   /** A code works once, so its tokens are kept for another try if the first pull fails. */
@@ -47,10 +54,10 @@ export function createAccount({ api, vault, database, exchange, authenticator, w
     session.close();
     announce({ status: 'signed_out', reason });
     if (reason === 'deleted') await wipe(session.saved.userId);
-    await vault.write(null);
+    await tokenStore.write(null);
   }
 
-  async function asMember<T>(task: (session: Session) => Promise<T>): Promise<T> {
+  async function whileSignedIn<T>(task: (session: Session) => Promise<T>): Promise<T> {
     const session = current;
     if (!session) throw new ApiError('unauthorized', 'Sign in first.');
     try {
@@ -65,8 +72,8 @@ export function createAccount({ api, vault, database, exchange, authenticator, w
   }
 
   async function enter(credentials: Credentials): Promise<void> {
-    const session = createSession(api, vault, credentials);
-    await exchange.open(credentials.userId, session.call);
+    const session = createSession(api, tokenStore, credentials);
+    await syncClient.open(credentials.userId, session.call);
     await session.save();
     begin(session);
   }
@@ -74,12 +81,12 @@ export function createAccount({ api, vault, database, exchange, authenticator, w
   return {
     /** Picks up the last sign-in, without the network. */
     async restore(): Promise<void> {
-      const [saved, owner] = await Promise.all([readSaved(vault), database.transact(readOwner)]);
-      if (saved?.userId === owner) return begin(createSession(api, vault, saved));
+      const [saved, owner] = await Promise.all([readSaved(tokenStore), database.transact(readOwner)]);
+      if (saved?.userId === owner) return begin(createSession(api, tokenStore, saved));
       announce({ status: 'signed_out' });
       // Tokens without their data: the keychain outlived an uninstall, or a wipe was cut short.
       if (saved?.deletionAsked) await wipe(saved.userId);
-      if (saved) await vault.write(null);
+      if (saved) await tokenStore.write(null);
     },
 
     sendCode: async (email: string): Promise<void> => {
@@ -100,27 +107,27 @@ export function createAccount({ api, vault, database, exchange, authenticator, w
 
     /** Resolves to whether one was added. */
     addPasskey: (): Promise<boolean> =>
-      asMember(async ({ call }) => {
+      whileSignedIn(async ({ call }) => {
         const answer = await authenticator.create(await call('startPasskeyRegistration', {}));
         if (answer) await call('verifyPasskeyRegistration', answer);
         return answer !== null;
       }),
 
     sync: (): Promise<void> => {
-      const run = asMember(({ saved, call }) => exchange.sync(saved.userId, call));
+      const run = whileSignedIn(({ saved, call }) => syncClient.sync(saved.userId, call));
       syncing = run.catch(() => undefined);
       return run;
     },
 
     /** Works offline. The server is told if it can be; otherwise the discarded tokens run out. */
     signOut: (): Promise<void> =>
-      asMember(async (session) => {
+      whileSignedIn(async (session) => {
         api.call('signOut', { refreshToken: session.saved.refreshToken }).catch(() => undefined);
         await end(session);
       }),
 
     deleteAccount: (): Promise<void> =>
-      asMember(async (session) => {
+      whileSignedIn(async (session) => {
         await session.save({ deletionAsked: true });
         await session.call('deleteAccount', {}).catch((error: unknown) => {
           if (!(error instanceof ApiError && error.code === 'account_deleted')) throw error;
@@ -137,4 +144,4 @@ export function createAccount({ api, vault, database, exchange, authenticator, w
   };
 }
 
-export type Account = ReturnType<typeof createAccount>;
+export type AccountService = ReturnType<typeof createAccount>;

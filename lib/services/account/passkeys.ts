@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import * as Passkeys from 'react-native-passkeys';
 
-import { Refusal } from '@/lib/rules/member';
+import { Refusal } from '@/lib/rules/account';
 import { API_URL } from '@/lib/services/api';
 
 import type { Authenticator } from './account';

@@ -4,7 +4,7 @@ import type { Api } from '@/lib/services/api/client';
 import { ApiError, credentialsSchema, ERROR_STATUS, type Call } from '@/types/api';
 
 /** Where a small secret outlives the process. */
-export interface Vault {
+export interface TokenStore {
   read(): Promise<string | null>;
   /** Null removes it. */
   write(text: string | null): Promise<void>;
@@ -17,9 +17,9 @@ const savedSchema = credentialsSchema.extend({
 
 export type SavedSession = z.infer<typeof savedSchema>;
 
-/** A vault that can't be read costs a sign-in and nothing more. */
-export const readSaved = (vault: Vault): Promise<SavedSession | null> =>
-  vault
+/** A token store that can't be read costs a sign-in and nothing more. */
+export const readSaved = (tokenStore: TokenStore): Promise<SavedSession | null> =>
+  tokenStore
     .read()
     .then((text) => savedSchema.parse(JSON.parse(text ?? '')))
     .catch(() => null);
@@ -28,14 +28,14 @@ export const isUnauthorized = (error: unknown): error is ApiError =>
   error instanceof ApiError && ERROR_STATUS[error.code] === 401;
 
 /** One sign-in: its tokens, and calls that carry them. A 401 from `call` means that it is over. */
-export function createSession(api: Api, vault: Vault, initial: SavedSession) {
+export function createSession(api: Api, tokenStore: TokenStore, initial: SavedSession) {
   let saved = initial;
   let closed = false;
   let refreshing: Promise<void> | undefined;
 
   /** Stores before use: using new tokens is what ends the old ones. */
   async function save(change: Partial<SavedSession> = {}): Promise<void> {
-    if (!closed) await vault.write(JSON.stringify({ ...saved, ...change }));
+    if (!closed) await tokenStore.write(JSON.stringify({ ...saved, ...change }));
     saved = { ...saved, ...change };
   }
 
@@ -62,7 +62,7 @@ export function createSession(api: Api, vault: Vault, initial: SavedSession) {
     get saved() {
       return saved;
     },
-    /** From here on, a refresh that was under way can't put tokens back in the vault. */
+    /** From here on, a refresh that was under way can't put tokens back in the store. */
     close(): void {
       closed = true;
     },

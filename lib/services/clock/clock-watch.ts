@@ -1,21 +1,18 @@
-import { AppState } from 'react-native';
-
-import { clock } from '.';
+import type { Clock } from './clock';
 
 const RETRY_MS = 30_000;
 
-/** Confirms the clock now and on each foreground, and keeps trying until the server answers. */
-export function watchClock(): () => void {
+/** Confirms the clock now and at each call of `confirm`, and keeps trying until the server answers. */
+export function watchClock(clock: Clock) {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const cancelRetry = () => clearTimeout(timer);
-  const confirm = () => {
+  const confirm = (): void => {
     cancelRetry();
     timer = setTimeout(confirm, RETRY_MS);
     clock.confirm().catch(() => undefined);
   };
 
-  const foreground = AppState.addEventListener('change', (state) => state === 'active' && confirm());
-  const stops = [clock.onConfirmed(cancelRetry), () => foreground.remove(), cancelRetry];
+  const stops = [clock.onConfirmed(cancelRetry), cancelRetry];
   confirm();
-  return () => stops.forEach((stop) => stop());
+  return { confirm, stop: () => stops.forEach((stop) => stop()) };
 }

@@ -1,9 +1,9 @@
-import { createTurns } from '@/lib/services/turns';
+import { createSerialQueue } from '@/lib/utils/serial-queue';
 
 import type { NotificationPermission, Notifier } from './notifier';
 
 export function createReminder(notifier: Notifier) {
-  const takeTurn = createTurns();
+  const enqueue = createSerialQueue();
 
   async function apply(time: string | null): Promise<NotificationPermission> {
     const permission = await notifier.permission();
@@ -13,7 +13,7 @@ export function createReminder(notifier: Notifier) {
 
   return {
     /** Makes the phone's schedule match `time`; null is off. Calls take turns, so the last one stands. */
-    follow: (time: string | null) => takeTurn(() => apply(time)),
+    follow: (time: string | null) => enqueue(() => apply(time)),
     requestPermission: () => notifier.requestPermission(),
   };
 }

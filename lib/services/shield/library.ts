@@ -1,6 +1,6 @@
 import type * as DeviceActivity from 'react-native-device-activity';
 
-/** The part of react-native-device-activity that the app uses, and that the double must match. */
+/** The part of react-native-device-activity that the app uses, and that the simulator must match. */
 export type ScreenTime = Pick<
   typeof DeviceActivity,
   | 'isAvailable'

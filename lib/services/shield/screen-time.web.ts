@@ -1,1 +1,1 @@
-export { screenTime } from './double/in-browser';
+export { screenTime } from './simulator/in-browser';

@@ -1,7 +1,7 @@
-import { Refusal } from '@/lib/rules/member';
+import { Refusal } from '@/lib/rules/account';
 import type { Today } from '@/lib/rules/today';
 import type { Training } from '@/lib/services/training/training';
-import { createTurns } from '@/lib/services/turns';
+import { createSerialQueue } from '@/lib/utils/serial-queue';
 
 import { AUTHORIZATION, type ScreenTime } from './library';
 import { block, IDLE, reconcile, type OpenUntil, type ShieldStatus } from './reconcile';
@@ -27,7 +27,7 @@ export function createShield({ screenTime, training }: ShieldDependencies) {
   const available = screenTime.isAvailable();
   const listeners = new Set<() => void>();
   let status: ShieldStatus | null = available ? null : { ...IDLE, permission: 'unavailable' };
-  const takeTurn = createTurns();
+  const enqueue = createSerialQueue();
   let waiting: Promise<void> | null = null;
   let lastOpenUntil: OpenUntil = null;
   let unsure = false;
@@ -53,7 +53,7 @@ export function createShield({ screenTime, training }: ShieldDependencies) {
 
   function inTurn(change?: () => void | Promise<void>): Promise<void> {
     if (!available) return Promise.resolve();
-    return takeTurn(async () => {
+    return enqueue(async () => {
       try {
         await change?.();
       } finally {

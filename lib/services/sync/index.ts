@@ -1,5 +1,4 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
 
 import { training } from '@/lib/services/training';
 
@@ -8,18 +7,16 @@ import { createScheduler, type Scheduler, type SyncState } from './scheduler';
 // Left alone, NetInfo tests the connection by calling a host of Google's.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-/** Syncs now, after each write, on entering and leaving the foreground, and when a connection returns. */
+/** Syncs now, after each write, and when a connection returns. */
 export function keepInSync(sync: () => Promise<void>, report: (state: SyncState) => void): Scheduler {
   const scheduler = createScheduler(sync, report);
   let offline = false;
-  const foreground = AppState.addEventListener('change', (state) => state !== 'inactive' && scheduler.now());
   const stops = [
     training.subscribe((_, wrote) => wrote && scheduler.soon()),
     NetInfo.addEventListener(({ isConnected }) => {
       if (offline && isConnected) scheduler.now();
       offline = isConnected === false;
     }),
-    () => foreground.remove(),
     () => scheduler.stop(),
   ];
   scheduler.now();

@@ -1,16 +1,16 @@
 import { eraseOwner, readOwner, switchOwner } from '@/lib/db/accounts';
 import type { Database, Sql } from '@/lib/db/database';
-import { loadJournal, saveJournal } from '@/lib/db/journals';
+import { loadHistory, saveHistory } from '@/lib/db/account-history';
 import { localState } from '@/lib/db/local-state';
-import { Member, type Bout, type Handover, type ProfileEdit } from '@/lib/rules/member';
+import { Account, type SessionProgress, type Handover, type ProfileEdit } from '@/lib/rules/account';
 import { recordDate } from '@/lib/rules/merge';
 import type { Context } from '@/lib/rules/mission';
 import type { Provisional } from '@/lib/rules/provisional';
 import { todayOf, type Today } from '@/lib/rules/today';
 import type { Clock } from '@/lib/services/clock/clock';
-import { createTurns } from '@/lib/services/turns';
+import { createSerialQueue } from '@/lib/utils/serial-queue';
 import type { ExerciseId } from '@/types/exercise';
-import type { AccountRecord, IsoDate, Tailoring } from '@/types/records';
+import type { AccountRecord, IsoDate, ProgramSettings } from '@/types/records';
 
 export interface TrainingDependencies {
   database: Database;
@@ -37,7 +37,7 @@ interface Outcome {
  */
 export function createTraining({ database, clock, isProAt, newId }: TrainingDependencies) {
   const listeners = new Set<TrainingListener>();
-  const takeTurn = createTurns();
+  const enqueue = createSerialQueue();
 
   async function deviceIdOf(sql: Sql): Promise<string> {
     const known = await deviceIdState.read(sql);
@@ -50,27 +50,27 @@ export function createTraining({ database, clock, isProAt, newId }: TrainingDepe
   async function apply(
     sql: Sql,
     context: Context,
-    action: (member: Member) => void,
+    action: (account: Account) => void,
     reachBackTo?: IsoDate,
   ): Promise<Outcome> {
     const owner = await readOwner(sql);
     const provisional = await provisionalState.read(sql, owner);
-    const member = new Member(await loadJournal(sql, owner, reachBackTo), provisional, context);
-    action(member);
+    const account = new Account(await loadHistory(sql, owner, reachBackTo), provisional, context);
+    action(account);
 
-    const handover = member.onboarded && (await handoverState.read(sql));
+    const handover = account.onboarded && (await handoverState.read(sql));
     if (handover) {
-      member.inherit(handover);
+      account.inherit(handover);
       await handoverState.write(sql, null);
     }
-    if (provisional ?? member.provisional) await provisionalState.write(sql, member.provisional, owner);
-    const wrote = await saveJournal(sql, owner, member.journal);
-    return { today: member.onboarded ? todayOf(member) : null, wrote };
+    if (provisional ?? account.provisional) await provisionalState.write(sql, account.provisional, owner);
+    const wrote = await saveHistory(sql, owner, account.history);
+    return { today: account.onboarded ? todayOf(account) : null, wrote };
   }
 
   /** The clock is read in turn too, so that time never runs backwards between two transactions. */
   function inTurn(task: (sql: Sql, context: Context) => Promise<Outcome>): Promise<Today | null> {
-    return takeTurn(async () => {
+    return enqueue(async () => {
       const now = await clock.read();
       const isPro = await isProAt(now.trustedMs);
       const { today, wrote } = await database.transact(async (sql) =>
@@ -81,38 +81,38 @@ export function createTraining({ database, clock, isProAt, newId }: TrainingDepe
     });
   }
 
-  const act = (action?: (member: Member) => void) =>
+  const act = (action?: (account: Account) => void) =>
     inTurn((sql, context) =>
-      apply(sql, context, (member) => {
-        member.catchUp();
-        action?.(member);
+      apply(sql, context, (account) => {
+        account.catchUp();
+        action?.(account);
       }),
     );
 
-  function absorb(sql: Sql, context: Context, records: readonly AccountRecord[]): Promise<Outcome> {
+  function mergeRemote(sql: Sql, context: Context, records: readonly AccountRecord[]): Promise<Outcome> {
     const [earliest] = records.flatMap((record) => recordDate(record) ?? []).sort();
-    return apply(sql, context, (member) => member.absorb(records), earliest);
+    return apply(sql, context, (account) => account.mergeRemote(records), earliest);
   }
 
   return {
     /** Turns any midnights that have passed, and reads the present. */
     refresh: () => act(),
-    begin: (tailoring: Tailoring) => act((member) => member.begin(tailoring, newId())),
-    editProfile: (edit: ProfileEdit) => act((member) => member.editProfile(edit)),
-    logBout: (bout: Bout) => act((member) => member.logBout(bout)),
-    skip: (exerciseId: ExerciseId) => act((member) => member.skip(exerciseId)),
-    spendJoker: () => act((member) => member.spendJoker()),
-    joinChallenge: (challengeId: string) => act((member) => member.joinChallenge(challengeId)),
-    celebrate: (rankIndex: number) => act((member) => member.celebrate(rankIndex)),
+    begin: (settings: ProgramSettings) => act((account) => account.begin(settings, newId())),
+    editProfile: (edit: ProfileEdit) => act((account) => account.editProfile(edit)),
+    saveProgress: (progress: SessionProgress) => act((account) => account.saveProgress(progress)),
+    skip: (exerciseId: ExerciseId) => act((account) => account.skip(exerciseId)),
+    spendJoker: () => act((account) => account.spendJoker()),
+    joinChallenge: (challengeId: string) => act((account) => account.joinChallenge(challengeId)),
+    celebrate: (rankIndex: number) => act((account) => account.celebrate(rankIndex)),
 
     /**
      * Merges a whole pull at once: part of one would read as days missed. Records that arrive for an
      * account no longer shown are refused.
      */
-    absorb: (owner: string, records: readonly AccountRecord[]) =>
+    mergeRemote: (owner: string, records: readonly AccountRecord[]) =>
       inTurn(async (sql, context) => {
         if ((await readOwner(sql)) !== owner) throw new Error('Another account is open on this phone.');
-        return absorb(sql, context, records);
+        return mergeRemote(sql, context, records);
       }),
 
     /** Shows an account, merged with what the server holds for it. */
@@ -120,14 +120,14 @@ export function createTraining({ database, clock, isProAt, newId }: TrainingDepe
       inTurn(async (sql, context) => {
         if ((await readOwner(sql)) !== owner) {
           let handover: Handover | undefined;
-          await apply(sql, context, (member) => {
-            member.catchUp();
-            if (member.onboarded) handover = member.handover;
+          await apply(sql, context, (account) => {
+            account.catchUp();
+            if (account.onboarded) handover = account.handover;
           });
           if (handover) await handoverState.write(sql, handover);
           await switchOwner(sql, owner);
         }
-        return absorb(sql, context, records);
+        return mergeRemote(sql, context, records);
       }),
 
     /** Removes every trace of an account from this phone. */

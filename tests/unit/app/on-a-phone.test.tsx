@@ -1,7 +1,7 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
-import { createIphone } from '@/lib/services/shield/double/iphone';
-import { newSystem } from '@/lib/services/shield/double/system';
+import { createIphone } from '@/lib/services/shield/simulator/iphone';
+import { newSystem } from '@/lib/services/shield/simulator/system';
 import { film, SETS } from '@/tests/support/bodies';
 import { createFakeBackend } from '@/tests/support/fake-backend';
 
@@ -45,7 +45,6 @@ jest.mock('@sentry/react-native', () => ({
   setUser: jest.fn(),
   captureException: jest.fn(),
 }));
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
@@ -63,8 +62,8 @@ jest.mock('react-native-device-activity', () => ({
 
 const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+async function press(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
   await pass(500);
 }
 
@@ -114,7 +113,7 @@ test('a new member signs in, blocks an app, does the mission and sees every tab 
     ['Challenges', 'See Pro'],
     ['Profile', 'Up to date'],
   ]) {
-    await press(tab, 'tab');
+    await press(new RegExp(`^${tab}, tab`));
     await screen.findByText(text);
   }
   expect(errors.mock.calls).toEqual([]);

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { DESIGNS } from '@/components/ladder/insignia/designs';
 import { chartLines } from '@/components/progress/chart-scale';
 import { monthBefore, weeksOfMonth } from '@/components/progress/month-grid';
-import { RANKS, rungOf } from '@/lib/rules/ranks';
+import { RANKS, rankSpanOf } from '@/lib/rules/ranks';
 
 test('each rank has an insignia of its own, which stays inside its square with its edge', () => {
   const shapes = DESIGNS.map((pieces) =>
@@ -21,7 +21,7 @@ test("the chart shows the next rank's line, and no two labels overlap", () => {
       const heightsPx = lines.map(({ xp }) => (168 * xp) / ceilingXp);
 
       expect(ceilingXp).toBeGreaterThan(totalXp);
-      expect(lines).toContain(rungOf(totalXp).next ?? RANKS.at(-1));
+      expect(lines).toContain(rankSpanOf(totalXp).next ?? RANKS.at(-1));
       heightsPx.slice(1).forEach((px, i) => expect(heightsPx[i] - px).toBeGreaterThanOrEqual(15.99));
     }),
     { seed: 4 },

@@ -4,7 +4,7 @@ import { LEDGER_PAGE_SIZE } from '@/lib/db/history';
 import { mondayOf } from '@/lib/rules/dates';
 import { createHistory } from '@/lib/services/history/history';
 import { historyBefore } from '@/tests/support/history';
-import { bout, completeMission, createPhone } from '@/tests/support/phone';
+import { sessionProgress, completeMission, createPhone } from '@/tests/support/phone';
 
 const TODAY = '2027-03-11';
 
@@ -36,7 +36,7 @@ test('each point of the XP curve is the sum of the ledger through its date', asy
   await fc.assert(
     fc.asyncProperty(days, async (moves) => {
       const { history, today, ledger } = await memberWith(moves);
-      const curve = await history.xpCurve(today.tally);
+      const curve = await history.xpCurve(today.stats);
       const dates = curve.map(({ date }) => date);
 
       expect(dates).toEqual([...new Set(dates)].sort());
@@ -73,7 +73,7 @@ test("a week's totals take in missions and extra sessions of that week alone", a
 
   const { mission } = await completeMission(phone.training);
   const [first, ...others] = mission.targets;
-  await phone.training.logBout(bout(first.exerciseId, 500, { forMission: false }));
+  await phone.training.saveProgress(sessionProgress(first.exerciseId, 500, { forMission: false }));
 
   const totals = await history.weekTotals('2027-03-08');
   expect(totals[0]).toEqual({ exerciseId: first.exerciseId, count: first.target + 500 });
@@ -98,28 +98,25 @@ test('the pages of the ledger hold every entry once, newest first, also when one
 
 test("another account on the phone sees none of the first one's past", async () => {
   const { history, phone } = await memberWith('C'.repeat(60));
-  const { tally } = await phone.training.openAccount('other', historyBefore(TODAY, 'M'.repeat(60)));
+  const { stats } = await phone.training.openAccount('other', historyBefore(TODAY, 'M'.repeat(60)));
 
   expect(await history.ledgerPage(null)).toEqual([]);
   expect(await history.weekTotals('2027-03-01')).toEqual([]);
   expect(Object.values(await history.month('2027-02'))).toEqual(Array(28).fill('missed'));
-  expect((await history.xpCurve(tally)).filter(({ totalXp }) => totalXp > 0)).toEqual([]);
+  expect((await history.xpCurve(stats)).filter(({ totalXp }) => totalXp > 0)).toEqual([]);
 });
 
 test('every read finds its rows by a date or a key, and never walks a whole history', async () => {
   const { history, phone, today } = await memberWith('C'.repeat(60));
   const reads = jest.spyOn(phone.sql, 'getAllAsync');
-  await history.xpCurve(today.tally);
-  await history.xpCurve({ ...today.tally, startedOn: '2027-03-01' });
+  await history.xpCurve(today.stats);
+  await history.xpCurve({ ...today.stats, startedOn: '2027-03-01' });
   await history.month('2027-03');
   await history.weekTotals('2027-03-08');
   await history.ledgerPage(null);
 
   const plans = reads.mock.calls.map(([sql, params]) =>
-    phone.sql.raw
-      .prepare(`EXPLAIN QUERY PLAN ${sql}`)
-      .all(...params)
-      .map(({ detail }) => detail),
+    phone.sql.raw.all(`EXPLAIN QUERY PLAN ${sql}`, params).map(({ detail }) => detail),
   );
   expect(plans).toHaveLength(5);
   for (const step of plans.flat().filter((detail) => /^(SCAN|SEARCH) (?!json_each)/.test(detail))) {

@@ -1,5 +1,6 @@
 import { adjustmentSentence, jokerWarning, streakBonusText } from '@/components/home/wording';
-import { dayText, effortTo, goalSentence, markPassed } from '@/components/ladder/wording';
+import { formatDay } from '@/lib/utils/format';
+import { effortTo, goalSentence, markPassed } from '@/components/ladder/wording';
 import { shiftDate } from '@/lib/rules/dates';
 import { historyBefore } from '@/tests/support/history';
 import { completeMission, createPhone } from '@/tests/support/phone';
@@ -32,16 +33,16 @@ test.each([
 });
 
 test('a date names its year only when that is another', () => {
-  expect(dayText('2027-01-01', '2027-12-31')).toBe('1 Jan');
-  expect(dayText('2028-01-01', '2027-12-31')).toBe('1 Jan 2028');
+  expect(formatDay('2027-01-01', '2027-12-31')).toBe('1 Jan');
+  expect(formatDay('2028-01-01', '2027-12-31')).toBe('1 Jan 2028');
 });
 
 test('a rank counts its days from sign-up, both ends included', async () => {
   const { today } = await morningAfter('CCCCC');
-  const { date, totalReps } = today.tally.promotions[0];
-  expect(date).toBe(shiftDate(today.tally.startedOn, 3));
-  expect(effortTo(today.tally, 1)).toEqual({ date, days: 4, reps: totalReps });
-  expect(effortTo(today.tally, 2)).toBeNull();
+  const { date, totalReps } = today.stats.promotions[0];
+  expect(date).toBe(shiftDate(today.stats.startedOn, 3));
+  expect(effortTo(today.stats, 1)).toEqual({ date, days: 4, reps: totalReps });
+  expect(effortTo(today.stats, 2)).toBeNull();
 });
 
 describe("Monday's sentence", () => {

@@ -1,4 +1,11 @@
-import { bout, completeMission, DAY_MS, HOUR_MS, onboardedPhone, stored } from '@/tests/support/phone';
+import {
+  sessionProgress,
+  completeMission,
+  DAY_MS,
+  HOUR_MS,
+  onboardedPhone,
+  stored,
+} from '@/tests/support/phone';
 
 const MONDAY = '2027-01-04T12:00:00Z';
 
@@ -10,13 +17,13 @@ describe('a mission', () => {
       mission: { status: 'pending' },
       reward: { amount: 44 },
     });
-    await training.logBout(bout('squat', 20));
-    await training.logBout(bout('pushup', 10));
-    expect(await training.logBout(bout('jumping_jack', 31))).toMatchObject({
+    await training.saveProgress(sessionProgress('squat', 20));
+    await training.saveProgress(sessionProgress('pushup', 10));
+    expect(await training.saveProgress(sessionProgress('jumping_jack', 31))).toMatchObject({
       unlocked: false,
       progress: { totalXp: 0 },
     });
-    expect(await training.logBout(bout('jumping_jack', 1))).toMatchObject({
+    expect(await training.saveProgress(sessionProgress('jumping_jack', 1))).toMatchObject({
       unlocked: true,
       mission: { status: 'completed', xpEarned: 44 },
       progress: { totalXp: 44, currentStreak: 1 },
@@ -24,30 +31,30 @@ describe('a mission', () => {
     });
   });
 
-  test('a bout logged again, or late, adds nothing', async () => {
+  test('a session logged again, or late, adds nothing', async () => {
     const { training, today } = await onboardedPhone(MONDAY);
-    const squats = bout('squat', 5);
-    for (const count of [5, 5, 7, 6, 7]) await training.logBout({ ...squats, count });
-    const { mission, tally } = await today();
-    expect([mission.targets[0].done, tally.totals.squat, mission.activeSec]).toEqual([7, 7, 100]);
+    const squats = sessionProgress('squat', 5);
+    for (const count of [5, 5, 7, 6, 7]) await training.saveProgress({ ...squats, count });
+    const { mission, stats } = await today();
+    expect([mission.targets[0].done, stats.totals.squat, mission.activeSec]).toEqual([7, 7, 100]);
   });
 
   test('surplus reps and extra sessions feed the totals, never the mission or its XP', async () => {
     const { training } = await onboardedPhone(MONDAY);
-    expect((await training.logBout(bout('squat', 50, { forMission: false })))?.mission.status).toBe(
-      'pending',
-    );
-    expect((await training.logBout(bout('squat', 35)))?.mission.targets[0].done).toBe(20);
+    expect(
+      (await training.saveProgress(sessionProgress('squat', 50, { forMission: false })))?.mission.status,
+    ).toBe('pending');
+    expect((await training.saveProgress(sessionProgress('squat', 35)))?.mission.targets[0].done).toBe(20);
     await completeMission(training);
-    expect(await training.logBout(bout('squat', 20))).toMatchObject({
+    expect(await training.saveProgress(sessionProgress('squat', 20))).toMatchObject({
       progress: { totalXp: 44 },
-      tally: { totals: { squat: 105 } },
+      stats: { totals: { squat: 105 } },
     });
   });
 
   test('skipping moves an exercise to the end with its progress', async () => {
     const { training } = await onboardedPhone(MONDAY);
-    await training.logBout(bout('squat', 4));
+    await training.saveProgress(sessionProgress('squat', 4));
     const { targets } = (await training.skip('squat'))!.mission;
     expect(targets.map(({ exerciseId, done }) => [exerciseId, done])).toEqual([
       ['pushup', 0],
@@ -58,10 +65,10 @@ describe('a mission', () => {
 
   test("reps after midnight feed the new day's mission, and yesterday is missed", async () => {
     const phone = await onboardedPhone('2027-01-04T23:59:00Z');
-    const squats = bout('squat', 12, { durationSec: 30 });
-    await phone.training.logBout(squats);
+    const squats = sessionProgress('squat', 12, { durationSec: 30 });
+    await phone.training.saveProgress(squats);
     phone.pass(90_000);
-    const today = await phone.training.logBout({ ...squats, count: 19, durationSec: 60 });
+    const today = await phone.training.saveProgress({ ...squats, count: 19, durationSec: 60 });
     expect(today?.mission.targets.find(({ exerciseId }) => exerciseId === 'squat')?.done).toBe(7);
     expect(stored(phone, 'mission').map(({ status }) => status)).toEqual(['missed', 'in_progress']);
     expect(stored(phone, 'session').map(({ count, durationSec }) => [count, durationSec])).toEqual([
@@ -74,10 +81,10 @@ describe('a mission', () => {
 describe('the joker', () => {
   test('unlocks mid-mission for no XP, keeps the streak and the reps, and is final', async () => {
     const { training } = await onboardedPhone(MONDAY);
-    await training.logBout(bout('squat', 8));
+    await training.saveProgress(sessionProgress('squat', 8));
     expect(await training.spendJoker()).toMatchObject({
       unlocked: true,
-      tally: { streak: 1, totals: { squat: 8 } },
+      stats: { streak: 1, totals: { squat: 8 } },
     });
     expect(await completeMission(training)).toMatchObject({
       mission: { status: 'joker' },
@@ -108,7 +115,7 @@ describe('weeks', () => {
   test('a first, partial week is still divided by seven', async () => {
     const phone = await onboardedPhone('2027-01-08T12:00:00Z');
     for (let day = 0; day < 3; day++, phone.pass(DAY_MS)) await completeMission(phone.training);
-    expect((await phone.today()).tally.monday.adjustment).toMatchObject({
+    expect((await phone.today()).stats.monday.adjustment).toMatchObject({
       from: 4,
       to: 2,
       completed: 3,
@@ -209,7 +216,7 @@ describe('zones', () => {
     phone.passTo('2027-01-05T21:00:00Z');
     expect(await completeMission(phone.training)).toMatchObject({
       mission: { date: '2027-01-06' },
-      tally: { streak: 2, week: { outOf: 6 } },
+      stats: { streak: 2, week: { outOf: 6 } },
     });
     expect(stored(phone, 'mission')).toHaveLength(2);
 
@@ -218,6 +225,6 @@ describe('zones', () => {
     await completeMission(phone.training);
     phone.now.timeZone = 'Australia/Sydney';
     phone.passTo('2027-01-09T21:00:00Z');
-    expect(await phone.today()).toMatchObject({ mission: { date: '2027-01-10' }, tally: { streak: 0 } });
+    expect(await phone.today()).toMatchObject({ mission: { date: '2027-01-10' }, stats: { streak: 0 } });
   });
 });

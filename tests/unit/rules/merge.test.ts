@@ -4,13 +4,13 @@ import { readOutbox } from '@/lib/db/outbox';
 import { mergeRecord, recordKey } from '@/lib/rules/merge';
 import { historyBefore } from '@/tests/support/history';
 import {
-  bout,
+  sessionProgress,
   completeMission,
   createPhone,
   DAY_MS,
   onboardedPhone,
   stored,
-  TAILORING,
+  PROGRAM_SETTINGS,
 } from '@/tests/support/phone';
 import { LEVELS, type AccountRecord } from '@/types/records';
 
@@ -32,12 +32,12 @@ async function playOffline(days: string[]) {
     const { mission, joker, challenges } = await phone.today();
     if (day === 'level') await phone.training.editProfile({ level: LEVELS[index % 3] });
     if (day === 'joker' && joker === 'available') await phone.training.spendJoker();
-    if (day === 'some') await phone.training.logBout(bout(mission.targets[0].exerciseId, 2));
+    if (day === 'some') await phone.training.saveProgress(sessionProgress(mission.targets[0].exerciseId, 2));
     if (day === 'complete') await completeMission(phone.training);
     if (day === 'challenge') {
       await phone.training.joinChallenge(challenges[0].id);
-      await phone.training.logBout(
-        bout(challenges[0].exerciseId, Math.ceil(challenges[0].goal * 0.6), { forMission: false }),
+      await phone.training.saveProgress(
+        sessionProgress(challenges[0].exerciseId, Math.ceil(challenges[0].goal * 0.6), { forMission: false }),
       );
     }
     phone.pass(DAY_MS);
@@ -73,18 +73,18 @@ test('the merge gives one result in any order and when repeated', async () => {
   );
 });
 
-test('two phones that exchange their records agree, and neither loses XP', async () => {
+test('two phones that syncClient their records agree, and neither loses XP', async () => {
   await fc.assert(
     fc.asyncProperty(week, week, async (daysA, daysB) => {
       const [a, b] = [await playOffline(daysA), await playOffline(daysB)];
       const before = Math.max((await a.today()).progress.totalXp, (await b.today()).progress.totalXp);
       for (let round = 0; round < 2; round++) {
         const [fromA, fromB] = [await outbox(a), await outbox(b)];
-        await a.training.absorb('member', fromB);
-        await b.training.absorb('member', fromA);
+        await a.training.mergeRemote('member', fromB);
+        await b.training.mergeRemote('member', fromA);
       }
       const [todayA, todayB] = [await a.today(), await b.today()];
-      expect(todayA.tally).toEqual(todayB.tally);
+      expect(todayA.stats).toEqual(todayB.stats);
       expect(todayA.progress.totalXp).toBeGreaterThanOrEqual(before);
       for (const kind of ['mission', 'session', 'ledger', 'badge', 'joker', 'challenge'])
         expect(stored(a, kind)).toEqual(stored(b, kind));
@@ -101,13 +101,13 @@ test('a completion that syncs weeks late wins over the miss, and the streak is r
     await completeMission(other.training);
   }
   expect((await other.today()).progress.currentStreak).toBe(25);
-  await other.training.absorb('member', await outbox(late));
+  await other.training.mergeRemote('member', await outbox(late));
   expect((await other.today()).progress.currentStreak).toBe(36);
 });
 
 test('two jokers spent offline in one week both stand', async () => {
   const [a, b] = [await playOffline(['joker', 'miss']), await playOffline(['miss', 'joker'])];
-  expect(await a.training.absorb('member', await outbox(b))).toMatchObject({
+  expect(await a.training.mergeRemote('member', await outbox(b))).toMatchObject({
     joker: 'spent',
     progress: { currentStreak: 12 },
   });
@@ -118,8 +118,8 @@ test('the latest profile edit wins', async () => {
   await a.training.editProfile({ ageYears: 41 });
   b.pass(1000);
   await b.training.editProfile({ ageYears: 42 });
-  expect((await b.training.absorb('member', await outbox(a)))?.profile.ageYears).toBe(42);
-  expect((await a.training.absorb('member', await outbox(b)))?.profile.ageYears).toBe(42);
+  expect((await b.training.mergeRemote('member', await outbox(a)))?.profile.ageYears).toBe(42);
+  expect((await a.training.mergeRemote('member', await outbox(b)))?.profile.ageYears).toBe(42);
 });
 
 describe('accounts on one phone', () => {
@@ -136,14 +136,14 @@ describe('accounts on one phone', () => {
     phone.pass(DAY_MS);
     const first = await phone.today();
     expect(await phone.training.openAccount('other', [])).toBeNull();
-    const second = await phone.training.begin({ ...TAILORING, ageYears: 99 });
+    const second = await phone.training.begin({ ...PROGRAM_SETTINGS, ageYears: 99 });
     expect(second).toMatchObject({
       joker: 'spent',
       badges: [],
       progress: { totalXp: 0 },
       mission: { targets: first.mission.targets },
     });
-    await expect(phone.training.absorb('member', PAST)).rejects.toThrow('Another account');
+    await expect(phone.training.mergeRemote('member', PAST)).rejects.toThrow('Another account');
     expect((await phone.training.openAccount('member', []))?.progress).toEqual(first.progress);
   });
 
@@ -151,7 +151,10 @@ describe('accounts on one phone', () => {
     const phone = await signedIn();
     await completeMission(phone.training);
     await phone.training.openAccount('other', []);
-    expect(await phone.training.begin(TAILORING)).toMatchObject({ unlocked: true, progress: { totalXp: 0 } });
+    expect(await phone.training.begin(PROGRAM_SETTINGS)).toMatchObject({
+      unlocked: true,
+      progress: { totalXp: 0 },
+    });
   });
 
   test('erasing an account leaves no row of it', async () => {
@@ -159,11 +162,9 @@ describe('accounts on one phone', () => {
     await completeMission(phone.training);
     await phone.training.eraseAccount('member');
     expect(
-      phone.sql.raw
-        .prepare(
-          "SELECT owner FROM records UNION SELECT owner FROM weeks UNION SELECT owner FROM local_state WHERE name != 'device'",
-        )
-        .all(),
+      phone.sql.raw.all(
+        "SELECT owner FROM records UNION SELECT owner FROM weeks UNION SELECT owner FROM local_state WHERE name != 'device'",
+      ),
     ).toEqual([]);
     expect(await phone.training.refresh()).toBeNull();
   });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { EXERCISES } from '@/lib/rules/exercises';
 import { adjustDifficulty, difficultyAtLevel, exercisesOfDay, targetOf } from '@/lib/rules/program';
-import { rankOf, RANKS, rungOf } from '@/lib/rules/ranks';
+import { rankOf, RANKS, rankSpanOf } from '@/lib/rules/ranks';
 import { missionReward } from '@/lib/rules/xp';
 import { EXERCISE_IDS } from '@/types/exercise';
 import { GOALS } from '@/types/records';
@@ -121,7 +121,7 @@ describe('ranks', () => {
   test('a whole-numbered goal always lies at most 500 XP ahead, also past Master', () => {
     fc.assert(
       fc.property(fc.nat(30_000), (xp) => {
-        const { fromXp, toXp, nearGoalXp } = rungOf(xp);
+        const { fromXp, toXp, nearGoalXp } = rankSpanOf(xp);
         expect(fromXp <= xp && xp < nearGoalXp && nearGoalXp <= toXp).toBe(true);
         expect(nearGoalXp - xp).toBeLessThanOrEqual(500);
         expect(Number.isInteger(nearGoalXp)).toBe(true);

@@ -1,4 +1,11 @@
-import { bout, completeMission, DAY_MS, HOUR_MS, onboardedPhone, stored } from '@/tests/support/phone';
+import {
+  sessionProgress,
+  completeMission,
+  DAY_MS,
+  HOUR_MS,
+  onboardedPhone,
+  stored,
+} from '@/tests/support/phone';
 
 /** A phone whose member has done the day's mission, with the true time kept beside its clock. */
 async function afterMission(at = '2027-01-06T20:00:00Z') {
@@ -45,7 +52,7 @@ test('an honest member, offline for days after a reboot, loses nothing', async (
     phone.pass(16 * HOUR_MS);
     phone.reboot(8 * HOUR_MS);
   }
-  await phone.training.logBout(bout('pushup', 3));
+  await phone.training.saveProgress(sessionProgress('pushup', 3));
   const today = await phone.reachServer();
   expect(today).toMatchObject({
     provisional: false,
@@ -53,7 +60,7 @@ test('an honest member, offline for days after a reboot, loses nothing', async (
     progress: { currentStreak: 3 },
   });
   expect(stored(phone, 'ledger').map(({ amount }) => amount)).toEqual([44, 50, 54]);
-  expect(today.tally.totals.pushup).toBe(23);
+  expect(today.stats.totals.pushup).toBe(23);
 });
 
 test('a clock moved ahead across a reboot gains no XP, streak or later unlock', async () => {

@@ -4,23 +4,23 @@ import { RANKS } from '@/lib/rules/ranks';
 import { simulate } from '@/scripts/simulation';
 import { historyBefore } from '@/tests/support/history';
 import {
-  bout,
+  sessionProgress,
   completeMission,
   createPhone,
   DAY_MS,
   onboardedPhone,
   stored,
-  TAILORING,
+  PROGRAM_SETTINGS,
 } from '@/tests/support/phone';
 import { LEVELS } from '@/types/records';
 
 const MONDAY = '2027-01-04T12:00:00Z';
-const extra = ({ exerciseId }, count) => bout(exerciseId, count, { forMission: false });
+const extra = ({ exerciseId }, count) => sessionProgress(exerciseId, count, { forMission: false });
 
 async function joined(at = MONDAY) {
   const phone = await onboardedPhone(at, { isPro: true });
   const [challenge] = (await phone.today()).challenges;
-  await phone.training.logBout(extra(challenge, 5));
+  await phone.training.saveProgress(extra(challenge, 5));
   await phone.training.joinChallenge(challenge.id);
   return { phone, challenge };
 }
@@ -57,12 +57,12 @@ describe('challenges', () => {
 
   test('count from joining and pay once', async () => {
     const { phone, challenge } = await joined();
-    expect(await phone.training.logBout(extra(challenge, challenge.goal - 1))).toMatchObject({
+    expect(await phone.training.saveProgress(extra(challenge, challenge.goal - 1))).toMatchObject({
       progress: { totalXp: 0 },
     });
-    await phone.training.logBout(extra(challenge, 1));
+    await phone.training.saveProgress(extra(challenge, 1));
     await phone.training.joinChallenge(challenge.id);
-    const today = await phone.training.logBout(extra(challenge, challenge.goal));
+    const today = await phone.training.saveProgress(extra(challenge, challenge.goal));
     expect(today?.challenges[0]).toMatchObject({ progress: challenge.goal, paid: true });
     expect(today?.progress.totalXp).toBe(20);
     expect(today?.badges.map(({ badgeId }) => badgeId)).toContain('challenge-1');
@@ -71,14 +71,14 @@ describe('challenges', () => {
   test('end on Sunday at midnight', async () => {
     const { phone, challenge } = await joined();
     phone.passTo('2027-01-11T00:00:00Z');
-    expect((await phone.training.logBout(extra(challenge, challenge.goal)))?.progress.totalXp).toBe(0);
+    expect((await phone.training.saveProgress(extra(challenge, challenge.goal)))?.progress.totalXp).toBe(0);
     await expect(phone.training.joinChallenge(challenge.id)).rejects.toThrow('ended');
   });
 
   test('finished on a joker Sunday pay on Monday', async () => {
     const { phone, challenge } = await joined('2027-01-10T12:00:00Z');
     await phone.training.spendJoker();
-    expect((await phone.training.logBout(extra(challenge, challenge.goal)))?.progress.totalXp).toBe(0);
+    expect((await phone.training.saveProgress(extra(challenge, challenge.goal)))?.progress.totalXp).toBe(0);
     phone.pass(20 * DAY_MS);
     expect((await phone.today()).progress.totalXp).toBe(20);
     expect(stored(phone, 'ledger')).toMatchObject([{ date: '2027-01-11', cause: 'challenge' }]);
@@ -86,9 +86,9 @@ describe('challenges', () => {
 
   test('freeze when Pro lapses, and cannot be joined without it', async () => {
     const { phone, challenge } = await joined();
-    await phone.training.logBout(extra(challenge, 3));
+    await phone.training.saveProgress(extra(challenge, 3));
     phone.isPro = false;
-    const { challenges } = (await phone.training.logBout(extra(challenge, challenge.goal)))!;
+    const { challenges } = (await phone.training.saveProgress(extra(challenge, challenge.goal)))!;
     expect(challenges[0].progress).toBe(3);
     await expect(phone.training.joinChallenge(challenges[1].id)).rejects.toThrow('Pro');
   });
@@ -96,9 +96,14 @@ describe('challenges', () => {
 
 describe('badges', () => {
   const earned = (days: string, script = {}) => {
-    const { journal } = simulate({ ...TAILORING, start: '2027-01-04', moves: [...days] as never, ...script });
+    const { history } = simulate({
+      ...PROGRAM_SETTINGS,
+      start: '2027-01-04',
+      moves: [...days] as never,
+      ...script,
+    });
     return Object.fromEntries(
-      journal.on(null, 'badge').map(({ badgeId, awardedOn }) => [badgeId, awardedOn]),
+      history.on(null, 'badge').map(({ badgeId, awardedOn }) => [badgeId, awardedOn]),
     );
   };
 
@@ -142,7 +147,7 @@ describe('badges', () => {
     for (let week = 0; week < 2; week++, phone.pass(7 * DAY_MS)) {
       for (const challenge of (await phone.today()).challenges) {
         await phone.training.joinChallenge(challenge.id);
-        await phone.training.logBout(extra(challenge, challenge.goal));
+        await phone.training.saveProgress(extra(challenge, challenge.goal));
       }
     }
     expect(stored(phone, 'badge').some(({ badgeId }) => badgeId === 'challenge-month')).toBe(due);

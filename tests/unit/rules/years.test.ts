@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { daysBetween, mondayOf } from '@/lib/rules/dates';
 import { rankIndexOf } from '@/lib/rules/ranks';
-import { bout, completeMission, HOUR_MS, onboardedPhone, stored } from '@/tests/support/phone';
+import { sessionProgress, completeMission, HOUR_MS, onboardedPhone, stored } from '@/tests/support/phone';
 import { LEVELS, recordSchema } from '@/types/records';
 
 /** Daylight saving in both hemispheres, changes at midnight, odd offsets and both sides of the date line. */
@@ -36,11 +36,11 @@ async function act({ training, today }, action, index) {
   if (action === 'joker' && joker === 'available' && !unlocked) await training.spendJoker();
   if (action === 'level') await training.editProfile({ level: LEVELS[index % 3] });
   if (action === 'some')
-    await training.logBout(bout(mission.targets[0].exerciseId, 3, { id: `some${index}` }));
+    await training.saveProgress(sessionProgress(mission.targets[0].exerciseId, 3, { id: `some${index}` }));
   if (action === 'challenge') {
     await training.joinChallenge(challenge.id);
-    await training.logBout(
-      bout(challenge.exerciseId, challenge.goal, { id: `extra${index}`, forMission: false }),
+    await training.saveProgress(
+      sessionProgress(challenge.exerciseId, challenge.goal, { id: `extra${index}`, forMission: false }),
     );
   }
   if (action === 'complete' && !unlocked) await completeMission(training);
@@ -108,11 +108,11 @@ test('over random years, catching up through kills equals living each day, and t
       for (const kind of ['ledger', 'badge', 'challenge', 'skip', 'joker'])
         expect(stored(phone, kind)).toEqual(stored(steady, kind));
 
-      for (const { kind, body } of phone.sql.raw.prepare('SELECT kind, body FROM records').all() as never[]) {
+      for (const { kind, body } of phone.sql.raw.all('SELECT kind, body FROM records') as never[]) {
         recordSchema.parse({ kind, body: JSON.parse(body) });
       }
 
-      // The weekly tallies are only a shortcut: the records alone give the same present.
+      // The weekly stats are only a shortcut: the records alone give the same present.
       phone.sql.raw.exec('DELETE FROM weeks');
       expect(await phone.today()).toEqual(today);
     }),

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { Refusal } from '@/lib/rules/member';
+import { Refusal } from '@/lib/rules/account';
 import { localDate } from '@/lib/rules/zones';
 import { DAY, HOUR } from '@/tests/support/device';
 import { createLockedPhone, type LockedPhone } from '@/tests/support/iphone';

@@ -24,9 +24,8 @@ function loseCallbacksAt(phone: LockedPhone, instant: string) {
 
 const missionsOf = ({ device }: LockedPhone) =>
   device.sql.raw
-    .prepare("SELECT date || ' ' || (body ->> 'status') FROM records WHERE kind = 'mission' ORDER BY date")
-    .pluck()
-    .all();
+    .all("SELECT date || ' ' || (body ->> 'status') FROM records WHERE kind = 'mission' ORDER BY date")
+    .flatMap(Object.values);
 
 describe('with the app killed', () => {
   test('midnight locks, and the next launch finds a new mission', async () => {

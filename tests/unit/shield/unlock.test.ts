@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '@/tests/support/device';
 import { lockedPhones } from '@/tests/support/iphone';
-import { bout } from '@/tests/support/phone';
+import { sessionProgress } from '@/tests/support/phone';
 import { createShield } from '@/lib/services/shield/shield';
 
 const newPhone = lockedPhones();
@@ -21,7 +21,7 @@ test('the last rep opens apps and categories until midnight', async () => {
   const phone = await newPhone(NOON).onboard({ apps: ['Clips'], categories: ['Games'] });
   const { mission } = await phone.open();
   for (const { exerciseId, target } of mission.targets)
-    await phone.app.training.logBout(bout(exerciseId, target - 1));
+    await phone.app.training.saveProgress(sessionProgress(exerciseId, target - 1));
   await phone.settle();
   expect([phone.blocks(), phone.blocks('Puzzles', 'Games')]).toEqual([true, true]);
 
@@ -47,7 +47,7 @@ test('reps that leave the lock as it is make no native call', async () => {
   const phone = await newPhone(NOON).onboard();
   const [{ exerciseId }] = (await phone.open()).mission.targets;
   phone.calls.length = 0;
-  for (let rep = 0; rep < 5; rep++) await phone.app.training.logBout(bout(exerciseId, 1));
+  for (let rep = 0; rep < 5; rep++) await phone.app.training.saveProgress(sessionProgress(exerciseId, 1));
   await phone.settle();
   expect(phone.calls).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { createWorkout } from '@/stores/workout';
-import { bout, createPhone, TAILORING } from '@/tests/support/phone';
+import { sessionProgress, createPhone, PROGRAM_SETTINGS } from '@/tests/support/phone';
 import type { CounterReading } from '@/types/counting';
 import type { ExerciseId } from '@/types/exercise';
 
@@ -19,16 +19,16 @@ export async function rig({
   done = {} as Partial<Record<ExerciseId, number>>,
 } = {}) {
   const phone = createPhone(at);
-  await phone.training.begin(TAILORING);
+  await phone.training.begin(PROGRAM_SETTINGS);
   for (const [exerciseId, count] of Object.entries(done))
-    await phone.training.logBout(bout(exerciseId, count));
+    await phone.training.saveProgress(sessionProgress(exerciseId, count));
 
   const disk = { failure: null as string | null };
   const unlessFailing = (write) => (value) =>
     disk.failure ? Promise.reject(new Error(disk.failure)) : write(value);
   const training = {
     ...phone.training,
-    logBout: unlessFailing(phone.training.logBout),
+    saveProgress: unlessFailing(phone.training.saveProgress),
     skip: unlessFailing(phone.training.skip),
   };
 

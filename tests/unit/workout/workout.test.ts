@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { TARGET_MET_MS } from '@/stores/workout';
-import { bout } from '@/tests/support/phone';
+import { sessionProgress } from '@/tests/support/phone';
 
 import { rig, settle } from './rig';
 
@@ -83,7 +83,7 @@ describe('a mission', () => {
   test('follows progress that arrives from elsewhere', async () => {
     const { phone, rep, state } = await rig();
     rep(2);
-    await phone.training.logBout(bout('squat', 7));
+    await phone.training.saveProgress(sessionProgress('squat', 7));
     await settle();
     expect(state().count).toBe(9);
   });

@@ -11,17 +11,17 @@ const RECORDS_PER_PUSH = 250;
 
 const cursorState = localState<number>('sync-cursor');
 
-export interface ExchangeDependencies {
+export interface SyncClientDependencies {
   database: Database;
   clock: Pick<Clock, 'confirm'>;
-  training: Pick<Training, 'absorb' | 'openAccount'>;
+  training: Pick<Training, 'mergeRemote' | 'openAccount'>;
 }
 
 /**
  * Moves records between this phone and the server. The cursor and the queue only advance after the step
  * that they record, and a repeated merge changes nothing, so an interruption anywhere is safe.
  */
-export function createExchange({ database, clock, training }: ExchangeDependencies) {
+export function createSyncClient({ database, clock, training }: SyncClientDependencies) {
   /** Every page is gathered first, since part of a history would read as days missed. */
   async function fetchChanges(userId: string, call: Call) {
     const since = (await database.transact((sql) => cursorState.read(sql, userId))) ?? 0;
@@ -68,7 +68,7 @@ export function createExchange({ database, clock, training }: ExchangeDependenci
     async sync(userId: string, call: Call): Promise<void> {
       const [{ records, cursor }] = await Promise.all([fetchChanges(userId, call), clock.confirm()]);
       if (records.length > 0) {
-        await training.absorb(userId, records);
+        await training.mergeRemote(userId, records);
         await saveCursor(userId, cursor);
       }
       await push(userId, call, cursor);
@@ -76,4 +76,4 @@ export function createExchange({ database, clock, training }: ExchangeDependenci
   };
 }
 
-export type Exchange = ReturnType<typeof createExchange>;
+export type SyncClient = ReturnType<typeof createSyncClient>;

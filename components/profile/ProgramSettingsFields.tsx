@@ -2,7 +2,7 @@ import { Controller } from 'react-hook-form';
 
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { TextField } from '@/components/ui/TextField';
-import type { TailoringForm } from '@/lib/hooks/use-tailoring-form';
+import type { ProgramSettingsForm } from '@/lib/hooks/use-program-settings-form';
 
 const LEVELS = {
   beginner: { label: 'Beginner', detail: 'New to exercise, or back after a break' },
@@ -18,7 +18,7 @@ const GOALS = {
 };
 
 /** Age, level and goal, for onboarding and for settings. */
-export function TailoringFields({ form: { control } }: { form: TailoringForm }) {
+export function ProgramSettingsFields({ form: { control } }: { form: ProgramSettingsForm }) {
   return (
     <>
       <Controller

@@ -4,14 +4,14 @@ import type {
   IsoDate,
   Joker,
   Mission,
-  Tailoring,
+  ProgramSettings,
   UserProfile,
   WorkoutSession,
 } from '@/types/records';
 
 import { challengeFor, challengesOfWeek } from './challenges';
 import { datesOfWeek, mondayOf, shiftDate, toInstant } from './dates';
-import type { Journal } from './journal';
+import type { AccountHistory } from './account-history';
 import {
   isOpen,
   missIfOpen,
@@ -23,7 +23,7 @@ import {
   type Context,
 } from './mission';
 import { assumedStreak, assumedTime, followDevice, settleProvisional, type Provisional } from './provisional';
-import { laterProfile } from './tally';
+import { laterProfile } from './stats';
 import { turnDays } from './turnover';
 import { localDate } from './zones';
 
@@ -33,7 +33,7 @@ export class Refusal extends Error {}
 const UNCONFIRMED = 'Connect to the internet once, so that the date can be confirmed.';
 
 /** One go at one exercise. Its figures are running totals, so logging it again adds nothing. */
-export interface Bout {
+export interface SessionProgress {
   id: string;
   exerciseId: ExerciseId;
   /** False in an extra session. */
@@ -55,15 +55,15 @@ export interface Handover {
 export type JokerState = 'available' | 'spent' | 'waiting';
 
 /** What a member can do, at one moment, to one account. */
-export class Member {
+export class Account {
   constructor(
-    readonly journal: Journal,
+    readonly history: AccountHistory,
     public provisional: Provisional | null,
     readonly context: Context,
   ) {}
 
   get onboarded(): boolean {
-    return this.journal.mission !== null;
+    return this.history.mission !== null;
   }
 
   /** The last date known to be true. It lags the mission's only while that is provisional. */
@@ -81,8 +81,8 @@ export class Member {
 
   /** The newest version, which may not apply until tomorrow. */
   get profile(): UserProfile {
-    const { profile } = this.journal.through(this.confirmedDate);
-    return this.journal.on(shiftDate(this.confirmedDate, 1), 'profile').reduce(laterProfile, profile);
+    const { profile } = this.history.through(this.confirmedDate);
+    return this.history.on(shiftDate(this.confirmedDate, 1), 'profile').reduce(laterProfile, profile);
   }
 
   get joker(): JokerState {
@@ -97,9 +97,9 @@ export class Member {
 
   /** The streak as the mission's day began. */
   get streakBefore(): number {
-    const { journal, provisional, confirmedMission } = this;
-    if (!provisional) return journal.morning(confirmedMission.date).streak;
-    return assumedStreak(journal.through(confirmedMission.date).streak, confirmedMission, provisional);
+    const { history, provisional, confirmedMission } = this;
+    if (!provisional) return history.morning(confirmedMission.date).streak;
+    return assumedStreak(history.through(confirmedMission.date).streak, confirmedMission, provisional);
   }
 
   get handover(): Handover {
@@ -108,26 +108,26 @@ export class Member {
 
   /** Brings the account up to the present. Every other action expects this to have run. */
   catchUp(): void {
-    const { journal, context } = this;
+    const { history, context } = this;
     if (!this.onboarded) return;
     this.confirmProvisional();
-    if (context.now.exact) turnDays(journal, context.now.trustedMs, context);
-    else this.provisional = followDevice(journal, this.provisional, context);
+    if (context.now.exact) turnDays(history, context.now.trustedMs, context);
+    else this.provisional = followDevice(history, this.provisional, context);
   }
 
   /** Makes the first program and today's mission. */
-  begin(tailoring: Tailoring, profileId: string): void {
+  begin(settings: ProgramSettings, profileId: string): void {
     if (this.onboarded) return;
-    const { journal, context, nowMs } = this;
+    const { history, context, nowMs } = this;
     const { timeZone } = context.now;
     const date = localDate(nowMs, timeZone);
     const createdAt = toInstant(nowMs);
     const identity = { id: profileId, createdAt, editedAt: createdAt, deviceId: context.deviceId };
-    journal.put({
+    history.put({
       kind: 'profile',
-      body: { ...tailoring, ...identity, appliesFrom: date, timezone: timeZone, reminderTime: null },
+      body: { ...settings, ...identity, appliesFrom: date, timezone: timeZone, reminderTime: null },
     });
-    journal.put({ kind: 'mission', body: newMission(journal.morning(date), date, nowMs, context) });
+    history.put({ kind: 'mission', body: newMission(history.morning(date), date, nowMs, context) });
   }
 
   editProfile(edit: ProfileEdit): void {
@@ -136,33 +136,33 @@ export class Member {
     // An edit always follows the one that it was made on, even in the same millisecond.
     const editedAt = toInstant(Math.max(now.trustedMs, Date.parse(profile.editedAt) + 1));
     const appliesFrom = shiftDate(this.confirmedDate, 1);
-    this.journal.put({
+    this.history.put({
       kind: 'profile',
       body: { ...profile, ...edit, appliesFrom, editedAt, deviceId, timezone: now.timeZone },
     });
   }
 
-  /** Saves what is new in a bout. One that runs past midnight gets a session on each date. */
-  logBout(bout: Bout): void {
-    const { mission, journal, nowMs } = this;
+  /** Saves what is new since the last call. Work that runs past midnight gets a session on each date. */
+  saveProgress(progress: SessionProgress): void {
+    const { mission, history, nowMs } = this;
     const { date } = mission;
-    const { exerciseId } = bout;
-    const logged = this.recentSessions.filter(({ id }) => id.startsWith(`${bout.id}.`));
-    const count = logged.reduce((left, session) => left - session.count, bout.count);
+    const { exerciseId } = progress;
+    const logged = this.recentSessions.filter(({ id }) => id.startsWith(`${progress.id}.`));
+    const count = logged.reduce((left, session) => left - session.count, progress.count);
     const seconds = logged.reduce(
       (left, session) => left - session.durationSec,
-      Math.round(bout.durationSec),
+      Math.round(progress.durationSec),
     );
     if (count < 0 || seconds < 0 || count + seconds === 0) return;
 
-    const feedsMission = bout.forMission && isOpen(mission);
-    const id = `${bout.id}.${date}`;
+    const feedsMission = progress.forMission && isOpen(mission);
+    const id = `${progress.id}.${date}`;
     const session = logged.find((earlier) => earlier.id === id) ?? {
       id,
       date,
       exerciseId,
-      missionId: bout.forMission ? mission.id : null,
-      challengeId: challengeFor(journal, date, exerciseId, this.context.isPro),
+      missionId: progress.forMission ? mission.id : null,
+      challengeId: challengeFor(history, date, exerciseId, this.context.isPro),
       startedAt: toInstant(nowMs - seconds * 1000),
       count: 0,
       durationSec: 0,
@@ -171,7 +171,7 @@ export class Member {
       ...session,
       count: session.count + count,
       durationSec: session.durationSec + seconds,
-      avgConfidence: Math.round(bout.avgConfidence * 100) / 100,
+      avgConfidence: Math.round(progress.avgConfidence * 100) / 100,
     });
     if (feedsMission) this.saveMission(withWork(mission, { [exerciseId]: count }, seconds, nowMs));
     this.settle();
@@ -198,32 +198,32 @@ export class Member {
   joinChallenge(challengeId: string): void {
     if (!this.context.isPro) throw new Refusal('Weekly challenges need Pro.');
     if (this.provisional) throw new Refusal(UNCONFIRMED);
-    const challenge = challengesOfWeek(this.journal, this.confirmedDate).find(({ id }) => id === challengeId);
+    const challenge = challengesOfWeek(this.history, this.confirmedDate).find(({ id }) => id === challengeId);
     if (!challenge) throw new Refusal('That challenge has ended.');
     const { joined, progress: _progress, paid: _paid, ...body } = challenge;
-    if (!joined) this.journal.put({ kind: 'challenge', body });
+    if (!joined) this.history.put({ kind: 'challenge', body });
   }
 
   /** Notes that the ceremonies up to a rank have been shown. */
   celebrate(rankIndex: number): void {
-    const reached = this.journal.through(this.confirmedDate).promotions.length;
+    const reached = this.history.through(this.confirmedDate).promotions.length;
     for (let index = 1; index <= Math.min(rankIndex, reached); index++) {
-      this.journal.merge({ kind: 'ceremony', body: { rankIndex: index } }, 'local');
+      this.history.merge({ kind: 'ceremony', body: { rankIndex: index } }, 'local');
     }
   }
 
   /** Merges records from the server, and settles what only the merged history shows. */
-  absorb(records: readonly AccountRecord[]): void {
-    const { journal } = this;
+  mergeRemote(records: readonly AccountRecord[]): void {
+    const { history } = this;
     this.confirmProvisional();
-    const before = journal.mission?.date;
-    for (const record of records) journal.merge(record, 'remote');
+    const before = history.mission?.date;
+    for (const record of records) history.merge(record, 'remote');
     if (!this.onboarded) return;
     // Two phones that onboarded apart can leave a mission open behind a newer one.
     const dates = records.flatMap((record) => (record.kind === 'mission' ? [record.body.date] : []));
     for (const date of before ? [before, ...dates] : dates) {
-      const mission = journal.get('mission', date);
-      if (mission && date < this.confirmedDate) missIfOpen(journal, mission);
+      const mission = history.get('mission', date);
+      if (mission && date < this.confirmedDate) missIfOpen(history, mission);
     }
     this.settle();
     this.catchUp();
@@ -231,18 +231,18 @@ export class Member {
 
   /** Takes over today's mission, without its XP, and this week's spent joker. */
   inherit({ mission, jokers }: Handover): void {
-    const { journal, confirmedMission } = this;
+    const { history, confirmedMission } = this;
     for (const body of jokers) {
-      if (body.weekStart === mondayOf(confirmedMission.date)) journal.merge({ kind: 'joker', body }, 'local');
+      if (body.weekStart === mondayOf(confirmedMission.date)) history.merge({ kind: 'joker', body }, 'local');
     }
     if (mission.date !== confirmedMission.date) return;
     const inherited: AccountRecord = { kind: 'mission', body: { ...mission, xpEarned: 0 } };
-    if (confirmedMission.status === 'pending') journal.put(inherited);
-    else journal.merge(inherited, 'local');
+    if (confirmedMission.status === 'pending') history.put(inherited);
+    else history.merge(inherited, 'local');
   }
 
   private get confirmedMission(): Mission {
-    const { mission } = this.journal;
+    const { mission } = this.history;
     if (!mission) throw new Refusal('Finish setting up first.');
     return mission;
   }
@@ -252,36 +252,36 @@ export class Member {
   }
 
   private get jokersOfWeek(): Joker[] {
-    return datesOfWeek(mondayOf(this.confirmedDate)).flatMap((date) => this.journal.on(date, 'joker'));
+    return datesOfWeek(mondayOf(this.confirmedDate)).flatMap((date) => this.history.on(date, 'joker'));
   }
 
   /** Reaches back over a date lost to travel. */
   private get recentSessions(): WorkoutSession[] {
     const confirmed = [0, -1, -2].flatMap((days) =>
-      this.journal.on(shiftDate(this.confirmedDate, days), 'session'),
+      this.history.on(shiftDate(this.confirmedDate, days), 'session'),
     );
     return [...confirmed, ...(this.provisional?.days.flatMap((day) => day.sessions) ?? [])];
   }
 
   private confirmProvisional(): void {
     if (!this.provisional || !this.context.now.exact) return;
-    settleProvisional(this.journal, this.provisional, this.context);
+    settleProvisional(this.history, this.provisional, this.context);
     this.provisional = null;
   }
 
   private saveMission(mission: Mission): void {
     const day = this.provisionalDay;
     if (day) Object.assign(day, { mission, stamp: this.context.now });
-    else recordMission(this.journal, mission);
+    else recordMission(this.history, mission);
   }
 
   private saveSession(session: WorkoutSession): void {
     const day = this.provisionalDay;
     if (day) day.sessions = [...day.sessions.filter(({ id }) => id !== session.id), session];
-    else this.journal.put({ kind: 'session', body: session });
+    else this.history.put({ kind: 'session', body: session });
   }
 
   private settle(): void {
-    settleRewards(this.journal, this.confirmedDate, this.context.now.trustedMs);
+    settleRewards(this.history, this.confirmedDate, this.context.now.trustedMs);
   }
 }

@@ -2,28 +2,30 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { tailoringSchema, type Tailoring } from '@/types/records';
+import { programSettingsSchema, type ProgramSettings } from '@/types/records';
 
 const typedAge = z
   .string()
   .trim()
   .transform((text) => (/^\d+$/.test(text) ? Number(text) : NaN));
 
-const schema = tailoringSchema.extend({ ageYears: typedAge.pipe(tailoringSchema.shape.ageYears) });
+const schema = programSettingsSchema.extend({
+  ageYears: typedAge.pipe(programSettingsSchema.shape.ageYears),
+});
 
-export const asTyped = ({ ageYears, level, goal }: Tailoring) => ({
+export const asTyped = ({ ageYears, level, goal }: ProgramSettings) => ({
   ageYears: String(ageYears),
   level,
   goal,
 });
 
 /** Follows `saved` when it changes, as by sync, without discarding what is being typed. */
-export const useTailoringForm = (saved?: Tailoring) =>
-  useForm<z.input<typeof schema>, unknown, Tailoring>({
+export const useProgramSettingsForm = (saved?: ProgramSettings) =>
+  useForm<z.input<typeof schema>, unknown, ProgramSettings>({
     resolver: zodResolver(schema),
     defaultValues: { ageYears: '', level: 'beginner', goal: 'general' },
     values: saved && asTyped(saved),
     resetOptions: { keepDirtyValues: true },
   });
 
-export type TailoringForm = ReturnType<typeof useTailoringForm>;
+export type ProgramSettingsForm = ReturnType<typeof useProgramSettingsForm>;

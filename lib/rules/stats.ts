@@ -16,10 +16,10 @@ import { rankIndexOf } from './ranks';
 export type Outcome = 'completed' | 'joker' | 'missed';
 
 /**
- * Everything that derives from an account's records, through one date. It has a fixed size and is
- * folded a day at a time, so a saved tally stands in for all the history before it.
+ * Everything that derives from an account's records, through one date. They have a fixed size and are
+ * folded a day at a time, so saved stats stand in for all the history before it.
  */
-export interface Tally {
+export interface Stats {
   date: IsoDate;
   startedOn: IsoDate;
   /** The version of the profile that applies on `date`. */
@@ -58,7 +58,7 @@ const RECENT_DAYS = 28;
 const COMEBACK_AFTER_DAYS = 3;
 
 /** The morning of an account's first day. */
-export function firstMorning(profile: UserProfile): Tally {
+export function firstMorning(profile: UserProfile): Stats {
   const difficulty = START_DIFFICULTY[profile.level];
   return {
     date: profile.appliesFrom,
@@ -74,7 +74,7 @@ export function firstMorning(profile: UserProfile): Tally {
     lastCountedDate: null,
     recent: [],
     lastSkipDate: null,
-    totals: Object.fromEntries(EXERCISE_IDS.map((id) => [id, 0])) as Tally['totals'],
+    totals: Object.fromEntries(EXERCISE_IDS.map((id) => [id, 0])) as Stats['totals'],
     missions: 0,
     missedInARow: 0,
     comebacks: 0,
@@ -88,7 +88,7 @@ export const laterProfile = (held: UserProfile, edit: UserProfile): UserProfile 
   mergeRecord({ kind: 'profile', body: held }, { kind: 'profile', body: edit }).body;
 
 /** Midnight: Monday's adjustment, then any profile edit that applies from the new day. */
-export function nextMorning(evening: Tally, edit?: UserProfile): Tally {
+export function nextMorning(evening: Stats, edit?: UserProfile): Stats {
   const date = shiftDate(evening.date, 1);
   const profile = edit ? laterProfile(evening.profile, edit) : evening.profile;
   const adjustment = isMonday(date) ? adjustDifficulty(evening.difficulty, evening.week) : null;
@@ -107,76 +107,76 @@ export function nextMorning(evening: Tally, edit?: UserProfile): Tally {
   };
 }
 
-export const totalReps = (totals: Tally['totals']): number =>
+export const totalReps = (totals: Stats['totals']): number =>
   EXERCISE_IDS.reduce((sum, id) => sum + (EXERCISES[id].kind === 'reps' ? totals[id] : 0), 0);
 
-function withOutcome(tally: Tally, outcome: Outcome, activeSec: number): Tally {
-  const recent = [...tally.recent.slice(1 - RECENT_DAYS), outcome];
-  if (outcome === 'missed') return { ...tally, recent, streak: 0, missedInARow: tally.missedInARow + 1 };
+function withOutcome(stats: Stats, outcome: Outcome, activeSec: number): Stats {
+  const recent = [...stats.recent.slice(1 - RECENT_DAYS), outcome];
+  if (outcome === 'missed') return { ...stats, recent, streak: 0, missedInARow: stats.missedInARow + 1 };
 
-  const { week } = tally;
-  const streak = tally.streak + 1;
-  const lapsed = tally.missedInARow >= COMEBACK_AFTER_DAYS;
+  const { week } = stats;
+  const streak = stats.streak + 1;
+  const lapsed = stats.missedInARow >= COMEBACK_AFTER_DAYS;
   const counted = {
-    ...tally,
+    ...stats,
     recent,
     streak,
-    bestStreak: Math.max(tally.bestStreak, streak),
-    lastCountedDate: tally.date,
+    bestStreak: Math.max(stats.bestStreak, streak),
+    lastCountedDate: stats.date,
   };
   if (outcome === 'joker') {
     // A joker does not end a lapse: the comeback is the next mission really done.
     return {
       ...counted,
       week: { ...week, outOf: week.outOf - 1 },
-      missedInARow: lapsed ? tally.missedInARow : 0,
+      missedInARow: lapsed ? stats.missedInARow : 0,
     };
   }
   return {
     ...counted,
     week: { ...week, completed: week.completed + 1, activeSec: week.activeSec + activeSec },
-    missions: tally.missions + 1,
+    missions: stats.missions + 1,
     missedInARow: 0,
-    comebacks: tally.comebacks + (lapsed ? 1 : 0),
-    bestWeek: Math.max(tally.bestWeek, week.completed + 1),
+    comebacks: stats.comebacks + (lapsed ? 1 : 0),
+    bestWeek: Math.max(stats.bestWeek, week.completed + 1),
   };
 }
 
-function withMission(tally: Tally, { mission, skipped }: DayRecords): Tally {
+function withMission(stats: Stats, { mission, skipped }: DayRecords): Stats {
   const status = mission?.status ?? 'missed';
   if (status === 'completed' || status === 'joker')
-    return withOutcome(tally, status, mission?.activeSec ?? 0);
+    return withOutcome(stats, status, mission?.activeSec ?? 0);
   if (skipped)
-    return { ...tally, lastSkipDate: tally.date, week: { ...tally.week, outOf: tally.week.outOf - 1 } };
-  return status === 'missed' ? withOutcome(tally, status, 0) : tally;
+    return { ...stats, lastSkipDate: stats.date, week: { ...stats.week, outOf: stats.week.outOf - 1 } };
+  return status === 'missed' ? withOutcome(stats, status, 0) : stats;
 }
 
-function withSession(tally: Tally, { exerciseId, count }: WorkoutSession): Tally {
-  return { ...tally, totals: { ...tally.totals, [exerciseId]: tally.totals[exerciseId] + count } };
+function withSession(stats: Stats, { exerciseId, count }: WorkoutSession): Stats {
+  return { ...stats, totals: { ...stats.totals, [exerciseId]: stats.totals[exerciseId] + count } };
 }
 
-function withChallenge({ challenges, date }: Tally): Tally['challenges'] {
+function withChallenge({ challenges, date }: Stats): Stats['challenges'] {
   const month = date.slice(0, 7);
   const inMonth = (challenges.month === month ? challenges.inMonth : 0) + 1;
   return { total: challenges.total + 1, month, inMonth, bestMonth: Math.max(challenges.bestMonth, inMonth) };
 }
 
-function withEntry(tally: Tally, entry: LedgerEntry): Tally {
-  const totalXp = tally.totalXp + entry.amount;
-  const reached = Array.from({ length: rankIndexOf(totalXp) - tally.promotions.length }, () => ({
-    date: tally.date,
-    totalReps: totalReps(tally.totals),
+function withEntry(stats: Stats, entry: LedgerEntry): Stats {
+  const totalXp = stats.totalXp + entry.amount;
+  const reached = Array.from({ length: rankIndexOf(totalXp) - stats.promotions.length }, () => ({
+    date: stats.date,
+    totalReps: totalReps(stats.totals),
   }));
   return {
-    ...tally,
+    ...stats,
     totalXp,
-    promotions: [...tally.promotions, ...reached],
-    challenges: entry.cause === 'challenge' ? withChallenge(tally) : tally.challenges,
+    promotions: [...stats.promotions, ...reached],
+    challenges: entry.cause === 'challenge' ? withChallenge(stats) : stats.challenges,
   };
 }
 
 /** Adds a day's records to its morning. A mission that is still open changes nothing yet. */
-export function addDay(morning: Tally, day: DayRecords): Tally {
+export function addDay(morning: Stats, day: DayRecords): Stats {
   const worked = (day.sessions ?? []).reduce(withSession, withMission(morning, day));
   return (day.ledger ?? []).reduce(withEntry, worked);
 }

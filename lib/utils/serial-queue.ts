@@ -1,5 +1,5 @@
 /** Runs tasks one at a time, in the order given. A failure reaches its own caller and holds up no other. */
-export function createTurns() {
+export function createSerialQueue() {
   let last: Promise<unknown> = Promise.resolve();
   return <T>(task: () => Promise<T>): Promise<T> => {
     const result = last.then(task);

@@ -1,7 +1,7 @@
 import { mondayOf, shiftDate } from '@/lib/rules/dates';
-import { Journal } from '@/lib/rules/journal';
+import { AccountHistory } from '@/lib/rules/account-history';
 import { recordDate, recordKey } from '@/lib/rules/merge';
-import type { Tally } from '@/lib/rules/tally';
+import type { Stats } from '@/lib/rules/stats';
 import type { AccountRecord, IsoDate } from '@/types/records';
 
 import type { Sql } from './database';
@@ -21,28 +21,28 @@ const changeCounter = localState<number>('change');
  * Loads this week and the last, or from the week before `reachBackTo` if that is earlier. The week
  * before is needed because a challenge's reward can be dated in the week after it.
  */
-export async function loadJournal(sql: Sql, owner: string, reachBackTo?: IsoDate): Promise<Journal> {
+export async function loadHistory(sql: Sql, owner: string, reachBackTo?: IsoDate): Promise<AccountHistory> {
   const newest = await sql.getFirstAsync<{ date: IsoDate | null }>(
     "SELECT MAX(date) AS date FROM records WHERE owner = ? AND kind = 'mission'",
     [owner],
   );
   const anchor = reachBackTo && newest?.date && reachBackTo < newest.date ? reachBackTo : newest?.date;
-  const week = await sql.getFirstAsync<{ tally: string }>(
-    'SELECT tally FROM weeks WHERE owner = ? AND sunday < ? ORDER BY sunday DESC LIMIT 1',
+  const week = await sql.getFirstAsync<{ stats: string }>(
+    'SELECT tally AS stats FROM weeks WHERE owner = ? AND sunday < ? ORDER BY sunday DESC LIMIT 1',
     [owner, anchor ? shiftDate(mondayOf(anchor), -7) : ''],
   );
-  const past = week && (JSON.parse(week.tally) as Tally);
+  const past = week && (JSON.parse(week.stats) as Stats);
   const rows = await sql.getAllAsync<RecordRow>(
     `SELECT kind, body FROM records WHERE owner = ? AND date > ?
      UNION ALL SELECT kind, body FROM records WHERE owner = ? AND date IS NULL`,
     [owner, past?.date ?? '', owner],
   );
-  return new Journal(past, rows.map(toRecord));
+  return new AccountHistory(past, rows.map(toRecord));
 }
 
-/** Writes a journal's changes, and the weekly tallies that they outdate. Returns whether any is for the server. */
-export async function saveJournal(sql: Sql, owner: string, journal: Journal): Promise<boolean> {
-  const { changes } = journal;
+/** Writes a history's changes, and the weekly stats that they outdate. Returns whether any is for the server. */
+export async function saveHistory(sql: Sql, owner: string, history: AccountHistory): Promise<boolean> {
+  const { changes } = history;
   if (changes.length === 0) return false;
 
   const lastChange = (await changeCounter.read(sql, owner)) ?? 0;
@@ -62,7 +62,7 @@ export async function saveJournal(sql: Sql, owner: string, journal: Journal): Pr
   );
   await changeCounter.write(sql, change, owner);
 
-  const weeks = journal.closedWeeks.map((tally) => [tally.date, tally.totalXp, JSON.stringify(tally)]);
+  const weeks = history.closedWeeks.map((stats) => [stats.date, stats.totalXp, JSON.stringify(stats)]);
   await sql.runAsync(
     'INSERT OR REPLACE INTO weeks SELECT ?, value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)',
     [owner, JSON.stringify(weeks)],

@@ -1,4 +1,4 @@
-import type { Bout } from '@/lib/rules/member';
+import type { SessionProgress } from '@/lib/rules/account';
 import type { Counter, CounterReading } from '@/types/counting';
 import type { Pose } from '@/types/pose';
 
@@ -6,12 +6,15 @@ import type { Pose } from '@/types/pose';
 const MAX_FRAME_GAP_MS = 2000;
 
 /** One go at one exercise: its counter, and the running totals that are saved. */
-export function startBout(identity: Pick<Bout, 'id' | 'exerciseId' | 'forMission'>, counter: Counter) {
-  const totals: Bout = { ...identity, count: 0, durationSec: 0, avgConfidence: 0 };
+export function trackSession(
+  identity: Pick<SessionProgress, 'id' | 'exerciseId' | 'forMission'>,
+  counter: Counter,
+) {
+  const totals: SessionProgress = { ...identity, count: 0, durationSec: 0, avgConfidence: 0 };
   let lastMs = NaN;
 
   return {
-    totals: totals as Readonly<Bout>,
+    totals: totals as Readonly<SessionProgress>,
 
     push(pose: Pose): CounterReading {
       const reading = counter.push(pose);

@@ -1,6 +1,11 @@
 import { AUTHORIZATION, SELECTION_LIMIT, type ScreenTime } from '../library';
 import { KINDS } from '../selection';
-import { announceAuthorization, libraryDouble, type Process, type Surroundings } from './library-double';
+import {
+  announceAuthorization,
+  simulatedLibrary,
+  type Process,
+  type Surroundings,
+} from './simulated-library';
 import { actionsKey, addToBlocklist, enterOccurrence, type Callback, type System } from './system';
 import { decode, mapPicks, NOTHING, pickerEvent, tokenOf, type Picks } from './tokens';
 import { occurrenceAt } from './windows';
@@ -10,7 +15,7 @@ export interface ExampleApp {
   category?: string;
 }
 
-/** A simulated iPhone around the library's double: what iOS and the member do, with or without the app. */
+/** A simulated iPhone around the simulated library: what iOS and the member do, with or without the app. */
 export function createIphone(system: System, surroundings: Surroundings) {
   const { device } = surroundings;
   let process: Process | null = null;
@@ -52,7 +57,7 @@ export function createIphone(system: System, surroundings: Surroundings) {
         statusListeners: new Set(),
         monitorListeners: new Set(),
       };
-      return libraryDouble(system, process, surroundings);
+      return simulatedLibrary(system, process, surroundings);
     },
 
     kill(): void {

@@ -2,7 +2,7 @@ import type { AccountRecord, Bodies, IsoDate, Mission, RecordKind } from '@/type
 
 import { daysBetween, isMonday, shiftDate } from './dates';
 import { mergeRecord, recordDate, recordKey } from './merge';
-import { addDay, firstMorning, nextMorning, type Tally } from './tally';
+import { addDay, firstMorning, nextMorning, type Stats } from './stats';
 
 export interface Change {
   record: AccountRecord;
@@ -13,20 +13,20 @@ export interface Change {
 const slotOf = (kind: RecordKind, key: string): string => `${kind}/${key}`;
 
 /**
- * A working copy, in memory, of the recent part of an account: a tally that stands for the past, and
+ * A working copy, in memory, of the recent part of an account: stats that stand for the past, and
  * the records after it. The rules read and write this; whoever loaded it saves its changes.
  */
-export class Journal {
+export class AccountHistory {
   private readonly records = new Map<string, AccountRecord>();
   private readonly byDate = new Map<IsoDate | null, Map<string, AccountRecord>>();
   private readonly changed = new Map<string, Change>();
-  /** The tally through each date from `firstDate` on, as far as one has been asked for. */
-  private readonly evenings: Tally[] = [];
+  /** The stats through each date from `firstDate` on, as far as one has been asked for. */
+  private readonly evenings: Stats[] = [];
   private firstDate: IsoDate | null;
   private lastMissionDate: IsoDate = '';
 
   constructor(
-    private readonly past: Tally | null = null,
+    private readonly past: Stats | null = null,
     records: Iterable<AccountRecord> = [],
   ) {
     this.firstDate = past && shiftDate(past.date, 1);
@@ -57,8 +57,8 @@ export class Journal {
     if (mergeRecord(held, record) !== held) this.put(record, origin);
   }
 
-  /** The tally as `date` began. */
-  morning(date: IsoDate): Tally {
+  /** The stats as `date` began. */
+  morning(date: IsoDate): Stats {
     const edit = this.get('profile', date);
     if (date !== this.firstDate) return nextMorning(this.through(shiftDate(date, -1)), edit);
     if (this.past) return nextMorning(this.past, edit);
@@ -66,8 +66,8 @@ export class Journal {
     return firstMorning(edit);
   }
 
-  /** The tally with everything recorded on `date`. */
-  through(date: IsoDate): Tally {
+  /** The stats with everything recorded on `date`. */
+  through(date: IsoDate): Stats {
     const index = this.firstDate ? daysBetween(this.firstDate, date) : -1;
     while (this.firstDate && this.evenings.length <= index) {
       const morning = this.morning(shiftDate(this.firstDate, this.evenings.length));
@@ -80,17 +80,17 @@ export class Journal {
         }),
       );
     }
-    const tally = this.evenings[index];
-    if (!tally) throw new Error(`${date} is before the loaded history.`);
-    return tally;
+    const stats = this.evenings[index];
+    if (!stats) throw new Error(`${date} is before the loaded history.`);
+    return stats;
   }
 
   get changes(): Change[] {
     return [...this.changed.values()];
   }
 
-  /** The tally through each Sunday that is over. Any of them can be a later journal's past. */
-  get closedWeeks(): Tally[] {
+  /** The stats through each Sunday that is over. Any of them can be a later history's past. */
+  get closedWeeks(): Stats[] {
     const today = this.mission?.date;
     if (!today) return [];
     this.through(today);
@@ -113,7 +113,7 @@ export class Journal {
     return slot;
   }
 
-  /** A date's records, about to change: tallies from that date on are dropped. */
+  /** A date's records, about to change: stats from that date on are dropped. */
   private touch(date: IsoDate | null): Map<string, AccountRecord> {
     while (date && (this.evenings.at(-1)?.date ?? '') >= date) this.evenings.pop();
     const records = this.byDate.get(date) ?? new Map<string, AccountRecord>();

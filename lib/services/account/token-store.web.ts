@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { Vault } from './session';
+import type { TokenStore } from './session';
 
 const KEY = 'session';
 
 /** A browser has no keychain. */
-export const vault: Vault = {
+export const tokenStore: TokenStore = {
   read: () => AsyncStorage.getItem(KEY),
   write: (text) => (text === null ? AsyncStorage.removeItem(KEY) : AsyncStorage.setItem(KEY, text)),
 };

@@ -17,7 +17,7 @@ export interface Callback {
 interface Defaults {
   selections: Record<string, string>;
   blocklist: Picks;
-  /** By activity and callback. Blocking is the one action that the double runs. */
+  /** By activity and callback. Blocking is the one action that the simulator runs. */
   actions: Record<string, { selectionId: string; notBeforeMs?: number }[]>;
   shield?: { look: ShieldConfiguration; actions: ShieldActions };
   values: Record<string, unknown>;

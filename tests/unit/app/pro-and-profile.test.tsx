@@ -8,7 +8,9 @@ import { ChallengesScreen } from '@/components/challenges/ChallengesScreen';
 import { PaywallScreen } from '@/components/paywall/PaywallScreen';
 import { ReminderCard } from '@/components/profile/ReminderCard';
 import { queryClient } from '@/lib/hooks/queries';
-import { useDeviceServices } from '@/lib/hooks/use-device-services';
+import { useProChecks } from '@/lib/hooks/use-billing';
+import { useErrorReports } from '@/lib/hooks/use-error-reports';
+import { useReminderSchedule } from '@/lib/hooks/use-reminder';
 import { mirrorTraining, TodayContext, useTodayQuery } from '@/lib/hooks/use-today';
 import { createSubscription } from '@/lib/services/billing/subscription';
 import { reportError, setCrashUser } from '@/lib/services/crash';
@@ -17,7 +19,7 @@ import { createTraining } from '@/lib/services/training/training';
 import { useSession } from '@/stores/session';
 import { createFlags, createScriptedBilling } from '@/tests/support/billing';
 import { createRecordingNotifier } from '@/tests/support/notifier';
-import { bout, createPhone, TAILORING } from '@/tests/support/phone';
+import { sessionProgress, createPhone, PROGRAM_SETTINGS } from '@/tests/support/phone';
 
 // The real screens, hooks, rules and SQLite, over the scriptable store and the recording notifier.
 let mockApp;
@@ -66,13 +68,15 @@ async function setUp(permission?) {
   });
   mockApp = { training, subscription, reminder: createReminder(notifications.notifier) };
   await training.openAccount('member', []);
-  await training.begin(TAILORING);
+  await training.begin(PROGRAM_SETTINGS);
   return { phone, store, notifications, training };
 }
 
 function Root({ children }) {
   useEffect(() => mirrorTraining(), []);
-  useDeviceServices();
+  useErrorReports();
+  useProChecks();
+  useReminderSchedule();
   const { data: today } = useTodayQuery();
   return today && <TodayContext value={today}>{children}</TodayContext>;
 }
@@ -172,7 +176,9 @@ describe('Challenges', () => {
     await screen.findByText('Train now');
     const [challenge] = (await app.training.refresh())!.challenges;
     const train = (count) =>
-      act(() => app.training.logBout(bout(challenge.exerciseId, count, { forMission: false })));
+      act(() =>
+        app.training.saveProgress(sessionProgress(challenge.exerciseId, count, { forMission: false })),
+      );
     return { ...app, challenge, train };
   }
 
@@ -247,7 +253,7 @@ describe('reminder', () => {
       editedAt: '2026-03-02T10:00:00.000Z',
       deviceId: 'other',
     };
-    await act(() => training.absorb('member', [{ kind: 'profile', body }]));
+    await act(() => training.mergeRemote('member', [{ kind: 'profile', body }]));
     await screen.findByDisplayValue('21:15');
     await waitFor(() => expect(notifications.device.scheduled).toBe('21:15'));
     await act(() => training.eraseAccount('member'));

@@ -1,14 +1,14 @@
-import { Refusal, type Bout } from '@/lib/rules/member';
+import { Refusal, type SessionProgress } from '@/lib/rules/account';
 import type { Today } from '@/lib/rules/today';
 import type { Training } from '@/lib/services/training/training';
 import type { ExerciseId } from '@/types/exercise';
 import type { Mission } from '@/types/records';
 
-export type WorkoutTraining = Pick<Training, 'logBout' | 'skip' | 'subscribe'>;
+export type WorkoutTraining = Pick<Training, 'saveProgress' | 'skip' | 'subscribe'>;
 
 const RETRY_MS = 3000;
 
-type Write = { bout: Bout } | { skipped: ExerciseId };
+type Write = { progress: SessionProgress } | { skipped: ExerciseId };
 
 /**
  * Saves a workout's progress in order, one write at a time, and keeps trying after a failure, even once
@@ -28,8 +28,10 @@ export function createSaves(training: WorkoutTraining, initial: Mission, onChang
     clearTimeout(retryTimer);
     try {
       for (const [key, write] of waiting) {
-        const today = await ('bout' in write ? training.logBout(write.bout) : training.skip(write.skipped));
-        if ('bout' in write) savedCounts.set(key, write.bout.count);
+        const today = await ('progress' in write
+          ? training.saveProgress(write.progress)
+          : training.skip(write.skipped));
+        if ('progress' in write) savedCounts.set(key, write.progress.count);
         if (waiting.get(key) === write) waiting.delete(key);
         mission = today?.mission ?? mission;
         error = null;
@@ -51,7 +53,7 @@ export function createSaves(training: WorkoutTraining, initial: Mission, onChang
   }
 
   return {
-    log: (bout: Bout) => enqueue(bout.id, { bout }),
+    log: (progress: SessionProgress) => enqueue(progress.id, { progress }),
     skip: (skipped: ExerciseId) => enqueue(skipped, { skipped }),
     retry: () => void flush(),
 
@@ -67,8 +69,10 @@ export function createSaves(training: WorkoutTraining, initial: Mission, onChang
     read() {
       const unsaved = (exerciseId: ExerciseId) =>
         [...waiting.values()]
-          .flatMap((write) => ('bout' in write && write.bout.exerciseId === exerciseId ? [write.bout] : []))
-          .reduce((sum, bout) => sum + bout.count - (savedCounts.get(bout.id) ?? 0), 0);
+          .flatMap((write) =>
+            'progress' in write && write.progress.exerciseId === exerciseId ? [write.progress] : [],
+          )
+          .reduce((sum, progress) => sum + progress.count - (savedCounts.get(progress.id) ?? 0), 0);
       const targets = mission.targets.map(({ exerciseId, target, done }) => ({
         exerciseId,
         target,

@@ -1,0 +1,89 @@
+import { focusManager } from '@tanstack/react-query';
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { account } from '@/lib/services/account';
+import { clock } from '@/lib/services/clock';
+import { watchClock } from '@/lib/services/clock/clock-watch';
+import { reportError } from '@/lib/services/crash';
+import { shield } from '@/lib/services/shield';
+import { keepInSync } from '@/lib/services/sync';
+import type { SyncState } from '@/lib/services/sync/scheduler';
+import { training } from '@/lib/services/training';
+import { watchDay } from '@/lib/services/training/day-watch';
+import { NOBODY, useSession } from '@/stores/session';
+import { ApiError } from '@/types/api';
+
+import { useProChecks } from './use-billing';
+import { useErrorReports } from './use-error-reports';
+import { useReminderSchedule } from './use-reminder';
+import { mirrorTraining, useTodayQuery } from './use-today';
+
+/** Starts everything that runs for as long as the app does. */
+export function useStartup(): void {
+  useEffect(() => startServices(), []);
+  useRestoredSignIn();
+  useSync();
+  useErrorReports();
+  useProChecks();
+  useReminderSchedule();
+}
+
+/** Returns the way to stop them. */
+function startServices(): () => void {
+  const stopMirroring = mirrorTraining();
+  const dayWatch = watchDay(training, clock);
+  const clockWatch = watchClock(clock);
+
+  function onAppStateChange(state: AppStateStatus) {
+    // By itself, the query client notices a return to the foreground only in a browser.
+    focusManager.setFocused(state === 'active');
+    if (state === 'active') {
+      dayWatch.refresh();
+      clockWatch.confirm();
+      void shield.reconcile();
+    }
+    if (state !== 'inactive') useSession.getState().scheduler?.now();
+  }
+
+  const listener = AppState.addEventListener('change', onAppStateChange);
+  const stops = [
+    stopMirroring,
+    dayWatch.stop,
+    clockWatch.stop,
+    shield.watch(),
+    account.subscribe((state) => useSession.setState({ ...NOBODY, ...state })),
+    () => listener.remove(),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+function useRestoredSignIn(): void {
+  const isDatabaseOpen = useTodayQuery().data !== undefined;
+  useEffect(() => {
+    if (isDatabaseOpen) account.restore().catch(() => useSession.setState({ status: 'signed_out' }));
+  }, [isDatabaseOpen]);
+}
+
+/** Syncs for as long as someone is signed in. */
+function useSync(): void {
+  const userId = useSession((session) => session.userId);
+  useEffect(() => {
+    if (userId === null) return;
+    const scheduler = keepInSync(account.sync, showSync);
+    useSession.setState({ scheduler });
+    return scheduler.stop;
+  }, [userId]);
+
+  // Reps are saved several times a second, and counting makes no request.
+  const isCounting = usePathname() === '/workout';
+  useEffect(() => useSession.getState().scheduler?.hold(isCounting), [isCounting, userId]);
+}
+
+function showSync(sync: SyncState): void {
+  useSession.setState({ sync });
+  if (sync.phase !== 'failed') return;
+  // A record that the server finds invalid is the app's own fault, and holds up the queue.
+  if (!(sync.error instanceof ApiError) || sync.error.code === 'invalid') reportError(sync.error);
+}
