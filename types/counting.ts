@@ -1,6 +1,6 @@
 import type { Pose } from './pose';
 
-/** Why the counter is not counting. The screen owns the wording. */
+/** What would make the counter count, or a tip on form. The screen owns the wording. */
 export type Hint =
   | 'step_in'
   | 'move_back'
@@ -12,6 +12,9 @@ export type Hint =
   | 'go_lower'
   | 'come_up'
   | 'hips_in_line'
+  | 'hips_up'
+  | 'knees_back'
+  | 'chest_up'
   | 'hold_still'
   | 'steady_phone'
   | 'arms_higher'
@@ -22,6 +25,18 @@ export type Hint =
   | 'lift_shoulders'
   | 'follow_cue';
 
+export type BodyArea = 'head' | 'hands' | 'hips' | 'feet';
+
+/** One rep or breath, whether or not it counted. */
+export interface Attempt {
+  isCounted: boolean;
+  /** How far it went: 1 is the least that counts, and a full rep is about 2. */
+  depth: number;
+  durationMs: number;
+  /** Why it was refused. On one that counted, a tip on form or null. */
+  hint: Hint | null;
+}
+
 export interface CounterReading {
   /** Whole reps, held seconds or breaths since the counter was made. Never falls. */
   count: number;
@@ -31,6 +46,12 @@ export interface CounterReading {
   depth: number;
   /** At most one, and steady enough to show as it is. */
   hint: Hint | null;
+  /** The rep or breath that this frame ended. Holds have none. */
+  attempt: Attempt | null;
+  /** What the picture lacks of a member who is partly in it. */
+  outOfView: BodyArea | null;
+  /** The member is in view and in the start pose, or for a hold, in the pose. */
+  isInStartPose: boolean;
   /** Mean pose confidence over the frames spent counting, 0 to 1. */
   meanConfidence: number;
   /** COCO indexes of the joints that this exercise is judged by. */

@@ -1,11 +1,11 @@
-import type { Counter, CounterReading, Hint } from '@/types/counting';
+import type { Attempt, Counter, CounterReading, Hint } from '@/types/counting';
 import type { ExerciseId } from '@/types/exercise';
 import type { Pose } from '@/types/pose';
 
 import { jointIndexes, readBody, type Body } from './body';
 import { BreathTracker } from './breath';
 import { RULES } from './exercises';
-import { clarityHint, framingHint, isAnyoneThere, isInFrame, isReadable } from './framing';
+import { areaOutOfView, clarityHint, framingHint, isAnyoneThere, isInFrame, isReadable } from './framing';
 import { HintSteadier } from './hints';
 import { HoldTracker } from './hold';
 import { MemberLock } from './member';
@@ -24,6 +24,12 @@ const SILENT_ZERO_MS = 8000;
 function trackerFor(rule: Rule): Tracker {
   if (rule.kind === 'reps') return new RepTracker(rule);
   return rule.kind === 'hold' ? new HoldTracker(rule) : new BreathTracker(rule);
+}
+
+function attemptOf({ earned, refusal }: Step, body: Body, pose: Pose): Attempt | null {
+  if (!earned && !refusal) return null;
+  const hint = refusal === 'unsure' ? clarityHint(body, pose) : (refusal ?? null);
+  return { isCounted: earned > 0, depth: earned > 0 ? 1 : 0.5, durationMs: 1000, hint };
 }
 
 /** What all nine exercises share: time, framing, whose body it is, hints and the frame rate. */
@@ -48,6 +54,9 @@ class ExerciseCounter implements Counter {
       phase: 'waiting',
       depth: 0,
       hint: null,
+      attempt: null,
+      outOfView: null,
+      isInStartPose: false,
       meanConfidence: 0,
       trackedJoints: jointIndexes(rule.tracked),
       cueMs: null,
@@ -56,7 +65,7 @@ class ExerciseCounter implements Counter {
   }
 
   push(pose: Pose): CounterReading {
-    if (!this.tick(pose.timeMs)) return this.reading;
+    if (!this.tick(pose.timeMs)) return { ...this.reading, attempt: null };
     // A turned phone or the other camera makes every position learnt so far meaningless.
     if (pose.width !== this.picture.width || pose.height !== this.picture.height) this.member.release();
     this.picture = pose;
@@ -79,6 +88,9 @@ class ExerciseCounter implements Counter {
       phase,
       depth: step.depth,
       hint: this.hintFor(step, body, pose, isFramed),
+      attempt: rule.kind === 'hold' ? null : attemptOf(step, body, pose),
+      outOfView: isFramed ? null : areaOutOfView(body, pose, rule.framed(body)),
+      isInStartPose: isFramed && step.isArmed && (rule.kind !== 'reps' || step.depth < 0.3),
       meanConfidence: reading.meanConfidence + (body.confidence - reading.meanConfidence) * share,
       trackedJoints: reading.trackedJoints,
       cueMs: step.cueMs ?? null,

@@ -1,4 +1,4 @@
-import type { Hint } from '@/types/counting';
+import type { BodyArea, Hint } from '@/types/counting';
 import type { Pose } from '@/types/pose';
 
 import { READABLE_CONFIDENCE, SEEN_SCORE, type Body, type Joint, type Part } from './body';
@@ -47,4 +47,19 @@ export function framingHint(body: Body, pose: Pose, parts: readonly Part[]): Hin
   if (isHidden && pose.brightness >= DARK_BRIGHTNESS) return 'move_back';
   // A clear, whole body that is not the member's belongs to a passer-by.
   return isHidden || body.confidence < READABLE_CONFIDENCE ? clarityHint(body, pose) : 'step_in';
+}
+
+const AREAS: Record<Part, BodyArea> = {
+  ear: 'head',
+  shoulder: 'head',
+  elbow: 'hands',
+  wrist: 'hands',
+  hip: 'hips',
+  knee: 'feet',
+  ankle: 'feet',
+};
+
+export function areaOutOfView(body: Body, pose: Pose, parts: readonly Part[]): BodyArea | null {
+  const missing = isAnyoneThere(body) && parts.find((part) => !isInFrame(body, pose, [part]));
+  return missing ? AREAS[missing] : null;
 }
