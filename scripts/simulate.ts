@@ -8,13 +8,15 @@ import { LEVELS, programSettingsSchema, type IsoDate } from '@/types/records';
 
 import { simulate } from './simulation';
 
-const USAGE = 'Usage: npm run -s simulate -- [--json] --level L --age N --start YYYY-MM-DD --days CCJM...';
+const USAGE =
+  'Usage: npm run -s simulate -- [--json] [--pro] --level L --age N --start YYYY-MM-DD --days CCJM...';
 const MAX_DAYS = 36_600;
 
 const text = z.string('is missing.').trim();
 
 const optionsSchema = z.object({
   json: z.boolean().default(false),
+  pro: z.boolean().default(false),
   level: text.toLowerCase().pipe(z.enum(LEVELS, `must be one of ${LEVELS.join(', ')}.`)),
   age: text
     .transform((age) => (/^\d+$/.test(age) ? Number(age) : NaN))
@@ -73,6 +75,7 @@ function run(): string[] {
   const { values } = parseArgs({
     options: {
       json: { type: 'boolean' },
+      pro: { type: 'boolean' },
       help: { type: 'boolean', short: 'h' },
       level: string,
       age: string,
@@ -87,8 +90,8 @@ function run(): string[] {
     throw new Error(`--${String(issue?.path[0])} ${issue?.message} ${USAGE}`);
   }
 
-  const { json, level, age, start, days } = options.data;
-  const { history } = simulate({ level, ageYears: age, goal: 'general', start, moves: days });
+  const { json, pro, level, age, start, days } = options.data;
+  const { history } = simulate({ level, ageYears: age, goal: 'general', start, moves: days, isPro: pro });
   return json
     ? days.map((_, day) => dayLine(history, shiftDate(start, day)))
     : rankLines(history, shiftDate(start, days.length - 1));

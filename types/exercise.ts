@@ -16,6 +16,8 @@ export interface Exercise {
   id: ExerciseId;
   name: string;
   kind: 'reps' | 'hold' | 'cycles';
+  /** Where the phone goes: upright across the room, upright at chest height, or on its side on the floor. */
+  position: 'standing' | 'close' | 'floor';
   baseTarget: number;
   xpPerUnit: number;
   proOnly: boolean;

@@ -30,6 +30,8 @@ export const programSettingsSchema = z.object({
 /** One version of the profile. Old versions stay, because difficulty is derived from the history. */
 const profile = programSettingsSchema.extend({
   id,
+  /** Left out of the program. Absent means none. */
+  excludedExercises: z.array(exerciseId).max(EXERCISE_IDS.length).optional(),
   appliesFrom: date,
   createdAt: instant,
   timezone: timeZone,

@@ -43,7 +43,9 @@ export interface SessionProgress {
   avgConfidence: number;
 }
 
-export type ProfileEdit = Partial<Pick<UserProfile, 'ageYears' | 'level' | 'goal' | 'reminderTime'>>;
+export type ProfileEdit = Partial<
+  Pick<UserProfile, 'ageYears' | 'level' | 'goal' | 'excludedExercises' | 'reminderTime'>
+>;
 
 /** What one account leaves to the next on the same phone, so that changing accounts is no shortcut. */
 export interface Handover {

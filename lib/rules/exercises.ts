@@ -4,22 +4,23 @@ const row = (
   id: ExerciseId,
   name: string,
   kind: Exercise['kind'],
+  position: Exercise['position'],
   baseTarget: number,
   xpPerUnit: number,
   plan: 'free' | 'pro',
-): Exercise => ({ id, name, kind, baseTarget, xpPerUnit, proOnly: plan === 'pro' });
+): Exercise => ({ id, name, kind, position, baseTarget, xpPerUnit, proOnly: plan === 'pro' });
 
 /** Each pays about 16 XP at its base target, so none is an XP farm. */
 export const EXERCISES: Record<ExerciseId, Exercise> = {
-  squat: row('squat', 'Squats', 'reps', 25, 0.65, 'free'),
-  pushup: row('pushup', 'Push-ups', 'reps', 12, 1.35, 'free'),
-  jumping_jack: row('jumping_jack', 'Jumping jacks', 'reps', 40, 0.4, 'free'),
-  breathing: row('breathing', 'Breathing', 'cycles', 12, 1.35, 'free'),
-  crunch: row('crunch', 'Crunches', 'reps', 20, 0.8, 'pro'),
-  plank: row('plank', 'Plank', 'hold', 40, 0.4, 'pro'),
-  mountain_climber: row('mountain_climber', 'Mountain climbers', 'reps', 40, 0.4, 'pro'),
-  wall_sit: row('wall_sit', 'Wall sit', 'hold', 40, 0.4, 'pro'),
-  shadow_boxing: row('shadow_boxing', 'Shadow boxing', 'reps', 80, 0.2, 'pro'),
+  squat: row('squat', 'Squats', 'reps', 'standing', 25, 0.65, 'free'),
+  pushup: row('pushup', 'Push-ups', 'reps', 'floor', 12, 1.35, 'free'),
+  jumping_jack: row('jumping_jack', 'Jumping jacks', 'reps', 'standing', 40, 0.4, 'free'),
+  breathing: row('breathing', 'Breathing', 'cycles', 'close', 12, 1.35, 'free'),
+  crunch: row('crunch', 'Crunches', 'reps', 'floor', 20, 0.8, 'pro'),
+  plank: row('plank', 'Plank', 'hold', 'floor', 40, 0.4, 'pro'),
+  mountain_climber: row('mountain_climber', 'Mountain climbers', 'reps', 'floor', 40, 0.4, 'pro'),
+  wall_sit: row('wall_sit', 'Wall sit', 'hold', 'standing', 40, 0.4, 'pro'),
+  shadow_boxing: row('shadow_boxing', 'Shadow boxing', 'reps', 'close', 80, 0.2, 'pro'),
 };
 
 const UNITS = { reps: ['rep', 'reps'], hold: ['second', 'seconds'], cycles: ['breath', 'breaths'] } as const;

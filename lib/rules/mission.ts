@@ -6,7 +6,8 @@ import { awardBadges } from './badges';
 import { settleChallenges } from './challenges';
 import { daysBetween, mondayOf, toInstant } from './dates';
 import type { AccountHistory } from './account-history';
-import { exercisesOfDay, isMet, targetOf } from './program';
+import { isMet, targetOf } from './program';
+import { exercisesOfDay } from './rotation';
 import type { Stats } from './stats';
 import { missionReward } from './xp';
 import { deadlineOf } from './zones';
@@ -33,7 +34,7 @@ export function targetsOfDay(
   date: IsoDate,
   isPro: boolean,
 ): Target[] {
-  return exercisesOfDay(profile.goal, isPro, daysBetween(startedOn, date)).map((exerciseId) => ({
+  return exercisesOfDay(profile, isPro, daysBetween(startedOn, date)).map((exerciseId) => ({
     exerciseId,
     target: targetOf(exerciseId, difficulty, profile.ageYears),
     done: 0,

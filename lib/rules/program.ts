@@ -1,18 +1,11 @@
 import type { ExerciseId } from '@/types/exercise';
-import type { Goal, Level, Target } from '@/types/records';
+import type { Level, Target } from '@/types/records';
 
-import { availableExercises, EXERCISES } from './exercises';
+import { EXERCISES } from './exercises';
 
 export const START_DIFFICULTY: Record<Level, number> = { beginner: 4, intermediate: 8, advanced: 12 };
 export const MAX_DIFFICULTY = 20;
 const MAX_HOLD_SEC = 180;
-
-const FOCUS: Record<Goal, readonly ExerciseId[]> = {
-  strength: ['pushup', 'squat', 'crunch', 'plank', 'wall_sit'],
-  endurance: ['jumping_jack', 'squat', 'mountain_climber', 'shadow_boxing'],
-  mobility: ['squat', 'breathing', 'mountain_climber', 'plank'],
-  general: [],
-};
 
 const agePercent = (ageYears: number): number => (ageYears < 40 ? 100 : ageYears < 60 ? 85 : 70);
 
@@ -21,22 +14,6 @@ export function targetOf(id: ExerciseId, difficulty: number, ageYears: number): 
   const { baseTarget, kind } = EXERCISES[id];
   const target = Math.round((baseTarget * (60 + 5 * difficulty) * agePercent(ageYears)) / 10_000);
   return kind === 'hold' ? Math.min(target, MAX_HOLD_SEC) : target;
-}
-
-/** The day's turn of `count` exercises from a pool. */
-function turnOf(pool: readonly ExerciseId[], count: number, dayNumber: number): ExerciseId[] {
-  const first = (dayNumber * count) % pool.length;
-  return [...pool, ...pool].slice(first, first + count);
-}
-
-/** Three different exercises: two from the goal's focus and one from the rest. */
-export function exercisesOfDay(goal: Goal, isPro: boolean, dayNumber: number): ExerciseId[] {
-  const program = availableExercises(isPro);
-  const focus = program.filter((id) => FOCUS[goal].includes(id));
-  const rest = program.filter((id) => !focus.includes(id));
-  return focus.length === 0
-    ? turnOf(program, 3, dayNumber)
-    : [...turnOf(focus, 2, dayNumber), ...turnOf(rest, 1, dayNumber)];
 }
 
 export const isMet = (target: Target): boolean => target.done >= target.target;

@@ -20,8 +20,8 @@ test('simulate --json prints each day as it ended, and a refused joker is a miss
     difficulty: 4,
     targets: [
       { exerciseId: 'squat', target: 20 },
-      { exerciseId: 'pushup', target: 10 },
       { exerciseId: 'jumping_jack', target: 32 },
+      { exerciseId: 'pushup', target: 10 },
     ],
     xpEarned: 44,
     totalXp: 44,
@@ -41,6 +41,15 @@ test('simulate prints the day each rank was reached', () => {
   const { stdout } = simulate({ days: 'C'.repeat(90) });
   assert.match(stdout, /Trainee +200 XP +day 4 \(2027-01-07\)/);
   assert.match(stdout, /Master .* not reached/);
+});
+
+test('simulate --pro plays all nine exercises, in another mission each day for eight weeks', () => {
+  const missions = simulate({ days: 'C'.repeat(56) }, '--json', '--pro')
+    .stdout.trim()
+    .split('\n')
+    .map((line) => JSON.parse(line).targets.map(({ exerciseId }) => exerciseId));
+  assert.equal(new Set(missions.flat()).size, 9);
+  assert.equal(new Set(missions.map(String)).size, 56);
 });
 
 for (const [name, value] of Object.entries({ level: 'expert', age: '12', start: '2027-02-30', days: 'CX' })) {

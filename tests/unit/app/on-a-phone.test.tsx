@@ -101,8 +101,8 @@ test('a new member signs in, blocks an app, does the mission and sees every tab 
 
   await press('Start');
   await perform('squat', 14);
-  await perform('pushup', 7);
   await perform('jumping_jack', 22);
+  await perform('pushup', 7);
   await screen.findByText('Mission complete');
   expect(mockIphone.isBlocked({ name: 'Clips' })).toBe(false);
   await press('Done');

@@ -57,8 +57,8 @@ describe('a mission', () => {
     await training.saveProgress(sessionProgress('squat', 4));
     const { targets } = (await training.skip('squat'))!.mission;
     expect(targets.map(({ exerciseId, done }) => [exerciseId, done])).toEqual([
-      ['pushup', 0],
       ['jumping_jack', 0],
+      ['pushup', 0],
       ['squat', 4],
     ]);
   });
@@ -149,7 +149,7 @@ describe('weeks', () => {
     });
     phone.pass(DAY_MS);
     const { mission } = await phone.today();
-    expect([mission.difficulty, mission.targets[1]]).toEqual([
+    expect([mission.difficulty, mission.targets[0]]).toEqual([
       8,
       { exerciseId: 'squat', target: 18, done: 0 },
     ]);
@@ -159,7 +159,7 @@ describe('weeks', () => {
     const phone = await onboardedPhone(MONDAY);
     const exercises = async () => (await phone.today()).mission.targets.map(({ exerciseId }) => exerciseId);
     phone.isPro = true;
-    expect(await exercises()).toEqual(['squat', 'pushup', 'jumping_jack']);
+    expect(await exercises()).toEqual(['squat', 'jumping_jack', 'pushup']);
     phone.pass(DAY_MS);
     expect(await exercises()).toContain('plank');
     phone.isPro = false;

@@ -1,11 +1,10 @@
 import fc from 'fast-check';
 
 import { EXERCISES } from '@/lib/rules/exercises';
-import { adjustDifficulty, difficultyAtLevel, exercisesOfDay, targetOf } from '@/lib/rules/program';
+import { adjustDifficulty, difficultyAtLevel, targetOf } from '@/lib/rules/program';
 import { rankOf, RANKS, rankSpanOf } from '@/lib/rules/ranks';
 import { missionReward } from '@/lib/rules/xp';
 import { EXERCISE_IDS } from '@/types/exercise';
-import { GOALS } from '@/types/records';
 
 const seeded = { seed: 4, numRuns: 300 };
 
@@ -23,28 +22,6 @@ describe('targets', () => {
     ['shadow_boxing', 12, 45, 82],
   ] as const)('%s at difficulty %i and age %i is %i', (id, difficulty, age, target) => {
     expect(targetOf(id, difficulty, age)).toBe(target);
-  });
-});
-
-describe('rotation', () => {
-  const cases = GOALS.flatMap((goal) => [[goal, false] as const, [goal, true] as const]);
-
-  test.each(cases)('%s, Pro %s: three different exercises a day, and all of them in time', (goal, isPro) => {
-    const days = Array.from({ length: 30 }, (_, day) => exercisesOfDay(goal, isPro, day));
-    for (const day of days) expect(new Set(day).size).toBe(3);
-    expect(new Set(days.flat())).toEqual(
-      new Set(EXERCISE_IDS.filter((id) => isPro || !EXERCISES[id].proOnly)),
-    );
-  });
-
-  test.each([
-    ['strength', ['pushup', 'squat', 'crunch', 'plank', 'wall_sit']],
-    ['endurance', ['jumping_jack', 'squat', 'mountain_climber', 'shadow_boxing']],
-    ['mobility', ['squat', 'breathing', 'mountain_climber', 'plank']],
-  ] as const)('two of three come from the %s pool', (goal, pool: readonly string[]) => {
-    for (let day = 0; day < 30; day++) {
-      expect(exercisesOfDay(goal, day % 2 === 0, day).filter((id) => pool.includes(id))).toHaveLength(2);
-    }
   });
 });
 
