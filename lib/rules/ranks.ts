@@ -35,6 +35,10 @@ export interface RankSpan {
 
 const MASTER_SPAN_XP = 3000;
 
+/** A Master's stars: one for each further 3,000 XP. */
+export const starsOf = (totalXp: number): number =>
+  Math.max(Math.floor((totalXp - RANKS[9].xp) / MASTER_SPAN_XP), 0);
+
 export function rankSpanOf(totalXp: number): RankSpan {
   const rank = rankOf(totalXp);
   const next = RANKS[rankIndexOf(totalXp) + 1] ?? null;

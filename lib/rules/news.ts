@@ -1,0 +1,39 @@
+import type { AccountRecord, JoinedChallenge, LedgerEntry, Mission } from '@/types/records';
+
+export interface Completion {
+  mission: Mission;
+  reward: LedgerEntry;
+}
+
+/**
+ * What was earned on this phone and has not been shown yet. It is saved in the transaction that earns it,
+ * so that neither leaving the workout, midnight nor a kill keeps it from the member.
+ */
+export interface News {
+  completion: Completion | null;
+  badgeIds: string[];
+  challenges: JoinedChallenge[];
+}
+
+export const NO_NEWS: News = { completion: null, badgeIds: [], challenges: [] };
+
+/** `written` is what a transaction wrote on this phone. Returns `news` itself when there is nothing to add. */
+export function addNews(news: News, written: readonly AccountRecord[], completion: Completion | null): News {
+  const badgeIds = written.flatMap(({ kind, body }) => (kind === 'badge' ? [body.badgeId] : []));
+  const challenges = written.flatMap(({ kind, body }) =>
+    kind === 'challenge' && body.completedOn ? [body] : [],
+  );
+  if (!completion && badgeIds.length + challenges.length === 0) return news;
+  return {
+    completion: completion ?? news.completion,
+    badgeIds: [...news.badgeIds, ...badgeIds],
+    challenges: [...news.challenges, ...challenges],
+  };
+}
+
+/** What is left once `shown` has been on screen. */
+export const withoutNews = (news: News, shown: News): News => ({
+  completion: news.completion?.mission.date === shown.completion?.mission.date ? null : news.completion,
+  badgeIds: news.badgeIds.filter((id) => !shown.badgeIds.includes(id)),
+  challenges: news.challenges.filter(({ id }) => !shown.challenges.some((other) => other.id === id)),
+});
