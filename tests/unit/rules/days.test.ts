@@ -165,7 +165,7 @@ describe('weeks', () => {
     phone.isPro = false;
     expect((await completeMission(phone.training)).unlocked).toBe(true);
     phone.pass(DAY_MS);
-    expect(await exercises()).toEqual(['jumping_jack', 'breathing', 'squat']);
+    expect(await exercises()).toEqual(['squat', 'jumping_jack', 'breathing']);
   });
 });
 
