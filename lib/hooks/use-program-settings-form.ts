@@ -2,15 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { parseWholeNumber } from '@/types/input';
 import { programSettingsSchema, type ProgramSettings } from '@/types/records';
 
-const typedAge = z
-  .string()
-  .trim()
-  .transform((text) => (/^\d+$/.test(text) ? Number(text) : NaN));
-
 const schema = programSettingsSchema.extend({
-  ageYears: typedAge.pipe(programSettingsSchema.shape.ageYears),
+  ageYears: z.string().transform(parseWholeNumber).pipe(programSettingsSchema.shape.ageYears),
 });
 
 export const asTyped = ({ ageYears, level, goal }: ProgramSettings) => ({
