@@ -22,7 +22,7 @@ interface Props {
 
 /** Corners that show how much of the picture to fill. */
 export function FramingGuide({ exerciseId, state }: Props) {
-  const { frames, box } = useMemo(() => drawMovement(exerciseId), [exerciseId]);
+  const { frames, viewBox } = useMemo(() => drawMovement(exerciseId), [exerciseId]);
   return (
     <View
       role="img"
@@ -30,7 +30,7 @@ export function FramingGuide({ exerciseId, state }: Props) {
       className={classes('absolute inset-0 rounded-2xl p-4 justify-end', state === 'posing' && 'bg-black/40')}
     >
       {state === 'posing' && (
-        <Svg width="100%" height="78%" viewBox={`${box.left} ${box.top} ${box.width} ${box.height}`}>
+        <Svg width="100%" height="78%" viewBox={viewBox}>
           <G opacity={0.5} fill="none" stroke="white" strokeLinecap="round" strokeLinejoin="round">
             {(['far', 'torso', 'head', 'near'] as const).map((layer) => (
               <Path key={layer} d={frames[0]![layer]} strokeWidth={STROKE_WIDTHS[layer]} />

@@ -27,6 +27,11 @@ export function Paused({ workout, state }: { workout: Workout; state: WorkoutDis
 const FAILURES = {
   camera: { title: 'The camera stopped', advice: 'Close any other app that is using it, or switch cameras.' },
   model: { title: 'Body tracking failed', advice: 'If it fails again, restart the app.' },
+  unsupported: {
+    title: "This phone can't count reps",
+    advice:
+      "Its graphics chip can't prepare the camera's pictures. A system update may help; otherwise sign in on another phone.",
+  },
 };
 
 export function Failed({ failure, onRetry }: { failure: CameraFailure; onRetry: () => void }) {

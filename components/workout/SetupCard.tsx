@@ -19,7 +19,12 @@ export function SetupCard({
   const left = target === null ? null : target - count;
   return (
     <View className="max-h-[240px] shrink flex-row items-center gap-3 rounded-xl border border-border bg-card/90 p-3 pr-0.5">
-      <MovementFigure exerciseId={exerciseId} width={phone === 'upright' ? 92 : 112} height={128} />
+      <MovementFigure
+        formId={exerciseId}
+        name={EXERCISES[exerciseId].name}
+        width={phone === 'upright' ? 92 : 112}
+        height={128}
+      />
       <ScrollView tabIndex={0} className="max-h-full flex-1" contentContainerClassName="gap-1.5 pr-2.5">
         <Text variant="heading">
           {left === null

@@ -59,7 +59,11 @@ export const COACHING: Record<ExerciseId, Coaching> = {
   wall_sit: {
     ...STANDING,
     move: 'Side-on, back against a wall. Slide down until your thighs are level, and hold.',
-    hints: { start_pose: 'Sit against the wall', come_up: 'Come up a little' },
+    hints: {
+      start_pose: 'Sit against the wall',
+      come_up: 'Come up a little',
+      chest_up: 'Back against the wall',
+    },
   },
   shadow_boxing: {
     phone: 'upright',
@@ -83,6 +87,9 @@ const HINTS: Record<Exclude<Hint, 'start_pose'>, string> = {
   go_lower: 'Go lower',
   come_up: 'Come all the way up',
   hips_in_line: 'Keep your hips in line',
+  hips_up: 'Lift your hips off the floor',
+  knees_back: 'Move your knees further back',
+  chest_up: 'Keep your chest up',
   hold_still: 'Hold still',
   steady_phone: 'Keep the phone still',
   arms_higher: 'Arms higher',

@@ -12,22 +12,23 @@ import {
 import Svg, { Path } from 'react-native-svg';
 
 import { LivePath } from '@/components/camera/LivePath';
-import { EXERCISES } from '@/lib/rules/exercises';
 import { usePalette } from '@/lib/theme/use-palette';
-import type { ExerciseId } from '@/types/exercise';
 
 import { drawMovement, STROKE_WIDTHS } from './drawing';
+import type { FormId } from './movements';
 
 interface Props {
-  exerciseId: ExerciseId;
+  formId: FormId;
+  /** What it shows, for a screen reader. */
+  name: string;
   width: number;
   height: number;
 }
 
 /** A figure that does the exercise over and over. The movement is the content, so it ignores Reduce Motion. */
-export function MovementFigure({ exerciseId, width, height }: Props) {
+export function MovementFigure({ formId, name, width, height }: Props) {
   const palette = usePalette();
-  const { frames, periodMs, box, scenery } = useMemo(() => drawMovement(exerciseId), [exerciseId]);
+  const { frames, periodMs, viewBox, scenery } = useMemo(() => drawMovement(formId), [formId]);
   const share = useSharedValue(0);
   useEffect(() => {
     const period = withTiming(1, {
@@ -43,8 +44,8 @@ export function MovementFigure({ exerciseId, width, height }: Props) {
   const paths = useDerivedValue(() => frames[Math.floor(share.value * frames.length)] ?? frames[0]!);
 
   return (
-    <View accessible role="img" aria-label={`Demonstration: ${EXERCISES[exerciseId].name}`}>
-      <Svg width={width} height={height} viewBox={`${box.left} ${box.top} ${box.width} ${box.height}`}>
+    <View accessible role="img" aria-label={`Demonstration: ${name}`}>
+      <Svg width={width} height={height} viewBox={viewBox}>
         <Path d={scenery} fill="none" stroke={palette.outline} strokeWidth={1.5} strokeLinecap="round" />
         <LivePath paths={paths} layer="far" stroke={palette.primary} strokeWidth={STROKE_WIDTHS.far} />
         <LivePath paths={paths} layer="torso" stroke={palette.accent} strokeWidth={STROKE_WIDTHS.torso} />

@@ -53,3 +53,11 @@ export function sideOn(head: Point, arm: Limb, leg: Limb, far: { arm?: Limb; leg
   const behind = (limb: Limb): Limb => limb.map((point, index) => (index ? shift(point, 3, -1) : point));
   return { view: 'side', head, arms: [far.arm ?? behind(arm), arm], legs: [far.leg ?? behind(leg), leg] };
 }
+
+export const pointsOf = ({ head, arms, legs }: Body): Point[] => [head, ...arms.flat(), ...legs.flat()];
+
+export function boxAround(points: readonly Point[], margin: number) {
+  const [xs, ys] = [points.map(([x]) => x), points.map(([, y]) => y)];
+  const [left, top] = [Math.min(...xs) - margin, Math.min(...ys) - margin];
+  return { left, top, width: Math.max(...xs) + margin - left, height: Math.max(...ys) + margin - top };
+}

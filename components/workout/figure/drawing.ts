@@ -1,7 +1,5 @@
-import type { ExerciseId } from '@/types/exercise';
-
-import { between, HEAD_RADIUS, type Body, type Limb } from './body';
-import { MOVEMENTS } from './movements';
+import { between, boxAround, HEAD_RADIUS, pointsOf, type Body, type Limb } from './body';
+import { MOVEMENTS, type FormId } from './movements';
 
 /** SVG paths, each stroked with round ends in its own width. */
 export interface FigurePaths {
@@ -18,7 +16,7 @@ export const STROKE_WIDTHS: Record<keyof FigurePaths, number> = {
   head: 2 * HEAD_RADIUS,
 };
 
-const line = (points: Limb): string =>
+export const line = (points: Limb): string =>
   `M${points.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
 
 function pathsOf({ view, head, arms, legs }: Body): FigurePaths {
@@ -47,18 +45,15 @@ const MAX_FRAMES = 90;
 const MARGIN = 9;
 
 /** One period of a movement as frames, with the box that holds them all. */
-export function drawMovement(exerciseId: ExerciseId) {
-  const { at, periodMs, wallX } = MOVEMENTS[exerciseId];
+export function drawMovement(formId: FormId) {
+  const { at, periodMs, furniture = [] } = MOVEMENTS[formId];
   const length = Math.min(MAX_FRAMES, Math.round(periodMs / FRAME_MS));
   const bodies = Array.from({ length }, (_, index) => at(index / length));
-  const points = bodies.flatMap(({ head, arms, legs }) => [head, ...arms.flat(), ...legs.flat()]);
-  const left = Math.min(...points.map(([x]) => x)) - MARGIN;
-  const right = Math.max(...points.map(([x]) => x)) + MARGIN;
-  const top = Math.min(...points.map(([, y]) => y)) - MARGIN;
+  const { left, top, width } = boxAround([...bodies.flatMap(pointsOf), ...furniture.flat()], MARGIN);
   return {
     frames: bodies.map(pathsOf),
     periodMs,
-    box: { left, top, width: right - left, height: 4 - top },
-    scenery: `M${left + 1} 2H${right - 1}${wallX === undefined ? '' : `M${wallX} 2V${top + 1}`}`,
+    viewBox: `${left} ${top} ${width} ${4 - top}`,
+    scenery: `M${left + 1} 2h${width - 2}${furniture.map(line).join('')}`,
   };
 }

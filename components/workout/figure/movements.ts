@@ -18,12 +18,23 @@ import {
   type Point,
 } from './body';
 
+/** Each exercise's usual form goes by the exercise's own id. */
+export type FormId =
+  | ExerciseId
+  | 'chair_squat'
+  | 'knee_pushup'
+  | 'head_on_pushup'
+  | 'counter_pushup'
+  | 'wall_pushup'
+  | 'step_jack'
+  | 'knee_plank';
+
 export interface Movement {
   periodMs: number;
   /** The body at a share of the period. At 0 it is in the start pose. */
   at: (share: number) => Body;
-  /** Where a wall stands, for an exercise that needs one. */
-  wallX?: number;
+  /** The lines of a wall, a chair or a counter. */
+  furniture?: Limb[];
 }
 
 /** From 0 to 1 and back, resting a moment at each end. */
@@ -53,13 +64,21 @@ const proneLeg = (hip: Point, ankle: Point): Limb => [...reach(hip, ankle, LEG_B
 
 const HEELS: Point = [-44, -8];
 
-/** A straight body, face down, with its shoulders at a height. */
-function prone(shoulderHeight: number) {
-  const length = 2 * LEG_BONE + TORSO;
-  const degrees = (Math.acos((shoulderHeight + HEELS[1]) / length) * 180) / Math.PI;
-  const along = (distance: number) => toward(HEELS, degrees, distance);
-  return { hip: along(2 * LEG_BONE), shoulder: along(length), head: along(length + NECK) };
+const KNEES: Point = [-22, -3];
+
+/** A straight body that leans on its heels or its knees, `degrees` from upright. */
+function leaning(pivot: Point, legLength: number, degrees: number) {
+  const along = (distance: number) => toward(pivot, degrees, legLength + distance);
+  return { hip: along(0), shoulder: along(TORSO), head: along(TORSO + NECK) };
 }
+
+/** A straight body, face down, with its shoulders at a height. */
+function prone(shoulderHeight: number, pivot = HEELS, legLength = 2 * LEG_BONE) {
+  const radians = Math.acos((shoulderHeight + pivot[1]) / (legLength + TORSO));
+  return leaning(pivot, legLength, (radians * 180) / Math.PI);
+}
+
+const kneelingLeg = (hip: Point): Limb => [hip, KNEES, shift(KNEES, -21, -11), shift(KNEES, -27, -11)];
 
 function squat(share: number): Body {
   const depth = swing(share);
@@ -74,6 +93,36 @@ function pushup(share: number): Body {
   return sideOn(head, reach(shoulder, [28, -2], ARM_BONE, 1), proneLeg(hip, HEELS));
 }
 
+function kneePushup(share: number): Body {
+  const { hip, shoulder, head } = prone(mix(35, 15, swing(share)), KNEES, LEG_BONE);
+  return sideOn(head, reach(shoulder, [24, -2], ARM_BONE, 1), kneelingLeg(hip));
+}
+
+/** The body lies behind the shoulders, so little of it shows. */
+function headOnPushup(share: number): Body {
+  const height = mix(35, 17, swing(share));
+  const hip: Point = [5, -0.6 * height];
+  return symmetric([0, -height - 7], reach([11, -height], [20, -2], ARM_BONE, -1), [
+    hip,
+    between(hip, [4, -4], 0.5),
+    [4, -4],
+    [4, -2],
+  ]);
+}
+
+/** A push-up on the feet, with the hands on something raised. */
+const raisedPushup =
+  (hands: Point, topDegrees: number, bottomDegrees: number) =>
+  (share: number): Body => {
+    const ankle: Point = [-30, -3];
+    const { hip, shoulder, head } = leaning(
+      ankle,
+      2 * LEG_BONE,
+      mix(topDegrees, bottomDegrees, swing(share)),
+    );
+    return sideOn(head, reach(shoulder, hands, ARM_BONE, 1), standingLeg(hip, ankle));
+  };
+
 function jumpingJack(share: number): Body {
   const open = swing(share);
   const legDegrees = mix(179, 160, open);
@@ -87,6 +136,17 @@ function jumpingJack(share: number): Body {
     [shoulder, elbow, toward(elbow, mix(172, -8, open), ARM_BONE)],
     [hip, between(hip, ankle, 0.5), ankle, shift(ankle, 3, 1.5)],
   );
+}
+
+function stepJack(share: number): Body {
+  const steps = inTurn(share);
+  const closed = jumpingJack(0);
+  const { arms } = jumpingJack(share * 2);
+  const leg = (side: 0 | 1): Limb => {
+    const outward = 18 * steps[side] * (side === 0 ? -1 : 1);
+    return closed.legs[side].map((point, joint) => shift(point, (outward * Math.min(joint, 2)) / 2, 0));
+  };
+  return { ...closed, arms, legs: [leg(0), leg(1)] };
 }
 
 function breathing(share: number): Body {
@@ -112,6 +172,12 @@ function plank(share: number): Body {
   const { hip, shoulder, head } = prone(mix(20, 21, swing(share)));
   const elbow: Point = [shoulder[0], -3];
   return sideOn(head, [shoulder, elbow, shift(elbow, ARM_BONE, 0)], proneLeg(hip, HEELS));
+}
+
+function kneePlank(share: number): Body {
+  const { hip, shoulder, head } = prone(mix(20, 21, swing(share)), KNEES, LEG_BONE);
+  const elbow: Point = [shoulder[0], -3];
+  return sideOn(head, [shoulder, elbow, shift(elbow, ARM_BONE, 0)], kneelingLeg(hip));
 }
 
 function mountainClimber(share: number): Body {
@@ -149,7 +215,20 @@ function shadowBoxing(share: number): Body {
   });
 }
 
-export const MOVEMENTS: Record<ExerciseId, Movement> = {
+const wall = (x: number, height: number): Limb => [
+  [x, 2],
+  [x, -height],
+];
+
+/** A seat or a worktop, from its left edge to its right. */
+const table = (left: number, right: number, height: number): Limb => [
+  [left, 2],
+  [left, -height],
+  [right, -height],
+  [right, 2],
+];
+
+export const MOVEMENTS: Record<FormId, Movement> = {
   squat: { periodMs: 2400, at: squat },
   pushup: { periodMs: 2400, at: pushup },
   jumping_jack: { periodMs: 1400, at: jumpingJack },
@@ -157,6 +236,13 @@ export const MOVEMENTS: Record<ExerciseId, Movement> = {
   crunch: { periodMs: 2400, at: crunch },
   plank: { periodMs: 4000, at: plank },
   mountain_climber: { periodMs: 1800, at: mountainClimber },
-  wall_sit: { periodMs: 4000, at: wallSit, wallX: -19 },
+  wall_sit: { periodMs: 4000, at: wallSit, furniture: [wall(-19, 78)] },
   shadow_boxing: { periodMs: 1600, at: shadowBoxing },
+  chair_squat: { periodMs: 2800, at: squat, furniture: [table(-33, -11, 19), wall(-33, 46)] },
+  knee_pushup: { periodMs: 2400, at: kneePushup },
+  head_on_pushup: { periodMs: 2400, at: headOnPushup },
+  counter_pushup: { periodMs: 2400, at: raisedPushup([35, -44], 30, 45), furniture: [table(33, 54, 41)] },
+  wall_pushup: { periodMs: 2400, at: raisedPushup([20, -72], 13, 26), furniture: [wall(23, 96)] },
+  step_jack: { periodMs: 3200, at: stepJack },
+  knee_plank: { periodMs: 4000, at: kneePlank },
 };

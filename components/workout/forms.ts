@@ -1,0 +1,171 @@
+import type { ExerciseId } from '@/types/exercise';
+import type { ProgramSettings } from '@/types/records';
+
+import type { FormId } from './figure/movements';
+
+/** One way to do an exercise. The counter accepts them all without being told which. */
+export interface Form {
+  id: FormId;
+  label: string;
+  /** How the phone stands. Either way counts; this one fits the body best. */
+  phone: 'upright' | 'sideways';
+  /** Where the phone goes, short enough to read from two metres. */
+  place: string;
+  /** The start pose and the movement. */
+  move: string;
+  /** Completes "You can also…". An exercise's usual form has none. */
+  offer?: string;
+  /** Taught only to beginners and to members of 60 or over. */
+  isGentle?: boolean;
+}
+
+const STANDING = { phone: 'upright', place: 'Phone upright, 2 to 3 metres away' } as const;
+const LYING = { phone: 'sideways', place: 'Phone on its side on the floor, 2 metres away' } as const;
+
+/** The usual form comes first. */
+export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
+  squat: [
+    {
+      id: 'squat',
+      label: 'Standard',
+      ...STANDING,
+      move: 'Facing or side-on. Sit back until your thighs are nearly level, and stand up.',
+    },
+    {
+      id: 'chair_squat',
+      label: 'To a chair',
+      ...STANDING,
+      move: 'Facing or side-on. Sit back until you touch a steady chair, and stand up.',
+      offer: 'squat to a chair',
+    },
+  ],
+  pushup: [
+    {
+      id: 'pushup',
+      label: 'Standard',
+      ...LYING,
+      move: 'Side-on, arms straight. Lower your chest and press up.',
+    },
+    {
+      id: 'knee_pushup',
+      label: 'Knees',
+      ...LYING,
+      move: 'Side-on, on your hands and knees, hips forward. Lower your chest and press up.',
+      offer: 'do them from your knees',
+    },
+    {
+      id: 'head_on_pushup',
+      label: 'Head-on',
+      phone: 'upright',
+      place: 'Phone upright on the floor, a metre ahead',
+      move: 'For a small room. Face the phone, with both hands in view. Lower your chest and press up.',
+      offer: 'face an upright phone in a small room',
+    },
+    {
+      id: 'counter_pushup',
+      label: 'Counter',
+      ...STANDING,
+      move: 'Side-on, hands on the edge of a counter. Lower your chest to it and press away.',
+      offer: 'lean on a counter',
+      isGentle: true,
+    },
+    {
+      id: 'wall_pushup',
+      label: 'Wall',
+      ...STANDING,
+      move: 'Side-on, a long step from a wall, hands on it. Bend your elbows and press away.',
+      offer: 'push against a wall',
+      isGentle: true,
+    },
+  ],
+  jumping_jack: [
+    {
+      id: 'jumping_jack',
+      label: 'Jumping',
+      ...STANDING,
+      move: 'Face the phone. Jump your feet wide with your arms overhead, and back.',
+    },
+    {
+      id: 'step_jack',
+      label: 'Stepping',
+      ...STANDING,
+      move: 'Face the phone. Step one foot wide with your arms overhead, and back. Change sides.',
+      offer: 'step in place of jumping',
+    },
+  ],
+  breathing: [
+    {
+      id: 'breathing',
+      label: 'Standard',
+      phone: 'upright',
+      place: 'Phone upright at chest height, a metre away',
+      move: 'Sit facing the phone. Lift your shoulders as you breathe in, and drop them as you breathe out.',
+    },
+  ],
+  crunch: [
+    {
+      id: 'crunch',
+      label: 'Standard',
+      ...LYING,
+      move: 'Side-on, on your back, knees bent. Curl your shoulders up and lie back.',
+    },
+  ],
+  plank: [
+    {
+      id: 'plank',
+      label: 'Standard',
+      ...LYING,
+      move: 'Side-on, on your forearms or hands. Hold a straight line from head to heels.',
+    },
+    {
+      id: 'knee_plank',
+      label: 'Knees',
+      ...LYING,
+      move: 'Side-on, knees down and well back. Hold a straight line from head to knees.',
+      offer: 'hold it from your knees',
+    },
+  ],
+  mountain_climber: [
+    {
+      id: 'mountain_climber',
+      label: 'Standard',
+      ...LYING,
+      move: 'Side-on, on your hands. Drive each knee toward your chest in turn, at any pace.',
+    },
+  ],
+  wall_sit: [
+    {
+      id: 'wall_sit',
+      label: 'Standard',
+      ...STANDING,
+      move: 'Side-on, back against a wall. Slide down until your thighs are nearly level, and hold.',
+    },
+  ],
+  shadow_boxing: [
+    {
+      id: 'shadow_boxing',
+      label: 'Standard',
+      phone: 'upright',
+      place: 'Phone upright at chest height, 2 metres away',
+      move: 'Side-on, fists at your chin. Punch straight out and pull back.',
+    },
+  ],
+};
+
+const GENTLE_FROM_AGE = 60;
+
+export const needsGentleForms = ({ level, ageYears }: Pick<ProgramSettings, 'level' | 'ageYears'>): boolean =>
+  level === 'beginner' || ageYears >= GENTLE_FROM_AGE;
+
+export const formsOf = (exerciseId: ExerciseId, withGentle: boolean): Form[] =>
+  FORMS[exerciseId].filter(({ isGentle }) => withGentle || !isGentle);
+
+/** "You can also squat to a chair.", or nothing for an exercise with one form. */
+export function offerOf(forms: readonly Form[]): string {
+  const offers = forms.flatMap(({ offer }) => offer ?? []);
+  const last = offers.pop();
+  if (last === undefined) return '';
+  return `You can also ${offers.length > 0 ? `${offers.join(', ')}, or ` : ''}${last}.`;
+}
+
+export const SAFETY = 'Stop if it hurts.';
