@@ -10,6 +10,7 @@ import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
 import { useToday } from '@/lib/hooks/use-today';
 
+import { ExercisesCard } from './ExercisesCard';
 import { ProgramCard } from './ProgramCard';
 import { ReminderCard } from './ReminderCard';
 
@@ -28,6 +29,7 @@ export function ProfileScreen() {
       </Card>
       <ReminderCard />
       <ProgramCard />
+      <ExercisesCard />
       <Card title="Subscription">
         <LinkRow
           icon={Crown}

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, test } from 'node:test';
+import { afterEach, beforeEach, describe, test } from 'node:test';
 
 import { DEFAULT_DATE, openApp, type App } from '../support/app';
 import { needsChromium } from '../support/chromium';
@@ -7,10 +7,10 @@ import { historyBefore } from '../support/history';
 
 describe('Profile and settings', needsChromium, () => {
   let app: App;
-  before(async () => {
+  beforeEach(async () => {
     app = await openApp({ history: historyBefore(DEFAULT_DATE, 'C') });
   });
-  after(() => app.close());
+  afterEach(() => app.close());
 
   const press = (name: string) => app.page.getByRole('button', { name }).click();
   const openTab = (name: string) => app.page.getByRole('tab', { name }).click();
@@ -73,8 +73,23 @@ describe('Profile and settings', needsChromium, () => {
     for (const target of await targets()) assert.ok([30, 14, 48].includes(target), String(target));
   });
 
+  test('an exercise is left out from tomorrow, and three must stay', async () => {
+    const box = (name: string) => app.page.getByRole('checkbox', { name });
+    await openTab('Profile');
+    await box('Squats').click();
+    await app.page.getByText('Saved for tomorrow').waitFor();
+    await box('Push-ups').click();
+    await app.page.getByText('Keep at least three exercises.').waitFor();
+    assert.deepEqual([await box('Squats').isChecked(), await box('Push-ups').isChecked()], [false, true]);
+
+    await openTab('Home');
+    const squats = app.page.getByRole('progressbar', { name: 'Squats' });
+    await squats.waitFor();
+    await app.passTime(86_400_000);
+    await squats.waitFor({ state: 'hidden' });
+  });
+
   test('a screen that cannot be drawn offers a way back to Home', async () => {
-    await app.relaunch();
     await openTab('Profile');
     // The browser fails, for good, on a number that only the Challenges tab shows: the goal of 576 punches.
     await app.page.evaluate(`{
