@@ -75,7 +75,7 @@ module.exports = defineConfig([
         {
           patterns: [
             {
-              regex: '^(?!\\.|@/|zod$|date-fns|@date-fns/)',
+              regex: '^(?!\\.|@/|zod$|punycode\\.js$|date-fns|@date-fns/)',
               message: 'This room is pure: no React, Expo or I/O.',
             },
           ],

@@ -31,7 +31,7 @@ export function TabsLayout() {
         tabBarStyle: { height: BAR_HEIGHT_PX + insets.bottom },
         // Tab labels keep their size under large text, as the system's own do.
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 12, lineHeight: 16 },
       }}
       screenLayout={({ route, children }) => (
         <>

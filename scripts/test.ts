@@ -1,0 +1,61 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readdirSync, readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+
+/** Runs the named suites, or all of them, side by side and on one build of the web app. */
+const SUITES = ['unit', 'node', 'browser', 'acceptance'];
+const asked = process.argv.length > 2 ? process.argv.slice(2) : SUITES;
+const halfTheCores = Math.ceil(availableParallelism() / 2);
+
+const testsIn = (...folders: string[]): string[] =>
+  folders.flatMap((folder) =>
+    readdirSync(`tests/${folder}`)
+      .filter((name) => name.endsWith('.test.ts'))
+      .map((name) => `tests/${folder}/${name}`),
+  );
+
+const usesCamera = (file: string): boolean => /support\/(\w+-camera|tour)'/.test(readFileSync(file, 'utf8'));
+
+const nodeTest = (files: string[], concurrency: number): string =>
+  `tsx --test --test-reporter=spec --test-concurrency=${concurrency} ${files.join(' ')}`;
+
+/** Prints a command's output in one piece when it ends, so that the lanes do not mix. */
+async function run(name: string, command: string): Promise<boolean> {
+  const startMs = performance.now();
+  const child = spawn(`${command} 2>&1`, { shell: true, stdio: ['ignore', 'pipe', 'inherit'] });
+  const [output] = await Promise.all([child.stdout.toArray(), once(child, 'close')]);
+  const passed = child.exitCode === 0;
+  const seconds = Math.round((performance.now() - startMs) / 1000);
+  console.log(
+    `${Buffer.concat(output).toString()}\n== ${name} ${passed ? 'passed' : 'FAILED'} in ${seconds} s\n`,
+  );
+  if (!passed) process.exitCode = 1;
+  return passed;
+}
+
+/** Camera tests play in real time, so they run one at a time, and every other lane yields to them. */
+async function runInBrowser(files: string[]): Promise<void> {
+  if (files.length === 0 || !(await run('The web build', 'npm run -s build:web'))) return;
+  const others = files.filter((file) => !usesCamera(file));
+  await Promise.all([
+    run('Browser tests with the camera', nodeTest(files.filter(usesCamera), 1)),
+    run('Browser tests', `nice ${nodeTest(others, halfTheCores)}`),
+  ]);
+}
+
+async function runWithoutBrowser(): Promise<void> {
+  if (asked.includes('unit')) await run('Jest', `nice jest --maxWorkers ${halfTheCores}`);
+  if (asked.includes('node')) {
+    await run('Node tests', `nice ${nodeTest(testsIn('server', 'formats', 'cli'), halfTheCores)}`);
+  }
+}
+
+if (asked.some((suite) => !SUITES.includes(suite))) {
+  console.error(`Usage: tsx scripts/test.ts [${SUITES.join('] [')}]`);
+  process.exitCode = 2;
+} else {
+  console.log(`Running ${asked.join(', ')}. Each lane prints its results when it ends.`);
+  void runInBrowser(testsIn(...['browser', 'acceptance'].filter((suite) => asked.includes(suite))));
+  void runWithoutBrowser();
+}
