@@ -1,22 +1,16 @@
-import { memo, useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { Camera, CommonResolutions, useFrameOutput } from 'react-native-vision-camera';
-import { useResizer } from 'react-native-vision-camera-resizer';
-import { createSynchronizable } from 'react-native-worklets';
+import { Camera } from 'react-native-vision-camera';
 
 import { usePoseModel } from '@/lib/hooks/use-pose-model';
-import { FRAME_SIDE_PX } from '@/lib/pose';
 import { failureOf } from '@/lib/services/camera/camera';
-import { createFrameWorklet } from '@/lib/services/camera/frame-worklet';
+import { createPhoneFrames } from '@/lib/services/camera/phone-frames';
 import { loadModel } from '@/lib/services/camera/tflite';
 
 import type { PoseCameraProps } from './pose-camera';
 
-// A frame's timestamp is in seconds on iOS and in nanoseconds on Android.
-const TICK_MS = Platform.OS === 'ios' ? 1e3 : 1e-6;
-
-/** Frames that arrive while the model runs are meant to be dropped; without a listener each is logged. */
-const onFrameDropped = () => undefined;
+/** VisionCamera names the two sideways orientations oppositely on Android, which flips the rotation's sign. */
+const clockwise = (uiRotation: number) => (Platform.OS === 'android' ? -uiRotation : uiRotation);
 
 export const PoseCamera = memo(function PoseCamera({
   facing,
@@ -28,47 +22,27 @@ export const PoseCamera = memo(function PoseCamera({
   onRotation,
 }: PoseCameraProps) {
   const model = usePoseModel(loadModel, onFailure);
-  const { resizer, error } = useResizer({
-    width: FRAME_SIDE_PX,
-    height: FRAME_SIDE_PX,
-    channelOrder: 'rgb',
-    dataType: 'uint8',
-    pixelLayout: 'interleaved',
-    scaleMode: 'contain',
-  });
+  const [frames] = useState(createPhoneFrames);
+  useEffect(() => frames.setIntervalMs(intervalMs), [frames, intervalMs]);
+  // On Android a resizer keeps every buffer that it has seen, and each start of the camera brings new ones.
   useEffect(() => {
-    if (error) onFailure(failureOf('camera', error));
-  }, [error, onFailure]);
-
-  const [interval] = useState(() => createSynchronizable(intervalMs));
-  useEffect(() => interval.setBlocking(intervalMs), [interval, intervalMs]);
-
-  const onFrame = useMemo(
-    () =>
-      model &&
-      resizer &&
-      createFrameWorklet({ model, resizer, intervalMs: interval, tickMs: TICK_MS, onPose, onFailure }),
-    [model, resizer, interval, onPose, onFailure],
-  );
-  const output = useFrameOutput({
-    pixelFormat: 'yuv',
-    targetResolution: CommonResolutions.VGA_4_3,
-    onFrame,
-    onFrameDropped,
-  });
+    if (active && model) return frames.track(model, { onPose, onFailure });
+  }, [frames, active, model, onPose, onFailure]);
 
   return (
     <Camera
       style={StyleSheet.absoluteFill}
       device={facing}
-      isActive={active && onFrame !== undefined}
-      outputs={[output]}
-      constraints={[{ fps: 30 }]}
+      isActive={active && model !== undefined}
+      outputs={[frames.output]}
+      // Without the bias, iOS would rather suit the preview, and capture nine times the pixels or more.
+      constraints={[{ fps: 30 }, { resolutionBias: frames.output }]}
       resizeMode={fit}
-      mirrorMode="auto"
+      // 'auto' would mirror the front camera's preview and not its frames.
+      mirrorMode={facing === 'front' ? 'on' : 'off'}
       // The model needs a body that is upright by gravity, whichever way the interface is turned.
       orientationSource="device"
-      onUIRotationChanged={onRotation}
+      onUIRotationChanged={(degrees) => onRotation(clockwise(degrees))}
       allowHapticsAndSystemSoundsPlayback
       allowBackgroundAudioPlayback
       onError={(cause) => onFailure(failureOf('camera', cause))}

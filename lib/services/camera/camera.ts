@@ -3,7 +3,9 @@ import type { Pose } from '@/types/pose';
 export type Facing = 'front' | 'back';
 
 export interface CameraFailure {
-  source: 'camera' | 'model';
+  /** `unsupported`: the phone's GPU cannot prepare the frames, so trying again is no use. */
+  /** `unsupported`: the phone's GPU cannot prepare the frames, so trying again is no use. */
+  source: 'camera' | 'model' | 'unsupported';
   cause: string;
 }
 
