@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { codeSchema as code, emailSchema as email } from './input';
 import { recordSchema } from './records';
 
 /** The contract that the server, the app and the in-memory fake all validate against. */
@@ -48,15 +49,6 @@ export const isFromNewerVersion = (payload: unknown): boolean =>
   'version' in payload &&
   typeof payload.version === 'number' &&
   payload.version > SYNC_VERSION;
-
-const EMAIL_RULE = 'Enter an e-mail address, like name@example.com.';
-const CODE_RULE = 'Enter the six digits from the e-mail.';
-
-const email = z.string(EMAIL_RULE).trim().toLowerCase().max(254, EMAIL_RULE).pipe(z.email(EMAIL_RULE));
-const code = z
-  .string(CODE_RULE)
-  .overwrite((text) => text.replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/, CODE_RULE);
 
 const nothing = z.object({});
 const refreshRequest = z.object({ refreshToken: z.string() });

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { EXERCISE_IDS } from './exercise';
@@ -11,8 +12,12 @@ export const MISSION_STATUSES = ['pending', 'in_progress', 'completed', 'joker',
 /** A calendar date, YYYY-MM-DD. */
 export type IsoDate = string;
 
-const date = z.iso.date();
-const instant = z.iso.datetime();
+/** A phone replays every day since an account began, so a date in year 1 would hang it. */
+const inThisCentury = (text: string): boolean => text >= '2000' && text < '2100';
+const CENTURY_RULE = 'Must lie in the years 2000 to 2099.';
+
+const date = z.iso.date().refine(inThisCentury, CENTURY_RULE);
+const instant = z.iso.datetime().refine(inThisCentury, CENTURY_RULE);
 const id = z.string().regex(/^[\w.:-]{1,100}$/);
 const amount = z.int().min(0).max(1_000_000);
 const exerciseId = z.enum(EXERCISE_IDS);
@@ -59,6 +64,12 @@ const mission = z.object({
   revision: amount,
 });
 
+/** In any zone, a day ends within two days of the start of its date in UTC. */
+const datedMission = mission.refine(
+  ({ date, deadline }) => Math.abs(Date.parse(deadline) - Date.parse(date)) <= 2 * millisecondsInDay,
+  { path: ['deadline'], error: "Must lie within two days of the mission's date." },
+);
+
 const session = z.object({
   id,
   date,
@@ -100,15 +111,15 @@ const challenge = z.object({
 
 const badge = z.object({ badgeId: id, awardedAt: instant, awardedOn: date });
 
-/** A promotion whose ceremony has been shown. */
-const ceremony = z.object({ rankIndex: z.int().min(1).max(9) });
+/** A promotion whose ceremony has been shown. Master's also holds the highest star shown. */
+const ceremony = z.object({ rankIndex: z.int().min(1).max(9), stars: amount.optional() });
 
 const of = <K extends string, B extends z.ZodType>(kind: K, body: B) =>
   z.object({ kind: z.literal(kind), body });
 
 export const recordSchema = z.discriminatedUnion('kind', [
   of('profile', profile),
-  of('mission', mission),
+  of('mission', datedMission),
   of('session', session),
   of('ledger', ledger),
   of('joker', joker),

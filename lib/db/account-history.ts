@@ -17,33 +17,45 @@ export const toRecord = ({ kind, body }: RecordRow): AccountRecord =>
 
 const changeCounter = localState<number>('change');
 
+/** What an action needs beyond the last two weeks. */
+export interface Reach {
+  reachBackTo?: IsoDate;
+  /** A go at an exercise whose sessions are needed, however old. */
+  progressId?: string;
+}
+
 /**
  * Loads this week and the last, or from the week before `reachBackTo` if that is earlier. The week
  * before is needed because a challenge's reward can be dated in the week after it.
  */
-export async function loadHistory(sql: Sql, owner: string, reachBackTo?: IsoDate): Promise<AccountHistory> {
+export async function loadHistory(
+  sql: Sql,
+  owner: string,
+  { reachBackTo, progressId = '' }: Reach = {},
+): Promise<AccountHistory> {
   const newest = await sql.getFirstAsync<{ date: IsoDate | null }>(
     "SELECT MAX(date) AS date FROM records WHERE owner = ? AND kind = 'mission'",
     [owner],
   );
   const anchor = reachBackTo && newest?.date && reachBackTo < newest.date ? reachBackTo : newest?.date;
   const week = await sql.getFirstAsync<{ stats: string }>(
-    'SELECT tally AS stats FROM weeks WHERE owner = ? AND sunday < ? ORDER BY sunday DESC LIMIT 1',
+    'SELECT stats FROM weeks WHERE owner = ? AND sunday < ? ORDER BY sunday DESC LIMIT 1',
     [owner, anchor ? shiftDate(mondayOf(anchor), -7) : ''],
   );
   const past = week && (JSON.parse(week.stats) as Stats);
   const rows = await sql.getAllAsync<RecordRow>(
     `SELECT kind, body FROM records WHERE owner = ? AND date > ?
-     UNION ALL SELECT kind, body FROM records WHERE owner = ? AND date IS NULL`,
-    [owner, past?.date ?? '', owner],
+     UNION ALL SELECT kind, body FROM records WHERE owner = ? AND date IS NULL
+     UNION ALL SELECT kind, body FROM records WHERE owner = ? AND kind = 'session' AND key BETWEEN ? AND ?`,
+    [owner, past?.date ?? '', owner, owner, `${progressId}.`, `${progressId}/`],
   );
   return new AccountHistory(past, rows.map(toRecord));
 }
 
 /** Writes a history's changes, and the weekly stats that they outdate. Returns whether any is for the server. */
 export async function saveHistory(sql: Sql, owner: string, history: AccountHistory): Promise<boolean> {
-  const { changes } = history;
-  if (changes.length === 0) return false;
+  const { changes, closedWeeks } = history;
+  if (changes.length === 0 && closedWeeks.length <= 1) return false;
 
   const lastChange = (await changeCounter.read(sql, owner)) ?? 0;
   let change = lastChange;
@@ -62,7 +74,7 @@ export async function saveHistory(sql: Sql, owner: string, history: AccountHisto
   );
   await changeCounter.write(sql, change, owner);
 
-  const weeks = history.closedWeeks.map((stats) => [stats.date, stats.totalXp, JSON.stringify(stats)]);
+  const weeks = closedWeeks.map((stats) => [stats.date, stats.totalXp, JSON.stringify(stats)]);
   await sql.runAsync(
     'INSERT OR REPLACE INTO weeks SELECT ?, value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)',
     [owner, JSON.stringify(weeks)],

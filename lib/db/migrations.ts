@@ -34,6 +34,11 @@ const MIGRATIONS = [
     PRIMARY KEY (owner, name)
   );
   `,
+  `
+  -- Stats gained fields, so they are worked out again from the records.
+  DELETE FROM weeks;
+  ALTER TABLE weeks RENAME COLUMN tally TO stats;
+  `,
 ];
 
 export const DATABASE_VERSION = MIGRATIONS.length;

@@ -30,3 +30,5 @@ export const useEditProfile = () => useMutation({ mutationFn: training.editProfi
 export const useSpendJoker = () => useMutation({ mutationFn: training.spendJoker });
 export const useJoinChallenge = () => useMutation({ mutationFn: training.joinChallenge });
 export const useCelebrate = () => useMutation({ mutationFn: training.celebrate });
+export const useCelebrateStar = () => useMutation({ mutationFn: training.celebrateStar });
+export const useMarkShown = () => useMutation({ mutationFn: training.markShown });

@@ -1,6 +1,6 @@
-import type { AccountRecord, Bodies, IsoDate, Mission, RecordKind } from '@/types/records';
+import type { AccountRecord, Bodies, IsoDate, Mission, RecordKind, WorkoutSession } from '@/types/records';
 
-import { daysBetween, isMonday, shiftDate } from './dates';
+import { daysBetween, isMonday, mondayOf, shiftDate } from './dates';
 import { mergeRecord, recordDate, recordKey } from './merge';
 import { addDay, firstMorning, nextMorning, type Stats } from './stats';
 
@@ -48,6 +48,13 @@ export class AccountHistory {
     return records.filter((record) => record.kind === kind).map((record) => record.body as Bodies[K]);
   }
 
+  /** The sessions that one go at an exercise has been saved as. */
+  sessionsOf(progressId: string): WorkoutSession[] {
+    return [...this.records.values()].flatMap(({ kind, body }) =>
+      kind === 'session' && body.id.startsWith(`${progressId}.`) ? [body] : [],
+    );
+  }
+
   put(record: AccountRecord, origin: Change['origin'] = 'local'): void {
     this.changed.set(this.place(record), { record, origin });
   }
@@ -77,6 +84,7 @@ export class AccountHistory {
           skipped: this.get('skip', morning.date) !== undefined,
           sessions: this.on(morning.date, 'session'),
           ledger: this.on(morning.date, 'ledger'),
+          challengesFinished: this.challengesFinishedOn(morning.date),
         }),
       );
     }
@@ -95,6 +103,14 @@ export class AccountHistory {
     if (!today) return [];
     this.through(today);
     return this.evenings.filter(({ date }) => date < today && isMonday(shiftDate(date, 1)));
+  }
+
+  /** One that only a later merge showed to be finished counts for the Sunday of its week. */
+  private challengesFinishedOn(date: IsoDate): number {
+    const isSunday = isMonday(shiftDate(date, 1));
+    return this.on(mondayOf(date), 'challenge').filter(
+      ({ completedOn }) => completedOn && (isSunday ? completedOn >= date : completedOn === date),
+    ).length;
   }
 
   private place(record: AccountRecord): string {

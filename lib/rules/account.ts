@@ -23,6 +23,7 @@ import {
   type Context,
 } from './mission';
 import { assumedStreak, assumedTime, followDevice, settleProvisional, type Provisional } from './provisional';
+import { RANKS, starsOf } from './ranks';
 import { laterProfile } from './stats';
 import { turnDays } from './turnover';
 import { localDate } from './zones';
@@ -58,6 +59,9 @@ export type JokerState = 'available' | 'spent' | 'waiting';
 
 /** What a member can do, at one moment, to one account. */
 export class Account {
+  /** Whether the last rep of the mission was saved just now. */
+  justCompleted = false;
+
   constructor(
     readonly history: AccountHistory,
     public provisional: Provisional | null,
@@ -149,7 +153,11 @@ export class Account {
     const { mission, history, nowMs } = this;
     const { date } = mission;
     const { exerciseId } = progress;
-    const logged = this.recentSessions.filter(({ id }) => id.startsWith(`${progress.id}.`));
+    const waiting = this.provisional?.days.flatMap((day) => day.sessions) ?? [];
+    const logged = [
+      ...history.sessionsOf(progress.id),
+      ...waiting.filter(({ id }) => id.startsWith(`${progress.id}.`)),
+    ];
     const count = logged.reduce((left, session) => left - session.count, progress.count);
     const seconds = logged.reduce(
       (left, session) => left - session.durationSec,
@@ -176,6 +184,7 @@ export class Account {
       avgConfidence: Math.round(progress.avgConfidence * 100) / 100,
     });
     if (feedsMission) this.saveMission(withWork(mission, { [exerciseId]: count }, seconds, nowMs));
+    this.justCompleted = feedsMission && !isOpen(this.mission);
     this.settle();
   }
 
@@ -190,7 +199,7 @@ export class Account {
   }
 
   spendJoker(): void {
-    if (!isOpen(this.mission)) throw new Refusal('Your apps are already unlocked today.');
+    if (!isOpen(this.mission)) throw new Refusal('Today is already done.');
     if (this.joker === 'spent') throw new Refusal("This week's joker is already used.");
     if (this.joker === 'waiting') throw new Refusal(UNCONFIRMED);
     this.saveMission(revise(this.mission, { status: 'joker' }));
@@ -212,6 +221,13 @@ export class Account {
     for (let index = 1; index <= Math.min(rankIndex, reached); index++) {
       this.history.merge({ kind: 'ceremony', body: { rankIndex: index } }, 'local');
     }
+  }
+
+  /** Notes that a Master's stars have been shown, up to this one. */
+  celebrateStar(star: number): void {
+    const stars = Math.min(star, starsOf(this.history.through(this.confirmedDate).totalXp));
+    if (stars > 0)
+      this.history.merge({ kind: 'ceremony', body: { rankIndex: RANKS.length - 1, stars } }, 'local');
   }
 
   /** Merges records from the server, and settles what only the merged history shows. */
@@ -255,14 +271,6 @@ export class Account {
 
   private get jokersOfWeek(): Joker[] {
     return datesOfWeek(mondayOf(this.confirmedDate)).flatMap((date) => this.history.on(date, 'joker'));
-  }
-
-  /** Reaches back over a date lost to travel. */
-  private get recentSessions(): WorkoutSession[] {
-    const confirmed = [0, -1, -2].flatMap((days) =>
-      this.history.on(shiftDate(this.confirmedDate, days), 'session'),
-    );
-    return [...confirmed, ...(this.provisional?.days.flatMap((day) => day.sessions) ?? [])];
   }
 
   private confirmProvisional(): void {

@@ -43,7 +43,7 @@ const KINDS: { [K in RecordKind]: KindRule<Bodies[K]> } = {
   skip: { key: (s) => s.date, date: (s) => s.date, order: () => [] },
   challenge: { key: (c) => c.id, date: (c) => c.weekStart, order: (c) => [earlier(c.completedAt), -c.goal] },
   badge: { key: (b) => b.badgeId, date: () => null, order: (b) => [earlier(b.awardedAt)] },
-  ceremony: { key: (c) => String(c.rankIndex), date: () => null, order: () => [] },
+  ceremony: { key: (c) => String(c.rankIndex), date: () => null, order: (c) => [c.stars ?? 0] },
 };
 
 const ruleOf = (record: AccountRecord): KindRule<AccountRecord['body']> => KINDS[record.kind];

@@ -1,7 +1,7 @@
 import { EXERCISE_IDS, type ExerciseId } from '@/types/exercise';
 import type { IsoDate, LedgerEntry, Mission, UserProfile, WorkoutSession } from '@/types/records';
 
-import { isMonday, shiftDate } from './dates';
+import { daysBetween, isMonday, mondayOf, shiftDate } from './dates';
 import { EXERCISES } from './exercises';
 import { mergeRecord } from './merge';
 import {
@@ -15,6 +15,11 @@ import { rankIndexOf } from './ranks';
 
 export type Outcome = 'completed' | 'joker' | 'missed';
 
+export interface WeekReview extends Adjustment {
+  /** The missions that the member really had: `outOf`, less the days before sign-up. */
+  days: number;
+}
+
 /**
  * Everything that derives from an account's records, through one date. They have a fixed size and are
  * folded a day at a time, so saved stats stand in for all the history before it.
@@ -26,18 +31,22 @@ export interface Stats {
   profile: UserProfile;
   difficulty: number;
   /** What the week began with, which sets its challenge goals. */
-  monday: { difficulty: number; ageYears: number; adjustment: Adjustment | null };
+  monday: { difficulty: number; ageYears: number; adjustment: WeekReview | null };
   week: WeekResult;
   totalXp: number;
   /** One for each rank after Recruit, with the reps done by then. */
   promotions: { date: IsoDate; totalReps: number }[];
   streak: number;
   bestStreak: number;
+  /** The last streak that a miss ended, and the best streak at that moment. */
+  lostStreak: { days: number; missedOn: IsoDate; best: number } | null;
   lastCountedDate: IsoDate | null;
   /** The last four weeks, oldest first: the member's pace. */
   recent: Outcome[];
   lastSkipDate: IsoDate | null;
   totals: Record<ExerciseId, number>;
+  /** The most done in one session. An exercise never done is absent. */
+  bests: Partial<Record<ExerciseId, { count: number; date: IsoDate }>>;
   missions: number;
   missedInARow: number;
   comebacks: number;
@@ -51,6 +60,7 @@ export interface DayRecords {
   skipped?: boolean;
   sessions?: readonly WorkoutSession[];
   ledger?: readonly LedgerEntry[];
+  challengesFinished?: number;
 }
 
 const EMPTY_WEEK: WeekResult = { completed: 0, outOf: 7, activeSec: 0 };
@@ -71,10 +81,12 @@ export function firstMorning(profile: UserProfile): Stats {
     promotions: [],
     streak: 0,
     bestStreak: 0,
+    lostStreak: null,
     lastCountedDate: null,
     recent: [],
     lastSkipDate: null,
     totals: Object.fromEntries(EXERCISE_IDS.map((id) => [id, 0])) as Stats['totals'],
+    bests: {},
     missions: 0,
     missedInARow: 0,
     comebacks: 0,
@@ -87,11 +99,16 @@ export function firstMorning(profile: UserProfile): Stats {
 export const laterProfile = (held: UserProfile, edit: UserProfile): UserProfile =>
   mergeRecord({ kind: 'profile', body: held }, { kind: 'profile', body: edit }).body;
 
+function reviewWeek({ difficulty, week, startedOn, date }: Stats): WeekReview {
+  const daysBeforeSignUp = Math.max(daysBetween(mondayOf(date), startedOn), 0);
+  return { ...adjustDifficulty(difficulty, week), days: week.outOf - daysBeforeSignUp };
+}
+
 /** Midnight: Monday's adjustment, then any profile edit that applies from the new day. */
 export function nextMorning(evening: Stats, edit?: UserProfile): Stats {
   const date = shiftDate(evening.date, 1);
   const profile = edit ? laterProfile(evening.profile, edit) : evening.profile;
-  const adjustment = isMonday(date) ? adjustDifficulty(evening.difficulty, evening.week) : null;
+  const adjustment = isMonday(date) ? reviewWeek(evening) : null;
   const difficulty = difficultyAtLevel(
     adjustment?.to ?? evening.difficulty,
     evening.profile.level,
@@ -112,7 +129,13 @@ export const totalReps = (totals: Stats['totals']): number =>
 
 function withOutcome(stats: Stats, outcome: Outcome, activeSec: number): Stats {
   const recent = [...stats.recent.slice(1 - RECENT_DAYS), outcome];
-  if (outcome === 'missed') return { ...stats, recent, streak: 0, missedInARow: stats.missedInARow + 1 };
+  if (outcome === 'missed') {
+    const lostStreak =
+      stats.streak > 0
+        ? { days: stats.streak, missedOn: stats.date, best: stats.bestStreak }
+        : stats.lostStreak;
+    return { ...stats, recent, streak: 0, lostStreak, missedInARow: stats.missedInARow + 1 };
+  }
 
   const { week } = stats;
   const streak = stats.streak + 1;
@@ -151,14 +174,22 @@ function withMission(stats: Stats, { mission, skipped }: DayRecords): Stats {
   return status === 'missed' ? withOutcome(stats, status, 0) : stats;
 }
 
-function withSession(stats: Stats, { exerciseId, count }: WorkoutSession): Stats {
-  return { ...stats, totals: { ...stats.totals, [exerciseId]: stats.totals[exerciseId] + count } };
+function withSession(stats: Stats, { exerciseId, count, date }: WorkoutSession): Stats {
+  const isBest = count > (stats.bests[exerciseId]?.count ?? 0);
+  return {
+    ...stats,
+    totals: { ...stats.totals, [exerciseId]: stats.totals[exerciseId] + count },
+    bests: isBest ? { ...stats.bests, [exerciseId]: { count, date } } : stats.bests,
+  };
 }
 
-function withChallenge({ challenges, date }: Stats): Stats['challenges'] {
+function withChallenges(stats: Stats, finished: number): Stats {
+  if (finished === 0) return stats;
+  const { challenges, date } = stats;
   const month = date.slice(0, 7);
-  const inMonth = (challenges.month === month ? challenges.inMonth : 0) + 1;
-  return { total: challenges.total + 1, month, inMonth, bestMonth: Math.max(challenges.bestMonth, inMonth) };
+  const inMonth = (challenges.month === month ? challenges.inMonth : 0) + finished;
+  const bestMonth = Math.max(challenges.bestMonth, inMonth);
+  return { ...stats, challenges: { total: challenges.total + finished, month, inMonth, bestMonth } };
 }
 
 function withEntry(stats: Stats, entry: LedgerEntry): Stats {
@@ -171,12 +202,11 @@ function withEntry(stats: Stats, entry: LedgerEntry): Stats {
     ...stats,
     totalXp,
     promotions: [...stats.promotions, ...reached],
-    challenges: entry.cause === 'challenge' ? withChallenge(stats) : stats.challenges,
   };
 }
 
 /** Adds a day's records to its morning. A mission that is still open changes nothing yet. */
 export function addDay(morning: Stats, day: DayRecords): Stats {
   const worked = (day.sessions ?? []).reduce(withSession, withMission(morning, day));
-  return (day.ledger ?? []).reduce(withEntry, worked);
+  return (day.ledger ?? []).reduce(withEntry, withChallenges(worked, day.challengesFinished ?? 0));
 }

@@ -1,9 +1,12 @@
-import type { BadgeAward, IsoDate, LedgerEntry, Mission, UserProfile } from '@/types/records';
+import type { BadgeAward, IsoDate, LedgerEntry, Mission, Target, UserProfile } from '@/types/records';
 
 import { challengesOfWeek, type Challenge } from './challenges';
 import type { JokerState, Account } from './account';
-import { isEarned } from './mission';
-import type { Stats } from './stats';
+import { shiftDate } from './dates';
+import { isEarned, targetsOfDay } from './mission';
+import type { News } from './news';
+import { RANKS, starsOf } from './ranks';
+import { nextMorning, type Stats } from './stats';
 import { missionReward } from './xp';
 
 export interface Progress {
@@ -25,6 +28,8 @@ export interface Today {
   remainingMs: number;
   /** True while the date is unconfirmed: the mission unlocks, but its XP waits for the server's time. */
   provisional: boolean;
+  /** Tomorrow's mission, if today ends as it stands. */
+  tomorrow: Target[];
   joker: JokerState;
   /** What the mission pays when completed, or has paid. */
   reward: LedgerEntry;
@@ -39,19 +44,25 @@ export interface Today {
   badges: BadgeAward[];
   /** Indexes of the ranks reached whose ceremony is still to be shown, lowest first. */
   uncelebratedRanks: number[];
+  /** A Master's highest star, until it has been shown. */
+  uncelebratedStar: number | null;
+  news: News;
 }
 
-export function todayOf(account: Account): Today {
+export function todayOf(account: Account, news: News): Today {
   const { history, mission, confirmedDate, context } = account;
   const stats = history.through(confirmedDate);
   const earnings = history.on(mission.date, 'ledger');
   const remainingMs = Date.parse(mission.deadline) - account.nowMs;
+  const stars = starsOf(stats.totalXp);
+  const starsShown = history.get('ceremony', String(RANKS.length - 1))?.stars ?? 0;
   return {
     mission,
     unlocked: isEarned(mission),
     deadlineDeviceMs: context.now.deviceMs + remainingMs,
     remainingMs,
     provisional: account.provisional !== null,
+    tomorrow: targetsOfDay(nextMorning(stats, account.profile), shiftDate(mission.date, 1), context.isPro),
     joker: account.joker,
     reward:
       earnings.find(({ cause }) => cause === 'mission') ??
@@ -72,5 +83,7 @@ export function todayOf(account: Account): Today {
     uncelebratedRanks: stats.promotions
       .map((_, i) => i + 1)
       .filter((i) => !history.get('ceremony', String(i))),
+    uncelebratedStar: stars > starsShown ? stars : null,
+    news,
   };
 }

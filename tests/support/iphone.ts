@@ -37,7 +37,7 @@ export function createLockedPhone(startAt: string, options?: Parameters<typeof c
           return ((phone.faults[name] ?? library[name]) as (...args: never[]) => unknown)(...args);
         },
     });
-    const shield = createShield({ screenTime, training });
+    const shield = createShield({ screenTime, training, canNotify: async () => true });
     return { clock, training, shield, library, stop: shield.watch() };
   }
 

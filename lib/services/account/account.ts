@@ -38,7 +38,7 @@ export function createAccount({
   const listeners = new Set<(state: AccountState) => void>();
   let current: Session | null = null;
   /** A code works once, so its tokens are kept for another try if the first pull fails. */
-  let verified: Credentials | null = null;
+  let verified: (Input<'verifyCode'> & { credentials: Credentials }) | null = null;
   let syncing: Promise<unknown> = Promise.resolve();
 
   const announce = (state: AccountState) => listeners.forEach((listener) => listener(state));
@@ -95,14 +95,18 @@ export function createAccount({
     },
 
     signInWithCode: async (answer: Input<'verifyCode'>): Promise<void> => {
-      if (verified?.email !== answer.email) verified = await api.call('verifyCode', answer);
-      await enter(verified);
+      if (verified?.email !== answer.email || verified.code !== answer.code) {
+        verified = { ...answer, credentials: await api.call('verifyCode', answer) };
+      }
+      await enter(verified.credentials);
       verified = null;
     },
 
-    signInWithPasskey: async (): Promise<void> => {
+    /** Resolves to false if the sheet gave no passkey. */
+    signInWithPasskey: async (): Promise<boolean> => {
       const answer = await authenticator.get(await api.call('startPasskeySignIn', {}));
       if (answer) await enter(await api.call('verifyPasskeySignIn', answer));
+      return answer !== null;
     },
 
     /** Resolves to whether one was added. */

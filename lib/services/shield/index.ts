@@ -1,6 +1,7 @@
+import { canNotify } from '@/lib/services/notifier';
 import { training } from '@/lib/services/training';
 
 import { screenTime } from './screen-time';
 import { createShield } from './shield';
 
-export const shield = createShield({ screenTime, training });
+export const shield = createShield({ screenTime, training, canNotify });

@@ -41,13 +41,14 @@ function statusWithoutSelection(screenTime: ScreenTime): ShieldStatus {
 export async function reconcile(
   screenTime: ScreenTime,
   readOpenUntil: () => Promise<OpenUntil>,
+  canNotify: () => Promise<boolean>,
 ): Promise<ShieldStatus> {
   const stored = readSelection(screenTime);
   if (!stored) return statusWithoutSelection(screenTime);
 
   let openUntil = await readOpenUntil();
   hold(screenTime, openUntil);
-  wordShield(screenTime);
+  wordShield(screenTime, await canNotify().catch(() => false));
 
   // The status can read "undetermined" just after launch, and "approved" long after a revocation.
   // So a revocation is also known by its effect: the schedules are gone.

@@ -11,6 +11,7 @@ import { excessOf, readSelection, writeSelection, type Selection } from './selec
 export interface ShieldDependencies {
   screenTime: ScreenTime;
   training: Pick<Training, 'refresh' | 'subscribe'>;
+  canNotify: () => Promise<boolean>;
 }
 
 const RETRY_MS = 5000;
@@ -23,7 +24,7 @@ const differ = (a: OpenUntil, b: OpenUntil): boolean =>
   a === null || b === null ? a !== b : Math.abs(a - b) > DRIFT_MS;
 
 /** The system shield. Every change to it waits its turn and ends in `reconcile`. */
-export function createShield({ screenTime, training }: ShieldDependencies) {
+export function createShield({ screenTime, training, canNotify }: ShieldDependencies) {
   const available = screenTime.isAvailable();
   const listeners = new Set<() => void>();
   let status: ShieldStatus | null = available ? null : { ...IDLE, permission: 'unavailable' };
@@ -43,7 +44,7 @@ export function createShield({ screenTime, training }: ShieldDependencies) {
 
   async function align(): Promise<void> {
     unsure = false;
-    status = await reconcile(screenTime, readOpenUntil).catch((): ShieldStatus => ({
+    status = await reconcile(screenTime, readOpenUntil, canNotify).catch((): ShieldStatus => ({
       ...(status ?? { ...IDLE, permission: 'granted' }),
       blocking: false,
       failure: 'block',

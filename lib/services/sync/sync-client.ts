@@ -59,7 +59,10 @@ export function createSyncClient({ database, clock, training }: SyncClientDepend
   return {
     /** Makes an account the one that this phone shows, with all that the server holds for it. */
     async open(userId: string, call: Call): Promise<void> {
-      const [{ records, cursor }] = await Promise.all([fetchChanges(userId, call), clock.confirm()]);
+      const [{ records, cursor }] = await Promise.all([
+        fetchChanges(userId, call),
+        clock.confirm().catch(() => undefined),
+      ]);
       await training.openAccount(userId, records);
       await saveCursor(userId, cursor);
     },

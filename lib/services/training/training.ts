@@ -1,16 +1,17 @@
 import { eraseOwner, readOwner, switchOwner } from '@/lib/db/accounts';
 import type { Database, Sql } from '@/lib/db/database';
-import { loadHistory, saveHistory } from '@/lib/db/account-history';
+import { loadHistory, saveHistory, type Reach } from '@/lib/db/account-history';
 import { localState } from '@/lib/db/local-state';
 import { Account, type SessionProgress, type Handover, type ProfileEdit } from '@/lib/rules/account';
 import { recordDate } from '@/lib/rules/merge';
 import type { Context } from '@/lib/rules/mission';
+import { addNews, NO_NEWS, withoutNews, type News } from '@/lib/rules/news';
 import type { Provisional } from '@/lib/rules/provisional';
 import { todayOf, type Today } from '@/lib/rules/today';
 import type { Clock } from '@/lib/services/clock/clock';
 import { createSerialQueue } from '@/lib/utils/serial-queue';
 import type { ExerciseId } from '@/types/exercise';
-import type { AccountRecord, IsoDate, ProgramSettings } from '@/types/records';
+import type { AccountRecord, ProgramSettings } from '@/types/records';
 
 export interface TrainingDependencies {
   database: Database;
@@ -24,6 +25,7 @@ export type TrainingListener = (today: Today | null, wrote: boolean) => void;
 
 const deviceIdState = localState<string>('device');
 const provisionalState = localState<Provisional>('provisional');
+const newsState = localState<News>('news');
 const handoverState = localState<Handover>('handover');
 
 interface Outcome {
@@ -51,11 +53,11 @@ export function createTraining({ database, clock, isProAt, newId }: TrainingDepe
     sql: Sql,
     context: Context,
     action: (account: Account) => void,
-    reachBackTo?: IsoDate,
+    reach?: Reach,
   ): Promise<Outcome> {
     const owner = await readOwner(sql);
     const provisional = await provisionalState.read(sql, owner);
-    const account = new Account(await loadHistory(sql, owner, reachBackTo), provisional, context);
+    const account = new Account(await loadHistory(sql, owner, reach), provisional, context);
     action(account);
 
     const handover = account.onboarded && (await handoverState.read(sql));
@@ -65,7 +67,20 @@ export function createTraining({ database, clock, isProAt, newId }: TrainingDepe
     }
     if (provisional ?? account.provisional) await provisionalState.write(sql, account.provisional, owner);
     const wrote = await saveHistory(sql, owner, account.history);
-    return { today: account.onboarded ? todayOf(account) : null, wrote };
+    if (!account.onboarded) return { today: null, wrote };
+
+    const held = (await newsState.read(sql, owner)) ?? NO_NEWS;
+    const today = todayOf(account, held);
+    const written = account.history.changes.flatMap(({ record, origin }) =>
+      origin === 'local' ? [record] : [],
+    );
+    const news = addNews(
+      held,
+      written,
+      account.justCompleted ? { mission: today.mission, reward: today.reward } : null,
+    );
+    if (news !== held) await newsState.write(sql, news, owner);
+    return { today: { ...today, news }, wrote };
   }
 
   /** The clock is read in turn too, so that time never runs backwards between two transactions. */
@@ -81,17 +96,22 @@ export function createTraining({ database, clock, isProAt, newId }: TrainingDepe
     });
   }
 
-  const act = (action?: (account: Account) => void) =>
+  const act = (action?: (account: Account) => void, reach?: Reach) =>
     inTurn((sql, context) =>
-      apply(sql, context, (account) => {
-        account.catchUp();
-        action?.(account);
-      }),
+      apply(
+        sql,
+        context,
+        (account) => {
+          account.catchUp();
+          action?.(account);
+        },
+        reach,
+      ),
     );
 
   function mergeRemote(sql: Sql, context: Context, records: readonly AccountRecord[]): Promise<Outcome> {
     const [earliest] = records.flatMap((record) => recordDate(record) ?? []).sort();
-    return apply(sql, context, (account) => account.mergeRemote(records), earliest);
+    return apply(sql, context, (account) => account.mergeRemote(records), { reachBackTo: earliest });
   }
 
   return {
@@ -99,11 +119,19 @@ export function createTraining({ database, clock, isProAt, newId }: TrainingDepe
     refresh: () => act(),
     begin: (settings: ProgramSettings) => act((account) => account.begin(settings, newId())),
     editProfile: (edit: ProfileEdit) => act((account) => account.editProfile(edit)),
-    saveProgress: (progress: SessionProgress) => act((account) => account.saveProgress(progress)),
+    saveProgress: (progress: SessionProgress) =>
+      act((account) => account.saveProgress(progress), { progressId: progress.id }),
     skip: (exerciseId: ExerciseId) => act((account) => account.skip(exerciseId)),
     spendJoker: () => act((account) => account.spendJoker()),
     joinChallenge: (challengeId: string) => act((account) => account.joinChallenge(challengeId)),
     celebrate: (rankIndex: number) => act((account) => account.celebrate(rankIndex)),
+    celebrateStar: (star: number) => act((account) => account.celebrateStar(star)),
+    markShown: (shown: News) =>
+      inTurn(async (sql, context) => {
+        const owner = await readOwner(sql);
+        await newsState.write(sql, withoutNews((await newsState.read(sql, owner)) ?? NO_NEWS, shown), owner);
+        return apply(sql, context, (account) => account.catchUp());
+      }),
 
     /**
      * Merges a whole pull at once: part of one would read as days missed. Records that arrive for an

@@ -106,7 +106,7 @@ describe('the joker', () => {
   test('is refused, and kept, once the mission is complete', async () => {
     const { training, today } = await onboardedPhone(MONDAY);
     await completeMission(training);
-    await expect(training.spendJoker()).rejects.toThrow('already unlocked');
+    await expect(training.spendJoker()).rejects.toThrow('already done');
     expect((await today()).joker).toBe('available');
   });
 });
