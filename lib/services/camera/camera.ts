@@ -4,7 +4,6 @@ export type Facing = 'front' | 'back';
 
 export interface CameraFailure {
   /** `unsupported`: the phone's GPU cannot prepare the frames, so trying again is no use. */
-  /** `unsupported`: the phone's GPU cannot prepare the frames, so trying again is no use. */
   source: 'camera' | 'model' | 'unsupported';
   cause: string;
 }
