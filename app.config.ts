@@ -1,5 +1,9 @@
+import { readdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import plist from '@expo/plist';
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { withDangerousMod, withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -7,6 +11,21 @@ const bundleId = process.env.APP_BUNDLE_ID ?? 'com.example.workoutblocker';
 const appGroup = `group.${bundleId}`;
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const cameraReason = 'The camera counts your reps. Its pictures stay on this phone and are never saved.';
+
+/** Xcode and Gradle make a release build's bundle with `export:embed`, and `expo run` makes it for them. */
+const isPhoneRelease =
+  process.env.NODE_ENV === 'production' && /^(export:embed|run:ios|run:android)$/.test(process.argv[2] ?? '');
+
+// A release build is allowed no plain HTTP, and without an address it could never sign in.
+if (isPhoneRelease && !apiUrl?.startsWith('https://')) {
+  throw new Error("A release build needs EXPO_PUBLIC_API_URL set to the server's https:// address.");
+}
+
+/** The app and its extensions share the selection through their app group. */
+const SHARED_DEFAULTS = {
+  NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+  NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+};
 
 const config: ExpoConfig = {
   name: 'Workout Blocker',
@@ -29,11 +48,7 @@ const config: ExpoConfig = {
           NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategorySystemBootTime',
           NSPrivacyAccessedAPITypeReasons: ['35F9.1'],
         },
-        // The app shares the selection with its extensions, through their app group.
-        {
-          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
-          NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
-        },
+        SHARED_DEFAULTS,
       ],
     },
   },
@@ -58,9 +73,16 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/images/mark.png', imageWidth: 240, backgroundColor: '#7c3aed' },
     ],
-    // The camera's resizer needs Android 8. The shield's extensions need iOS 18, and on an older
-    // iPhone the app would install and never lock again.
-    ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { deploymentTarget: '18.0' } }],
+    [
+      'expo-build-properties',
+      {
+        // The resizer reads a frame's native buffer, which needs Android 9.
+        android: { minSdkVersion: 28 },
+        // The shield's extensions need iOS 18: on an older iPhone the app would never lock again.
+        // Built with the iOS 27 SDK, an app without scene support is ended at launch.
+        ios: { deploymentTarget: '18.0', enableSceneSupport: true },
+      },
+    ],
     [
       'expo-camera',
       {
@@ -75,8 +97,26 @@ const config: ExpoConfig = {
   ],
 };
 
-// expo-notifications adds the push entitlement, but every notification here is local.
-export default withEntitlementsPlist(config, (mod) => {
-  delete mod.modResults['aps-environment'];
-  return mod;
-});
+/** expo-notifications adds the push entitlement, but every notification here is local. */
+const withoutPush: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+
+/** Each extension needs its own privacy manifest. Xcode bundles whatever lies in an extension's folder. */
+const withExtensionManifests: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'ios',
+    (mod) => {
+      const targets = path.join(mod.modRequest.projectRoot, 'targets');
+      const manifest = plist.build({ NSPrivacyAccessedAPITypes: [SHARED_DEFAULTS] });
+      for (const entry of readdirSync(targets, { withFileTypes: true })) {
+        if (entry.isDirectory())
+          writeFileSync(path.join(targets, entry.name, 'PrivacyInfo.xcprivacy'), manifest);
+      }
+      return mod;
+    },
+  ]);
+
+export default withExtensionManifests(withoutPush(config));

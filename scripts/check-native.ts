@@ -3,7 +3,7 @@
  * `expo export --platform all --output-dir dist/all` and `expo prebuild --no-install`.
  */
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
@@ -13,12 +13,20 @@ import { AndroidConfig } from 'expo/config-plugins';
 
 import config from '@/app.config';
 
-import { xcodeBuilds } from './xcode-builds';
+import { bundledFolders, xcodeBuilds } from './xcode-builds';
 
 const EXTENSIONS = {
   ActivityMonitorExtension: 'com.apple.deviceactivity.monitor-extension',
   ShieldAction: 'com.apple.ManagedSettings.shield-action-service',
   ShieldConfiguration: 'com.apple.ManagedSettingsUI.shield-configuration-service',
+};
+
+const CAMERA_PACKAGES = {
+  'react-native-vision-camera': '5.2.3',
+  'react-native-vision-camera-resizer': '5.2.1',
+  'react-native-vision-camera-worklets': '5.2.3',
+  'react-native-worklets': '0.10.1',
+  'react-native-fast-tflite': '3.0.1',
 };
 
 const { bundleIdentifier, appleTeamId, associatedDomains } = config.ios ?? {};
@@ -89,11 +97,51 @@ void test('the privacy manifest gives the reason for reading the time since boot
   );
 });
 
+void test('each extension bundles a privacy manifest with the reason for reading UserDefaults', () => {
+  assert.deepEqual(bundledFolders().sort(), Object.keys(EXTENSIONS));
+  for (const name of Object.keys(EXTENSIONS)) {
+    const manifest = readPlist(`../targets/${name}/PrivacyInfo.xcprivacy`);
+    assert.match(JSON.stringify(manifest), /UserDefaults[^}]*1C8F\.1/, name);
+  }
+});
+
+void test('the iOS app starts from a scene, as the iOS 27 SDK demands', () => {
+  const scenes = readPlist('WorkoutBlocker/Info.plist').UIApplicationSceneManifest;
+  assert.match(JSON.stringify(scenes ?? null), /EXExpoAppSceneDelegate/);
+  assert.doesNotMatch(readFileSync('ios/WorkoutBlocker/AppDelegate.swift', 'utf8'), /startReactNative/);
+});
+
+void test("Android needs API 28, as a frame's native buffer does", () => {
+  assert.match(readFileSync('android/gradle.properties', 'utf8'), /^android\.minSdkVersion=28$/m);
+});
+
+void test("the camera's packages are the versions that its stand-in was written from", () => {
+  for (const [name, version] of Object.entries(CAMERA_PACKAGES)) {
+    const installed = JSON.parse(readFileSync(`node_modules/${name}/package.json`, 'utf8')) as {
+      version: string;
+    };
+    assert.equal(installed.version, version, `Reread ${name}, as docs/workout.md says.`);
+  }
+});
+
+void test("a release build's bundle is refused without the server's HTTPS address", () => {
+  for (const [platform, url] of Object.entries({ ios: '', android: 'http://localhost:8787' })) {
+    const bundle = ['--platform', platform, '--dev', 'false', '--bundle-output', 'dist/refused.js'];
+    const { status, stderr } = spawnSync('npx', ['--no', '--', 'expo', 'export:embed', ...bundle], {
+      env: { ...process.env, EXPO_PUBLIC_API_URL: url },
+      encoding: 'utf8',
+    });
+    assert.equal(status, 1);
+    assert.match(stderr, /needs EXPO_PUBLIC_API_URL/);
+  }
+});
+
 void test('iOS asks for the camera, and for the local network that development builds need', () => {
   const asked = Object.keys(readPlist('WorkoutBlocker/Info.plist')).filter((key) =>
     key.endsWith('UsageDescription'),
   );
   assert.deepEqual(asked.sort(), ['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription']);
+  assert.equal(readPlist('WorkoutBlocker/Info.plist').UIBackgroundModes, undefined);
 });
 
 void test("Android's manifest asks for the camera, the network and vibration, and removes the microphone", async () => {
