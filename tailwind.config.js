@@ -19,7 +19,13 @@ module.exports = {
     ]),
     extend: { colors: mapNames(HSL.light, ([name]) => [name, `hsl(var(--${name}) / <alpha-value>)`]) },
   },
+  corePlugins: { fontVariantNumeric: false },
   plugins: [
+    // NativeWind drops `font-variant-numeric` on a phone, and passes on a property that starts with `-rn-`.
+    ({ addUtilities }) =>
+      addUtilities({
+        '.tabular-nums': { 'font-variant-numeric': 'tabular-nums', '-rn-font-variant': 'tabular-nums' },
+      }),
     ({ addBase }) =>
       addBase({
         ':root': variables(HSL.light),

@@ -1,4 +1,7 @@
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Flag from 'lucide-react-native/icons/flag';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Medal from 'lucide-react-native/icons/medal';
 
 import { NeedsIphone } from '@/components/lock/NeedsIphone';
 import { PickerButton } from '@/components/lock/PickerButton';
@@ -6,6 +9,7 @@ import { SelectionCard } from '@/components/lock/SelectionCard';
 import { Button } from '@/components/ui/Button';
 import { Failure, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useCanBlock } from '@/lib/hooks/use-can-block';
 import type { SelectionDraft } from '@/lib/hooks/use-selection-draft';
 import { useShieldStatus } from '@/lib/hooks/use-shield';
 
@@ -19,7 +23,14 @@ interface Props {
   error: Error | null;
 }
 
+const WITHOUT_BLOCKING = [
+  { icon: Dumbbell, text: 'Each day brings a mission of three short exercises.' },
+  { icon: Medal, text: 'Finish it by midnight to earn XP, keep your streak and climb ten ranks.' },
+];
+
+/** The last step. A phone that cannot block has nothing to pick, and is told what it gets instead. */
 export function AppsStep({ place, draft, busy, error }: Props) {
+  const canBlock = useCanBlock();
   const status = useShieldStatus();
   const granted = status?.permission === 'granted';
   const inherited = Boolean(status?.selection);
@@ -33,6 +44,15 @@ export function AppsStep({ place, draft, busy, error }: Props) {
       onPress={place.onNext}
     />
   );
+  if (!canBlock) {
+    return (
+      <Step place={place} title="Ready" footer={finish}>
+        <Failure error={error} />
+        <Explanation icon={Flag} headline="Your first mission starts today" points={WITHOUT_BLOCKING} />
+        <NeedsIphone />
+      </Step>
+    );
+  }
   return (
     <Step place={place} title="Your apps" footer={finish}>
       <Failure error={error} />
@@ -52,8 +72,6 @@ export function AppsStep({ place, draft, busy, error }: Props) {
               : "They lock as soon as you finish here. After that you can edit the list once the day's mission is done."}
           </Text>
         </SelectionCard>
-      ) : status?.permission === 'unavailable' ? (
-        <NeedsIphone />
       ) : (
         <Notice
           tone="warning"

@@ -6,9 +6,11 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { ScreenTimeHelp } from '@/components/lock/ScreenTimeHelp';
 import { SimulatedPrompt } from '@/components/lock/Simulation';
 import { Notice } from '@/components/ui/Notice';
+import { useAllowNotifications, useReminderSchedule } from '@/lib/hooks/use-reminder';
 import { useRequestScreenTime, useShieldStatus } from '@/lib/hooks/use-shield';
 
 import { Explanation } from './Explanation';
+import { NotificationsStep } from './NotificationsStep';
 import { PermissionButtons } from './PermissionButtons';
 import { Step, type Place } from './Step';
 
@@ -23,12 +25,25 @@ export function ScreenTimeStep({ place }: { place: Place }) {
   const request = useRequestScreenTime();
   const granted = permission === 'granted';
   const refused = !granted && (request.isError || permission === 'denied' || permission === 'revoked');
+
+  const mayAskToNotify = useReminderSchedule().data === 'askable';
+  const allowNotifications = useAllowNotifications();
+  if (granted && (mayAskToNotify || allowNotifications.isPending)) {
+    return (
+      <NotificationsStep
+        place={place}
+        busy={allowNotifications.isPending}
+        onAsk={() => allowNotifications.mutate(undefined, { onSettled: place.onNext })}
+      />
+    );
+  }
+
   const buttons = (
     <PermissionButtons
       label="Allow Screen Time"
       settled={granted}
       busy={request.isPending}
-      onAsk={() => request.mutate(undefined, { onSuccess: place.onNext })}
+      onAsk={() => request.mutate(undefined, { onSuccess: () => mayAskToNotify || place.onNext() })}
       onNext={place.onNext}
     />
   );

@@ -2,7 +2,13 @@ import type { ShieldAction } from 'react-native-device-activity';
 
 import type { ScreenTime } from './library';
 
-const LOOK = { title: 'Locked until you move', iconSystemName: 'figure.strengthtraining.functional' };
+const LOOK = {
+  title: 'Locked until you move',
+  iconSystemName: 'figure.strengthtraining.functional',
+  // Left unset, the library writes the label in the text's colour, which is black on the system's blue.
+  primaryButtonLabelColor: { red: 255, green: 255, blue: 255 },
+  primaryButtonBackgroundColor: { red: 124, green: 58, blue: 237 },
+};
 
 const SEND_NOTIFICATION: ShieldAction['actions'] = [
   {
@@ -15,7 +21,7 @@ const SEND_NOTIFICATION: ShieldAction['actions'] = [
  * Sets what iOS shows over a blocked app. A shield cannot open an app, but a tap on its notification can,
  * so it offers a way in only when notifications are allowed.
  */
-export function wordShield(screenTime: ScreenTime, canNotify = false): void {
+export function wordShield(screenTime: ScreenTime, canNotify: boolean): void {
   const words = canNotify
     ? {
         subtitle: "Finish today's mission to unlock your apps. Tap below, then tap the notification.",

@@ -37,3 +37,8 @@ test.each(['light', 'dark'] as const)('classes give a phone the %s palette', (sc
   expect(processColor(styleOf('themed').color)).toBe(processColor(PALETTES[scheme]['accent-ink']));
   expect(processColor(styleOf('over the camera').color)).toBe(processColor(PALETTES.dark['accent-ink']));
 });
+
+test('digits keep one width on a phone', () => {
+  render(<Text className="tabular-nums">10</Text>);
+  expect(styleOf('10').fontVariant).toBe('tabular-nums');
+});

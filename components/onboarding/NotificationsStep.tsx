@@ -1,0 +1,36 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Hand from 'lucide-react-native/icons/hand';
+
+import { Explanation } from './Explanation';
+import { PermissionButtons } from './PermissionButtons';
+import { Step, type Place } from './Step';
+
+const POINTS = [
+  { icon: Hand, text: "A locked app can't open this one, but it can send a notification that does." },
+  { icon: BellOff, text: 'You get one only when you ask for it there, or set a daily reminder.' },
+];
+
+interface Props {
+  place: Place;
+  busy: boolean;
+  onAsk: () => void;
+}
+
+/** The second half of the Screen Time step, since a notification is the shield's only way into the app. */
+export function NotificationsStep({ place, busy, onAsk }: Props) {
+  const buttons = (
+    <PermissionButtons
+      label="Allow notifications"
+      settled={false}
+      busy={busy}
+      onAsk={onAsk}
+      onNext={place.onNext}
+    />
+  );
+  return (
+    <Step place={place} title="Notifications" footer={buttons}>
+      <Explanation icon={Bell} headline="From a locked app to your mission" points={POINTS} />
+    </Step>
+  );
+}
