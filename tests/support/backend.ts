@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import type { TestContext } from 'node:test';
 
 import { createApi, type Api } from '@/lib/services/api/client';
 import { createApp } from '@/server/app';
 import type { Db } from '@/server/db/open';
 import { listen } from '@/server/listen';
+import { codeSender } from '@/server/mail';
 import { readSettings } from '@/server/settings';
 import { RECORDS_PER_REQUEST, SYNC_VERSION } from '@/types/api';
 import type { AccountRecord } from '@/types/records';
@@ -50,22 +52,32 @@ export interface BackendOptions {
   now?: () => number;
   env?: Record<string, string>;
   webRoot?: string;
+  /** Really sends the codes, to the server at `env.SMTP_URL`. */
+  mail?: boolean;
   /** Awaited before each request is handled. */
   gate?: () => unknown;
 }
 
 /** The real server on a loopback port of this process. Its codes go to `codeFor` in place of a mailbox. */
-export async function startBackend({ db, now = Date.now, env = {}, webRoot, gate }: BackendOptions = {}) {
+export async function startBackend({
+  db,
+  now = Date.now,
+  env = {},
+  webRoot,
+  mail,
+  gate,
+}: BackendOptions = {}) {
   const store = db ? { db, close: async () => {} } : await sharedPglite();
   const codes = new Map<string, string>();
+  const settings = readSettings(env);
   const app = createApp(
     {
       db: store.db,
-      settings: readSettings(env),
+      settings,
       // A secret of its own also gives each backend its own rate limits in a shared database.
       secret: env.AUTH_SECRET ?? randomUUID(),
       now,
-      sendCode: async (email, code) => void codes.set(email, code),
+      sendCode: mail ? codeSender(settings) : async (email, code) => void codes.set(email, code),
     },
     webRoot,
   );
@@ -80,12 +92,20 @@ export async function startBackend({ db, now = Date.now, env = {}, webRoot, gate
   const codeFor = (email: string) => codes.get(email)!;
   return {
     url,
+    port: server.port,
     api,
     fetch: (path: string, init?: RequestInit) => fetch(direct + path, init),
     codeFor,
     signIn: membersOf(api, codeFor),
     close: () => server.close(0).then(store.close),
   };
+}
+
+/** The same, for the length of one test. */
+export async function backendFor(t: TestContext, options?: BackendOptions) {
+  const backend = await startBackend(options);
+  t.after(backend.close);
+  return backend;
 }
 
 export type TestBackend = Awaited<ReturnType<typeof startBackend>>;

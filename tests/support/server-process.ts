@@ -1,12 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import type { TestContext } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SMTPServer } from 'smtp-server';
 
 import { createApi } from '@/lib/services/api/client';
 
 import { membersOf } from './backend';
+
+export { startMailbox } from './mailbox';
 
 /** Polls until `read` gives something. */
 export async function until<T>(read: () => T | Promise<T>, timeoutMs = 120_000): Promise<NonNullable<T>> {
@@ -17,9 +18,17 @@ export async function until<T>(read: () => T | Promise<T>, timeoutMs = 120_000):
   throw new Error(`Still waiting for ${read}`);
 }
 
-/** Runs server/main.ts with these settings and no others. */
-export function spawnServer(env: Record<string, string>, args: string[] = []) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts', ...args], {
+export const FROM_SOURCE = [process.execPath, '--import', 'tsx', 'server/main.ts'];
+
+export interface Launch {
+  command?: string[];
+  cwd?: string;
+}
+
+/** Runs the server with these settings and no others. */
+export function spawnServer(env: Record<string, string>, { command = FROM_SOURCE, cwd }: Launch = {}) {
+  const child = spawn(command[0], command.slice(1), {
+    cwd,
     env: { PATH: process.env.PATH, PORT: '0', ...env },
   });
   const server = {
@@ -40,8 +49,8 @@ export function spawnServer(env: Record<string, string>, args: string[] = []) {
 }
 
 /** Starts the server as a process, and waits until it listens. `codeFor` reads the codes that it prints. */
-export async function startServer(env: Record<string, string>) {
-  const server = spawnServer(env);
+export async function startServer(env: Record<string, string>, launch?: Launch) {
+  const server = spawnServer(env, launch);
   const url = await until(() => {
     if (!server.running) throw new Error(server.output);
     return /^Listening on (\S+)$/m.exec(server.output)?.[1];
@@ -57,28 +66,11 @@ export async function startServer(env: Record<string, string>) {
   return Object.assign(server, { url, api, codeFor, signIn: membersOf(api, codeFor) });
 }
 
-/** A loopback SMTP server. */
-export async function startMailbox() {
-  const messages: { to: string[]; text: string }[] = [];
-  let refusing = false;
-  const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, { envelope }, done) {
-      const text = Buffer.concat(await stream.toArray()).toString();
-      if (refusing) return done(new Error(`Refused: ${/^Subject:.*/m.exec(text)?.[0]}`));
-      messages.push({ to: envelope.rcptTo.map(({ address }) => address), text });
-      done();
-    },
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  return {
-    url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
-    messages,
-    refuse: () => void (refusing = true),
-    /** The server has delivered a code by the time that it replies. */
-    codeFor: (email: string) =>
-      /code is (\d{6})/.exec(messages.findLast(({ to }) => to.includes(email))!.text)![1],
-    close: () => new Promise((resolve) => smtp.close(resolve)),
-  };
+export type ServerProcess = Awaited<ReturnType<typeof startServer>>;
+
+/** The same, for the length of one test. */
+export async function serverFor(t: TestContext, env: Record<string, string>, launch?: Launch) {
+  const server = await startServer(env, launch);
+  t.after(() => server.stop('SIGKILL'));
+  return server;
 }

@@ -11,8 +11,8 @@ const { version } = JSON.parse(readFileSync('node_modules/@electric-sql/pglite/p
 const IDLE_MS = 2000;
 const EMPTY_CLUSTER = `.cache/pglite-${version}.tar`;
 
-/** An empty PGlite in memory. Initialising one takes seconds, so a copy is kept between runs. */
-export async function emptyPglite(): Promise<PGlite> {
+/** An empty PGlite, in memory unless given a folder. Initialising one takes seconds, so a copy is kept between runs. */
+export async function emptyPglite(dataDir?: string): Promise<PGlite> {
   if (!existsSync(EMPTY_CLUSTER)) {
     const fresh = await PGlite.create();
     const partial = `${EMPTY_CLUSTER}.${process.pid}`;
@@ -21,7 +21,7 @@ export async function emptyPglite(): Promise<PGlite> {
     renameSync(partial, EMPTY_CLUSTER);
     await fresh.close();
   }
-  return PGlite.create({ loadDataDir: new Blob([readFileSync(EMPTY_CLUSTER)]) });
+  return PGlite.create({ dataDir, loadDataDir: new Blob([readFileSync(EMPTY_CLUSTER)]) });
 }
 
 let shared: Promise<Store> | undefined;
