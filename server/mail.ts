@@ -6,22 +6,21 @@ import { CODE_LIFE_SEC } from './auth/codes';
 import type { Context } from './context';
 import type { Settings } from './settings';
 
-/** Below the app's 8 s, so that the member hears why. */
-const SMTP_TIMEOUT_MS = 6000;
+/** For a whole delivery. Short enough that tries at a silent mail server can't add up to the address's limit. */
+const DELIVERY_TIMEOUT_MS = 20_000;
 
 /** Mails each code, or prints it where there is no mail server. Production always has one. */
 export function codeSender({ smtpUrl, mailFrom }: Settings): Context['sendCode'] {
   if (!smtpUrl) return async (email, code) => console.log(`code ${email} ${code}`);
 
-  const transport = createTransport({
-    url: smtpUrl,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
+  const { username, searchParams } = new URL(smtpUrl);
+  // Left alone, nodemailer sends the password in the clear to a server that offers no STARTTLS.
+  const requireTLS = username !== '' && searchParams.get('requireTLS') !== 'false';
+  const transport = createTransport({ url: smtpUrl, requireTLS });
   return async (email, code) => {
     try {
       await transport.sendMail({
+        signal: AbortSignal.timeout(DELIVERY_TIMEOUT_MS),
         from: mailFrom,
         to: { name: '', address: email },
         subject: `${code} is your Workout Blocker code`,

@@ -1,5 +1,6 @@
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { ApiError } from '@/types/api';
 
@@ -12,6 +13,46 @@ import type { Sessions } from './sessions';
 export const CODE_LIFE_SEC = 10 * 60;
 export const CODE_TRIES = 5;
 
+/** Below the app's 8 s, so that the member hears why. */
+export const MAIL_WAIT_MS = 5000;
+
+/** A code is stored only once the mail server has taken it, so failed mail costs the address nothing. */
+async function deliverCode(context: Context, email: string): Promise<void> {
+  const refunds = [
+    await limit(context, 'codesToAddress', email),
+    await limit(context, 'dailyCodesToAddress', email),
+  ];
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const fresh = {
+    codeDigest: digest(context, `${email} ${code}`),
+    tries: 0,
+    expiresAt: secondsAhead(context, CODE_LIFE_SEC),
+  };
+
+  try {
+    await context.sendCode(email, code);
+  } catch (error) {
+    for (const refund of refunds) await refund();
+    throw error;
+  }
+
+  await context.db
+    .insert(codes)
+    .values({ addressDigest: digest(context, email), ...fresh })
+    // Slow mail must not end a code that was asked for later.
+    .onConflictDoUpdate({
+      target: codes.addressDigest,
+      set: fresh,
+      setWhere: lte(codes.expiresAt, fresh.expiresAt),
+    });
+}
+
+/** Ends the request and not the delivery, or a mail server that is always slow would let nobody in. */
+async function giveUpOnMail(): Promise<never> {
+  await sleep(MAIL_WAIT_MS, undefined, { ref: false });
+  throw new ApiError('unavailable', 'E-mail is slow right now. If the code arrives, it will still work.');
+}
+
 /** Neither call looks at whether the address has an account until a code has proved it to be the caller's. */
 export const codeHandlers = (
   context: Context,
@@ -19,20 +60,7 @@ export const codeHandlers = (
 ): Pick<Handlers, 'startCode' | 'verifyCode'> => ({
   async startCode({ email }, { network }) {
     await limit(context, 'codesFromNetwork', network);
-    await limit(context, 'codesToAddress', email);
-    await limit(context, 'dailyCodesToAddress', email);
-
-    const code = String(randomInt(1_000_000)).padStart(6, '0');
-    const fresh = {
-      codeDigest: digest(context, `${email} ${code}`),
-      tries: 0,
-      expiresAt: secondsAhead(context, CODE_LIFE_SEC),
-    };
-    await context.db
-      .insert(codes)
-      .values({ addressDigest: digest(context, email), ...fresh })
-      .onConflictDoUpdate({ target: codes.addressDigest, set: fresh });
-    await context.sendCode(email, code);
+    await Promise.race([deliverCode(context, email), giveUpOnMail()]);
     return {};
   },
 

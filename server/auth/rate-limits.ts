@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { ApiError } from '@/types/api';
 
@@ -25,12 +25,15 @@ export function tooManyTries(waitSec: number): ApiError {
   );
 }
 
-/** Counts one use in a single statement, so that copies of the server share the limit exactly. */
+/**
+ * Counts one use in a single statement, so that copies of the server share the limit exactly. Resolves to
+ * the way to take that use back.
+ */
 export async function limit(
   context: Context,
   rule: keyof typeof RATE_LIMITS,
   subject: string,
-): Promise<void> {
+): Promise<() => Promise<void>> {
   const { most, perSec } = RATE_LIMITS[rule];
   const nowMs = context.now();
   const lapsed = sql`${rateLimits.expiresAt} <= ${new Date(nowMs).toISOString()}`;
@@ -50,5 +53,20 @@ export async function limit(
       },
     })
     .returning();
-  if (row && row.count > most) throw tooManyTries(Math.ceil((row.expiresAt.getTime() - nowMs) / 1000));
+  const { count, expiresAt, subjectDigest } = row!;
+  if (count > most) throw tooManyTries(Math.ceil((expiresAt.getTime() - nowMs) / 1000));
+
+  return async () => {
+    await context.db
+      .update(rateLimits)
+      // Refused tries have raised the count past the limit, and are not uses.
+      .set({ count: sql`LEAST(${rateLimits.count}, ${most}) - 1` })
+      .where(
+        and(
+          eq(rateLimits.subjectDigest, subjectDigest),
+          eq(rateLimits.rule, rule),
+          eq(rateLimits.expiresAt, expiresAt),
+        ),
+      );
+  };
 }
