@@ -2,7 +2,9 @@ import { getConnInfo } from '@hono/node-server/conninfo';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { sql } from 'drizzle-orm';
 import { Hono } from 'hono';
+import { compress } from 'hono/compress';
 import { cors } from 'hono/cors';
+import { secureHeaders } from 'hono/secure-headers';
 import { extname, join } from 'node:path';
 
 import { ApiError, ENDPOINTS } from '@/types/api';
@@ -13,20 +15,16 @@ import { passkeyHandlers } from './auth/passkeys';
 import { createSessions } from './auth/sessions';
 import { wellKnown } from './auth/well-known';
 import type { Context } from './context';
-import { networkOf } from './network';
+import { networkReader } from './network';
 import { createRouter, replyWithError } from './router';
 import { isDevelopmentOrigin } from './settings';
 
 function createApi(context: Context): Hono {
   const sessions = createSessions(context);
+  const readNetwork = networkReader(context.settings, console.warn);
   return createRouter({
     authenticate: sessions.authenticate,
-    networkOf: (c) =>
-      networkOf(
-        getConnInfo(c).remote.address ?? '',
-        c.req.header('X-Forwarded-For'),
-        context.settings.proxyHops,
-      ),
+    networkOf: (c) => readNetwork(getConnInfo(c).remote.address ?? '', c.req.header('X-Forwarded-For')),
     handlers: {
       health: () => context.db.execute(sql`SELECT 1`).then(() => ({ ok: true })),
       time: async () => ({ now: new Date(context.now()).toISOString() }),
@@ -54,7 +52,10 @@ function browserBuild(root: string): Hono {
 
 export function createApp(context: Context, webRoot?: string): Hono {
   const { settings } = context;
-  const app = new Hono().route('/.well-known', wellKnown(settings));
+  const app = new Hono()
+    // HSTS binds the whole domain, so it is left to whatever ends TLS.
+    .use(secureHeaders({ xFrameOptions: 'DENY', strictTransportSecurity: false }))
+    .route('/.well-known', wellKnown(settings));
   if (!settings.production) {
     app.use(
       cors({ origin: (origin) => (isDevelopmentOrigin(settings, origin) ? origin : null), maxAge: 3600 }),
@@ -62,6 +63,7 @@ export function createApp(context: Context, webRoot?: string): Hono {
   }
   if (webRoot) app.route('/', browserBuild(webRoot));
   return app
+    .get(ENDPOINTS.pull.path, compress())
     .route('/', createApi(context))
     .notFound((c) => replyWithError(new ApiError('not_found', 'There is no such endpoint.'), c));
 }

@@ -2,7 +2,10 @@ import type { HonoRequest } from 'hono';
 
 import { ApiError } from '@/types/api';
 
-/** A sender cut off in mid-stream never sees the refusal, so this much is read and dropped first. */
+/**
+ * A sender cut off in mid-stream never sees the refusal, so this much is read and dropped first. Hono's
+ * `bodyLimit` stops reading, which on Node breaks that connection under this request or the next.
+ */
 const DISCARD_BYTES = 64 * 1024 * 1024;
 
 /** Null if it is over the limit. */

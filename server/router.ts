@@ -20,7 +20,7 @@ export interface SignedInUser {
 }
 
 interface Caller<Access> {
-  /** What rate limits count by. */
+  /** What rate limits count by. Read on demand, so that a health check raises no warning about proxies. */
   network: string;
   user: Access extends 'member' ? SignedInUser : null;
 }
@@ -84,7 +84,12 @@ export function createRouter({ handlers, authenticate, networkOf }: Backend): Ho
         );
       }
       return c.json(
-        await (handlers[name] as AnyHandler)(validate(input, given), { user, network: networkOf(c) }),
+        await (handlers[name] as AnyHandler)(validate(input, given), {
+          user,
+          get network() {
+            return networkOf(c);
+          },
+        }),
       );
     });
   }

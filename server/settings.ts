@@ -57,7 +57,7 @@ export function readSettings(environment: Record<string, string | undefined>) {
     secret: env.AUTH_SECRET,
     publicUrl,
     // The server speaks plain HTTP, so in production something stands in front of it.
-    proxyHops: env.PROXY_HOPS ?? (production ? 1 : 0),
+    proxyHops: env.PROXY_HOPS ?? (production ? ('auto' as const) : 0),
     bundleId: env.APP_BUNDLE_ID,
     appleTeamId: env.APPLE_TEAM_ID,
     androidFingerprints: env.ANDROID_CERT_SHA256,

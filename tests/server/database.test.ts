@@ -8,7 +8,7 @@ import type { Store } from '@/server/db/open';
 import * as schema from '@/server/db/schema';
 import { generatedSecret, removeExpired } from '@/server/db/upkeep';
 
-import { newAddress, startBackend } from '../support/backend';
+import { backendFor, newAddress } from '../support/backend';
 import { createPasskey } from '../support/passkey';
 import { sessionRecord } from '../support/records';
 import { STORES } from '../support/stores';
@@ -21,11 +21,7 @@ for (const { name, options, open } of STORES) {
     before(async () => void (store = await open()));
     after(() => store.close());
 
-    async function start(t: TestContext, env = {}) {
-      const backend = await startBackend({ db: store.db, env });
-      t.after(backend.close);
-      return backend;
-    }
+    const start = (t: TestContext, env = {}) => backendFor(t, { db: store.db, env });
 
     async function everyRow() {
       const tables = Object.values(schema).map(async (table) => [
@@ -101,8 +97,8 @@ for (const { name, options, open } of STORES) {
         const count = RATE_LIMITS[rule].most - 1;
         await store.db.update(schema.rateLimits).set({ count }).where(eq(schema.rateLimits.rule, rule));
         const statuses = [
-          await from('192.0.2.1', path),
-          await from('192.0.2.1', path),
+          await from('192.0.2.1:50001', path),
+          await from('192.0.2.1:50002', path),
           await from('192.0.2.2', path),
         ];
         assert.deepEqual(statuses, [usual, 429, usual], rule);
