@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { daysBetween, shiftDate } from '@/lib/rules/dates';
 import type { AccountHistory } from '@/lib/rules/account-history';
 import { rankOf, RANKS } from '@/lib/rules/ranks';
+import { parseWholeNumber } from '@/types/input';
 import { LEVELS, programSettingsSchema, type IsoDate } from '@/types/records';
 
 import { simulate } from './simulation';
@@ -19,7 +20,7 @@ const optionsSchema = z.object({
   pro: z.boolean().default(false),
   level: text.toLowerCase().pipe(z.enum(LEVELS, `must be one of ${LEVELS.join(', ')}.`)),
   age: text
-    .transform((age) => (/^\d+$/.test(age) ? Number(age) : NaN))
+    .transform(parseWholeNumber)
     .refine(
       (age) => programSettingsSchema.shape.ageYears.safeParse(age).success,
       'must be a whole number from 13 to 99.',
