@@ -6,6 +6,9 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useCodeForm, useCodeSignIn, useSendCode } from '@/lib/hooks/use-account';
+import { codeSchema, readableAddress } from '@/types/input';
+
+const codeIn = (text: string) => codeSchema.safeParse(text).data;
 
 export function CodeScreen({ email, onBack }: { email: string; onBack: () => void }) {
   const form = useCodeForm(email);
@@ -24,7 +27,7 @@ export function CodeScreen({ email, onBack }: { email: string; onBack: () => voi
   return (
     <Screen title="Check your e-mail" back={onBack}>
       <Text tone="muted">
-        Enter the six digits that we sent to <Text variant="label">{email}</Text>.
+        Enter the six digits that we sent to <Text variant="label">{readableAddress(email)}</Text>.
       </Text>
       <Controller
         control={form.control}
@@ -34,7 +37,14 @@ export function CodeScreen({ email, onBack }: { email: string; onBack: () => voi
             ref={ref}
             label="Code"
             value={value}
-            onChangeText={onChange}
+            onChangeText={(text) => {
+              if (signIn.isPending) return;
+              onChange(text);
+              // The same wrong code is not sent again, since each try counts against it.
+              if (codeIn(text) === codeIn(value)) return;
+              signIn.reset();
+              if (codeIn(text)) void submit();
+            }}
             error={fieldState.error?.message}
             autoFocus
             inputMode="numeric"

@@ -1,3 +1,6 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useRestorePro } from '@/lib/hooks/use-billing';
@@ -6,9 +9,18 @@ import { useToday } from '@/lib/hooks/use-today';
 export function RestoreButton({ disabled }: { disabled?: boolean }) {
   const { isPro } = useToday();
   const restore = useRestorePro();
+  const { reset } = restore;
+  // An outcome is outdated once the member leaves, and a failure also once the plan has changed.
+  useFocusEffect(useCallback(() => reset, [reset]));
+  const [wasPro, setWasPro] = useState(isPro);
+  const startRestore = () => {
+    setWasPro(isPro);
+    restore.mutate();
+  };
+
   return (
     <>
-      {restore.error && (
+      {restore.error && isPro === wasPro && (
         <Notice tone="destructive" title="Could not restore" message={restore.error.message} />
       )}
       {restore.data === true && isPro && <Notice tone="success" message="Pro is restored." />}
@@ -18,7 +30,7 @@ export function RestoreButton({ disabled }: { disabled?: boolean }) {
         variant="ghost"
         disabled={disabled}
         busy={restore.isPending}
-        onPress={() => restore.mutate()}
+        onPress={startRestore}
       />
     </>
   );

@@ -40,3 +40,33 @@ test(
     await app.page.getByText('Pro is restored.').waitFor();
   },
 );
+
+test('a failed restore is not shown after a later success', needsChromium, async (t) => {
+  const { page, close, passTime } = await openApp({ history: historyBefore(DEFAULT_DATE, 'C') });
+  t.after(close);
+  const button = (name: string) => page.getByRole('button', { name });
+  const failure = page.getByText('Could not restore');
+  async function failToRestore() {
+    await page.evaluate(`window.getItem = Storage.prototype.getItem;
+      void (Storage.prototype.getItem = () => { throw new Error('Unreadable'); })`);
+    await button('Restore purchases').click();
+    await failure.waitFor();
+    await page.evaluate('void (Storage.prototype.getItem = window.getItem)');
+  }
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await failToRestore();
+  await button('Free plan').click();
+  await button('Restore purchases').click();
+  await page.getByText('No earlier purchase was found.').waitFor();
+  await button('Back').click();
+  await button('Free plan').waitFor();
+  assert.equal(await failure.count(), 0);
+
+  // The hourly check finds the purchase while the failure is on screen.
+  await failToRestore();
+  await page.evaluate(`localStorage.setItem('billing.local-purchase', 'true')`);
+  await passTime(2 * 3_600_000);
+  await button('Pro plan').waitFor();
+  assert.equal(await failure.count(), 0);
+});
