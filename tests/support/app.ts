@@ -35,7 +35,6 @@ export async function signInByCode(
   const field = page.getByRole('textbox', { name: 'Code' });
   await field.waitFor();
   await field.fill(await codeFor(email));
-  await field.press('Enter', { timeout: 1000 }).catch(() => undefined);
   await field.waitFor({ state: 'hidden' });
 }
 

@@ -86,7 +86,6 @@ test('a new member signs in, blocks an app, does the mission and sees every tab 
   fireEvent.changeText(await screen.findByLabelText('E-mail address'), 'member@example.com');
   await press('Send me a code');
   fireEvent.changeText(await screen.findByLabelText('Code'), backend.codeFor('member@example.com'));
-  await press('Sign in');
 
   fireEvent.changeText(await screen.findByLabelText('Age'), '70');
   await press('Continue');
