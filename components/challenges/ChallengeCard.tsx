@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { openExercise } from '@/components/extra/open-exercise';
-import { formatNumber } from '@/lib/utils/format';
+import { amountOf, challengePayment } from '@/components/ladder/wording';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EXERCISE_ICONS } from '@/components/ui/exercise-icons';
@@ -13,7 +13,8 @@ import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useJoinChallenge } from '@/lib/hooks/use-today';
 import type { Challenge } from '@/lib/rules/challenges';
-import { EXERCISES, unitOf } from '@/lib/rules/exercises';
+import { EXERCISES } from '@/lib/rules/exercises';
+import { formatNumber } from '@/lib/utils/format';
 
 interface Props {
   challenge: Challenge;
@@ -23,7 +24,7 @@ interface Props {
 export function ChallengeCard({ challenge, isPro }: Props) {
   const { exerciseId, goal, progress, rewardXp, joined, paid } = challenge;
   const { name } = EXERCISES[exerciseId];
-  const amount = `${formatNumber(goal)} ${unitOf(exerciseId, goal)}`;
+  const amount = amountOf(exerciseId, goal);
   return (
     <Card
       role="group"
@@ -32,7 +33,7 @@ export function ChallengeCard({ challenge, isPro }: Props) {
       aside={<Tag label={`+${rewardXp} XP`} tone={paid ? 'success' : 'accent'} />}
     >
       <View className="flex-row items-center gap-3">
-        <Icon of={EXERCISE_ICONS[exerciseId]} />
+        <Icon of={EXERCISE_ICONS[exerciseId]} size={32} />
         <Text className="flex-1 tabular-nums">
           {joined ? `${formatNumber(progress)} of ${amount}` : `${amount} by Sunday night`}
         </Text>
@@ -51,9 +52,7 @@ function NextStep({ challenge, isPro }: Props) {
   if (completedOn) {
     return (
       <Text variant="small" tone="success" className="font-medium">
-        {paid
-          ? `Completed. You earned ${rewardXp} XP.`
-          : `Completed. A joker day earns no XP, so your ${rewardXp} XP arrive tomorrow.`}
+        Completed. {challengePayment(rewardXp, paid)}
       </Text>
     );
   }

@@ -1,36 +1,52 @@
 import { router } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { RankSummary } from '@/components/ladder/RankSummary';
-import { LockStatus } from '@/components/lock/LockStatus';
-import { Button } from '@/components/ui/Button';
+import { LockNotices } from '@/components/lock/LockNotices';
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
-import { useToday } from '@/lib/hooks/use-today';
+import { Sheet } from '@/components/ui/Sheet';
+import { Demonstration } from '@/components/workout/Demonstration';
+import { useTodayInView } from '@/lib/hooks/use-forecast';
+import { useMinutesLeft } from '@/lib/hooks/use-minutes-left';
+import { EXERCISES } from '@/lib/rules/exercises';
+import type { Today } from '@/lib/rules/today';
+import type { ExerciseId } from '@/types/exercise';
 
+import { EveningCard } from './EveningCard';
+import { Hero } from './Hero';
 import { JokerRow } from './JokerRow';
+import { LostStreakCard } from './LostStreakCard';
 import { MissionCard } from './MissionCard';
+import { ReminderOffer } from './ReminderOffer';
 import { Streak } from './Streak';
+import { WeekReviewCard } from './WeekReviewCard';
 
-export function HomeScreen() {
-  const today = useToday();
-  const { mission, unlocked } = today;
-  const label = mission.status === 'in_progress' ? 'Resume' : 'Start';
+/** From 20:00. */
+const EVENING_MIN = 4 * 60;
+
+const Home = memo(function Home({ today, minutesLeft }: { today: Today; minutesLeft: number | null }) {
+  const [shown, setShown] = useState<ExerciseId | null>(null);
+  const eveningHasJoker = minutesLeft !== null && today.joker === 'available';
   return (
-    <Screen
-      inTabs
-      title="Today"
-      aside={<Streak today={today} />}
-      footer={!unlocked && <Button label={label} onPress={() => router.push('/workout')} />}
-    >
-      <LockStatus />
-      <MissionCard today={today} />
+    <Screen inTabs title="Today" aside={<Streak today={today} />}>
+      <Hero today={today} onExercise={setShown} />
+      {minutesLeft !== null && <EveningCard today={today} minutesLeft={minutesLeft} />}
+      <LockNotices provisional={today.provisional} />
+      <LostStreakCard today={today} />
+      <MissionCard today={today} onExercise={setShown} />
+      <ReminderOffer today={today} />
+      <WeekReviewCard today={today} />
       <RankSummary />
       <Card>
-        <JokerRow today={today} />
-        <View className="border-t border-border" />
+        {!eveningHasJoker && (
+          <View className="border-b border-border pb-3">
+            <JokerRow today={today} />
+          </View>
+        )}
         <LinkRow
           icon={Dumbbell}
           label="Extra session"
@@ -38,6 +54,15 @@ export function HomeScreen() {
           onPress={() => router.push('/extra')}
         />
       </Card>
+      {shown && (
+        <Sheet title={EXERCISES[shown].name} onClose={() => setShown(null)}>
+          <Demonstration exerciseId={shown} />
+        </Sheet>
+      )}
     </Screen>
   );
+});
+
+export function HomeScreen() {
+  return <Home today={useTodayInView()} minutesLeft={useMinutesLeft(EVENING_MIN)} />;
 }

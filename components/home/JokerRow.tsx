@@ -6,8 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useLocksApps } from '@/lib/hooks/use-locks-apps';
 import { useSpendJoker } from '@/lib/hooks/use-today';
 import type { JokerState } from '@/lib/rules/account';
+import { isOpen } from '@/lib/rules/mission';
 import type { Today } from '@/lib/rules/today';
 import type { IsoDate } from '@/types/records';
 
@@ -20,9 +22,10 @@ const STATES: Record<JokerState, { title: string; detail: string; action: string
 };
 
 export function JokerRow({ today }: { today: Today }) {
-  const { joker, unlocked, mission } = today;
+  const { joker, mission } = today;
   const { title, detail, action } = STATES[joker];
-  const usable = joker === 'available' && !unlocked;
+  const usable = joker === 'available' && isOpen(mission);
+  const locksApps = useLocksApps();
   const spend = useSpendJoker();
   // Midnight withdraws the question, so that an answer about one day never spends the joker on the next.
   const [askedOn, setAskedOn] = useState<IsoDate | null>(null);
@@ -39,7 +42,7 @@ export function JokerRow({ today }: { today: Today }) {
         <View className="flex-1">
           <Text variant="label">{title}</Text>
           <Text variant="small" tone="muted">
-            {joker === 'available' && unlocked ? 'Not needed today' : detail}
+            {joker === 'available' && !usable ? 'Not needed today' : detail}
           </Text>
         </View>
       </View>
@@ -47,7 +50,7 @@ export function JokerRow({ today }: { today: Today }) {
       <ConfirmDialog
         open={usable && askedOn === mission.date}
         title="Use this week's joker?"
-        message={jokerWarning(today)}
+        message={jokerWarning(today, locksApps)}
         confirmLabel="Use joker"
         busy={spend.isPending}
         error={spend.error}

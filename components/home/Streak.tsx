@@ -1,10 +1,10 @@
 import Flame from 'lucide-react-native/icons/flame';
 import { View } from 'react-native';
 
-import { formatNumber } from '@/lib/utils/format';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { Today } from '@/lib/rules/today';
+import { formatNumber } from '@/lib/utils/format';
 
 import { streakBonusText } from './wording';
 

@@ -1,14 +1,62 @@
-import { formatXp, pluralize } from '@/lib/utils/format';
 import { isMonday } from '@/lib/rules/dates';
+import { EXERCISES, unitOf } from '@/lib/rules/exercises';
+import { minutesFor } from '@/lib/rules/forecast';
 import { isOpen } from '@/lib/rules/mission';
-import type { Adjustment } from '@/lib/rules/program';
+import { targetOf } from '@/lib/rules/program';
+import type { WeekReview } from '@/lib/rules/stats';
 import type { Today } from '@/lib/rules/today';
 import { streakBonus } from '@/lib/rules/xp';
+import type { ShieldStatus } from '@/lib/services/shield/reconcile';
+import { describeSelection } from '@/lib/services/shield/selection';
+import { formatNumber, formatXp, pluralize } from '@/lib/utils/format';
 
-function lastWeek({ reason, completed, outOf }: Adjustment): string {
+export function lockTitle({ mission, unlocked }: Today, locksApps: boolean): string {
+  if (!locksApps) return isOpen(mission) ? 'Mission to do' : 'Done for today';
+  return unlocked ? 'Unlocked until midnight' : 'Locked';
+}
+
+/** Says only what iOS confirms. */
+export function blockingDetail(status: ShieldStatus | null): string {
+  if (!status) return 'Checking Screen Time';
+  if (!status.selection) return 'Nothing is being blocked';
+  return `${describeSelection(status.selection)} ${status.blocking ? 'blocked' : 'open'}`;
+}
+
+export const effortSentence = ({ mission }: Today): string | null =>
+  isOpen(mission) ? `About ${minutesFor(mission.targets)} min to go` : null;
+
+/** Speaks of the mission alone, since a challenge may have paid on the same date. */
+export function rewardTag({ mission, provisional, reward }: Today) {
+  const xp = formatXp(reward.amount);
+  if (mission.status === 'joker') return { tone: 'muted', label: 'Joker used, no mission XP' } as const;
+  if (mission.status !== 'completed') return { tone: 'accent', label: `+${xp}` } as const;
+  if (provisional) return { tone: 'warning', label: `Done, ${xp} waiting` } as const;
+  return { tone: 'success', label: mission.xpEarned > 0 ? `Done, +${xp}` : 'Done' } as const;
+}
+
+export function stakeSentence({ progress: { currentStreak }, reward }: Today): string {
+  const xp = formatXp(reward.amount);
+  return currentStreak > 0
+    ? `Your ${formatNumber(currentStreak)}-day streak and ${xp} are at stake.`
+    : `${xp} and the first day of a streak are at stake.`;
+}
+
+/** Null unless a streak of two days or more was lost, and no new one has begun. */
+export function lostStreakSentence({ stats: { lostStreak }, progress }: Today): string | null {
+  if (progress.currentStreak > 0 || !lostStreak || lostStreak.days < 2) return null;
+  const { days, best } = lostStreak;
+  const record = days === best ? 'your best so far' : `and your best of ${formatNumber(best)} still stands`;
+  return `Your last streak ran for ${pluralize(days, 'day')}, ${record}. You keep all your XP, and today's mission starts the next one.`;
+}
+
+/** The rule divides a first, partial week by seven too, but the days before sign-up held no missions. */
+function lastWeek({ reason, completed, outOf, days }: WeekReview): string {
   if (reason === 'long_sessions') return "Last week's missions took 10 minutes or more on average";
   if (completed === 0) return 'A new week is a fresh start';
-  return `You completed ${completed} of ${pluralize(outOf, 'mission')} last week`;
+  const count = `You completed ${completed} of ${pluralize(days, 'mission')}`;
+  return days < outOf && reason !== 'strong_week'
+    ? `${count} since joining. That was a short week`
+    : `${count} last week`;
 }
 
 /** Why the targets changed. It stays past Monday until a mission of the new week is done. */
@@ -23,6 +71,17 @@ export function adjustmentSentence({ stats, mission, provisional }: Today): stri
   return `${lastWeek(adjustment)}, so difficulty ${to > from ? 'rises' : 'eases'} from ${from} to ${to}.`;
 }
 
+/** What Monday's change means for the first of today's exercises that it touches. */
+export function targetChange({ stats, mission }: Today): string | null {
+  const from = stats.monday.adjustment?.from ?? mission.difficulty;
+  for (const { exerciseId, target } of mission.targets) {
+    const before = targetOf(exerciseId, from, stats.profile.ageYears);
+    if (before !== target)
+      return `${EXERCISES[exerciseId].name}: ${target} ${unitOf(exerciseId, target)} in place of ${before}`;
+  }
+  return null;
+}
+
 /** The bonus that the next mission earns. */
 export function streakBonusText({ mission, provisional, reward, progress }: Today): string {
   if (!isOpen(mission) && !provisional)
@@ -31,7 +90,8 @@ export function streakBonusText({ mission, provisional, reward, progress }: Toda
   return `+${formatXp(reward.parts.find(({ source }) => source === 'streak')?.xp ?? 0)} bonus today`;
 }
 
-export function jokerWarning({ reward, progress }: Today): string {
-  const streak = progress.currentStreak > 0 ? 'your streak goes on' : 'the day counts toward a streak';
-  return `Your apps unlock until midnight and ${streak}, but you give up today's ${formatXp(reward.amount)}. This can't be undone, and the next joker comes on Monday.`;
+export function jokerWarning({ reward, progress }: Today, locksApps: boolean): string {
+  const streak = progress.currentStreak > 0 ? 'streak goes on' : 'streak begins';
+  const gain = locksApps ? `Your apps unlock until midnight and your ${streak}` : `Your ${streak}`;
+  return `${gain}, but you give up today's ${formatXp(reward.amount)}. This can't be undone, and the next joker comes on Monday.`;
 }

@@ -10,15 +10,15 @@ import { View } from 'react-native';
 
 import { EXERCISE_ICONS } from '@/components/ui/exercise-icons';
 import { Icon } from '@/components/ui/Icon';
-import { RANKS } from '@/lib/rules/ranks';
+import type { Badge } from '@/lib/rules/badges';
+import { rankIndexOf } from '@/lib/rules/ranks';
+import { formatNumber } from '@/lib/utils/format';
 
-import { MEDAL } from './insignia/designs';
-import { Insignia, Metalwork } from './insignia/Insignia';
+import { medal } from './insignia/designs';
+import { Insignia, Metalwork, Plaque } from './insignia/Insignia';
+import { METALS } from './insignia/metals';
 
-const MEDAL_PX = 56;
-
-/** By the first word of a badge's id. */
-const ICONS: Record<string, LucideIcon> = {
+const ICONS: Record<Exclude<Badge['family'], 'rank'>, LucideIcon> = {
   missions: Target,
   streak: Flame,
   pushups: EXERCISE_ICONS.pushup,
@@ -26,27 +26,35 @@ const ICONS: Record<string, LucideIcon> = {
   jacks: EXERCISE_ICONS.jumping_jack,
   breaths: EXERCISE_ICONS.breathing,
   plank: EXERCISE_ICONS.plank,
-  full: CalendarCheck,
-  comeback: Sunrise,
+  week: CalendarCheck,
+  comebacks: Sunrise,
   difficulty: Gauge,
-  all: Grid3x3,
+  exercises: Grid3x3,
+  challenges: Trophy,
+  month: Trophy,
 };
 
-export function BadgeMedal({ badgeId, earned = true }: { badgeId: string; earned?: boolean }) {
-  const rankIndex = RANKS.findIndex(({ name }) => badgeId === `rank-${name.toLowerCase()}`);
-  if (rankIndex >= 0) return <Insignia rankIndex={rankIndex} size={MEDAL_PX} unearned={!earned} />;
+interface Props {
+  badge: Badge;
+  earned?: boolean;
+  size?: number;
+}
 
-  const [family = ''] = badgeId.split('-');
+/** A badge in its own metal, with its number. A rank's badge is that rank's insignia. */
+export function BadgeMedal({ badge: { family, goal, metal }, earned = true, size = 60 }: Props) {
+  const look = { size, unearned: !earned };
+  if (family === 'rank') return <Insignia rankIndex={rankIndexOf(goal)} {...look} />;
   return (
     <View>
-      <Metalwork pieces={MEDAL} size={MEDAL_PX} unearned={!earned} />
+      <Metalwork pieces={medal(METALS[metal])} {...look} />
       <View className="absolute inset-0 items-center justify-center">
         <Icon
-          of={ICONS[family] ?? Trophy}
+          of={ICONS[family]}
           color={earned ? 'primary-foreground' : 'muted-foreground'}
-          size={22}
+          size={size * 0.4}
         />
       </View>
+      {goal > 1 && <Plaque label={formatNumber(goal)} metal={METALS[metal]} {...look} />}
     </View>
   );
 }

@@ -1,122 +1,146 @@
 import { router, useFocusEffect } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
-import Clock from 'lucide-react-native/icons/clock';
 import Flame from 'lucide-react-native/icons/flame';
-import LockOpen from 'lucide-react-native/icons/lock-open';
-import { useCallback } from 'react';
+import Timer from 'lucide-react-native/icons/timer';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withSequence, withSpring, withTiming } from 'react-native-reanimated';
 
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useLocksApps } from '@/lib/hooks/use-locks-apps';
+import { useNewsOnScreen } from '@/lib/hooks/use-news';
 import { useToday, useTodayQuery } from '@/lib/hooks/use-today';
-import { BADGES } from '@/lib/rules/badges';
+import { hasAwards, type Completion, type News } from '@/lib/rules/news';
 import type { Today } from '@/lib/rules/today';
-import type { ColorName } from '@/lib/theme/palette';
+import { usePalette } from '@/lib/theme/use-palette';
+import { formatClock, formatNumber } from '@/lib/utils/format';
 import { useSession } from '@/stores/session';
 
-import { BadgeMedal } from './BadgeMedal';
-import { Earnings, sumOf } from './Earnings';
+import { Ceremonies } from './Announcements';
+import { Awards } from './Awards';
+import { Burst } from './Burst';
+import { Earnings } from './Earnings';
+import { highlightOf } from './highlight';
+import { LockDial } from './LockDial';
+import { paymentsOf, sumOf } from './payments';
 import { RankClimb } from './RankClimb';
-import { formatXp, pluralize } from '@/lib/utils/format';
+import { Reveal } from './Reveal';
+import { useCelebration } from './use-celebration';
+import { completionSentence } from './wording';
 
-function Stat({
-  icon,
-  color,
-  name,
-  value,
-}: {
-  icon: LucideIcon;
-  color?: ColorName;
-  name: string;
-  value: string;
-}) {
+/** Stands beside the lock, where there is no room for larger text. */
+function SideFigure({ value, name, children }: { value: string; name: string; children: ReactNode }) {
   return (
-    <Card accessible className="grow basis-28 gap-1">
-      <View className="flex-row items-center gap-2">
-        <Icon of={icon} color={color} size={18} />
-        <Text variant="small" tone="muted">
-          {name}
-        </Text>
-      </View>
-      <Text className="text-xl font-semibold tabular-nums">{value}</Text>
-    </Card>
+    <View accessible className="flex-1 items-center">
+      {children}
+      <Text maxFontSizeMultiplier={1.2} className="text-[22px] font-bold tabular-nums leading-[28px]">
+        {value}
+      </Text>
+      <Text maxFontSizeMultiplier={1.2} tone="muted" className="text-[12px] font-medium leading-[16px]">
+        {name}
+      </Text>
+    </View>
   );
 }
 
-function NewBadges({ today: { badges, mission } }: { today: Today }) {
-  const fresh = BADGES.filter(({ id }) =>
-    badges.some(({ badgeId, awardedOn }) => badgeId === id && awardedOn === mission.date),
+function StreakFigure({ streak, ticked }: { streak: number; ticked: boolean }) {
+  const { warning } = usePalette();
+  const flare = useAnimatedStyle(
+    () => ({
+      transform: [{ scale: ticked ? withSequence(withTiming(1.6, { duration: 140 }), withSpring(1)) : 1 }],
+    }),
+    [ticked],
   );
-  if (fresh.length === 0) return null;
   return (
-    <Card title={fresh.length === 1 ? 'New badge' : 'New badges'}>
-      {fresh.map(({ id, name, description }) => (
-        <View key={id} accessible className="flex-row flex-wrap items-center gap-x-3">
-          <BadgeMedal badgeId={id} />
-          <View className="grow basis-24">
-            <Text variant="label">{name}</Text>
-            <Text variant="small" tone="muted">
-              {description}
-            </Text>
+    <SideFigure value={formatNumber(ticked ? streak : Math.max(streak - 1, 0))} name="day streak">
+      <Animated.View style={flare}>
+        <Flame aria-hidden size={26} color={warning} fill={ticked ? warning : 'none'} />
+      </Animated.View>
+    </SideFigure>
+  );
+}
+
+interface Props {
+  completion: Completion;
+  news: News;
+  today: Today;
+  onDone: () => void;
+}
+
+function Celebration({ completion, news, today, onDone }: Props) {
+  const { mission } = completion;
+  const { accent, success } = usePalette();
+  const locksApps = useLocksApps();
+  const { reached, skip } = useCelebration();
+  const payments = paymentsOf(completion, news, today);
+  const waiting = today.provisional && mission.date >= today.stats.date;
+  return (
+    <View className="flex-1" onStartShouldSetResponderCapture={() => (skip(), false)}>
+      <Screen footer={<Button label="Done" onPress={onDone} />}>
+        <View className="flex-row items-center py-2">
+          {reached('lockOpens') && <Burst color={success} size={280} />}
+          <StreakFigure streak={today.progress.currentStreak} ticked={reached('flameTicks')} />
+          <View className="rounded-full bg-background">
+            <LockDial targets={mission.targets} open={reached('lockOpens')} closedColor={accent} />
           </View>
+          <SideFigure value={formatClock(mission.activeSec)} name="of exercise">
+            <Icon of={Timer} size={26} />
+          </SideFigure>
         </View>
-      ))}
-    </Card>
+        <View className="gap-1">
+          <Text variant="title" className="text-center">
+            Mission complete
+          </Text>
+          <Text variant="small" tone="muted" className="text-center">
+            {completionSentence(mission, today, locksApps)}
+          </Text>
+          {!waiting && (
+            <Reveal shown={reached('flameTicks')}>
+              <Text tone="success" className="mt-1 text-center font-semibold">
+                {highlightOf(mission, today.stats)}
+              </Text>
+            </Reveal>
+          )}
+        </View>
+        {waiting && (
+          <Notice
+            tone="warning"
+            title="Your XP is waiting"
+            message="It is added once this phone is online and can confirm the date. The streak bonus may change then."
+          />
+        )}
+        <RankClimb
+          today={today}
+          gainXp={sumOf(payments)}
+          waiting={waiting}
+          started={reached('xpCounts')}
+          finished={reached('flameTicks')}
+        />
+        <Reveal shown={reached('awardsShow')} fromScale={1}>
+          <View className="gap-4">
+            {hasAwards(news) && <Awards news={news} today={today} shown={reached('awardsShow')} />}
+            <Earnings entries={payments} targets={mission.targets} />
+          </View>
+        </Reveal>
+        {reached('over') && <Ceremonies />}
+      </Screen>
+    </View>
   );
 }
-
-const minutesText = (sec: number): string => (sec < 60 ? `${sec} s` : `${Math.round(sec / 60)} min`);
 
 export function MissionCompleteScreen() {
   // The workout leads here on the last rep, which the cache holds a tick before the context does.
-  const shown = useToday();
-  const today = useTodayQuery().data ?? shown;
-  const { mission, provisional, earnings, reward, progress } = today;
+  const inContext = useToday();
+  const today = useTodayQuery().data ?? inContext;
+  const news = useNewsOnScreen(today.news);
   const signedIn = useSession(({ status }) => status === 'signed_in');
   const leave = useCallback(() => router.dismissTo(signedIn ? '/' : '/welcome'), [signedIn]);
 
-  // Opened by its address too early, or left open past midnight.
-  const completed = mission.status === 'completed';
-  useFocusEffect(useCallback(() => void (completed || leave()), [completed, leave]));
-  if (!completed) return null;
-
-  const entries = provisional ? [reward] : earnings;
-  return (
-    <Screen footer={<Button label="Done" onPress={leave} />}>
-      <View className="items-center gap-1 py-2">
-        <View className="mb-2 h-[56px] w-[56px] items-center justify-center rounded-full bg-success-soft">
-          <Icon of={LockOpen} color="success-ink" size={28} />
-        </View>
-        <Text variant="title" className="text-center">
-          Mission complete
-        </Text>
-        <Text tone="muted" className="text-center">
-          Your apps are unlocked until midnight.
-        </Text>
-        {entries.length > 0 && (
-          <Text variant="display" tone={provisional ? 'muted' : 'accent'} className="mt-2 text-center">
-            +{formatXp(sumOf(entries))}
-          </Text>
-        )}
-      </View>
-      {provisional && (
-        <Notice
-          tone="warning"
-          title="Your XP is waiting"
-          message="It is added once this phone is online and can confirm the date. The streak bonus may change then."
-        />
-      )}
-      <RankClimb today={today} earnedXp={sumOf(earnings)} />
-      <NewBadges today={today} />
-      {entries.length > 0 && <Earnings entries={entries} targets={mission.targets} />}
-      <View className="flex-row flex-wrap gap-4">
-        <Stat icon={Flame} color="warning" name="Streak" value={pluralize(progress.currentStreak, 'day')} />
-        <Stat icon={Clock} name="Time" value={minutesText(mission.activeSec)} />
-      </View>
-    </Screen>
-  );
+  const completion = today.mission.status === 'completed' ? today : news.completion;
+  const isEmpty = completion === null;
+  useFocusEffect(useCallback(() => void (isEmpty && leave()), [isEmpty, leave]));
+  return completion && <Celebration completion={completion} news={news} today={today} onDone={leave} />;
 }

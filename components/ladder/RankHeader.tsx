@@ -1,23 +1,29 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { rankIndexOf, RANKS, type Rank } from '@/lib/rules/ranks';
+import { rankIndexOf, RANKS, starsOf } from '@/lib/rules/ranks';
+import { formatXp, pluralize } from '@/lib/utils/format';
 
 import { Insignia } from './insignia/Insignia';
-import { formatXp } from '@/lib/utils/format';
+import { titleAt } from './wording';
 
-export function RankHeader({ rank, totalXp }: { rank: Rank; totalXp: number }) {
-  const rankIndex = rankIndexOf(rank.xp);
+export function RankHeader({ totalXp }: { totalXp: number }) {
+  const rankIndex = rankIndexOf(totalXp);
+  const stars = starsOf(totalXp);
   return (
     <View className="flex-row flex-wrap items-center gap-x-3">
-      <Insignia rankIndex={rankIndex} size={48} />
-      <View className="shrink grow">
-        <Text variant="heading">{rank.name}</Text>
-        <Text variant="small" tone="muted">
-          Rank {rankIndex + 1} of {RANKS.length}
-        </Text>
+      <Insignia rankIndex={rankIndex} stars={stars} size={52} />
+      <View className="shrink grow basis-32">
+        <Text variant="heading">{titleAt(totalXp)}</Text>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <Text variant="small" tone="muted">
+            {stars > 0 ? pluralize(stars, 'star') : `Rank ${rankIndex + 1} of ${RANKS.length}`}
+          </Text>
+          <Text variant="small" className="font-semibold tabular-nums">
+            {formatXp(totalXp)}
+          </Text>
+        </View>
       </View>
-      <Text className="font-semibold tabular-nums">{formatXp(totalXp)}</Text>
     </View>
   );
 }

@@ -1,8 +1,7 @@
 import { Card } from '@/components/ui/Card';
 import { useTodayInView } from '@/lib/hooks/use-forecast';
-import { rankSpanOf } from '@/lib/rules/ranks';
 
-import { NextGoal, xpAhead } from './NextGoal';
+import { NextGoal } from './NextGoal';
 import { RankHeader } from './RankHeader';
 import { XpBar } from './XpBar';
 
@@ -10,11 +9,10 @@ import { XpBar } from './XpBar';
 export function RankSummary() {
   const today = useTodayInView();
   const { totalXp } = today.progress;
-  const span = rankSpanOf(totalXp);
   return (
     <Card>
-      <RankHeader rank={span.rank} totalXp={totalXp} />
-      <XpBar key={span.fromXp} span={span} totalXp={totalXp} aheadXp={xpAhead(today)} />
+      <RankHeader totalXp={totalXp} />
+      <XpBar totalXp={totalXp} />
       <NextGoal today={today} />
     </Card>
   );

@@ -1,10 +1,15 @@
+import { BADGES, type Badge } from '@/lib/rules/badges';
 import { exerciseOfEntry } from '@/lib/rules/challenges';
 import { daysBetween } from '@/lib/rules/dates';
-import { EXERCISES } from '@/lib/rules/exercises';
-import { rankSpanOf } from '@/lib/rules/ranks';
+import { EXERCISES, unitOf } from '@/lib/rules/exercises';
+import { MASTER_INDEX, RANKS, rankSpanOf, starsOf, xpOfStar, type RankSpan } from '@/lib/rules/ranks';
 import type { Stats } from '@/lib/rules/stats';
-import { formatNumber, formatXp, pluralize } from '@/lib/utils/format';
-import type { LedgerEntry, XpPart } from '@/types/records';
+import type { Today } from '@/lib/rules/today';
+import { formatDate, formatNumber, formatOrdinal, formatXp, pluralize } from '@/lib/utils/format';
+import type { ExerciseId } from '@/types/exercise';
+import type { LedgerEntry, Mission, XpPart } from '@/types/records';
+
+import { metalNameOf } from './insignia/rank-metal';
 
 export const partName = ({ source }: XpPart): string =>
   source === 'streak' ? 'Streak' : EXERCISES[source].name;
@@ -15,28 +20,62 @@ export function entryName({ id, cause }: LedgerEntry): string {
   return exerciseId ? `${EXERCISES[exerciseId].name} challenge` : 'Challenge';
 }
 
-/** The next rank, or for a Master the next mark. */
-export function goalOf(totalXp: number): { name: string; xp: number } {
-  const { next, nearGoalXp } = rankSpanOf(totalXp);
-  return next ?? { name: `the ${formatNumber(nearGoalXp)} mark`, xp: nearGoalXp };
+export const NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI'];
+
+/** "Corporal II", or just "Cadet" for a rank of one stretch. */
+export function titleAt(totalXp: number): string {
+  const { rank, stretches, stretch } = rankSpanOf(totalXp);
+  return stretches > 1 ? `${rank.name} ${NUMERALS[stretch - 1]}` : rank.name;
 }
 
-/** The highest mark that a gain has passed within the rank that it ends in. */
-export function markPassed(fromXp: number, totalXp: number): number | undefined {
-  const span = rankSpanOf(totalXp);
-  return [span.fromXp, ...span.marksXp]
-    .filter((xp) => xp > Math.max(fromXp, span.rank.xp) && xp <= totalXp)
-    .at(-1);
-}
+/** What ends a span: the next rank, or a Master's next star. */
+export const spanGoal = ({ next, stars }: RankSpan): string =>
+  next?.name ?? `your ${formatOrdinal(stars + 1)} star`;
 
-/** `aheadXp` is what today's mission would still add. */
+/** The way to the end of the present stretch. `aheadXp` is what today's mission would still add. */
 export function goalSentence(totalXp: number, aheadXp: number, missions: number): string {
-  const goal = goalOf(totalXp);
-  const distance = `${formatXp(goal.xp - totalXp)} to ${goal.name}`;
-  return totalXp + aheadXp >= goal.xp
+  const span = rankSpanOf(totalXp);
+  const goal = span.nearGoalXp < span.toXp ? titleAt(span.nearGoalXp) : spanGoal(span);
+  const distance = `${formatXp(span.nearGoalXp - totalXp)} to ${goal}`;
+  return totalXp + aheadXp >= span.nearGoalXp
     ? `${distance}: today's mission gets you there`
     : `${distance}, about ${pluralize(missions, 'mission')}`;
 }
+
+/** Names the stretch, rank or star that a gain has reached, and is null where it reached none. */
+export function reachedSentence(fromXp: number, totalXp: number): string | null {
+  if (totalXp < rankSpanOf(fromXp).nearGoalXp) return null;
+  const stars = starsOf(totalXp);
+  return stars > starsOf(fromXp)
+    ? `You earned your ${formatOrdinal(stars)} star`
+    : `You reached ${titleAt(totalXp)}`;
+}
+
+/** What comes with a rank. */
+export function giftsOf(rankIndex: number): string[] {
+  const { name, xp } = RANKS[rankIndex] ?? RANKS[0];
+  const { stretches } = rankSpanOf(xp);
+  const metal = metalNameOf(rankIndex);
+  const isNewMetal = rankIndex === 0 || metal !== metalNameOf(rankIndex - 1);
+  return [
+    `Its ${metal} insignia on Home`,
+    isNewMetal && `Home, your count and your skeleton in ${metal}`,
+    BADGES.some(({ family, goal }) => family === 'rank' && goal === xp) && `The ${name} badge`,
+    rankIndex === MASTER_INDEX
+      ? `A star for each further ${formatXp(xpOfStar(1) - xp)}`
+      : stretches > 1 && `The titles ${name} I to ${NUMERALS[stretches - 1]}`,
+  ].filter((gift) => gift !== false);
+}
+
+/** "2 of 7 days", from where the member stands now. */
+export function badgeCount({ now, goal, unit }: Badge, stats: Stats): string {
+  const whole = unit === 'XP' ? formatXp(goal) : pluralize(goal, unit);
+  return `${formatNumber(Math.min(now(stats), goal))} of ${whole}`;
+}
+
+/** "25 reps", "1,200 seconds". */
+export const amountOf = (exerciseId: ExerciseId, count: number): string =>
+  `${formatNumber(count)} ${unitOf(exerciseId, count)}`;
 
 /** What a rank took, counted from sign-up. Null for one not reached. */
 export function effortTo({ startedOn, promotions }: Stats, rankIndex: number) {
@@ -48,4 +87,16 @@ export function effortTo({ startedOn, promotions }: Stats, rankIndex: number) {
     days: daysBetween(startedOn, promotion.date) + 1,
     reps: promotion.totalReps,
   };
+}
+
+export const challengePayment = (rewardXp: number, paid: boolean): string =>
+  paid
+    ? `You earned ${formatXp(rewardXp)}.`
+    : `This is a joker day, so your ${formatXp(rewardXp)} arrive tomorrow.`;
+
+/** What a completed mission means now, which is little once its day is over. */
+export function completionSentence({ date }: Mission, today: Today, locksApps: boolean): string {
+  if (date !== today.mission.date)
+    return `That was ${formatDate(date, 'EEEE')}'s. A new day has begun since.`;
+  return locksApps ? 'Your apps are unlocked until midnight.' : 'That is today done.';
 }

@@ -1,92 +1,72 @@
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { BadgeMedal } from '@/components/ladder/BadgeMedal';
-import { formatDay } from '@/lib/utils/format';
+import { badgeCount } from '@/components/ladder/wording';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Sheet } from '@/components/ui/Sheet';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { BADGES, type Badge } from '@/lib/rules/badges';
 import type { Today } from '@/lib/rules/today';
-import { classes } from '@/lib/theme/classes';
-
-const COLUMNS = 4;
-const ROWS = Array.from({ length: Math.ceil(BADGES.length / COLUMNS) }, (_, row) =>
-  BADGES.slice(row * COLUMNS, (row + 1) * COLUMNS),
-);
+import { formatDay } from '@/lib/utils/format';
 
 const awardOf = ({ badges }: Today, { id }: Badge) => badges.find(({ badgeId }) => badgeId === id);
 
 /** Left to wrap by themselves, neighbouring names run together on a narrow phone. */
 const twoLines = (name: string): string => name.replace(/ (?=\S+$)/, '\n');
 
-function BadgeDetail({ badge, today }: { badge: Badge; today: Today }) {
+function BadgeSheet({ badge, today, onClose }: { badge: Badge; today: Today; onClose: () => void }) {
+  const { stats } = today;
   const award = awardOf(today, badge);
-  const value = Math.min(badge.measure(today.stats), badge.goal);
   return (
-    <View className="gap-2 rounded-lg border border-border p-3">
-      <Text variant="small" className="font-medium">
-        {badge.description}
-      </Text>
-      {!award && <ProgressBar label={badge.name} value={value} max={badge.goal} />}
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="small" tone="muted" className="shrink">
-          {award
-            ? `Earned on ${formatDay(award.awardedOn, today.stats.date)}`
-            : `${Math.floor((100 * value) / badge.goal)}% of the way`}
+    <Sheet title={badge.name} onClose={onClose}>
+      <View className="items-center gap-3">
+        <BadgeMedal badge={badge} size={128} />
+        <Text variant="label" className="text-center">
+          {badge.description}
         </Text>
         {badge.proOnly && <Tag label="Pro" />}
       </View>
-    </View>
+      {!award && <ProgressBar label={badge.name} value={badge.now(stats)} max={badge.goal} />}
+      <Text tone={award ? 'success' : 'muted'} className="text-center tabular-nums">
+        {award ? `Earned on ${formatDay(award.awardedOn, stats.date)}` : badgeCount(badge, stats)}
+      </Text>
+    </Sheet>
   );
 }
 
-/** A badge opens below its own row, to say what it takes. */
 export function BadgeGrid({ today }: { today: Today }) {
   const [open, setOpen] = useState<Badge | null>(null);
+  const earnedCount = BADGES.filter((badge) => awardOf(today, badge)).length;
   return (
-    <Card
-      title="Badges"
-      aside={
-        <Text variant="small" tone="muted">
-          {BADGES.filter((badge) => awardOf(today, badge)).length} of {BADGES.length}
-        </Text>
-      }
-    >
-      {ROWS.map((row, index) => (
-        <Fragment key={index}>
-          <View className="-mx-2 flex-row flex-wrap justify-around">
-            {row.map((badge) => {
-              const earned = awardOf(today, badge) !== undefined;
-              return (
-                <Pressable
-                  key={badge.id}
-                  role="button"
-                  aria-label={`${badge.name}${badge.proOnly ? ', Pro' : ''}, ${earned ? 'earned' : 'locked'}`}
-                  aria-expanded={badge === open}
-                  onPress={() => setOpen(badge === open ? null : badge)}
-                  className={classes(
-                    'min-w-[24.9%] items-center rounded-lg py-1 active:opacity-60',
-                    badge === open && 'bg-muted',
-                  )}
-                >
-                  <BadgeMedal badgeId={badge.id} earned={earned} />
-                  <Text variant="caption" tone={earned ? 'plain' : 'muted'} className="px-0.5 text-center">
-                    {twoLines(badge.name)}
+    <Card title={`${earnedCount} of ${BADGES.length} earned`}>
+      <View className="-mx-2 flex-row flex-wrap justify-around gap-y-3">
+        {BADGES.map((badge) => {
+          const earned = awardOf(today, badge) !== undefined;
+          return (
+            <Pressable
+              key={badge.id}
+              role="button"
+              aria-label={`${badge.name}${badge.proOnly ? ', Pro' : ''}, ${earned ? 'earned' : 'locked'}`}
+              onPress={() => setOpen(badge)}
+              className="min-w-[24.9%] items-center gap-1 active:opacity-60"
+            >
+              <BadgeMedal badge={badge} earned={earned} />
+              <Text variant="caption" tone={earned ? 'plain' : 'muted'} className="px-0.5 text-center">
+                {twoLines(badge.name)}
+                {badge.proOnly && (
+                  <Text variant="caption" tone="accent">
+                    {'\nPro'}
                   </Text>
-                  {badge.proOnly && (
-                    <Text variant="caption" tone="accent">
-                      Pro
-                    </Text>
-                  )}
-                </Pressable>
-              );
-            })}
-          </View>
-          {open && row.includes(open) && <BadgeDetail badge={open} today={today} />}
-        </Fragment>
-      ))}
+                )}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+      {open && <BadgeSheet badge={open} today={today} onClose={() => setOpen(null)} />}
     </Card>
   );
 }

@@ -1,50 +1,28 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { formatDate, pluralize } from '@/lib/utils/format';
+import { DAY_LOOKS } from '@/components/ladder/day-looks';
 import { Card } from '@/components/ui/Card';
 import { Failure } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useMonth } from '@/lib/hooks/use-history';
-import type { Stats } from '@/lib/rules/stats';
+import { useDayStatuses } from '@/lib/hooks/use-history';
+import type { Today } from '@/lib/rules/today';
 import { classes } from '@/lib/theme/classes';
+import { formatDate, pluralize } from '@/lib/utils/format';
 import type { IsoDate, MissionStatus } from '@/types/records';
 
+import { DaySheet } from './DaySheet';
 import { monthBefore, weeksOfMonth } from './month-grid';
 import { Pager } from './Pager';
 
-const OPEN = { name: 'Not done yet', box: 'border-2 border-accent', text: 'text-foreground' };
-
-/** Each differs in shape as well as in colour. */
-const LOOKS: Record<MissionStatus, typeof OPEN> = {
-  completed: { name: 'Done', box: 'bg-primary', text: 'text-primary-foreground' },
-  joker: {
-    name: 'Joker',
-    box: 'rounded-[4px] border border-warning bg-warning-soft',
-    text: 'text-warning-ink',
-  },
-  missed: { name: 'Missed', box: 'border border-dashed border-outline', text: 'text-muted-foreground' },
-  pending: OPEN,
-  in_progress: OPEN,
-};
-
 /** Seven columns leave no room to grow, so the grid's text is all but fixed. */
 const GRID_TEXT = 'text-center text-[13px] font-medium leading-[18px]';
+const CELL = 'h-[44px] flex-1 items-center justify-center';
 
-function Day({ date, status }: { date: IsoDate; status?: MissionStatus }) {
-  const look = status && LOOKS[status];
-  return (
-    <View
-      {...(look && {
-        accessible: true,
-        role: 'img',
-        'aria-label': `${formatDate(date, 'd MMMM')}: ${look.name}`,
-      })}
-      className={classes(
-        'aspect-square w-[88%] max-w-[36px] items-center justify-center rounded-full',
-        look?.box,
-      )}
-    >
+function Day({ date, status, onPress }: { date: IsoDate; status?: MissionStatus; onPress: () => void }) {
+  const look = status && DAY_LOOKS[status];
+  const face = (
+    <View className={classes('h-[34px] w-[34px] items-center justify-center rounded-full', look?.box)}>
       <Text
         maxFontSizeMultiplier={1.3}
         className={classes(GRID_TEXT, look?.text ?? 'font-normal text-muted-foreground')}
@@ -53,12 +31,26 @@ function Day({ date, status }: { date: IsoDate; status?: MissionStatus }) {
       </Text>
     </View>
   );
+  if (!look) return <View className={CELL}>{face}</View>;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${formatDate(date, 'd MMMM')}: ${look.name}`}
+      onPress={onPress}
+      className={`${CELL} active:opacity-60`}
+    >
+      {face}
+    </Pressable>
+  );
 }
 
-export function CalendarCard({ stats }: { stats: Stats }) {
+export function CalendarCard({ today }: { today: Today }) {
+  const { stats } = today;
   const [back, setBack] = useState(0);
+  const [openDate, setOpenDate] = useState<IsoDate | null>(null);
   const month = monthBefore(stats.date, back);
-  const { data: statuses, error } = useMonth(month);
+  const { statusOf, error } = useDayStatuses(today, { from: `${month}-01`, to: `${month}-31` });
+  const openStatus = openDate && statusOf(openDate);
   return (
     <Card
       title="Calendar"
@@ -78,7 +70,7 @@ export function CalendarCard({ stats }: { stats: Stats }) {
         onChange={setBack}
       />
       <Failure error={error} />
-      <View className="gap-[6px]">
+      <View className="-mx-3">
         <View aria-hidden className="flex-row">
           {[...'MTWTFSS'].map((initial, day) => (
             <Text key={day} maxFontSizeMultiplier={1.3} tone="muted" className={`flex-1 ${GRID_TEXT}`}>
@@ -88,24 +80,27 @@ export function CalendarCard({ stats }: { stats: Stats }) {
         </View>
         {weeksOfMonth(month).map((week, row) => (
           <View key={row} className="flex-row">
-            {week.map((date, day) => (
-              <View key={day} className="flex-1 items-center">
-                {date !== null && <Day date={date} status={statuses?.[date]} />}
-              </View>
-            ))}
+            {week.map((date, day) =>
+              date === null ? (
+                <View key={day} className={CELL} />
+              ) : (
+                <Day key={day} date={date} status={statusOf(date)} onPress={() => setOpenDate(date)} />
+              ),
+            )}
           </View>
         ))}
       </View>
       <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 gap-y-1">
-        {[LOOKS.completed, LOOKS.joker, LOOKS.missed].map(({ name, box }) => (
+        {[DAY_LOOKS.completed, DAY_LOOKS.joker, DAY_LOOKS.missed].map(({ name, box }) => (
           <View key={name} className="flex-row items-center gap-1.5">
-            <View className={classes('h-3.5 w-3.5 rounded-full', box)} />
+            <View className={classes('h-4 w-4 rounded-full', box)} />
             <Text variant="caption" tone="muted">
               {name}
             </Text>
           </View>
         ))}
       </View>
+      {openStatus && <DaySheet date={openDate} status={openStatus} onClose={() => setOpenDate(null)} />}
     </Card>
   );
 }

@@ -4,40 +4,37 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useRankDates } from '@/lib/hooks/use-forecast';
-import { RANKS } from '@/lib/rules/ranks';
+import { SHORTEST_PACE_DAYS } from '@/lib/rules/forecast';
+import { MASTER_INDEX, RANKS, type Rank } from '@/lib/rules/ranks';
 import type { Today } from '@/lib/rules/today';
 import type { IsoDate } from '@/types/records';
 
 import { RankRow } from './RankRow';
+import { RankSheet } from './RankSheet';
 
 function footnote({ stats, progress }: Today, dates: (IsoDate | null)[]): string {
-  if (progress.rankIndex === RANKS.length - 1) return 'You hold every rank, and your XP keeps counting.';
-  if (stats.recent.length === 0) return 'Dates assume a mission a day, until you have a pace of your own.';
+  if (progress.rankIndex === MASTER_INDEX) return 'You hold every rank. From here your XP earns stars.';
+  if (stats.recent.length < SHORTEST_PACE_DAYS)
+    return 'Dates assume about a mission a day, until you have a week of your own.';
   const pace = 'Dates follow your own pace over the last four weeks';
   return dates.includes(null) ? `${pace}, up to two years ahead.` : `${pace}.`;
 }
 
 export function LadderCard({ today }: { today: Today }) {
-  const { stats } = today;
   const dates = useRankDates(today);
-  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const [open, setOpen] = useState<Rank | null>(null);
+  const propsOf = (rank: Rank) => ({ rank, stats: today.stats, date: dates[RANKS.indexOf(rank)] ?? null });
   return (
-    <Card title="Ranks">
-      <View role="list" aria-label="Ranks" className="-mx-2">
-        {RANKS.map((rank, index) => (
-          <RankRow
-            key={rank.name}
-            rank={rank}
-            stats={stats}
-            date={dates[index] ?? null}
-            open={index === openIndex}
-            onToggle={() => setOpenIndex(index === openIndex ? null : index)}
-          />
+    <Card>
+      <View role="list" aria-label="Ranks" className="-m-2 mb-0">
+        {RANKS.map((rank) => (
+          <RankRow key={rank.name} {...propsOf(rank)} onPress={() => setOpen(rank)} />
         ))}
       </View>
       <Text variant="small" tone="muted">
-        Diamonds are the marks inside a rank. {footnote(today, dates)}
+        {footnote(today, dates)}
       </Text>
+      {open && <RankSheet {...propsOf(open)} onClose={() => setOpen(null)} />}
     </Card>
   );
 }

@@ -39,14 +39,14 @@ function EntryRow({ entry }: { entry: LedgerEntry }) {
 }
 
 export function LedgerScreen() {
-  const { totalXp } = useToday().progress;
+  const { progress, mission } = useToday();
   const { data: entries, error, refetch, hasNextPage, isFetching, fetchNextPage } = useLedger();
   return (
     <Screen
       back
       scroll={false}
       title="XP ledger"
-      aside={<Text className="font-semibold tabular-nums">{formatXp(totalXp)}</Text>}
+      aside={<Text className="font-semibold tabular-nums">{formatXp(progress.totalXp)}</Text>}
       footer={
         error && (
           <Notice tone="destructive" message={error.message}>
@@ -60,7 +60,13 @@ export function LedgerScreen() {
         data={entries}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <EntryRow entry={item} />}
-        ListEmptyComponent={entries && <NoHistory />}
+        ListEmptyComponent={
+          entries && (
+            <View className="p-4">
+              <NoHistory status={mission.status} />
+            </View>
+          )
+        }
         onEndReached={() => void (hasNextPage && !isFetching && fetchNextPage())}
         onEndReachedThreshold={1}
       />

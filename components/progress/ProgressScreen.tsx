@@ -2,6 +2,7 @@ import { memo } from 'react';
 
 import { RankSummary } from '@/components/ladder/RankSummary';
 import { Screen } from '@/components/ui/Screen';
+import { TopTabs } from '@/components/ui/TopTabs';
 import { useTodayInView } from '@/lib/hooks/use-forecast';
 import type { Today } from '@/lib/rules/today';
 
@@ -9,27 +10,44 @@ import { BadgeGrid } from './BadgeGrid';
 import { CalendarCard } from './CalendarCard';
 import { LadderCard } from './LadderCard';
 import { NoHistory } from './NoHistory';
+import { RecordsCard } from './RecordsCard';
 import { WeeklyRepsCard } from './WeeklyRepsCard';
 import { XpCard } from './XpCard';
 
-const Cards = memo(function Cards({ today }: { today: Today }) {
+const Pages = memo(function Pages({ today }: { today: Today }) {
+  const { stats, mission } = today;
   return (
-    <>
-      {today.stats.totalXp === 0 && <NoHistory />}
-      <LadderCard today={today} />
-      {today.stats.totalXp > 0 && <XpCard stats={today.stats} />}
-      <CalendarCard stats={today.stats} />
-      <WeeklyRepsCard stats={today.stats} />
-      <BadgeGrid today={today} />
-    </>
+    <TopTabs
+      pages={{
+        Ranks: (
+          <>
+            {stats.totalXp === 0 && <NoHistory status={mission.status} />}
+            <RankSummary />
+            <LadderCard today={today} />
+          </>
+        ),
+        Badges: <BadgeGrid today={today} />,
+        History: (
+          <>
+            <CalendarCard today={today} />
+            {stats.totalXp === 0 ? <NoHistory status={mission.status} /> : <XpCard stats={stats} />}
+          </>
+        ),
+        Exercises: (
+          <>
+            <WeeklyRepsCard stats={stats} />
+            <RecordsCard today={today} />
+          </>
+        ),
+      }}
+    />
   );
 });
 
 export function ProgressScreen() {
   return (
-    <Screen inTabs title="Progress">
-      <RankSummary />
-      <Cards today={useTodayInView()} />
+    <Screen inTabs scroll={false} title="Progress">
+      <Pages today={useTodayInView()} />
     </Screen>
   );
 }

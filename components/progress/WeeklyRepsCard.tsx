@@ -2,15 +2,17 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { formatDay, formatNumber } from '@/lib/utils/format';
+import { amountOf } from '@/components/ladder/wording';
 import { Card } from '@/components/ui/Card';
 import { Failure } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useWeekTotals } from '@/lib/hooks/use-history';
+import { useActivity } from '@/lib/hooks/use-history';
+import { weekOf } from '@/lib/rules/calendar';
 import { mondayOf, shiftDate } from '@/lib/rules/dates';
-import { EXERCISES, unitOf } from '@/lib/rules/exercises';
+import { EXERCISES } from '@/lib/rules/exercises';
 import type { Stats } from '@/lib/rules/stats';
 import { usePalette } from '@/lib/theme/use-palette';
+import { formatDay } from '@/lib/utils/format';
 
 import { Pager } from './Pager';
 
@@ -20,7 +22,8 @@ export function WeeklyRepsCard({ stats }: { stats: Stats }) {
   const { accent } = usePalette();
   const [back, setBack] = useState(0);
   const monday = shiftDate(mondayOf(stats.date), -7 * back);
-  const { data: totals, error } = useWeekTotals(monday);
+  const { data, error } = useActivity(weekOf(monday));
+  const totals = data?.totals;
   const most = totals?.[0]?.count ?? 1;
   return (
     <Card title="Weekly reps">
@@ -44,7 +47,7 @@ export function WeeklyRepsCard({ stats }: { stats: Stats }) {
               {EXERCISES[exerciseId].name}
             </Text>
             <Text variant="small" tone="muted" className="tabular-nums">
-              {formatNumber(count)} {unitOf(exerciseId, count)}
+              {amountOf(exerciseId, count)}
             </Text>
           </View>
           <Svg aria-hidden width="100%" height={BAR_PX}>

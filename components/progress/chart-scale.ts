@@ -1,4 +1,4 @@
-import { formatNumber } from '@/lib/utils/format';
+import { formatOrdinal } from '@/lib/utils/format';
 import { RANKS, rankSpanOf } from '@/lib/rules/ranks';
 
 export interface ChartLine {
@@ -11,9 +11,9 @@ export interface ChartLine {
  * picture. A rank that would crowd the line above it, or the baseline, is left out.
  */
 export function chartLines(totalXp: number, heightPx: number, gapPx: number): [ChartLine, ...ChartLine[]] {
-  const { next, toXp } = rankSpanOf(totalXp);
+  const { next, stars, toXp } = rankSpanOf(totalXp);
   const gapXp = (gapPx * toXp) / heightPx;
-  const lines: [ChartLine, ...ChartLine[]] = [next ?? { name: formatNumber(toXp), xp: toXp }];
+  const lines: [ChartLine, ...ChartLine[]] = [next ?? { name: `${formatOrdinal(stars + 1)} star`, xp: toXp }];
   let aboveXp = toXp;
   for (const rank of [...RANKS].reverse()) {
     const fits = aboveXp - rank.xp >= gapXp && (rank.xp >= gapXp / 2 || rank === RANKS.at(-1));

@@ -1,7 +1,8 @@
+import type { DateRange, DayMarks } from '@/lib/rules/calendar';
 import { daysBetween, mondayOf, shiftDate } from '@/lib/rules/dates';
 import type { Stats } from '@/lib/rules/stats';
 import type { ExerciseId } from '@/types/exercise';
-import type { IsoDate, LedgerEntry, MissionStatus } from '@/types/records';
+import type { IsoDate, LedgerEntry } from '@/types/records';
 
 import type { Sql } from './database';
 
@@ -58,18 +59,15 @@ export async function readXpCurve(sql: Sql, owner: string, span: XpSpan): Promis
   ];
 }
 
-/** A date without a mission, such as one before sign-up or lost to travel, is left out. */
-export type MonthStatuses = Partial<Record<IsoDate, MissionStatus>>;
-
-/** `month` is YYYY-MM. A date that one phone skipped and another missed counts as skipped, as it does for the streak. */
-export async function readMonth(sql: Sql, owner: string, month: string): Promise<MonthStatuses> {
-  const rows = await sql.getAllAsync<{ date: IsoDate; status: MissionStatus }>(
-    `SELECT date, body ->> 'status' AS status FROM records AS mission
-     WHERE owner = ? AND kind = 'mission' AND date BETWEEN ? AND ? AND NOT (status = 'missed' AND EXISTS (
-       SELECT 1 FROM records WHERE owner = mission.owner AND kind = 'skip' AND key = mission.date))`,
-    [owner, `${month}-01`, `${month}-31`],
+/** A mission done on one phone outweighs another's skip of that date, as it does for the streak. */
+export async function readDayMarks(sql: Sql, owner: string, { from, to }: DateRange): Promise<DayMarks> {
+  const rows = await sql.getAllAsync<{ date: IsoDate; mark: DayMarks[IsoDate] }>(
+    `SELECT date, COALESCE(body ->> 'status', 'skipped') AS mark FROM records
+     WHERE owner = ? AND kind IN ('skip', 'mission') AND date BETWEEN ? AND ?
+       AND mark IN ('completed', 'joker', 'skipped') ORDER BY kind DESC`,
+    [owner, from, to],
   );
-  return Object.fromEntries(rows.map(({ date, status }) => [date, status]));
+  return Object.fromEntries(rows.map(({ date, mark }) => [date, mark]));
 }
 
 export interface ExerciseTotal {
@@ -77,14 +75,28 @@ export interface ExerciseTotal {
   count: number;
 }
 
-/** Missions and extra sessions alike, largest first. */
-export const readWeekTotals = (sql: Sql, owner: string, monday: IsoDate): Promise<ExerciseTotal[]> =>
-  sql.getAllAsync<ExerciseTotal>(
+/** What was done and paid in some days. */
+export interface Activity {
+  /** Missions and extra sessions alike, largest first. */
+  totals: ExerciseTotal[];
+  entries: LedgerEntry[];
+}
+
+const toEntries = (rows: { body: string }[]) => rows.map(({ body }) => JSON.parse(body) as LedgerEntry);
+
+export async function readActivity(sql: Sql, owner: string, { from, to }: DateRange): Promise<Activity> {
+  const totals = await sql.getAllAsync<ExerciseTotal>(
     `SELECT body ->> 'exerciseId' AS exerciseId, SUM(body ->> 'count') AS count FROM records
      WHERE owner = ? AND kind = 'session' AND date BETWEEN ? AND ?
      GROUP BY exerciseId HAVING count > 0 ORDER BY count DESC, exerciseId`,
-    [owner, monday, shiftDate(monday, 6)],
+    [owner, from, to],
   );
+  const rows = await sql.getAllAsync<{ body: string }>(
+    "SELECT body FROM records WHERE owner = ? AND kind = 'ledger' AND date BETWEEN ? AND ?",
+    [owner, from, to],
+  );
+  return { totals, entries: toEntries(rows) };
+}
 
 export type LedgerCursor = Pick<LedgerEntry, 'date' | 'id'>;
 
@@ -100,5 +112,5 @@ export async function readLedgerPage(
      ORDER BY date DESC, key DESC LIMIT ?`,
     [owner, date, date, id, LEDGER_PAGE_SIZE],
   );
-  return rows.map(({ body }) => JSON.parse(body) as LedgerEntry);
+  return toEntries(rows);
 }

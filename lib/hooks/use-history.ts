@@ -2,6 +2,8 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { useIsFocused } from 'expo-router';
 
 import { LEDGER_PAGE_SIZE, type LedgerCursor, type XpSpan } from '@/lib/db/history';
+import { statusOn, type DateRange } from '@/lib/rules/calendar';
+import type { Today } from '@/lib/rules/today';
 import { history } from '@/lib/services/history';
 import type { IsoDate } from '@/types/records';
 
@@ -26,9 +28,17 @@ const usePast = <Data>(key: (string | number)[], queryFn: () => Promise<Data>) =
 export const useXpCurve = (span: XpSpan) =>
   usePast(['xp', span.startedOn, span.date, span.totalXp], () => history.xpCurve(span));
 
-export const useMonth = (month: string) => usePast(['month', month], () => history.month(month));
+/** The status of any date from `from` to `to`. It is undefined for a blank one, and for all while they load. */
+export function useDayStatuses(today: Today, { from, to }: DateRange) {
+  const { data, error, isPlaceholderData } = usePast(['days', from, to], () =>
+    history.dayMarks({ from, to }),
+  );
+  const statusOf = (date: IsoDate) => (data && !isPlaceholderData ? statusOn(date, data, today) : undefined);
+  return { statusOf, error };
+}
 
-export const useWeekTotals = (monday: IsoDate) => usePast(['week', monday], () => history.weekTotals(monday));
+export const useActivity = ({ from, to }: DateRange) =>
+  usePast(['activity', from, to], () => history.activity({ from, to }));
 
 export const useLedger = () =>
   useInfiniteQuery({

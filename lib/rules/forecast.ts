@@ -1,7 +1,9 @@
-import type { IsoDate } from '@/types/records';
+import type { ExerciseId } from '@/types/exercise';
+import type { IsoDate, Target } from '@/types/records';
 
 import { shiftDate } from './dates';
 import { isOpen, targetsOfDay } from './mission';
+import { isMet } from './program';
 import { RANKS } from './ranks';
 import { addDay, nextMorning, type Outcome, type Stats } from './stats';
 import type { Today } from './today';
@@ -12,6 +14,31 @@ const USUAL_SESSION_SEC = 300;
 const PLAYED_DAYS = 112;
 const SETTLED_DAYS = 28;
 const HORIZON_DAYS = 2 * 365;
+export const SHORTEST_PACE_DAYS = 7;
+
+/** An unhurried amateur's pace. */
+const SECONDS_PER_UNIT: Record<ExerciseId, number> = {
+  squat: 3,
+  pushup: 3,
+  jumping_jack: 1.2,
+  breathing: 10,
+  crunch: 3,
+  plank: 1,
+  mountain_climber: 0.8,
+  wall_sit: 1,
+  shadow_boxing: 0.6,
+};
+/** Resting, and placing the phone. */
+const SECONDS_BEFORE_EXERCISE = 25;
+
+/** Roughly how long what is left of a mission takes. */
+export function minutesFor(targets: readonly Target[]): number {
+  const seconds = targets
+    .filter((target) => !isMet(target))
+    .map(({ exerciseId, target, done }) => (target - done) * SECONDS_PER_UNIT[exerciseId])
+    .reduce((sum, workSec) => sum + SECONDS_BEFORE_EXERCISE + workSec, 0);
+  return Math.ceil(seconds / 60);
+}
 
 function sessionSecOf({ week, monday }: Stats): number {
   const sample = week.completed > 0 ? week : monday.adjustment;
@@ -47,6 +74,12 @@ export function missionsToReach(today: Today, totalXp: number): number {
   return missions;
 }
 
+/** A first week is filled up with missions, since one joker or miss on day one is not a habit. */
+const paceOf = (recent: readonly Outcome[]): Outcome[] => [
+  ...Array<Outcome>(Math.max(SHORTEST_PACE_DAYS - recent.length, 0)).fill('completed'),
+  ...recent,
+];
+
 /**
  * The date of each rank, by index, if the member keeps to their last four weeks of done, joker and
  * missed days. Past the days that are played out, XP goes on at the rate of the last of them. Null for
@@ -56,7 +89,7 @@ export function rankDates(today: Today): (IsoDate | null)[] {
   const { recent, startedOn } = today.stats;
   const totals: number[] = [];
   let last = today.stats;
-  for (const stats of project(today, recent.length > 0 ? recent : ['completed'])) {
+  for (const stats of project(today, paceOf(recent))) {
     if (last.promotions.length === RANKS.length - 1) break;
     totals.push((last = stats).totalXp);
   }

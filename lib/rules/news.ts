@@ -17,18 +17,24 @@ export interface News {
 
 export const NO_NEWS: News = { completion: null, badgeIds: [], challenges: [] };
 
+export const hasAwards = ({ badgeIds, challenges }: News): boolean => badgeIds.length + challenges.length > 0;
+
+export const hasNews = (news: News): boolean => news.completion !== null || hasAwards(news);
+
+export const joinNews = (earlier: News, later: News): News => ({
+  completion: later.completion ?? earlier.completion,
+  badgeIds: [...earlier.badgeIds, ...later.badgeIds],
+  challenges: [...earlier.challenges, ...later.challenges],
+});
+
 /** `written` is what a transaction wrote on this phone. Returns `news` itself when there is nothing to add. */
 export function addNews(news: News, written: readonly AccountRecord[], completion: Completion | null): News {
-  const badgeIds = written.flatMap(({ kind, body }) => (kind === 'badge' ? [body.badgeId] : []));
-  const challenges = written.flatMap(({ kind, body }) =>
-    kind === 'challenge' && body.completedOn ? [body] : [],
-  );
-  if (!completion && badgeIds.length + challenges.length === 0) return news;
-  return {
-    completion: completion ?? news.completion,
-    badgeIds: [...news.badgeIds, ...badgeIds],
-    challenges: [...news.challenges, ...challenges],
+  const added = {
+    completion,
+    badgeIds: written.flatMap(({ kind, body }) => (kind === 'badge' ? [body.badgeId] : [])),
+    challenges: written.flatMap(({ kind, body }) => (kind === 'challenge' && body.completedOn ? [body] : [])),
   };
+  return hasNews(added) ? joinNews(news, added) : news;
 }
 
 /** What is left once `shown` has been on screen. */

@@ -17,37 +17,42 @@ export const rankIndexOf = (totalXp: number): number => RANKS.filter((rank) => r
 
 export const rankOf = (totalXp: number): Rank => RANKS[rankIndexOf(totalXp)] ?? RANKS[0];
 
+export const MASTER_INDEX = 9;
+
+const STAR_XP = 3000;
 /** About four missions: the farthest that the next goal ever is. */
-const MARK_XP = 500;
-
-/** The stretch of the ladder that a total lies on. */
-export interface RankSpan {
-  rank: Rank;
-  /** Null for a Master, whose spans go on without end. */
-  next: Rank | null;
-  fromXp: number;
-  toXp: number;
-  /** The totals that divide the span evenly, without its two ends. */
-  marksXp: number[];
-  /** The next mark, or the span's end. */
-  nearGoalXp: number;
-}
-
-const MASTER_SPAN_XP = 3000;
+const LONGEST_STRETCH_XP = 500;
 
 /** A Master's stars: one for each further 3,000 XP. */
 export const starsOf = (totalXp: number): number =>
-  Math.max(Math.floor((totalXp - RANKS[9].xp) / MASTER_SPAN_XP), 0);
+  Math.max(Math.floor((totalXp - RANKS[MASTER_INDEX].xp) / STAR_XP), 0);
+
+export const xpOfStar = (star: number): number => RANKS[MASTER_INDEX].xp + star * STAR_XP;
+
+/** The part of the ladder that a total lies on: one rank, or a Master's way from one star to the next. */
+export interface RankSpan {
+  rank: Rank;
+  /** Null for a Master. */
+  next: Rank | null;
+  stars: number;
+  fromXp: number;
+  toXp: number;
+  /** The span divides evenly into this many stretches. */
+  stretches: number;
+  /** The one that the total lies on, from 1. */
+  stretch: number;
+  /** Where that stretch ends. */
+  nearGoalXp: number;
+}
 
 export function rankSpanOf(totalXp: number): RankSpan {
   const rank = rankOf(totalXp);
   const next = RANKS[rankIndexOf(totalXp) + 1] ?? null;
-  const fromXp = next ? rank.xp : totalXp - ((totalXp - rank.xp) % MASTER_SPAN_XP);
-  const toXp = next?.xp ?? fromXp + MASTER_SPAN_XP;
-  const stretches = Math.ceil((toXp - fromXp) / MARK_XP);
-  const marksXp = Array.from(
-    { length: stretches - 1 },
-    (_, i) => fromXp + ((toXp - fromXp) * (i + 1)) / stretches,
-  );
-  return { rank, next, fromXp, toXp, marksXp, nearGoalXp: marksXp.find((xp) => xp > totalXp) ?? toXp };
+  const stars = starsOf(totalXp);
+  const fromXp = next ? rank.xp : xpOfStar(stars);
+  const toXp = next?.xp ?? xpOfStar(stars + 1);
+  const stretches = Math.ceil((toXp - fromXp) / LONGEST_STRETCH_XP);
+  const stretchXp = (toXp - fromXp) / stretches;
+  const stretch = Math.floor((totalXp - fromXp) / stretchXp) + 1;
+  return { rank, next, stars, fromXp, toXp, stretches, stretch, nearGoalXp: fromXp + stretch * stretchXp };
 }

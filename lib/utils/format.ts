@@ -13,6 +13,23 @@ export const formatXp = (amount: number): string => `${formatNumber(amount)} XP`
 export const pluralize = (amount: number, noun: string): string =>
   `${formatNumber(amount)} ${noun}${amount === 1 ? '' : 's'}`;
 
+/** "1st", "12th", "2,000th". Hermes has no Intl.PluralRules. */
+export function formatOrdinal(position: number): string {
+  const isTeen = Math.floor((position % 100) / 10) === 1;
+  return `${formatNumber(position)}${(!isTeen && ['th', 'st', 'nd', 'rd'][position % 10]) || 'th'}`;
+}
+
+/** "45 min", "2 h", "3 h 5 min". */
+export function formatMinutes(minutes: number): string {
+  const hours = Math.floor(minutes / 60);
+  if (hours === 0) return `${minutes} min`;
+  return minutes % 60 === 0 ? `${formatNumber(hours)} h` : `${formatNumber(hours)} h ${minutes % 60} min`;
+}
+
+/** "4:05". */
+export const formatClock = (seconds: number): string =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+
 /** A calendar date has no zone, so it is read and written in UTC. */
 export const formatDate = (date: IsoDate, pattern: string): string =>
   format(Date.parse(date), pattern, { in: utc });

@@ -10,17 +10,22 @@ export const press = (page: Page, name: string) => page.getByRole('button', { na
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
+export async function openProgress(page: Page, part: 'Ranks' | 'Badges' | 'History' | 'Exercises') {
+  await openTab(page, 'Progress');
+  await openTab(page, part);
+}
+
 export const ceremony = (page: Page) => page.getByRole('dialog', { name: 'Promotion' });
 
 export const promotedTo = (page: Page, rank: string) =>
   ceremony(page).getByRole('heading', { name: `Promoted to ${rank}` });
 
 /** A marked day of the calendar on Progress, such as "4 March: Joker". */
-export const calendarDay = (page: Page, name: string) => page.getByRole('img', { name, exact: true });
+export const calendarDay = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 /** The total that the XP bar on screen stands at. */
 export const shownXp = async (page: Page) =>
-  Number(await page.getByRole('progressbar', { name: /^XP (to|as) / }).getAttribute('aria-valuenow'));
+  Number(await page.getByRole('progressbar', { name: /^XP to / }).getAttribute('aria-valuenow'));
 
 /** A history in which the mission of `date` has only some squats left. */
 export function withSquatsLeft(history: AccountRecord[], date: string, left: number): AccountRecord[] {

@@ -1,10 +1,12 @@
 import { memo } from 'react';
-import { useColorScheme } from 'react-native';
+import { Text, useColorScheme, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { DESIGNS, type Piece } from './designs';
+import { usePalette } from '@/lib/theme/use-palette';
+
+import { DESIGNS, MOST_STARS_DRAWN, starredMaster, type Piece } from './designs';
 import { pathOf } from './facets';
-import { UNEARNED, type Metal } from './metals';
+import { METALS, UNEARNED, type Metal } from './metals';
 
 interface Layer {
   d: string;
@@ -30,7 +32,7 @@ interface Look {
 }
 
 /** Decorative: the text beside it carries the meaning. */
-export const Metalwork = memo(function Metalwork({ pieces, size, unearned }: Look & { pieces: Piece[] }) {
+export function Metalwork({ pieces, size, unearned }: Look & { pieces: Piece[] }) {
   const grey = UNEARNED[useColorScheme() === 'dark' ? 'dark' : 'light'];
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-48 0 96 96" style={{ flexShrink: 0 }}>
@@ -41,8 +43,42 @@ export const Metalwork = memo(function Metalwork({ pieces, size, unearned }: Loo
         ))}
     </Svg>
   );
-});
-
-export function Insignia({ rankIndex, ...look }: Look & { rankIndex: number }) {
-  return <Metalwork pieces={DESIGNS[rankIndex] ?? []} {...look} />;
 }
+
+/** A number on a small plate, across the foot of a piece. It is part of the drawing, so its size is fixed. */
+export function Plaque({ label, metal, size, unearned }: Look & { label: string; metal: Metal }) {
+  const palette = usePalette();
+  return (
+    <View aria-hidden className="absolute inset-x-0 bottom-0 items-center">
+      <Text
+        allowFontScaling={false}
+        className="overflow-hidden rounded-full border text-center font-bold tabular-nums"
+        style={{
+          fontSize: size * 0.18,
+          lineHeight: size * 0.24,
+          minWidth: size * 0.36,
+          paddingHorizontal: size * 0.07,
+          color: unearned ? palette['muted-foreground'] : metal.shine,
+          backgroundColor: unearned ? palette.muted : metal.deep,
+          borderColor: unearned ? palette.border : metal.light,
+        }}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export const Insignia = memo(function Insignia({
+  rankIndex,
+  stars = 0,
+  ...look
+}: Look & { rankIndex: number; stars?: number }) {
+  const drawsStars = stars > 0 && stars <= MOST_STARS_DRAWN;
+  return (
+    <View>
+      <Metalwork pieces={drawsStars ? starredMaster(stars) : (DESIGNS[rankIndex] ?? [])} {...look} />
+      {stars > MOST_STARS_DRAWN && <Plaque label={`★ ${stars}`} metal={METALS.gold} {...look} />}
+    </View>
+  );
+});

@@ -125,5 +125,28 @@ export const DESIGNS: readonly Piece[][] = [
   master,
 ];
 
+/** More than this would not fit across an insignia, so they are shown as one star and their number. */
+export const MOST_STARS_DRAWN = 5;
+
+/** Master's insignia with a banner of stars across its foot. */
+export function starredMaster(stars: number): Piece[] {
+  const halfWidth = 8.2 * stars + 5.5;
+  const banner: Point[] = [
+    [0, 73],
+    [halfWidth, 73],
+    [halfWidth - 3, 83.5],
+    [halfWidth, 94],
+    [0, 94],
+  ];
+  const row = Array.from({ length: stars }, (_, i) =>
+    star([(i - (stars - 1) / 2) * 16.4, 84.3], 8.4, 5, 0.5),
+  );
+  return [
+    ...master,
+    ...cast(METALS.amethyst, [{ points: whole(banner), tone: 'deep' }]),
+    ...cast(METALS.gold, ...row),
+  ];
+}
+
 /** The plate of the first tier, empty, for a badge's icon to lie on. */
-export const MEDAL: Piece[] = cast(METALS.amethyst, plate(HEXAGON, 48));
+export const medal = (metal: Metal): Piece[] => cast(metal, plate(HEXAGON, 48));

@@ -10,6 +10,12 @@ export interface Facet {
   tone: Tone;
 }
 
+/** A point on a circle around the origin, clockwise from the top. */
+export const around = (turns: number, radius: number): Point => [
+  radius * Math.sin(2 * Math.PI * turns),
+  -radius * Math.cos(2 * Math.PI * turns),
+];
+
 export const mirrored = (points: readonly Point[]): Point[] => points.map(([x, y]) => [-x, y]);
 
 /** A whole outline, clockwise, from its right half, which begins and ends on the middle line. */

@@ -1,6 +1,6 @@
 import { readOwner } from '@/lib/db/accounts';
 import type { Database, Sql } from '@/lib/db/database';
-import { readLedgerPage, readMonth, readWeekTotals, readXpCurve } from '@/lib/db/history';
+import { readActivity, readDayMarks, readLedgerPage, readXpCurve } from '@/lib/db/history';
 
 /** The past of the account that the phone shows. */
 export function createHistory(database: Database) {
@@ -11,8 +11,8 @@ export function createHistory(database: Database) {
 
   return {
     xpCurve: reader(readXpCurve),
-    month: reader(readMonth),
-    weekTotals: reader(readWeekTotals),
+    dayMarks: reader(readDayMarks),
+    activity: reader(readActivity),
     ledgerPage: reader(readLedgerPage),
   };
 }

@@ -1,15 +1,16 @@
 import fc from 'fast-check';
 
-import { DESIGNS } from '@/components/ladder/insignia/designs';
+import { DESIGNS, MOST_STARS_DRAWN, starredMaster } from '@/components/ladder/insignia/designs';
 import { chartLines } from '@/components/progress/chart-scale';
 import { monthBefore, weeksOfMonth } from '@/components/progress/month-grid';
 import { RANKS, rankSpanOf } from '@/lib/rules/ranks';
 
-test('each rank has an insignia of its own, which stays inside its square with its edge', () => {
-  const shapes = DESIGNS.map((pieces) =>
+test('each rank and row of stars has an insignia of its own, which stays inside its square with its edge', () => {
+  const starred = Array.from({ length: MOST_STARS_DRAWN }, (_, i) => starredMaster(i + 1));
+  const shapes = [...DESIGNS, ...starred].map((pieces) =>
     pieces.flatMap(({ facets }) => facets.flatMap(({ points }) => points)),
   );
-  expect(new Set(shapes.map(String)).size).toBe(RANKS.length);
+  expect(new Set(shapes.map(String)).size).toBe(RANKS.length + MOST_STARS_DRAWN);
   expect(shapes.flat().filter(([x, y]) => Math.max(Math.abs(x), Math.abs(y - 48)) > 46.75)).toEqual([]);
 });
 

@@ -1,12 +1,14 @@
 import fc from 'fast-check';
 
 import { LEDGER_PAGE_SIZE } from '@/lib/db/history';
-import { mondayOf } from '@/lib/rules/dates';
+import { statusOn, weekOf } from '@/lib/rules/calendar';
+import { mondayOf, shiftDate } from '@/lib/rules/dates';
 import { createHistory } from '@/lib/services/history/history';
 import { historyBefore } from '@/tests/support/history';
 import { sessionProgress, completeMission, createPhone } from '@/tests/support/phone';
 
 const TODAY = '2027-03-11';
+const NOTHING = { totals: [], entries: [] };
 
 async function memberWith(days: string, more = []) {
   const records = [...historyBefore(TODAY, days), ...more];
@@ -51,31 +53,53 @@ test('each point of the XP curve is the sum of the ledger through its date', asy
   );
 });
 
-test('a month holds each mission, and nothing before sign-up', async () => {
-  const { history } = await memberWith('CJM');
-  expect(await history.month('2027-03')).toEqual({
-    '2027-03-08': 'completed',
-    '2027-03-09': 'joker',
-    '2027-03-10': 'missed',
-    '2027-03-11': 'pending',
-  });
-  expect(await history.month('2027-02')).toEqual({});
+async function calendarOf({ history, today }, from: string, days: number) {
+  const marks = await history.dayMarks({ from, to: shiftDate(from, days - 1) });
+  return Array.from({ length: days }, (_, day) => statusOn(shiftDate(from, day), marks, today) ?? null);
+}
+
+test('the calendar marks each day from sign-up to today, and no other', async () => {
+  expect(await calendarOf(await memberWith('CJM'), '2027-03-07', 6)).toEqual([
+    null,
+    'completed',
+    'joker',
+    'missed',
+    'pending',
+    null,
+  ]);
 });
 
-test('a date lost to travel is blank, even if another phone missed it', async () => {
-  const { history } = await memberWith('CMC', [{ kind: 'skip', body: { date: '2027-03-09' } }]);
-  expect(Object.keys(await history.month('2027-03'))).toEqual(['2027-03-08', '2027-03-10', TODAY]);
+test('a date lost to travel is blank, unless another phone did its mission', async () => {
+  const skips = ['2027-03-09', '2027-03-10'].map((date) => ({ kind: 'skip', body: { date } }));
+  expect(await calendarOf(await memberWith('CMC', skips), '2027-03-08', 3)).toEqual([
+    'completed',
+    null,
+    'completed',
+  ]);
+});
+
+test('a day holds what was done and paid on it', async () => {
+  const { history, ledger } = await memberWith('CCJ');
+  const { totals, entries } = await history.activity({ from: '2027-03-09', to: '2027-03-09' });
+  expect(entries).toEqual(ledger.filter(({ date }) => date === '2027-03-09'));
+  expect(totals.map(({ exerciseId }) => exerciseId).sort()).toEqual(
+    entries[0].parts
+      .slice(0, 3)
+      .map(({ source }) => source)
+      .sort(),
+  );
+  expect(await history.activity({ from: '2027-03-10', to: '2027-03-10' })).toEqual(NOTHING);
 });
 
 test("a week's totals take in missions and extra sessions of that week alone", async () => {
   const { history, phone } = await memberWith('CCCCMMM');
-  expect(await history.weekTotals('2027-03-08')).toEqual([]);
+  expect(await history.activity(weekOf(TODAY))).toEqual(NOTHING);
 
   const { mission } = await completeMission(phone.training);
   const [first, ...others] = mission.targets;
   await phone.training.saveProgress(sessionProgress(first.exerciseId, 500, { forMission: false }));
 
-  const totals = await history.weekTotals('2027-03-08');
+  const { totals } = await history.activity(weekOf(TODAY));
   expect(totals[0]).toEqual({ exerciseId: first.exerciseId, count: first.target + 500 });
   expect(totals.slice(1)).toEqual(
     expect.arrayContaining(others.map(({ exerciseId, target }) => ({ exerciseId, count: target }))),
@@ -101,8 +125,8 @@ test("another account on the phone sees none of the first one's past", async () 
   const { stats } = await phone.training.openAccount('other', historyBefore(TODAY, 'M'.repeat(60)));
 
   expect(await history.ledgerPage(null)).toEqual([]);
-  expect(await history.weekTotals('2027-03-01')).toEqual([]);
-  expect(Object.values(await history.month('2027-02'))).toEqual(Array(28).fill('missed'));
+  expect(await history.activity(weekOf('2027-03-01'))).toEqual(NOTHING);
+  expect(await history.dayMarks({ from: '2027-02-01', to: TODAY })).toEqual({});
   expect((await history.xpCurve(stats)).filter(({ totalXp }) => totalXp > 0)).toEqual([]);
 });
 
@@ -111,14 +135,14 @@ test('every read finds its rows by a date or a key, and never walks a whole hist
   const reads = jest.spyOn(phone.sql, 'getAllAsync');
   await history.xpCurve(today.stats);
   await history.xpCurve({ ...today.stats, startedOn: '2027-03-01' });
-  await history.month('2027-03');
-  await history.weekTotals('2027-03-08');
+  await history.dayMarks(weekOf(TODAY));
+  await history.activity(weekOf(TODAY));
   await history.ledgerPage(null);
 
   const plans = reads.mock.calls.map(([sql, params]) =>
     phone.sql.raw.all(`EXPLAIN QUERY PLAN ${sql}`, params).map(({ detail }) => detail),
   );
-  expect(plans).toHaveLength(5);
+  expect(plans).toHaveLength(6);
   for (const step of plans.flat().filter((detail) => /^(SCAN|SEARCH) (?!json_each)/.test(detail))) {
     expect(step).toMatch(/^SEARCH .* AND (date|sunday|key)[<>=]/);
   }

@@ -1,0 +1,62 @@
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import type { Stats } from '@/lib/rules/stats';
+
+export interface CeremonyProps {
+  stats: Stats;
+  onClose: () => void;
+}
+
+interface Props {
+  picture: ReactNode;
+  /** When the picture reaches its peak, which is felt and announced. */
+  landingMs: number;
+  /** The small line above the title, which reads on into it. */
+  lead: string;
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The frame of every ceremony: a picture, a title, some lines and a way on. */
+export function Ceremony({ picture, landingMs, lead, title, onClose, children }: Props) {
+  const insets = useSafeAreaInsets();
+  const heading = `${lead} ${title}`;
+
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      void notificationAsync(NotificationFeedbackType.Success);
+      AccessibilityInfo.announceForAccessibility(heading);
+    }, landingMs);
+    return () => clearTimeout(timer);
+  }, [heading, landingMs]);
+
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+      <ScrollView
+        tabIndex={0}
+        className="web:outline-none"
+        contentContainerClassName="grow items-center justify-center gap-3 overflow-hidden p-4"
+      >
+        {picture}
+        <View accessible role="heading" aria-level={1} aria-label={heading} className="items-center">
+          <Text variant="label" tone="accent">
+            {lead}
+          </Text>
+          <Text maxFontSizeMultiplier={1.3} className="text-[40px] font-bold leading-[48px] tracking-tight">
+            {title}
+          </Text>
+        </View>
+        {children}
+      </ScrollView>
+      <View className="w-full max-w-xl self-center px-4 pb-4 pt-2">
+        <Button label="Continue" onPress={onClose} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+
+import { Figure } from '@/components/ladder/Figure';
+import { Gifts } from '@/components/ladder/Gifts';
+import { Insignia } from '@/components/ladder/insignia/Insignia';
+import { effortTo } from '@/components/ladder/wording';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { MASTER_INDEX, rankIndexOf, starsOf, type Rank } from '@/lib/rules/ranks';
+import type { Stats } from '@/lib/rules/stats';
+import { formatDay, formatNumber, formatXp } from '@/lib/utils/format';
+import type { IsoDate } from '@/types/records';
+
+import { distanceTo } from './RankRow';
+
+interface Props {
+  rank: Rank;
+  stats: Stats;
+  date: IsoDate | null;
+  onClose: () => void;
+}
+
+/** A rank in colour, with what it brings, and what it took or still takes. */
+export function RankSheet({ rank, stats, date, onClose }: Props) {
+  const rankIndex = rankIndexOf(rank.xp);
+  const effort = effortTo(stats, rankIndex);
+  return (
+    <Sheet title={rank.name} onClose={onClose}>
+      <View className="items-center gap-3">
+        <Insignia
+          rankIndex={rankIndex}
+          stars={rankIndex === MASTER_INDEX ? starsOf(stats.totalXp) : 0}
+          size={144}
+        />
+        <Text tone="muted" className="text-center">
+          {effort ? `From ${formatXp(rank.xp)}` : distanceTo(rank, stats, date)}
+        </Text>
+      </View>
+      {effort && (
+        <View className="flex-row flex-wrap gap-x-4 gap-y-2 rounded-xl bg-muted p-3">
+          <Figure name={rankIndex > 0 ? 'Reached' : 'Joined'} value={formatDay(effort.date, stats.date)} />
+          {rankIndex > 0 && <Figure name="Days" value={formatNumber(effort.days)} />}
+          {rankIndex > 0 && <Figure name="Reps" value={formatNumber(effort.reps)} />}
+        </View>
+      )}
+      <Text variant="label" className="-mb-2">
+        {effort ? 'What it brought' : 'What it brings'}
+      </Text>
+      <Gifts rankIndex={rankIndex} />
+    </Sheet>
+  );
+}
