@@ -13,7 +13,7 @@ export const postgresPrograms: string | undefined = [
   ...(existsSync(DEBIAN) ? readdirSync(DEBIAN).map((version) => join(DEBIAN, version, 'bin')) : []),
 ].find((folder) => existsSync(join(folder, 'initdb')));
 
-async function freePort(): Promise<number> {
+export async function freePort(): Promise<number> {
   const probe = await listen(() => new Response(), '127.0.0.1', 0);
   await probe.close();
   return probe.port;

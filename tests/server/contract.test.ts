@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 
-import { RECORDS_PER_REQUEST, type Credentials } from '@/types/api';
+import { RECORDS_PER_REQUEST, SYNC_VERSION, type Credentials } from '@/types/api';
 
 import { newAddress, runningClock, startBackend } from '../support/backend';
 import { createFakeBackend } from '../support/fake-backend';
@@ -67,6 +67,14 @@ for (const { name, options, start } of BACKENDS) {
           ` ${code.slice(0, 3)} ${code.slice(3)}\n`,
         );
         assert.deepEqual([status, body.userId, body.email], [200, userId, email]);
+      });
+
+      test('an international domain is one account in both of its spellings', async () => {
+        const { userId, email } = await backend.signIn('me@xn--mnchen-3ya.de');
+        await startCode('\u200EMe@München.de');
+        const fullWidth = backend.codeFor(email).replace(/\d/g, (digit) => '０１２３４５６７８９'[digit]);
+        const { body } = await verify('me@münchen.de', `${fullWidth}.`);
+        assert.deepEqual([body.userId, body.email], [userId, 'me@xn--mnchen-3ya.de']);
       });
 
       test('a code works once, even when sent twice together', async () => {
@@ -329,6 +337,14 @@ for (const { name, options, start } of BACKENDS) {
 
     describe('bad input', () => {
       const good = sessionRecord('good');
+      const history = historyBefore('2026-03-04', 'C');
+      /** A case in which a good record is followed by one with this value in one field. */
+      function absurd(kind: string, field: string, value: string): [string, string, unknown, number, RegExp] {
+        const { body } = history.find((record) => record.kind === kind)!;
+        const records = [good, { kind, body: { ...body, [field]: value } }];
+        const named = new RegExp(`^records\\.1\\.body\\.${field}: `);
+        return [`a ${kind} whose ${field} is ${value}`, 'PUT /profile', { records }, 400, named];
+      }
       const CASES: [string, string, unknown, number, RegExp][] = [
         ['broken JSON', 'PUT /profile', '{"records": [', 400, /not valid JSON/],
         ['no records', 'PUT /profile', { ageYears: 30 }, 400, /^records: /],
@@ -340,12 +356,19 @@ for (const { name, options, start } of BACKENDS) {
           /^records\.1\.body\.count/,
         ],
         ['a NUL in an id', 'PUT /profile', { records: [sessionRecord('\0')] }, 400, /^records\.0\.body\.id/],
+        absurd('profile', 'appliesFrom', '0001-01-01'),
+        absurd('profile', 'createdAt', '0001-01-01T00:00:00.000Z'),
+        absurd('mission', 'date', '9999-12-31'),
+        absurd('mission', 'deadline', '2031-03-04T00:00:00.000Z'),
+        absurd('mission', 'deadline', '2021-03-04T00:00:00.000Z'),
+        absurd('session', 'date', '9999-12-31'),
+        absurd('ledger', 'date', '0001-01-01'),
         ['too many records', 'PUT /profile', { records: Array(1001).fill(good) }, 400, /at most 1000/],
         ['an oversized body', 'PUT /profile', { records: [good], pad: 'x'.repeat(1 << 20) }, 413, /1024 KiB/],
         [
           'a newer version',
           'PUT /profile',
-          { version: 2, records: [good, { kind: 'new' }] },
+          { version: SYNC_VERSION + 1, records: [good, { kind: 'new' }] },
           409,
           /newer version/,
         ],
