@@ -18,6 +18,7 @@ const mockPhone = {
   notifications: 'undetermined',
   /** What the member answers when asked about notifications. */
   notificationsAnswer: 'granted',
+  cameraRequests: 0,
   spoken: [] as string[],
   camera: null as any,
   picker: null as any,
@@ -37,7 +38,10 @@ jest.mock('expo-camera', () => {
   const allow = async () => ({ granted: true, status: 'granted' });
   return {
     PermissionStatus: { DENIED: 'denied' },
-    Camera: { getCameraPermissionsAsync: allow, requestCameraPermissionsAsync: allow },
+    Camera: {
+      getCameraPermissionsAsync: allow,
+      requestCameraPermissionsAsync: () => (mockPhone.cameraRequests++, allow()),
+    },
   };
 });
 jest.mock('expo-speech', () => ({
@@ -83,6 +87,9 @@ jest.mock('react-native-device-activity', () =>
     : { isAvailable: () => false },
 );
 
+// Expo Router's test library puts Reanimated's own mock in place, which lacks this hook.
+Object.assign(require('react-native-reanimated'), { useReducedMotion: () => false });
+
 export const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 export async function press(name: string | RegExp) {
@@ -105,7 +112,7 @@ export async function startApp(platform: 'ios' | 'android', time = '2027-01-06T1
       fireEvent.changeText(screen.getByLabelText('E-mail address'), address);
       await press('Send me a code');
       fireEvent.changeText(await screen.findByLabelText('Code'), backend.codeFor(address));
-      await press('Sign in');
+      await pass(1000);
     },
   };
 }
