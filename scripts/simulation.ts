@@ -1,7 +1,7 @@
 import { shiftDate } from '@/lib/rules/dates';
 import { AccountHistory } from '@/lib/rules/account-history';
-import { Account } from '@/lib/rules/account';
-import type { IsoDate, ProgramSettings } from '@/types/records';
+import { Account, type LocalDays } from '@/lib/rules/account';
+import type { IsoDate, Mission, ProgramSettings } from '@/types/records';
 
 /** Complete, joker or miss. */
 export type Move = 'C' | 'J' | 'M';
@@ -30,22 +30,28 @@ function play(account: Account, move: Move): void {
   }
 }
 
+export interface Simulation {
+  history: AccountHistory;
+  /** Each day's mission as the member left it, and then the untouched one of the day after. */
+  missions: Mission[];
+}
+
 /**
  * Plays a member in UTC through the real rules, a move a day at noon, and on into the next day so that
  * the last has ended. A refused joker is a miss.
  */
-export function simulate({ start, moves, isPro = false, ...settings }: Script): { history: AccountHistory } {
+export function simulate({ start, moves, isPro = false, ...settings }: Script): Simulation {
   const history = new AccountHistory();
-  const atNoon = (day: number): Account => {
+  const local: LocalDays = { day: null, provisional: [] };
+  const missions = [...moves, 'M' as const].map((move, day) => {
     const ms = Date.parse(`${shiftDate(start, day)}T12:00:00Z`);
-    const now = { trustedMs: ms, deviceMs: ms, exact: true, timeZone: 'UTC', uptimeMs: 0, boot: 0 };
-    const account = new Account(history, null, { now, isPro, deviceId: 'simulator' });
+    const times = { trustedMs: ms, assumedMs: ms, deviceMs: ms, uptimeMs: 0 };
+    const now = { ...times, confirmed: true, relocked: false, timeZone: 'UTC', boot: 0 };
+    const account = new Account(history, local, { now, isPro, deviceId: 'simulator' });
     account.catchUp();
-    return account;
-  };
-
-  atNoon(0).begin(settings, 'simulated');
-  moves.forEach((move, day) => play(atNoon(day), move));
-  atNoon(moves.length);
-  return { history };
+    account.begin(settings, 'simulated');
+    play(account, move);
+    return account.mission;
+  });
+  return { history, missions };
 }

@@ -1,4 +1,5 @@
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 
 import { mergeRecord, recordKey } from '@/lib/rules/merge';
 import { ApiError, RECORDS_PER_REQUEST, SYNC_VERSION } from '@/types/api';
@@ -6,7 +7,8 @@ import type { AccountRecord } from '@/types/records';
 
 import { accountDeleted } from './auth/sessions';
 import { digest, type Context } from './context';
-import { codes, rateLimits, records, users } from './db/schema';
+import { codes, deletedAccounts, rateLimits, receipts, records, users } from './db/schema';
+import { idDigest, wasDeleted } from './deleted-accounts';
 import type { Handlers } from './router';
 
 /** Over a century of daily missions. */
@@ -24,7 +26,9 @@ export function winners(held: ReadonlyMap<string, AccountRecord>, incoming: Acco
   return won;
 }
 
-export function accountHandlers(context: Context): Pick<Handlers, 'pull' | 'push' | 'deleteAccount'> {
+export function accountHandlers(
+  context: Context,
+): Pick<Handlers, 'pull' | 'push' | 'deleteAccount' | 'wasDeleted'> {
   const { db } = context;
 
   const changedSince = db
@@ -35,15 +39,28 @@ export function accountHandlers(context: Context): Pick<Handlers, 'pull' | 'push
     .limit(RECORDS_PER_REQUEST + 1)
     .prepare('');
 
+  const positionOf = db
+    .select({ sequence: users.sequence, newest: users.receipt, known: receipts.id })
+    .from(users)
+    .leftJoin(receipts, and(eq(receipts.userId, users.id), eq(receipts.id, sql.placeholder('receipt'))))
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('');
+
   return {
-    async pull({ since }, { user: { userId } }) {
-      const rows = await changedSince.execute({ userId, since });
+    async pull({ since: asked, receipt = null }, { user: { userId } }) {
+      const [position] = await positionOf.execute({ userId, receipt });
+      if (!position) throw accountDeleted();
+      const restored = asked > position.sequence || position.known !== receipt;
+      const since = restored ? 0 : asked;
+      const rows = since < position.sequence ? await changedSince.execute({ userId, since }) : [];
       const page = rows.slice(0, RECORDS_PER_REQUEST);
       return {
         version: SYNC_VERSION,
         records: page.map(({ record }) => record),
         cursor: page.at(-1)?.sequence ?? since,
         more: rows.length > page.length,
+        receipt: position.newest ?? undefined,
+        restored,
       };
     },
 
@@ -64,7 +81,10 @@ export function accountHandlers(context: Context): Pick<Handlers, 'pull' | 'push
           throw new ApiError('too_large', `An account holds at most ${RECORDS_PER_ACCOUNT} records.`);
         }
         const cursor = user.sequence + won.length;
+        let { receipt } = user;
         if (won.length > 0) {
+          receipt = randomUUID();
+          await tx.insert(receipts).values({ userId, id: receipt });
           await tx
             .insert(records)
             .values(
@@ -79,18 +99,24 @@ export function accountHandlers(context: Context): Pick<Handlers, 'pull' | 'push
               target: [records.userId, records.key],
               set: { record: sql`excluded.record`, sequence: sql`excluded.sequence` },
             });
-          await tx.update(users).set({ sequence: cursor, recordCount }).where(eq(users.id, userId));
+          await tx.update(users).set({ sequence: cursor, recordCount, receipt }).where(eq(users.id, userId));
         }
-        return { previousCursor: user.sequence, cursor };
+        return { previousCursor: user.sequence, cursor, receipt: receipt ?? undefined };
       }),
 
     deleteAccount: (_, { user }) =>
       db.transaction(async (tx) => {
         const address = digest(context, user.email);
         await tx.delete(users).where(eq(users.id, user.userId));
+        await tx
+          .insert(deletedAccounts)
+          .values({ idDigest: idDigest(user.userId) })
+          .onConflictDoNothing();
         await tx.delete(codes).where(eq(codes.addressDigest, address));
         await tx.delete(rateLimits).where(eq(rateLimits.subjectDigest, address));
         return {};
       }),
+
+    wasDeleted: async ({ userId }) => ({ deleted: await wasDeleted(context, userId) }),
   };
 }

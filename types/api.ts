@@ -6,7 +6,7 @@ import { recordSchema } from './records';
 /** The contract that the server, the app and the in-memory fake all validate against. */
 
 /** Rises when a record gains a field or a kind that an older release would drop. */
-export const SYNC_VERSION = 1;
+export const SYNC_VERSION = 2;
 export const RECORDS_PER_REQUEST = 1000;
 
 export const ERROR_STATUS = {
@@ -53,6 +53,8 @@ export const isFromNewerVersion = (payload: unknown): boolean =>
 const nothing = z.object({});
 const refreshRequest = z.object({ refreshToken: z.string() });
 const cursor = z.int().min(0);
+/** Names one write to an account. A server that does not know it has been restored from an older backup. */
+const receipt = z.uuid().optional();
 
 export const credentialsSchema = z.object({
   accessToken: z.string(),
@@ -126,13 +128,24 @@ export const ENDPOINTS = {
     credentialsSchema,
   ),
 
-  /** The records that changed after the cursor `since`, oldest first. */
+  /**
+   * The records that changed after the cursor `since`, oldest first. The app validates them one by one.
+   * `restored` says that writes known to the caller were lost: the page then starts from the beginning, and
+   * the caller sends everything again.
+   */
   pull: endpoint(
     'GET',
     '/profile',
     'member',
-    z.object({ since: z.coerce.number<number>().pipe(cursor).default(0) }),
-    z.object({ version: z.int().min(1), records: z.array(recordSchema), cursor, more: z.boolean() }),
+    z.object({ since: z.coerce.number<number>().pipe(cursor).default(0), receipt }),
+    z.object({
+      version: z.int().min(1),
+      records: z.array(z.unknown()),
+      cursor,
+      more: z.boolean(),
+      receipt,
+      restored: z.boolean().default(false),
+    }),
   ),
   /** A caller whose cursor was `previousCursor` has missed nothing, and may move it to `cursor`. */
   push: endpoint(
@@ -146,9 +159,16 @@ export const ENDPOINTS = {
         .max(RECORDS_PER_REQUEST, `Send at most ${RECORDS_PER_REQUEST} records at a time.`)
         .pipe(z.array(recordSchema)),
     }),
-    z.object({ previousCursor: cursor, cursor }),
+    z.object({ previousCursor: cursor, cursor, receipt }),
   ),
   deleteAccount: endpoint('DELETE', '/account', 'member', nothing, nothing),
+  wasDeleted: endpoint(
+    'POST',
+    '/account/deleted',
+    'member',
+    z.object({ userId: z.uuid() }),
+    z.object({ deleted: z.boolean() }),
+  ),
 };
 
 export type Endpoints = typeof ENDPOINTS;

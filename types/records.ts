@@ -13,15 +13,17 @@ export const MISSION_STATUSES = ['pending', 'in_progress', 'completed', 'joker',
 export type IsoDate = string;
 
 /** A phone replays every day since an account began, so a date in year 1 would hang it. */
-const inThisCentury = (text: string): boolean => text >= '2000' && text < '2100';
+export const isInThisCentury = (text: string): boolean => text >= '2000' && text < '2100';
 const CENTURY_RULE = 'Must lie in the years 2000 to 2099.';
 
-const date = z.iso.date().refine(inThisCentury, CENTURY_RULE);
-const instant = z.iso.datetime().refine(inThisCentury, CENTURY_RULE);
+const date = z.iso.date().refine(isInThisCentury, CENTURY_RULE);
+const instant = z.iso.datetime().refine(isInThisCentury, CENTURY_RULE);
 const id = z.string().regex(/^[\w.:-]{1,100}$/);
 const amount = z.int().min(0).max(1_000_000);
 const exerciseId = z.enum(EXERCISE_IDS);
 const timeZone = z.string().regex(/^[\w+:/-]{1,64}$/);
+
+const timeOfDay = z.iso.time({ precision: -1 }).nullable();
 
 const AGE_RULE = 'Enter your age as a whole number from 13 to 99.';
 
@@ -40,11 +42,15 @@ const profile = programSettingsSchema.extend({
   appliesFrom: date,
   createdAt: instant,
   timezone: timeZone,
-  reminderTime: z.iso.time({ precision: -1 }).nullable(),
+  /** A reminder record, where there is one, takes its place. */
+  reminderTime: timeOfDay,
   editedAt: instant,
   deviceId: id,
 });
 
+const reminder = z.object({ time: timeOfDay, editedAt: instant, deviceId: id });
+
+/** Only a started mission is a record. Payload 1 also sent untouched and missed ones, which are ignored. */
 const mission = z.object({
   id,
   date,
@@ -62,6 +68,10 @@ const mission = z.object({
   activeSec: amount,
   /** Rises with each write, so that a later copy of the same mission wins a merge. */
   revision: amount,
+  /** When it was last worked on. Absent in payload 1. */
+  workedAt: instant.optional(),
+  /** How often the date was made open again, because a wrong time had dated work on it. Absent means never. */
+  reopened: amount.optional(),
 });
 
 /** In any zone, a day ends within two days of the start of its date in UTC. */
@@ -84,7 +94,7 @@ const session = z.object({
 });
 
 const ledger = z.object({
-  /** `mission:DATE` or `challenge:ID`, so that nothing pays twice. */
+  /** `mission:DATE` or `challenge:ID`, so that nothing pays twice. A reopened date adds `:COUNT`. */
   id,
   date,
   cause: z.enum(['mission', 'challenge']),
@@ -119,6 +129,7 @@ const of = <K extends string, B extends z.ZodType>(kind: K, body: B) =>
 
 export const recordSchema = z.discriminatedUnion('kind', [
   of('profile', profile),
+  of('reminder', reminder),
   of('mission', datedMission),
   of('session', session),
   of('ledger', ledger),

@@ -1,5 +1,5 @@
-import { mondayOf, shiftDate } from '@/lib/rules/dates';
 import { AccountHistory } from '@/lib/rules/account-history';
+import { mondayOf, shiftDate } from '@/lib/rules/dates';
 import { recordDate, recordKey } from '@/lib/rules/merge';
 import type { Stats } from '@/lib/rules/stats';
 import type { AccountRecord, IsoDate } from '@/types/records';
@@ -15,34 +15,24 @@ export interface RecordRow {
 export const toRecord = ({ kind, body }: RecordRow): AccountRecord =>
   ({ kind, body: JSON.parse(body) as unknown }) as AccountRecord;
 
-const changeCounter = localState<number>('change');
-
-/** What an action needs beyond the last two weeks. */
-export interface Reach {
-  reachBackTo?: IsoDate;
-  /** A go at an exercise whose sessions are needed, however old. */
-  progressId?: string;
-}
+export const changeCounter = localState<number>('change');
 
 /**
- * Loads this week and the last, or from the week before `reachBackTo` if that is earlier. The week
- * before is needed because a challenge's reward can be dated in the week after it.
+ * Loads everything from the week before `from`, which is needed because a challenge's reward can be dated
+ * in the week after it. The sessions of the go at an exercise named by `progressId` come too, however old.
  */
 export async function loadHistory(
   sql: Sql,
   owner: string,
-  { reachBackTo, progressId = '' }: Reach = {},
+  from: IsoDate,
+  progressId = '',
 ): Promise<AccountHistory> {
-  const newest = await sql.getFirstAsync<{ date: IsoDate | null }>(
-    "SELECT MAX(date) AS date FROM records WHERE owner = ? AND kind = 'mission'",
-    [owner],
-  );
-  const anchor = reachBackTo && newest?.date && reachBackTo < newest.date ? reachBackTo : newest?.date;
   const week = await sql.getFirstAsync<{ stats: string }>(
     'SELECT stats FROM weeks WHERE owner = ? AND sunday < ? ORDER BY sunday DESC LIMIT 1',
-    [owner, anchor ? shiftDate(mondayOf(anchor), -7) : ''],
+    [owner, shiftDate(mondayOf(from), -7)],
   );
   const past = week && (JSON.parse(week.stats) as Stats);
+  // `/` is the character after `.`, so the keys between the two are those that start with `ID.`.
   const rows = await sql.getAllAsync<RecordRow>(
     `SELECT kind, body FROM records WHERE owner = ? AND date > ?
      UNION ALL SELECT kind, body FROM records WHERE owner = ? AND date IS NULL
@@ -52,10 +42,16 @@ export async function loadHistory(
   return new AccountHistory(past, rows.map(toRecord));
 }
 
-/** Writes a history's changes, and the weekly stats that they outdate. Returns whether any is for the server. */
-export async function saveHistory(sql: Sql, owner: string, history: AccountHistory): Promise<boolean> {
-  const { changes, closedWeeks } = history;
-  if (changes.length === 0 && closedWeeks.length <= 1) return false;
+/** Returns whether any change is for the server. */
+async function saveRecords(
+  sql: Sql,
+  owner: string,
+  { changes, removedSkips }: AccountHistory,
+): Promise<boolean> {
+  for (const date of removedSkips) {
+    await sql.runAsync("DELETE FROM records WHERE owner = ? AND kind = 'skip' AND key = ?", [owner, date]);
+  }
+  if (changes.length === 0) return false;
 
   const lastChange = (await changeCounter.read(sql, owner)) ?? 0;
   let change = lastChange;
@@ -73,11 +69,30 @@ export async function saveHistory(sql: Sql, owner: string, history: AccountHisto
     [owner, JSON.stringify(rows)],
   );
   await changeCounter.write(sql, change, owner);
+  return change > lastChange;
+}
 
+async function saveWeeks(sql: Sql, owner: string, history: AccountHistory): Promise<void> {
+  const { closedWeeks, today } = history;
+  const stored = await sql.getFirstAsync<{ sunday: IsoDate | null }>(
+    'SELECT MAX(sunday) AS sunday FROM weeks WHERE owner = ?',
+    [owner],
+  );
+  const lastSunday = stored?.sunday ?? '';
+  const isCurrent = lastSunday === (closedWeeks.at(-1)?.date ?? '');
+  if (isCurrent && history.changes.length + history.removedSkips.size === 0) return;
+
+  if (lastSunday >= today)
+    await sql.runAsync('DELETE FROM weeks WHERE owner = ? AND sunday >= ?', [owner, today]);
   const weeks = closedWeeks.map((stats) => [stats.date, stats.totalXp, JSON.stringify(stats)]);
   await sql.runAsync(
     'INSERT OR REPLACE INTO weeks SELECT ?, value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)',
     [owner, JSON.stringify(weeks)],
   );
-  return change > lastChange;
+}
+
+/** Writes a history's changes and its weekly stats. Returns whether any change is for the server. */
+export async function saveHistory(sql: Sql, owner: string, history: AccountHistory): Promise<boolean> {
+  await saveWeeks(sql, owner, history);
+  return saveRecords(sql, owner, history);
 }

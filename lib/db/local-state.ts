@@ -1,6 +1,6 @@
 import type { Sql } from './database';
 
-/** The owner of state that belongs to the phone, and of records made before any sign-in. */
+/** The owner of state that belongs to the phone itself. */
 export const THIS_PHONE = '';
 
 export interface LocalState<T> {

@@ -1,4 +1,5 @@
 import type { Sql } from './database';
+import { inTransaction } from './transaction';
 
 /** Append only: the database's version is the number of these that have run. */
 const MIGRATIONS = [
@@ -38,21 +39,54 @@ const MIGRATIONS = [
   -- Stats gained fields, so they are worked out again from the records.
   DELETE FROM weeks;
   ALTER TABLE weeks RENAME COLUMN tally TO stats;
+
+  -- The clock carries the latest device time, which each account's provisional days used to.
+  UPDATE local_state AS clock SET value = json_set(
+    json_remove(value, '$.exact'),
+    '$.confirmed', value -> 'exact',
+    '$.deviceMs', value -> 'trustedMs',
+    '$.callbackMs', 0,
+    '$.latestMs', (
+      SELECT COALESCE(MAX((value ->> 'assumedMs') - (value ->> 'uptimeMs')) + (clock.value ->> 'uptimeMs'), 0)
+      FROM local_state WHERE name = 'provisional' AND NOT clock.value ->> 'exact')
+  ) WHERE name = 'clock';
+
+  -- The newest mission is the phone's day. Untouched and missed missions are no longer records.
+  INSERT INTO local_state
+  SELECT owner, 'days', json_object(
+    'day', json_object(
+      'mission', json(body),
+      'opened', json_object('trustedMs', 0, 'uptimeMs', 0),
+      'heldSkips', json_array()),
+    'provisional', json(COALESCE(
+      (SELECT value -> 'days' FROM local_state WHERE owner = newest.owner AND name = 'provisional'), '[]')))
+  FROM (SELECT owner, body, MAX(date) FROM records WHERE kind = 'mission' GROUP BY owner) AS newest;
+  DELETE FROM records WHERE kind = 'mission' AND body ->> 'status' IN ('pending', 'missed');
+
+  UPDATE local_state SET name = 'sync-position', value = json_object('cursor', json(value))
+  WHERE name = 'sync-cursor';
+  DELETE FROM local_state WHERE name IN ('provisional', 'handover');
   `,
 ];
 
 export const DATABASE_VERSION = MIGRATIONS.length;
 
+export class NewerDatabase extends Error {
+  constructor() {
+    super(
+      'Your data was saved by a newer version of the app. Update the app to open it; nothing was changed.',
+    );
+  }
+}
+
 export async function migrate(sql: Sql): Promise<void> {
   const version =
     (await sql.getFirstAsync<{ user_version: number }>('PRAGMA user_version', []))?.user_version ?? 0;
   if (version > DATABASE_VERSION) {
-    throw new Error(
-      'Your data was saved by a newer version of the app. Update the app to open it; nothing was changed.',
-    );
+    throw new NewerDatabase();
   }
   for (const [index, statements] of MIGRATIONS.entries()) {
     if (index < version) continue;
-    await sql.withTransactionAsync(() => sql.execAsync(`${statements} PRAGMA user_version = ${index + 1};`));
+    await inTransaction(sql, () => sql.execAsync(`${statements} PRAGMA user_version = ${index + 1};`));
   }
 }

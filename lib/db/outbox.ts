@@ -1,12 +1,15 @@
 import type { AccountRecord } from '@/types/records';
 
+import { changeCounter, toRecord, type RecordRow } from './account-history';
 import type { Sql } from './database';
-import { toRecord, type RecordRow } from './account-history';
 
-/** The queue of writes is the records themselves: those changed here that the server has not confirmed. */
+/**
+ * The queue of writes is the records themselves. `change` is positive for one that waits to be sent,
+ * zero once the server has it, and negative if the server refused it.
+ */
 export interface Outgoing {
   records: AccountRecord[];
-  /** Pass to `markSent` once the server has them. */
+  /** Pass to `markSent` once the server has them, or to `markRefused`. */
   throughChange: number;
 }
 
@@ -24,4 +27,23 @@ export async function markSent(sql: Sql, owner: string, throughChange: number): 
     owner,
     throughChange,
   ]);
+}
+
+export async function markRefused(sql: Sql, owner: string, change: number): Promise<void> {
+  await sql.runAsync('UPDATE records SET change = -change WHERE owner = ? AND change = ?', [owner, change]);
+}
+
+export async function queueRefused(sql: Sql, owner: string): Promise<void> {
+  await sql.runAsync('UPDATE records SET change = -change WHERE owner = ? AND change < 0', [owner]);
+}
+
+/** For a server that has lost some of them. */
+export async function queueAll(sql: Sql, owner: string): Promise<void> {
+  const lastChange = (await changeCounter.read(sql, owner)) ?? 0;
+  await sql.runAsync('UPDATE records SET change = ? + rowid WHERE owner = ?', [lastChange, owner]);
+  const newest = await sql.getFirstAsync<{ change: number | null }>(
+    'SELECT MAX(change) AS change FROM records WHERE owner = ?',
+    [owner],
+  );
+  await changeCounter.write(sql, newest?.change ?? lastChange, owner);
 }

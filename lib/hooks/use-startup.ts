@@ -4,6 +4,8 @@ import { useEffect } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { account } from '@/lib/services/account';
+import { subscription } from '@/lib/services/billing';
+import { watchPro } from '@/lib/services/billing/pro-watch';
 import { clock } from '@/lib/services/clock';
 import { watchClock } from '@/lib/services/clock/clock-watch';
 import { reportError } from '@/lib/services/crash';
@@ -53,6 +55,7 @@ function startServices(): () => void {
     dayWatch.stop,
     clockWatch.stop,
     shield.watch(),
+    watchPro(subscription, clock, training),
     account.subscribe((state) => useSession.setState({ ...NOBODY, ...state })),
     () => listener.remove(),
   ];
@@ -83,7 +86,5 @@ function useSync(): void {
 
 function showSync(sync: SyncState): void {
   useSession.setState({ sync });
-  if (sync.phase !== 'failed') return;
-  // A record that the server finds invalid is the app's own fault, and holds up the queue.
-  if (!(sync.error instanceof ApiError) || sync.error.code === 'invalid') reportError(sync.error);
+  if (sync.phase === 'failed' && !(sync.error instanceof ApiError)) reportError(sync.error);
 }

@@ -1,29 +1,35 @@
-import type { AccountRecord, Bodies, IsoDate, Mission, RecordKind, WorkoutSession } from '@/types/records';
+import type { AccountRecord, Bodies, IsoDate, Mission, RecordKind } from '@/types/records';
 
 import { daysBetween, isMonday, mondayOf, shiftDate } from './dates';
-import { mergeRecord, recordDate, recordKey } from './merge';
-import { addDay, firstMorning, nextMorning, type Stats } from './stats';
+import { isStarted, mergeRecord, recordDate, recordKey } from './merge';
+import { addDay, firstMorning, nextMorning, type DayRecords, type Stats } from './stats';
 
 export interface Change {
   record: AccountRecord;
-  /** `remote` records came from the server and need not be sent back. */
-  origin: 'local' | 'remote';
+  /** Only `local` records are sent: `remote` ones came from the server, and `held` ones wait. */
+  origin: 'local' | 'remote' | 'held';
 }
 
 const slotOf = (kind: RecordKind, key: string): string => `${kind}/${key}`;
+
+const bodiesOf = <K extends RecordKind>(records: Iterable<AccountRecord>, kind: K): Bodies[K][] =>
+  [...records].filter((record) => record.kind === kind).map((record) => record.body as Bodies[K]);
 
 /**
  * A working copy, in memory, of the recent part of an account: stats that stand for the past, and
  * the records after it. The rules read and write this; whoever loaded it saves its changes.
  */
 export class AccountHistory {
+  /** The first date that can be asked about. Null before onboarding. */
+  firstDate: IsoDate | null;
+  readonly removedSkips = new Set<IsoDate>();
   private readonly records = new Map<string, AccountRecord>();
   private readonly byDate = new Map<IsoDate | null, Map<string, AccountRecord>>();
   private readonly changed = new Map<string, Change>();
   /** The stats through each date from `firstDate` on, as far as one has been asked for. */
   private readonly evenings: Stats[] = [];
-  private firstDate: IsoDate | null;
-  private lastMissionDate: IsoDate = '';
+  private currentDate: IsoDate = '';
+  private lastDate: IsoDate = '';
 
   constructor(
     private readonly past: Stats | null = null,
@@ -33,26 +39,52 @@ export class AccountHistory {
     for (const record of records) this.place(record);
   }
 
-  /** The newest mission, which is today's once the days have been turned. Null before onboarding. */
-  get mission(): Mission | null {
-    return (this.firstDate && this.get('mission', this.lastMissionDate)) || null;
+  /** The last date known to be true. An earlier one that was neither earned nor skipped is missed. */
+  get today(): IsoDate {
+    return this.currentDate;
+  }
+
+  set today(date: IsoDate) {
+    if (date === this.currentDate) return;
+    this.forgetStatsFrom(date);
+    this.currentDate = date;
   }
 
   get<K extends RecordKind>(kind: K, key: string): Bodies[K] | undefined {
     return this.records.get(slotOf(kind, key))?.body as Bodies[K] | undefined;
   }
 
-  /** The records of a kind on one date, or with `null` those that have no date. */
-  on<K extends RecordKind>(date: IsoDate | null, kind: K): Bodies[K][] {
-    const records = [...(this.byDate.get(date)?.values() ?? [])];
-    return records.filter((record) => record.kind === kind).map((record) => record.body as Bodies[K]);
+  /** Every loaded record of a kind. */
+  all<K extends RecordKind>(kind: K): Bodies[K][] {
+    return bodiesOf(this.records.values(), kind);
   }
 
-  /** The sessions that one go at an exercise has been saved as. */
-  sessionsOf(progressId: string): WorkoutSession[] {
-    return [...this.records.values()].flatMap(({ kind, body }) =>
-      kind === 'session' && body.id.startsWith(`${progressId}.`) ? [body] : [],
-    );
+  /** The records of a kind on one date, or with `null` those that have no date. */
+  on<K extends RecordKind>(date: IsoDate | null, kind: K): Bodies[K][] {
+    return bodiesOf(this.byDate.get(date)?.values() ?? [], kind);
+  }
+
+  after<K extends RecordKind>(date: IsoDate, kind: K): Bodies[K][] {
+    if (this.lastDate <= date) return [];
+    return [...this.byDate.keys()].flatMap((later) => (later && later > date ? this.on(later, kind) : []));
+  }
+
+  startedMission(date: IsoDate): Mission | undefined {
+    const mission = this.get('mission', date);
+    return mission && isStarted(mission) ? mission : undefined;
+  }
+
+  /** Oldest first. */
+  startedMissions(): Mission[] {
+    return this.all('mission')
+      .filter(isStarted)
+      .sort((a, b) => (a.date < b.date ? -1 : 1));
+  }
+
+  /** One that a wrong time put on a date that was then reopened does not count. */
+  isJokerSpentOn(date: IsoDate): boolean {
+    const mission = this.get('mission', date);
+    return mission?.reopened ? mission.status === 'joker' : this.get('joker', date) !== undefined;
   }
 
   put(record: AccountRecord, origin: Change['origin'] = 'local'): void {
@@ -62,6 +94,13 @@ export class AccountHistory {
   merge(record: AccountRecord, origin: Change['origin']): void {
     const held = this.records.get(slotOf(record.kind, recordKey(record)));
     if (mergeRecord(held, record) !== held) this.put(record, origin);
+  }
+
+  /** For one that was held, and so never sent. */
+  removeSkip(date: IsoDate): void {
+    const slot = slotOf('skip', date);
+    for (const map of [this.records, this.changed, this.touch(date)]) map.delete(slot);
+    this.removedSkips.add(date);
   }
 
   /** The stats as `date` began. */
@@ -78,15 +117,7 @@ export class AccountHistory {
     const index = this.firstDate ? daysBetween(this.firstDate, date) : -1;
     while (this.firstDate && this.evenings.length <= index) {
       const morning = this.morning(shiftDate(this.firstDate, this.evenings.length));
-      this.evenings.push(
-        addDay(morning, {
-          mission: this.get('mission', morning.date),
-          skipped: this.get('skip', morning.date) !== undefined,
-          sessions: this.on(morning.date, 'session'),
-          ledger: this.on(morning.date, 'ledger'),
-          challengesFinished: this.challengesFinishedOn(morning.date),
-        }),
-      );
+      this.evenings.push(addDay(morning, this.recordsOf(morning.date)));
     }
     const stats = this.evenings[index];
     if (!stats) throw new Error(`${date} is before the loaded history.`);
@@ -99,10 +130,27 @@ export class AccountHistory {
 
   /** The stats through each Sunday that is over. Any of them can be a later history's past. */
   get closedWeeks(): Stats[] {
-    const today = this.mission?.date;
-    if (!today) return [];
-    this.through(today);
-    return this.evenings.filter(({ date }) => date < today && isMonday(shiftDate(date, 1)));
+    if (!this.today) return [];
+    this.through(this.today);
+    return this.evenings.filter(({ date }) => date < this.today && isMonday(shiftDate(date, 1)));
+  }
+
+  private recordsOf(date: IsoDate): DayRecords {
+    const isToday = date === this.today;
+    const mission = this.startedMission(date);
+    const isEarned = mission && mission.status !== 'in_progress';
+    // A phone in a zone further east can already have worked on a later date. Its reps and XP count at once.
+    const worked = <K extends RecordKind>(kind: K) => [
+      ...this.on(date, kind),
+      ...(isToday ? this.after(date, kind) : []),
+    ];
+    return {
+      mission: isEarned ? mission : { status: date < this.today ? 'missed' : 'pending', activeSec: 0 },
+      skipped: date < this.today && this.get('skip', date) !== undefined,
+      sessions: worked('session'),
+      ledger: worked('ledger'),
+      challengesFinished: this.challengesFinishedOn(date),
+    };
   }
 
   /** One that only a later merge showed to be finished counts for the Sunday of its week. */
@@ -115,25 +163,31 @@ export class AccountHistory {
 
   private place(record: AccountRecord): string {
     const slot = slotOf(record.kind, recordKey(record));
+    const date = recordDate(record);
     const replaced = this.records.get(slot);
     if (replaced) this.touch(recordDate(replaced)).delete(slot);
     this.records.set(slot, record);
-    this.touch(recordDate(record)).set(slot, record);
+    this.touch(date).set(slot, record);
 
-    if (record.kind === 'mission' && record.body.date > this.lastMissionDate) {
-      this.lastMissionDate = record.body.date;
-    } else if (record.kind === 'profile' && !this.past) {
+    if (date && date > this.lastDate) this.lastDate = date;
+    if (record.kind === 'profile' && !this.past) {
       const { appliesFrom } = record.body;
       if (!this.firstDate || appliesFrom < this.firstDate) this.firstDate = appliesFrom;
     }
     return slot;
   }
 
-  /** A date's records, about to change: stats from that date on are dropped. */
+  /** A date's records, about to change. */
   private touch(date: IsoDate | null): Map<string, AccountRecord> {
-    while (date && (this.evenings.at(-1)?.date ?? '') >= date) this.evenings.pop();
+    if (date) this.forgetStatsFrom(date);
     const records = this.byDate.get(date) ?? new Map<string, AccountRecord>();
     this.byDate.set(date, records);
     return records;
+  }
+
+  /** Today's always go too, since they include later dates. */
+  private forgetStatsFrom(date: IsoDate): void {
+    const from = date < this.today ? date : this.today;
+    while (this.evenings.length > 0 && (this.evenings.at(-1)?.date ?? '') >= from) this.evenings.pop();
   }
 }

@@ -1,39 +1,41 @@
 import type { ExerciseId } from '@/types/exercise';
-import type {
-  AccountRecord,
-  IsoDate,
-  Joker,
-  Mission,
-  ProgramSettings,
-  UserProfile,
-  WorkoutSession,
+import {
+  isInThisCentury,
+  type AccountRecord,
+  type IsoDate,
+  type Mission,
+  type ProgramSettings,
+  type Target,
+  type UserProfile,
+  type WorkoutSession,
 } from '@/types/records';
 
-import { challengeFor, challengesOfWeek } from './challenges';
-import { datesOfWeek, mondayOf, shiftDate, toInstant } from './dates';
 import type { AccountHistory } from './account-history';
+import { challengeFor, challengesOfWeek } from './challenges';
+import { datesOfWeek, mondayOf, toInstant } from './dates';
+import { followMission, missionOf, remakeDay, resumeDay, sendSkips, turnDays, type Day } from './day';
+import { isWork } from './merge';
+import { isOpen, recordJoker, recordMission, revise, settleRewards, withWork, type Context } from './mission';
+import { newestProfile, recordProgramEdit, recordReminder, type ProfileEdit } from './profile';
+import { difficultyAtLevel } from './program';
 import {
-  isOpen,
-  missIfOpen,
-  newMission,
-  recordMission,
-  revise,
-  settleRewards,
-  withWork,
-  type Context,
-} from './mission';
-import { assumedStreak, assumedTime, followDevice, settleProvisional, type Provisional } from './provisional';
+  assumedStreak,
+  nextProvisionalDay,
+  settleProvisional,
+  stampOf,
+  type ProvisionalDay,
+} from './provisional';
 import { RANKS, starsOf } from './ranks';
-import { laterProfile } from './stats';
-import { turnDays } from './turnover';
+import type { Stats } from './stats';
+import { lastWorkedMission, undoWrongTime } from './wrong-time';
 import { localDate } from './zones';
 
 /** An action that the rules do not allow. The message is for the member. */
 export class Refusal extends Error {}
 
-const UNCONFIRMED = 'Connect to the internet once, so that the date can be confirmed.';
+export const UNCONFIRMED = 'Connect to the internet once, so that the date can be confirmed.';
 
-/** One go at one exercise. Its figures are running totals, so logging it again adds nothing. */
+/** One go at one exercise. Its figures are running totals, so saving it again adds nothing. */
 export interface SessionProgress {
   id: string;
   exerciseId: ExerciseId;
@@ -44,147 +46,159 @@ export interface SessionProgress {
   avgConfidence: number;
 }
 
-export type ProfileEdit = Partial<
-  Pick<UserProfile, 'ageYears' | 'level' | 'goal' | 'excludedExercises' | 'reminderTime'>
->;
-
-/** What one account leaves to the next on the same phone, so that changing accounts is no shortcut. */
-export interface Handover {
-  mission: Mission;
-  jokers: Joker[];
-}
-
 /** `waiting`: a new week's joker, held back until the server confirms the date. */
 export type JokerState = 'available' | 'spent' | 'waiting';
+
+/** The part of an account that stays on this phone. */
+export interface LocalDays {
+  /** Null until the account has a profile. */
+  day: Day | null;
+  /** Oldest first. */
+  provisional: ProvisionalDay[];
+}
 
 /** What a member can do, at one moment, to one account. */
 export class Account {
   /** Whether the last rep of the mission was saved just now. */
   justCompleted = false;
 
+  /** `local` is changed in place. */
   constructor(
     readonly history: AccountHistory,
-    public provisional: Provisional | null,
+    readonly local: LocalDays,
     readonly context: Context,
-  ) {}
+  ) {
+    if (local.day) history.today = local.day.mission.date;
+  }
 
   get onboarded(): boolean {
-    return this.history.mission !== null;
+    return this.local.day !== null;
   }
 
-  /** The last date known to be true. It lags the mission's only while that is provisional. */
-  get confirmedDate(): IsoDate {
-    return this.confirmedMission.date;
-  }
-
+  /** The mission on screen. */
   get mission(): Mission {
-    return this.provisionalDay?.mission ?? this.confirmedMission;
+    return this.local.provisional.at(-1)?.mission ?? this.confirmedMission;
   }
 
-  get nowMs(): number {
-    return assumedTime(this.provisional, this.context.now);
+  /** Through the last date known to be true. */
+  get stats(): Stats {
+    return this.history.through(this.confirmedMission.date);
   }
 
   /** The newest version, which may not apply until tomorrow. */
   get profile(): UserProfile {
-    const { profile } = this.history.through(this.confirmedDate);
-    return this.history.on(shiftDate(this.confirmedDate, 1), 'profile').reduce(laterProfile, profile);
+    return this.local.provisional.reduce(
+      (sum, { edit }) => ({ ...sum, ...edit }),
+      newestProfile(this.history),
+    );
   }
 
   get joker(): JokerState {
-    const spent = this.provisional?.days.filter(({ mission }) => mission.status === 'joker') ?? [];
+    const { history } = this;
     const spentOn = [
-      ...this.jokersOfWeek.map(({ usedOn }) => usedOn),
-      ...spent.map(({ mission }) => mission.date),
+      ...datesOfWeek(mondayOf(history.today)).filter((date) => history.isJokerSpentOn(date)),
+      ...this.provisionalMissions.filter(({ status }) => status === 'joker').map(({ date }) => date),
     ];
     if (spentOn.length === 0) return 'available';
     return spentOn.some((date) => date >= mondayOf(this.mission.date)) ? 'spent' : 'waiting';
   }
 
-  /** The streak as the mission's day began. */
+  /** The streak as the day on screen began. */
   get streakBefore(): number {
-    const { history, provisional, confirmedMission } = this;
-    if (!provisional) return history.morning(confirmedMission.date).streak;
-    return assumedStreak(history.through(confirmedMission.date).streak, confirmedMission, provisional);
+    const { history, confirmedMission } = this;
+    return assumedStreak(history.morning(history.today).streak, confirmedMission, this.provisionalMissions);
   }
 
-  get handover(): Handover {
-    return { mission: this.confirmedMission, jokers: this.jokersOfWeek };
+  /** What the provisional day after the one on screen is made from: Monday's adjustment waits for the server. */
+  get provisionalStats(): Stats {
+    const { stats, profile } = this;
+    return {
+      ...stats,
+      profile,
+      difficulty: difficultyAtLevel(stats.difficulty, stats.profile.level, profile.level),
+    };
   }
 
   /** Brings the account up to the present. Every other action expects this to have run. */
   catchUp(): void {
-    const { history, context } = this;
-    if (!this.onboarded) return;
-    this.confirmProvisional();
-    if (context.now.exact) turnDays(history, context.now.trustedMs, context);
-    else this.provisional = followDevice(history, this.provisional, context);
+    const { history, local, context } = this;
+    const { now } = context;
+    if (history.firstDate === null) return;
+    if (now.confirmed) {
+      let day = undoWrongTime(history, local.day, context);
+      for (const waiting of local.provisional.splice(0))
+        day = settleProvisional(history, day, waiting, context);
+      local.day = turnDays(history, day, now.trustedMs, context);
+      return;
+    }
+    local.day ??= resumeDay(history, lastWorkedMission(history, now), now.trustedMs, context);
+    const current = local.provisional.at(-1) ?? { mission: this.confirmedMission };
+    const next = nextProvisionalDay(current, () => this.provisionalStats, context);
+    if (next) local.provisional.push(next);
   }
 
-  /** Makes the first program and today's mission. */
+  /** Makes the first program and mission. They are dated by trusted time, never by the device's date. */
   begin(settings: ProgramSettings, profileId: string): void {
     if (this.onboarded) return;
-    const { history, context, nowMs } = this;
-    const { timeZone } = context.now;
-    const date = localDate(nowMs, timeZone);
-    const createdAt = toInstant(nowMs);
-    const identity = { id: profileId, createdAt, editedAt: createdAt, deviceId: context.deviceId };
-    history.put({
-      kind: 'profile',
-      body: { ...settings, ...identity, appliesFrom: date, timezone: timeZone, reminderTime: null },
-    });
-    history.put({ kind: 'mission', body: newMission(history.morning(date), date, nowMs, context) });
-  }
-
-  editProfile(edit: ProfileEdit): void {
-    const { profile } = this;
     const { now, deviceId } = this.context;
-    // An edit always follows the one that it was made on, even in the same millisecond.
-    const editedAt = toInstant(Math.max(now.trustedMs, Date.parse(profile.editedAt) + 1));
-    const appliesFrom = shiftDate(this.confirmedDate, 1);
+    const createdAt = toInstant(now.trustedMs);
+    if (!isInThisCentury(createdAt)) throw new Refusal(UNCONFIRMED);
+    const identity = { id: profileId, createdAt, editedAt: createdAt, deviceId, timezone: now.timeZone };
+    const appliesFrom = localDate(now.trustedMs, now.timeZone);
     this.history.put({
       kind: 'profile',
-      body: { ...profile, ...edit, appliesFrom, editedAt, deviceId, timezone: now.timeZone },
+      body: { ...settings, ...identity, appliesFrom, reminderTime: null },
     });
+    this.catchUp();
+  }
+
+  editProfile({ reminderTime, ...edit }: ProfileEdit): void {
+    const { history, context } = this;
+    if (reminderTime !== undefined) recordReminder(history, reminderTime, context);
+    if (Object.keys(edit).length === 0) return;
+    const waiting = this.waitingDay();
+    if (waiting) waiting.edit = { ...waiting.edit, ...edit };
+    else recordProgramEdit(history, edit, context.now.trustedMs, context);
   }
 
   /** Saves what is new since the last call. Work that runs past midnight gets a session on each date. */
   saveProgress(progress: SessionProgress): void {
-    const { mission, history, nowMs } = this;
-    const { date } = mission;
+    const { mission, history, local, context } = this;
+    const { assumedMs } = context.now;
     const { exerciseId } = progress;
-    const waiting = this.provisional?.days.flatMap((day) => day.sessions) ?? [];
-    const logged = [
-      ...history.sessionsOf(progress.id),
-      ...waiting.filter(({ id }) => id.startsWith(`${progress.id}.`)),
-    ];
-    const count = logged.reduce((left, session) => left - session.count, progress.count);
-    const seconds = logged.reduce(
+    const isPart = ({ id }: WorkoutSession) => id.startsWith(`${progress.id}.`);
+    const confirmed = history.all('session').filter(isPart);
+    const saved = [...confirmed, ...local.provisional.flatMap(({ sessions }) => sessions.filter(isPart))];
+    const count = saved.reduce((left, session) => left - session.count, progress.count);
+    const durationSec = saved.reduce(
       (left, session) => left - session.durationSec,
       Math.round(progress.durationSec),
     );
-    if (count < 0 || seconds < 0 || count + seconds === 0) return;
+    if (count < 0 || durationSec < 0 || count + durationSec === 0) return;
 
-    const feedsMission = progress.forMission && isOpen(mission);
-    const id = `${progress.id}.${date}`;
-    const session = logged.find((earlier) => earlier.id === id) ?? {
-      id,
-      date,
+    const waiting = this.waitingDay();
+    const earlier = waiting
+      ? waiting.sessions.find(isPart)
+      : confirmed.find(({ date }) => date === mission.date);
+    const session = {
+      id: `${progress.id}.${saved.length + 1}`,
+      date: mission.date,
       exerciseId,
       missionId: progress.forMission ? mission.id : null,
-      challengeId: challengeFor(history, date, exerciseId, this.context.isPro),
-      startedAt: toInstant(nowMs - seconds * 1000),
-      count: 0,
-      durationSec: 0,
-    };
-    this.saveSession({
-      ...session,
-      count: session.count + count,
-      durationSec: session.durationSec + seconds,
+      challengeId: challengeFor(history, mission.date, exerciseId, context.isPro),
+      startedAt: toInstant(assumedMs - durationSec * 1000),
+      ...earlier,
+      count: (earlier?.count ?? 0) + count,
+      durationSec: (earlier?.durationSec ?? 0) + durationSec,
       avgConfidence: Math.round(progress.avgConfidence * 100) / 100,
-    });
-    if (feedsMission) this.saveMission(withWork(mission, { [exerciseId]: count }, seconds, nowMs));
-    this.justCompleted = feedsMission && !isOpen(this.mission);
+    };
+    if (waiting) waiting.sessions = [...waiting.sessions.filter((other) => other !== earlier), session];
+    else history.put({ kind: 'session', body: session });
+
+    if (progress.forMission && isOpen(mission)) {
+      this.saveMission(withWork(mission, { exerciseId, count, durationSec }, assumedMs));
+      this.justCompleted = !isOpen(this.mission);
+    }
     this.settle();
   }
 
@@ -192,7 +206,7 @@ export class Account {
   skip(exerciseId: ExerciseId): void {
     const { mission } = this;
     if (!isOpen(mission)) return;
-    const isLast = (target: Mission['targets'][number]) => Number(target.exerciseId === exerciseId);
+    const isLast = (target: Target) => Number(target.exerciseId === exerciseId);
     this.saveMission(
       revise(mission, { targets: [...mission.targets].sort((a, b) => isLast(a) - isLast(b)) }),
     );
@@ -202,96 +216,111 @@ export class Account {
     if (!isOpen(this.mission)) throw new Refusal('Today is already done.');
     if (this.joker === 'spent') throw new Refusal("This week's joker is already used.");
     if (this.joker === 'waiting') throw new Refusal(UNCONFIRMED);
+    if (this.context.now.confirmed) recordJoker(this.history, this.mission.date);
     this.saveMission(revise(this.mission, { status: 'joker' }));
     this.settle();
   }
 
   joinChallenge(challengeId: string): void {
+    const { history } = this;
     if (!this.context.isPro) throw new Refusal('Weekly challenges need Pro.');
-    if (this.provisional) throw new Refusal(UNCONFIRMED);
-    const challenge = challengesOfWeek(this.history, this.confirmedDate).find(({ id }) => id === challengeId);
+    if (this.mission.date !== history.today) throw new Refusal(UNCONFIRMED);
+    const challenge = challengesOfWeek(history, history.today).find(({ id }) => id === challengeId);
     if (!challenge) throw new Refusal('That challenge has ended.');
     const { joined, progress: _progress, paid: _paid, ...body } = challenge;
-    if (!joined) this.history.put({ kind: 'challenge', body });
+    if (!joined) history.put({ kind: 'challenge', body });
   }
 
   /** Notes that the ceremonies up to a rank have been shown. */
   celebrate(rankIndex: number): void {
-    const reached = this.history.through(this.confirmedDate).promotions.length;
-    for (let index = 1; index <= Math.min(rankIndex, reached); index++) {
+    for (let index = 1; index <= Math.min(rankIndex, this.stats.promotions.length); index++) {
       this.history.merge({ kind: 'ceremony', body: { rankIndex: index } }, 'local');
     }
   }
 
   /** Notes that a Master's stars have been shown, up to this one. */
   celebrateStar(star: number): void {
-    const stars = Math.min(star, starsOf(this.history.through(this.confirmedDate).totalXp));
-    if (stars > 0)
-      this.history.merge({ kind: 'ceremony', body: { rankIndex: RANKS.length - 1, stars } }, 'local');
+    const stars = Math.min(star, starsOf(this.stats.totalXp));
+    if (stars === 0) return;
+    this.history.merge({ kind: 'ceremony', body: { rankIndex: RANKS.length - 1, stars } }, 'local');
+  }
+
+  /** The store has confirmed a subscription that the phone had stopped trusting, or never knew of. */
+  restorePro(): void {
+    const { history, local, context } = this;
+    if (local.day && !local.day.isPro && context.isPro) local.day = remakeDay(history, local.day, context);
   }
 
   /** Merges records from the server, and settles what only the merged history shows. */
   mergeRemote(records: readonly AccountRecord[]): void {
-    const { history } = this;
-    this.confirmProvisional();
-    const before = history.mission?.date;
-    for (const record of records) history.merge(record, 'remote');
-    if (!this.onboarded) return;
-    // Two phones that onboarded apart can leave a mission open behind a newer one.
-    const dates = records.flatMap((record) => (record.kind === 'mission' ? [record.body.date] : []));
-    for (const date of before ? [before, ...dates] : dates) {
-      const mission = history.get('mission', date);
-      if (mission && date < this.confirmedDate) missIfOpen(history, mission);
-    }
-    this.settle();
+    const { history, local, context } = this;
+    const work = records.filter(isWork);
+    const { day } = local;
+    const before = day && this.remade(day).mission;
+    for (const record of work) history.merge(record, 'remote');
+    if (day && before) local.day = this.dayAfterPull(day, before, work);
     this.catchUp();
+    if (this.onboarded && context.now.confirmed) settleRewards(history, history.today, context.now.trustedMs);
   }
 
-  /** Takes over today's mission, without its XP, and this week's spent joker. */
-  inherit({ mission, jokers }: Handover): void {
-    const { history, confirmedMission } = this;
-    for (const body of jokers) {
-      if (body.weekStart === mondayOf(confirmedMission.date)) history.merge({ kind: 'joker', body }, 'local');
-    }
-    if (mission.date !== confirmedMission.date) return;
-    const inherited: AccountRecord = { kind: 'mission', body: { ...mission, xpEarned: 0 } };
-    if (confirmedMission.status === 'pending') history.put(inherited);
-    else history.merge(inherited, 'local');
+  /** Makes the untouched mission again, for the plan that it was first made for. */
+  private remade(day: Day): Day {
+    return remakeDay(this.history, day, { ...this.context, isPro: day.isPro ?? this.context.isPro });
+  }
+
+  /** `before` is what remaking the mission gave before the pull. If that has not changed, the mission stays. */
+  private dayAfterPull(day: Day, before: Mission, pulled: readonly AccountRecord[]): Day {
+    const { history, local, context } = this;
+    const wasPulled = (kind: 'skip' | 'mission', date: IsoDate) =>
+      pulled.some((record) => record.kind === kind && record.body.date === date);
+    const remade = this.remade(day);
+    const merged = {
+      ...(JSON.stringify(remade.mission) === JSON.stringify(before) ? day : remade),
+      heldSkips: day.heldSkips.filter((date) => !wasPulled('skip', date)),
+    };
+    const worked = history.startedMissions().findLast(({ date }) => date < day.mission.date);
+    if (!worked || !wasPulled('mission', worked.date) || local.provisional.length > 0) return merged;
+    const followed = followMission(history, merged, worked, context);
+    // A skip that came or went can change Monday's adjustment.
+    return followed.heldSkips.join() === merged.heldSkips.join() ? followed : this.remade(followed);
+  }
+
+  private get day(): Day {
+    if (!this.local.day) throw new Refusal('Finish setting up first.');
+    return this.local.day;
   }
 
   private get confirmedMission(): Mission {
-    const { mission } = this.history;
-    if (!mission) throw new Refusal('Finish setting up first.');
-    return mission;
+    return missionOf(this.history, this.day);
   }
 
-  private get provisionalDay() {
-    return this.provisional?.days.at(-1);
+  private get provisionalMissions(): Mission[] {
+    return this.local.provisional.map(({ mission }) => mission);
   }
 
-  private get jokersOfWeek(): Joker[] {
-    return datesOfWeek(mondayOf(this.confirmedDate)).flatMap((date) => this.history.on(date, 'joker'));
-  }
-
-  private confirmProvisional(): void {
-    if (!this.provisional || !this.context.now.exact) return;
-    settleProvisional(this.history, this.provisional, this.context);
-    this.provisional = null;
+  /** Where work waits while the time is unconfirmed, also on what looks like the confirmed date. */
+  private waitingDay(): ProvisionalDay | undefined {
+    const { provisional } = this.local;
+    const { now } = this.context;
+    if (!now.confirmed && provisional.length === 0) {
+      provisional.push({ mission: this.confirmedMission, sessions: [], stamp: stampOf(now) });
+    }
+    return provisional.at(-1);
   }
 
   private saveMission(mission: Mission): void {
-    const day = this.provisionalDay;
-    if (day) Object.assign(day, { mission, stamp: this.context.now });
-    else recordMission(this.history, mission);
+    const { now } = this.context;
+    const waiting = this.waitingDay();
+    if (waiting) Object.assign(waiting, { mission, stamp: stampOf(now) });
+    else if (mission.status === 'pending') this.local.day = { ...this.day, mission };
+    else recordMission(this.history, mission, now.trustedMs);
   }
 
-  private saveSession(session: WorkoutSession): void {
-    const day = this.provisionalDay;
-    if (day) day.sessions = [...day.sessions.filter(({ id }) => id !== session.id), session];
-    else this.history.put({ kind: 'session', body: session });
-  }
-
+  /** Follows any work. */
   private settle(): void {
-    settleRewards(this.history, this.confirmedDate, this.context.now.trustedMs);
+    const { history, context } = this;
+    if (!context.now.confirmed) return;
+    this.local.day = sendSkips(history, this.day);
+    settleRewards(history, history.today, context.now.trustedMs);
   }
 }

@@ -1,4 +1,4 @@
-import type { AccountRecord, Bodies, IsoDate, MissionStatus, RecordKind } from '@/types/records';
+import type { AccountRecord, Bodies, IsoDate, Mission, MissionStatus, RecordKind } from '@/types/records';
 
 type Order = readonly (number | string)[];
 
@@ -10,10 +10,16 @@ interface KindRule<Body> {
   order(body: Body): Order;
 }
 
+export const isStarted = ({ status }: Mission): boolean => STATUS_ORDER[status] > 0;
+
+/** False for the untouched and missed missions of payload 1, which only say that time passed on some phone. */
+export const isWork = ({ kind, body }: AccountRecord): boolean =>
+  kind !== 'mission' || isStarted(body) || body.reopened !== undefined;
+
 const STATUS_ORDER: Record<MissionStatus, number> = {
   pending: 0,
-  in_progress: 0,
-  missed: 1,
+  missed: 0,
+  in_progress: 1,
   joker: 2,
   completed: 3,
 };
@@ -26,10 +32,12 @@ const KINDS: { [K in RecordKind]: KindRule<Bodies[K]> } = {
     date: (p) => p.appliesFrom,
     order: (p) => [Date.parse(p.editedAt), p.deviceId],
   },
+  reminder: { key: () => 'daily', date: () => null, order: (r) => [Date.parse(r.editedAt), r.deviceId] },
   mission: {
     key: (m) => m.date,
     date: (m) => m.date,
     order: (m) => [
+      m.reopened ?? 0,
       STATUS_ORDER[m.status],
       m.xpEarned,
       m.targets.reduce((sum, target) => sum + target.done, 0),
@@ -37,7 +45,7 @@ const KINDS: { [K in RecordKind]: KindRule<Bodies[K]> } = {
       m.revision,
     ],
   },
-  session: { key: (s) => s.id, date: (s) => s.date, order: (s) => [s.count, s.durationSec] },
+  session: { key: (s) => s.id, date: (s) => s.date, order: (s) => [s.count, s.durationSec, earlier(s.date)] },
   ledger: { key: (e) => e.id, date: (e) => e.date, order: (e) => [e.amount, earlier(e.date)] },
   joker: { key: (j) => j.usedOn, date: (j) => j.usedOn, order: () => [] },
   skip: { key: (s) => s.date, date: (s) => s.date, order: () => [] },

@@ -1,5 +1,4 @@
-import type { ExerciseId } from '@/types/exercise';
-import type { IsoDate, Mission, Target } from '@/types/records';
+import type { IsoDate, Mission, Target, WorkoutSession } from '@/types/records';
 import type { ClockReading } from '@/types/time';
 
 import { awardBadges } from './badges';
@@ -9,8 +8,7 @@ import type { AccountHistory } from './account-history';
 import { isMet, targetOf } from './program';
 import { exercisesOfDay } from './rotation';
 import type { Stats } from './stats';
-import { missionReward } from './xp';
-import { deadlineOf } from './zones';
+import { missionEntryId, missionReward } from './xp';
 
 /** What the rules are told about the world outside. */
 export interface Context {
@@ -41,7 +39,7 @@ export function targetsOfDay(
   }));
 }
 
-export function newMission(stats: Stats, date: IsoDate, startMs: number, context: Context): Mission {
+export function newMission(stats: Stats, date: IsoDate, deadlineMs: number, context: Context): Mission {
   const { timeZone } = context.now;
   return {
     id: `${date}.${context.deviceId}`,
@@ -52,37 +50,41 @@ export function newMission(stats: Stats, date: IsoDate, startMs: number, context
     targets: targetsOfDay(stats, date, context.isPro),
     xpEarned: 0,
     completedAt: null,
-    deadline: toInstant(deadlineOf(date, startMs, timeZone)),
+    deadline: toInstant(deadlineMs),
     timeZone,
     activeSec: 0,
     revision: 0,
   };
 }
 
-/** Adds work to an open mission. `done` stops at the target, and the last target completes it. */
-export function withWork(
-  mission: Mission,
-  counts: Partial<Record<ExerciseId, number>>,
-  activeSec: number,
-  atMs: number,
-): Mission {
-  const targets = mission.targets.map((target) => ({
-    ...target,
-    done: Math.min(target.target, target.done + (counts[target.exerciseId] ?? 0)),
-  }));
+/** Gives an open mission the status that its progress calls for. */
+export function withStatus(mission: Mission, atMs: number): Mission {
+  const { targets } = mission;
   const completed = targets.every(isMet);
   return revise(mission, {
-    targets,
-    activeSec: mission.activeSec + activeSec,
     status: completed ? 'completed' : targets.some(({ done }) => done > 0) ? 'in_progress' : 'pending',
     completedAt: completed ? toInstant(atMs) : null,
   });
 }
 
-/** Closes a mission whose day is over. */
-export function missIfOpen(history: AccountHistory, mission: Mission): void {
-  if (isOpen(mission)) history.put({ kind: 'mission', body: revise(mission, { status: 'missed' }) });
+/** Adds work to an open mission. `done` stops at the target, and the last target completes it. */
+export function withWork(
+  mission: Mission,
+  { exerciseId, count, durationSec }: Pick<WorkoutSession, 'exerciseId' | 'count' | 'durationSec'>,
+  atMs: number,
+): Mission {
+  const targets = mission.targets.map((target) =>
+    target.exerciseId === exerciseId
+      ? { ...target, done: Math.min(target.target, target.done + count) }
+      : target,
+  );
+  return withStatus({ ...mission, targets, activeSec: mission.activeSec + durationSec }, atMs);
 }
+
+export const withoutReps = (mission: Mission): Mission => ({
+  ...mission,
+  targets: mission.targets.map((target) => ({ ...target, done: 0 })),
+});
 
 /** Pays whatever challenges and badges have come due. Safe to repeat. */
 export function settleRewards(history: AccountHistory, date: IsoDate, atMs: number): void {
@@ -90,12 +92,24 @@ export function settleRewards(history: AccountHistory, date: IsoDate, atMs: numb
   awardBadges(history, date, atMs);
 }
 
-/** Writes a mission that was open, with the payment or the spent joker that its new status brings. */
-export function recordMission(history: AccountHistory, mission: Mission): void {
+export const recordJoker = (history: AccountHistory, date: IsoDate): void =>
+  history.put({ kind: 'joker', body: { weekStart: mondayOf(date), usedOn: date } });
+
+/** Writes a mission that was open and has been worked on. */
+export function recordWork(history: AccountHistory, mission: Mission, atMs: number): void {
+  const reopened = history.get('mission', mission.date)?.reopened;
+  history.put({
+    kind: 'mission',
+    body: { ...mission, ...(reopened && { reopened }), workedAt: toInstant(atMs) },
+  });
+}
+
+/** Writes a mission that was open, and pays it if it is now completed. */
+export function recordMission(history: AccountHistory, mission: Mission, atMs: number): void {
   const { date, status, targets } = mission;
-  if (status === 'joker') history.put({ kind: 'joker', body: { weekStart: mondayOf(date), usedOn: date } });
   const reward =
     status === 'completed' ? missionReward(date, targets, history.morning(date).streak + 1) : null;
-  if (reward) history.merge({ kind: 'ledger', body: reward }, 'local');
-  history.put({ kind: 'mission', body: { ...mission, xpEarned: reward?.amount ?? 0 } });
+  const id = missionEntryId(history.get('mission', date) ?? mission);
+  if (reward) history.merge({ kind: 'ledger', body: { ...reward, id } }, 'local');
+  recordWork(history, { ...mission, xpEarned: reward?.amount ?? 0 }, atMs);
 }

@@ -1,108 +1,138 @@
 import type { Mission, WorkoutSession } from '@/types/records';
 import type { ClockReading } from '@/types/time';
 
-import { challengeFor } from './challenges';
-import { shiftDate } from './dates';
 import type { AccountHistory } from './account-history';
+import { challengeFor } from './challenges';
+import { shiftDate, toInstant } from './dates';
+import { losesNextDate, missionOf, sendSkips, turnDays, type Day } from './day';
+import { isStarted } from './merge';
 import {
   isEarned,
   isOpen,
   newMission,
+  recordJoker,
   recordMission,
   revise,
   settleRewards,
+  withoutReps,
+  withStatus,
   withWork,
   type Context,
 } from './mission';
-import { turnDays } from './turnover';
-import { localDate } from './zones';
+import { recordProgramEdit, type ProgramEdit } from './profile';
+import { isMet } from './program';
+import type { Stats } from './stats';
+import { deadlineOf, localDate } from './zones';
 
 /**
- * After a reboot without a connection the true date is unknown. Days then follow the device's clock,
- * so the lock keeps working, but they stay on this phone and pay nothing until the server tells the time.
+ * What was done on one day while the time was unconfirmed. It keeps the lock working, but stays on this
+ * phone and pays nothing until the server tells the time, and is then entered on its true date.
  */
-export interface Provisional {
-  /** The device's time at `uptimeMs`, kept from running backwards. */
-  assumedMs: number;
-  uptimeMs: number;
-  days: ProvisionalDay[];
-}
-
 export interface ProvisionalDay {
   mission: Mission;
   sessions: WorkoutSession[];
-  /** The clock when the mission last changed, from which its true date is worked out. */
-  stamp: ClockReading;
+  edit?: ProgramEdit;
+  /** Opened by iOS's relock before any clock had ended the day before it, whose deadline it keeps. */
+  isEarly?: boolean;
+  /** The clock when the mission last changed. */
+  stamp: Stamp;
 }
 
-/** The latest time that it could honestly be. */
-export function assumedTime(provisional: Provisional | null, now: ClockReading): number {
-  const carriedMs = provisional ? provisional.assumedMs + now.uptimeMs - provisional.uptimeMs : 0;
-  return now.exact ? now.trustedMs : Math.max(now.trustedMs, now.deviceMs, carriedMs);
-}
+/** `deviceMs` is the latest device time seen, so winding the clock back does not lower it. */
+type Stamp = Pick<ClockReading, 'trustedMs' | 'deviceMs' | 'uptimeMs' | 'boot'>;
 
-/** Opens a provisional mission if the current one's deadline has passed on the device's clock. */
-export function followDevice(
-  history: AccountHistory,
-  provisional: Provisional | null,
+export const stampOf = ({ trustedMs, assumedMs, uptimeMs, boot }: ClockReading): Stamp => ({
+  trustedMs,
+  deviceMs: assumedMs,
+  uptimeMs,
+  boot,
+});
+
+/** The day that follows `current`, once a clock or iOS says that it is over. */
+export function nextProvisionalDay(
+  { mission: current, isEarly }: Pick<ProvisionalDay, 'mission' | 'isEarly'>,
+  stats: () => Stats,
   context: Context,
-): Provisional | null {
+): ProvisionalDay | null {
   const { now } = context;
-  const confirmed = history.mission;
-  const current = provisional?.days.at(-1)?.mission ?? confirmed;
-  const assumedMs = assumedTime(provisional, now);
-  if (!confirmed || !current || assumedMs < Date.parse(current.deadline)) return provisional;
+  const hasEnded = Date.parse(current.deadline) <= now.assumedMs;
+  if (!hasEnded && !(now.relocked && isEarned(current))) return null;
 
-  const shown = localDate(assumedMs, now.timeZone);
-  const date = shown > current.date ? shown : shiftDate(current.date, 1);
-  const mission = newMission(history.through(confirmed.date), date, assumedMs, context);
-  const days = [...(provisional?.days ?? []), { mission, sessions: [], stamp: now }];
-  return { assumedMs, uptimeMs: now.uptimeMs, days };
+  const deviceDate = localDate(now.assumedMs, now.timeZone);
+  const nextDate = shiftDate(current.date, isEarly ? 0 : 1);
+  const date = deviceDate > nextDate ? deviceDate : nextDate;
+  const deadlineMs = hasEnded ? deadlineOf(date, now.assumedMs, now.timeZone) : Date.parse(current.deadline);
+  const mission = newMission(stats(), date, deadlineMs, context);
+  return { mission, sessions: [], isEarly: !hasEnded, stamp: stampOf(now) };
 }
 
-/** The streak that the newest provisional day would add to, if the device's dates prove true. */
-export function assumedStreak(streak: number, confirmed: Mission, { days }: Provisional): number {
-  let previous = confirmed;
-  let run = isEarned(confirmed) ? streak - 1 : 0;
-  for (const { mission } of days) {
-    run = isEarned(previous) && mission.date === shiftDate(previous.date, 1) ? run + 1 : 0;
+/** The streak as the last of these missions began, if their dates prove true. */
+export function assumedStreak(streakBefore: number, first: Mission, later: readonly Mission[]): number {
+  let streak = streakBefore;
+  let previous = first;
+  for (const mission of later) {
+    if (mission.date !== previous.date) {
+      const days = losesNextDate(previous, mission.timeZone) ? 2 : 1;
+      streak = isEarned(previous) && mission.date <= shiftDate(previous.date, days) ? streak + 1 : 0;
+    }
     previous = mission;
   }
-  return run;
+  return streak;
 }
 
 /**
- * When a stamp was really made. Within one boot that is exact. Across a reboot the time spent switched
+ * When a stamp was really made. Within one boot that is exact. Across a restart the time spent switched
  * off is unknown, and the device's clock is believed only within the bounds that uptime proves.
  */
-function trueTime(stamp: ClockReading, now: ClockReading): number {
+function trueTime(stamp: Stamp, now: ClockReading): number {
   const latestMs = now.trustedMs - (now.uptimeMs - stamp.uptimeMs);
-  return stamp.boot === now.boot ? latestMs : Math.min(Math.max(stamp.deviceMs, stamp.trustedMs), latestMs);
+  if (stamp.boot === now.boot) return latestMs;
+  const deviceBehindMs = Math.max(now.trustedMs - now.deviceMs, 0);
+  return Math.min(Math.max(stamp.deviceMs + deviceBehindMs, stamp.trustedMs), latestMs);
 }
 
-function carriedOver(from: Mission, onto: Mission, atMs: number): Mission {
-  if (from.status === 'joker') return revise(onto, { status: 'joker' });
-  const counts = Object.fromEntries(from.targets.map(({ exerciseId, done }) => [exerciseId, done]));
-  // The mission that was finished stands, though the true date would have set other targets.
-  const base =
-    from.status === 'completed' ? { ...onto, targets: from.targets, difficulty: from.difficulty } : onto;
-  return withWork(base, counts, from.activeSec, atMs);
+/** The true date's mission, with a provisional day's work added. */
+function carriedOver({ mission: shown, sessions }: ProvisionalDay, onto: Mission, atMs: number): Mission {
+  const addWork = (mission: Mission) =>
+    sessions
+      .filter(({ missionId }) => missionId !== null)
+      .reduce((sum, session) => withWork(sum, session, atMs), mission);
+  const isSameDate = shown.date === onto.date;
+  // Reps that were done before the restart belong to the date on screen, and complete no other.
+  const isFinished =
+    shown.status === 'completed' && (isSameDate || addWork(withoutReps(shown)).targets.every(isMet));
+  // The mission that was worked on stands, though the true date may have set other targets.
+  const stands = isFinished || (isSameDate && isStarted(shown) && !isStarted(onto));
+  const { targets, difficulty, activeSec } = shown;
+  const carried = stands ? withStatus({ ...onto, targets, difficulty, activeSec }, atMs) : addWork(onto);
+  return shown.status === 'joker' && isOpen(carried) ? revise(carried, { status: 'joker' }) : carried;
 }
 
-/** Enters each provisional day on its true date. A date that is already closed gains nothing but the reps. */
-export function settleProvisional(history: AccountHistory, { days }: Provisional, context: Context): void {
-  for (const day of days) {
-    const atMs = trueTime(day.stamp, context.now);
-    turnDays(history, atMs, context);
-    const { mission } = history;
-    if (!mission) continue;
-    const { date } = mission;
-    for (const session of day.sessions) {
-      const challengeId = challengeFor(history, date, session.exerciseId, context.isPro);
-      const missionId = session.missionId && mission.id;
-      history.put({ kind: 'session', body: { ...session, date, missionId, challengeId } });
-    }
-    if (isOpen(mission)) recordMission(history, carriedOver(day.mission, mission, atMs));
-    settleRewards(history, date, atMs);
+/** Enters a provisional day on its true date. If that is already earned, only the reps count and the joker is lost. */
+export function settleProvisional(
+  history: AccountHistory,
+  from: Day,
+  provisional: ProvisionalDay,
+  context: Context,
+): Day {
+  const { sessions, edit, stamp, mission: shown } = provisional;
+  if (sessions.length === 0 && !edit && shown.status !== 'joker') return from;
+
+  const atMs = trueTime(stamp, context.now);
+  const then = { ...context, now: { ...context.now, timeZone: shown.timeZone } };
+  const day = turnDays(history, from, atMs, then);
+  const mission = missionOf(history, day);
+  const { date } = mission;
+  for (const session of sessions) {
+    const challengeId = challengeFor(history, date, session.exerciseId, session.challengeId !== null);
+    const missionId = session.missionId && mission.id;
+    const startedAt = toInstant(Date.parse(session.startedAt) + atMs - stamp.deviceMs);
+    history.put({ kind: 'session', body: { ...session, date, startedAt, missionId, challengeId } });
   }
+  if (edit) recordProgramEdit(history, edit, atMs, then);
+  if (shown.status === 'joker') recordJoker(history, date);
+  const carried = isOpen(mission) ? carriedOver(provisional, mission, atMs) : mission;
+  if (carried !== mission && isStarted(carried)) recordMission(history, carried, atMs);
+  settleRewards(history, date, atMs);
+  return sendSkips(history, day);
 }

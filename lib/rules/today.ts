@@ -1,13 +1,16 @@
 import type { BadgeAward, IsoDate, LedgerEntry, Mission, Target, UserProfile } from '@/types/records';
+import type { ClockReading } from '@/types/time';
 
 import { challengesOfWeek, type Challenge } from './challenges';
 import type { JokerState, Account } from './account';
 import { shiftDate } from './dates';
+import type { Lock } from './lock';
 import { isEarned, targetsOfDay } from './mission';
 import type { News } from './news';
 import { RANKS, starsOf } from './ranks';
 import { nextMorning, type Stats } from './stats';
-import { missionReward } from './xp';
+import { missionEntryId, missionReward } from './xp';
+import { localDate } from './zones';
 
 export interface Progress {
   totalXp: number;
@@ -20,13 +23,17 @@ export interface Progress {
 /** All that the screens and the shield need to know about the present. */
 export interface Today {
   mission: Mission;
-  /** Whether the blocked apps should be open. */
+  /** Whether the blocked apps should be open. Another account can have earned that, with this mission still open. */
   unlocked: boolean;
+  /** False while locked, and while the time is unconfirmed. */
+  canEditApps: boolean;
   /** The mission's deadline as the device's own clock will show it. */
   deadlineDeviceMs: number;
+  /** False when a change of zone has put the deadline elsewhere than at the phone's next midnight. */
+  endsAtMidnight: boolean;
   /** Time to the deadline when this was read. */
   remainingMs: number;
-  /** True while the date is unconfirmed: the mission unlocks, but its XP waits for the server's time. */
+  /** The mission on screen waits for the server's time: it unlocks at once, and its XP is paid then. */
   provisional: boolean;
   /** Tomorrow's mission, if today ends as it stands. */
   tomorrow: Target[];
@@ -49,36 +56,48 @@ export interface Today {
   news: News;
 }
 
-export function todayOf(account: Account, news: News): Today {
-  const { history, mission, confirmedDate, context } = account;
-  const stats = history.through(confirmedDate);
-  const earnings = history.on(mission.date, 'ledger');
-  const remainingMs = Date.parse(mission.deadline) - account.nowMs;
+function isNextMidnight(ms: number, { assumedMs, timeZone }: ClockReading): boolean {
+  const date = localDate(assumedMs, timeZone);
+  return localDate(ms - 1, timeZone) === date && localDate(ms, timeZone) !== date;
+}
+
+export function todayOf(account: Account, lock: Lock, news: News): Today {
+  const { history, mission, stats, profile, streakBefore, context } = account;
+  const { now, isPro } = context;
+  const deadlineMs = Date.parse(mission.deadline);
+  const remainingMs = deadlineMs - now.assumedMs;
+  const currentStreak = streakBefore + Number(isEarned(mission));
+  const confirmed = history.startedMission(mission.date);
+  const isConfirmedDate = mission.date === stats.date;
+  const isPaid = isConfirmedDate && confirmed !== undefined && isEarned(confirmed);
+  const tomorrow = isConfirmedDate ? nextMorning(stats, profile) : account.provisionalStats;
   const stars = starsOf(stats.totalXp);
   const starsShown = history.get('ceremony', String(RANKS.length - 1))?.stars ?? 0;
   return {
     mission,
-    unlocked: isEarned(mission),
-    deadlineDeviceMs: context.now.deviceMs + remainingMs,
+    unlocked: lock.openUntilMs !== null,
+    canEditApps: lock.editable,
+    deadlineDeviceMs: now.deviceMs + remainingMs,
+    endsAtMidnight: isNextMidnight(deadlineMs, now),
     remainingMs,
-    provisional: account.provisional !== null,
-    tomorrow: targetsOfDay(nextMorning(stats, account.profile), shiftDate(mission.date, 1), context.isPro),
+    provisional: account.local.provisional.length > 0 && !isPaid,
+    tomorrow: targetsOfDay(tomorrow, shiftDate(mission.date, 1), isPro),
     joker: account.joker,
     reward:
-      earnings.find(({ cause }) => cause === 'mission') ??
-      missionReward(mission.date, mission.targets, account.streakBefore + 1),
-    earnings,
-    profile: account.profile,
-    isPro: context.isPro,
+      (isPaid ? history.get('ledger', missionEntryId(confirmed)) : undefined) ??
+      missionReward(mission.date, mission.targets, streakBefore + 1),
+    earnings: history.on(mission.date, 'ledger'),
+    profile,
+    isPro,
     progress: {
       totalXp: stats.totalXp,
       rankIndex: stats.promotions.length,
-      currentStreak: stats.streak,
-      bestStreak: stats.bestStreak,
+      currentStreak,
+      bestStreak: Math.max(stats.bestStreak, currentStreak),
       lastCountedDate: stats.lastCountedDate,
     },
     stats,
-    challenges: challengesOfWeek(history, confirmedDate),
+    challenges: challengesOfWeek(history, stats.date),
     badges: history.on(null, 'badge'),
     uncelebratedRanks: stats.promotions
       .map((_, i) => i + 1)

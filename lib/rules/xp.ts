@@ -1,6 +1,9 @@
-import type { IsoDate, LedgerEntry, Target, XpPart } from '@/types/records';
+import type { IsoDate, LedgerEntry, Mission, Target, XpPart } from '@/types/records';
 
 import { EXERCISES } from './exercises';
+
+export const missionEntryId = ({ date, reopened }: Pick<Mission, 'date' | 'reopened'>): string =>
+  reopened ? `mission:${date}:${reopened}` : `mission:${date}`;
 
 export const streakBonus = (streak: number): number => 5 * Math.min(streak, 10);
 
@@ -25,7 +28,7 @@ export function missionReward(date: IsoDate, targets: readonly Target[], streak:
   }));
   const bonus = streakBonus(streak);
   return {
-    id: `mission:${date}`,
+    id: missionEntryId({ date }),
     date,
     cause: 'mission',
     amount: exerciseXp + bonus,

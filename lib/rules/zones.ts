@@ -6,14 +6,29 @@ import { shiftDate } from './dates';
 
 const formats = new Map<string, Intl.DateTimeFormat>();
 
-/** The calendar date that a wall clock in `timeZone` shows at an instant. */
-export function localDate(ms: number, timeZone: string): IsoDate {
+function formatIn(timeZone: string): Intl.DateTimeFormat {
   const format =
     formats.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
   formats.set(timeZone, format);
-  const [month, day, year] = format.format(ms).split('/');
+  return format;
+}
+
+/** The calendar date that a wall clock in `timeZone` shows at an instant. */
+export function localDate(ms: number, timeZone: string): IsoDate {
+  const [month, day, year] = formatIn(timeZone).format(ms).split('/');
   return `${year}-${month}-${day}`;
+}
+
+/** A phone can name a zone that its `Intl` does not know. The nearest whole-hour offset then stands in. */
+export function usableZone(timeZone: string, deviceMs: number): string {
+  try {
+    formatIn(timeZone);
+    return timeZone;
+  } catch {
+    const hoursWest = Math.round(new Date(deviceMs).getTimezoneOffset() / 60);
+    return `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
+  }
 }
 
 /** Every zone's offset is a whole number of quarter hours. */
@@ -36,7 +51,7 @@ export function endOfDate(date: IsoDate, timeZone: string): number {
 }
 
 /** No unlock outlasts this, however far west the member flies. */
-const LONGEST_DAY_MS = 36 * millisecondsInHour;
+export const LONGEST_DAY_MS = 36 * millisecondsInHour;
 
 export const deadlineOf = (date: IsoDate, startMs: number, timeZone: string): number =>
   Math.min(endOfDate(date, timeZone), startMs + LONGEST_DAY_MS);

@@ -22,6 +22,8 @@ export const users = pgTable('users', {
   /** The sequence number of the account's newest write. */
   sequence: counter('sequence').default(0),
   recordCount: integer('record_count').notNull().default(0),
+  /** Of the account's newest write. */
+  receipt: uuid(),
 });
 
 export const records = pgTable(
@@ -38,6 +40,20 @@ export const records = pgTable(
     index('records_by_sequence').on(table.userId, table.sequence),
   ],
 );
+
+/** One for each write to an account. Phones hold the newest that they know, and so notice a restore. */
+export const receipts = pgTable(
+  'receipts',
+  {
+    userId: userReference().notNull(),
+    id: uuid().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+);
+
+export const deletedAccounts = pgTable('deleted_accounts', {
+  idDigest: text('id_digest').primaryKey(),
+});
 
 export const sessions = pgTable(
   'sessions',

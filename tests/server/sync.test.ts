@@ -17,10 +17,10 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const stored = (phone: SyncedPhone) =>
   sorted(phone.sql.raw.all('SELECT kind, body FROM records').map(toRecord));
 
-/** Badges are in the order of their arrival. */
+/** Badges are in the order of their arrival. News, and the id of an untouched mission, are each phone's own. */
 const shown = async (phone: SyncedPhone) => {
-  const today = await phone.today();
-  return { ...today, badges: new Set(today.badges) };
+  const { news, mission, ...today } = await phone.today();
+  return { ...today, mission: { ...mission, id: '' }, badges: new Set(today.badges) };
 };
 
 /** A phone that has signed in, onboarded and synced. */
@@ -280,8 +280,8 @@ describe('a sign-in', () => {
     await phone.signIn(other.email);
     const { progress, joker, unlocked } = (await phone.training.begin(PROGRAM_SETTINGS))!;
     await phone.account.sync();
-    assert.deepEqual([progress.totalXp, joker, unlocked], [0, 'spent', true]);
-    assert.deepEqual((await other.records()).map(({ kind }) => kind).sort(), ['joker', 'mission', 'profile']);
+    assert.deepEqual([progress.totalXp, joker, unlocked], [0, 'available', false]);
+    assert.deepEqual((await other.records()).map(({ kind }) => kind).sort(), ['profile']);
     assert.deepEqual(await phone.unsent(userId), queued);
   });
 });
@@ -301,7 +301,7 @@ describe('deleting the account', () => {
     await phone.account.sync();
     assert.deepEqual(
       [phone.state!.status, phone.shieldLifted, stored(phone).length],
-      ['signed_in', false, 2],
+      ['signed_in', false, 1],
     );
 
     await completeMission(phone.training);
@@ -322,12 +322,12 @@ describe('deleting the account', () => {
     });
   }
 
-  test('signs a second phone out, and leaves its shield', async () => {
-    const { backend, email, phone } = await member();
+  test('wipes a second phone at its next sync', async () => {
+    const { backend, email, phone, userId } = await member();
     const second = createSyncedPhone(backend, MONDAY);
     await second.signIn(email);
     await phone.account.deleteAccount();
     await assert.rejects(second.account.sync());
-    assert.deepEqual([second.state!.status, second.shieldLifted], ['signed_out', false]);
+    await assertWiped(second, userId);
   });
 });

@@ -17,6 +17,8 @@ interface Account {
   /** Oldest write first. */
   rows: Map<string, { record: AccountRecord; sequence: number }>;
   sequence: number;
+  /** Oldest first. */
+  receipts: string[];
 }
 
 interface Session {
@@ -31,6 +33,7 @@ interface Session {
  */
 export function createFakeBackend({ now = Date.now } = {}) {
   const accounts = new Map<string, Account>();
+  const deletedIds = new Set<string>();
   const mailbox = new Map<string, string>();
   const codes = new Map<string, { code: string; tries: number; endsMs: number }>();
   const tokens = new Map<string, { purpose: string; session: Session; generation: number; endsMs: number }>();
@@ -62,8 +65,9 @@ export function createFakeBackend({ now = Date.now } = {}) {
   function accept(text: string, purpose: string) {
     const token = tokens.get(text);
     if (token?.purpose !== purpose || token.endsMs <= now()) throw signInAgain();
-    if (!exists(token.session.account)) throw accountDeleted();
-    if (!token.session.open) throw signInAgain();
+    const { account, open } = token.session;
+    if (deletedIds.has(account.user.userId)) throw accountDeleted();
+    if (!exists(account) || !open) throw signInAgain();
     token.session.generation = Math.max(token.session.generation, token.generation);
     return token;
   }
@@ -102,7 +106,12 @@ export function createFakeBackend({ now = Date.now } = {}) {
         }
         codes.delete(email);
         if (!accounts.has(email)) {
-          accounts.set(email, { user: { userId: randomUUID(), email }, rows: new Map(), sequence: 0 });
+          accounts.set(email, {
+            user: { userId: randomUUID(), email },
+            rows: new Map(),
+            sequence: 0,
+            receipts: [],
+          });
         }
         return openSession(accounts.get(email)!);
       },
@@ -133,14 +142,19 @@ export function createFakeBackend({ now = Date.now } = {}) {
         return exists(passkeys.get(id)) ? openSession(passkeys.get(id)!) : refusePasskey();
       },
 
-      async pull({ since }, { user }) {
-        const rows = [...accounts.get(user.email)!.rows.values()].filter(({ sequence }) => sequence > since);
+      async pull({ since: asked, receipt }, { user }) {
+        const account = accounts.get(user.email)!;
+        const restored = asked > account.sequence || (!!receipt && !account.receipts.includes(receipt));
+        const since = restored ? 0 : asked;
+        const rows = [...account.rows.values()].filter(({ sequence }) => sequence > since);
         const page = rows.slice(0, RECORDS_PER_REQUEST);
         return {
           version: SYNC_VERSION,
           records: structuredClone(page.map(({ record }) => record)),
           cursor: page.at(-1)?.sequence ?? since,
           more: rows.length > page.length,
+          receipt: account.receipts.at(-1),
+          restored,
         };
       },
       async push({ records }, { user }) {
@@ -151,12 +165,15 @@ export function createFakeBackend({ now = Date.now } = {}) {
           account.rows.delete(key);
           account.rows.set(key, { record, sequence: ++account.sequence });
         }
-        return { previousCursor, cursor: account.sequence };
+        if (account.sequence > previousCursor) account.receipts.push(randomUUID());
+        return { previousCursor, cursor: account.sequence, receipt: account.receipts.at(-1) };
       },
       async deleteAccount(_, { user }) {
         accounts.delete(user.email);
+        deletedIds.add(user.userId);
         return {};
       },
+      wasDeleted: async ({ userId }) => ({ deleted: deletedIds.has(userId) }),
     },
   });
 

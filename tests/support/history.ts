@@ -5,10 +5,11 @@ import type { AccountRecord } from '@/types/records';
 
 /**
  * The records of a member in UTC who played `days` (C complete, J joker, M miss) up to the day before
- * `today`, with today's mission pending and every ceremony seen.
+ * `today`, with every ceremony seen. Today's untouched mission is among them for tests to start: phones
+ * ignore it as it is.
  */
 export function historyBefore(today: string, days: string, script: Partial<Script> = {}): AccountRecord[] {
-  const { history } = simulate({
+  const { history, missions } = simulate({
     ageYears: 30,
     level: 'beginner',
     goal: 'general',
@@ -20,5 +21,6 @@ export function historyBefore(today: string, days: string, script: Partial<Scrip
     kind: 'ceremony' as const,
     body: { rankIndex: index + 1 },
   }));
-  return [...history.changes.map(({ record }) => record), ...ceremonies];
+  const untouched = { kind: 'mission', body: missions.at(-1)! } as const;
+  return [...history.changes.map(({ record }) => record), untouched, ...ceremonies];
 }

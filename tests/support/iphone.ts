@@ -6,27 +6,22 @@ import type { Picks } from '@/lib/services/shield/simulator/tokens';
 import type { ScreenTime } from '@/lib/services/shield/library';
 import { selectionOf } from '@/lib/services/shield/selection';
 import { createShield } from '@/lib/services/shield/shield';
+import { signalsOf } from '@/lib/services/shield/signals';
 import { createTraining } from '@/lib/services/training/training';
 
 import { createDevice } from './device';
 import { completeMission, PROGRAM_SETTINGS } from './phone';
+
+let ids = 0;
 
 /** The real clock, training service and shield, on real SQLite, over the simulator of Screen Time. */
 export function createLockedPhone(startAt: string, options?: Parameters<typeof createDevice>[1]) {
   const device = createDevice(startAt, options);
   const system = newSystem();
   const ios = createIphone(system, { device: device.time, askMember: async () => phone.allows });
-  let ids = 0;
   let running: ReturnType<typeof launch> | null = null;
 
   function launch() {
-    const { database, clock } = device.start();
-    const training = createTraining({
-      database,
-      clock,
-      isProAt: async () => false,
-      newId: () => `id${++ids}`,
-    });
     const library = ios.launch();
     const screenTime = new Proxy(library, {
       get:
@@ -37,8 +32,15 @@ export function createLockedPhone(startAt: string, options?: Parameters<typeof c
           return ((phone.faults[name] ?? library[name]) as (...args: never[]) => unknown)(...args);
         },
     });
+    const { database, clock } = device.start(signalsOf(screenTime));
+    const training = createTraining({
+      database,
+      clock,
+      isProAt: (trustedMs) => phone.isProAt(trustedMs),
+      newId: () => `id${++ids}`,
+    });
     const shield = createShield({ screenTime, training, canNotify: async () => true });
-    return { clock, training, shield, library, stop: shield.watch() };
+    return { database, clock, training, shield, library, stop: shield.watch() };
   }
 
   const phone = {
@@ -47,6 +49,7 @@ export function createLockedPhone(startAt: string, options?: Parameters<typeof c
     ios,
     /** The member's answer to the Screen Time prompt. */
     allows: true,
+    isProAt: async (_trustedMs: number) => false,
     /** Replaces calls of the library. */
     faults: {} as Partial<ScreenTime>,
     beforeCall: undefined as ((name: keyof ScreenTime) => void) | undefined,
@@ -70,6 +73,7 @@ export function createLockedPhone(startAt: string, options?: Parameters<typeof c
 
     /** Launches the app, or brings it to the foreground. */
     async open() {
+      await phone.use();
       if (running) void running.shield.reconcile();
       running ??= launch();
       await running.training.refresh();

@@ -2,7 +2,7 @@ import { createDatabase } from '@/lib/db/database';
 import { createTraining, type Training } from '@/lib/services/training/training';
 import type { ClockReading } from '@/types/time';
 
-import { openSqlite } from './sqlite';
+import { openSqlite, sqliteFile } from './sqlite';
 
 export const PROGRAM_SETTINGS = { ageYears: 30, level: 'beginner', goal: 'general' } as const;
 
@@ -19,11 +19,13 @@ export function createPhone(startAt: string, { timeZone = 'UTC', sql = openSqlit
   const phone = {
     sql,
     isPro,
-    database: createDatabase(async () => sql),
+    database: createDatabase(sqliteFile(sql)),
     now: {
       trustedMs: startMs,
+      assumedMs: startMs,
       deviceMs: startMs,
-      exact: true,
+      confirmed: true,
+      relocked: false,
       timeZone,
       uptimeMs: 0,
       boot: 0,
@@ -34,6 +36,7 @@ export function createPhone(startAt: string, { timeZone = 'UTC', sql = openSqlit
       phone.now = {
         ...phone.now,
         trustedMs: trustedMs + ms,
+        assumedMs: trustedMs + ms,
         deviceMs: deviceMs + ms,
         uptimeMs: uptimeMs + ms,
       };

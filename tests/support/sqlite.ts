@@ -11,17 +11,22 @@ export function openSqlite(file = ':memory:'): Sql & { raw: Database } {
     runAsync: async (sql, params) => raw.run(sql, params),
     getFirstAsync: async (sql, params) => raw.get(sql, params) as never,
     getAllAsync: async (sql, params) => raw.all(sql, params) as never,
-    async withTransactionAsync(task) {
-      raw.exec('BEGIN');
-      try {
-        await task();
-        raw.exec('COMMIT');
-      } catch (error) {
-        raw.exec('ROLLBACK');
-        throw error;
-      }
-    },
   };
+}
+
+/** One in-memory database after another, as the files on a phone. */
+export function sqliteFile(first = openSqlite()) {
+  const file = {
+    sql: first,
+    setAsideEarlier: [] as (typeof first)[],
+    open: async () => file.sql,
+    async setAside() {
+      file.setAsideEarlier.push(file.sql);
+      file.sql = openSqlite();
+    },
+    deleteThoseSetAside: async () => void (file.setAsideEarlier = []),
+  };
+  return file;
 }
 
 /** The version, the schema and every row, to show that nothing was changed. */

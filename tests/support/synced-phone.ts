@@ -47,20 +47,21 @@ export function createSyncedPhone(
     return network.through(request, () => backend.fetch(url, init));
   });
   const { database, training } = base;
+  const clock = { confirm: async () => void (await api.time()) };
   const account = createAccount({
     api,
     database,
     tokenStore: { read: async () => keychain.text, write: async (text) => void (keychain.text = text) },
     authenticator: createPasskey(),
+    clock,
+    training,
+    shield: { hasApps: () => false, erase: async () => void (phone.shieldLifted = true) },
     syncClient: createSyncClient({
       database,
       training,
-      clock: { confirm: async () => void (await api.time()) },
+      clock,
+      onRefused: (error) => phone.refused.push(error),
     }),
-    async wipe(userId) {
-      await training.eraseAccount(userId);
-      phone.shieldLifted = true;
-    },
   });
   const phone = Object.assign(base, {
     account,
@@ -68,6 +69,7 @@ export function createSyncedPhone(
     keychain,
     state: undefined as AccountState | undefined,
     shieldLifted: false,
+    refused: [] as Error[],
     async signIn(email: string) {
       await account.sendCode(email);
       await account.signInWithCode({ email, code: await backend.codeFor(email) });

@@ -1,6 +1,7 @@
 import { database } from '@/lib/db';
 import { api } from '@/lib/services/api';
 import { clock } from '@/lib/services/clock';
+import { reportError } from '@/lib/services/crash';
 import { shield } from '@/lib/services/shield';
 import { createSyncClient } from '@/lib/services/sync/sync-client';
 import { training } from '@/lib/services/training';
@@ -14,9 +15,8 @@ export const account = createAccount({
   tokenStore,
   database,
   authenticator,
-  syncClient: createSyncClient({ database, clock, training }),
-  async wipe(userId) {
-    await training.eraseAccount(userId);
-    await shield.erase();
-  },
+  clock,
+  training,
+  shield,
+  syncClient: createSyncClient({ database, clock, training, onRefused: reportError }),
 });

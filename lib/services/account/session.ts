@@ -1,7 +1,5 @@
-import { z } from 'zod';
-
 import type { Api } from '@/lib/services/api/client';
-import { ApiError, credentialsSchema, ERROR_STATUS, type Call } from '@/types/api';
+import { ApiError, credentialsSchema, ERROR_STATUS, type Call, type Credentials } from '@/types/api';
 
 /** Where a small secret outlives the process. */
 export interface TokenStore {
@@ -10,33 +8,26 @@ export interface TokenStore {
   write(text: string | null): Promise<void>;
 }
 
-const savedSchema = credentialsSchema.extend({
-  /** Set before the request, so that a deletion whose reply never came is still finished here. */
-  deletionAsked: z.boolean().optional(),
-});
-
-export type SavedSession = z.infer<typeof savedSchema>;
-
 /** A token store that can't be read costs a sign-in and nothing more. */
-export const readSaved = (tokenStore: TokenStore): Promise<SavedSession | null> =>
+export const readSaved = (tokenStore: TokenStore): Promise<Credentials | null> =>
   tokenStore
     .read()
-    .then((text) => savedSchema.parse(JSON.parse(text ?? '')))
+    .then((text) => credentialsSchema.parse(JSON.parse(text ?? '')))
     .catch(() => null);
 
 export const isUnauthorized = (error: unknown): error is ApiError =>
   error instanceof ApiError && ERROR_STATUS[error.code] === 401;
 
 /** One sign-in: its tokens, and calls that carry them. A 401 from `call` means that it is over. */
-export function createSession(api: Api, tokenStore: TokenStore, initial: SavedSession) {
+export function createSession(api: Api, tokenStore: TokenStore, initial: Credentials) {
   let saved = initial;
   let closed = false;
   let refreshing: Promise<void> | undefined;
 
   /** Stores before use: using new tokens is what ends the old ones. */
-  async function save(change: Partial<SavedSession> = {}): Promise<void> {
-    if (!closed) await tokenStore.write(JSON.stringify({ ...saved, ...change }));
-    saved = { ...saved, ...change };
+  async function save(next = saved): Promise<void> {
+    if (!closed) await tokenStore.write(JSON.stringify(next));
+    saved = next;
   }
 
   const refresh = () =>

@@ -33,37 +33,59 @@ function inTime<T>(answer: Promise<T>): Promise<T> {
 
 /** Remembers what a store last said, so that Pro works offline and nothing else waits for the store. */
 export function createSubscription({ billing, flags, clock }: Dependencies) {
+  const listeners = new Set<() => void>();
   let trustedUntilMs: number | undefined;
-  let answers = 0;
+  let questions = 0;
+  let lastAnswered = 0;
 
-  /** `checkedAt` can only shorten the trust: a store that reads the device's clock could lie in the future. */
-  async function remember({ isPro, checkedAt }: Pick<ProStatus, 'isPro'> & Partial<ProStatus>) {
-    answers++;
+  async function readTrustedUntilMs(): Promise<number> {
+    if (trustedUntilMs !== undefined) return trustedUntilMs;
+    // Every save asks this first, so unreadable flags must not stop a mission.
+    const stored = await flags.getItem(TRUSTED_UNTIL_KEY).catch(() => null);
+    return (trustedUntilMs ??= Number(stored));
+  }
+
+  /**
+   * Resolves to whether Pro was not trusted before, and is now. `checkedAt` can only shorten the trust:
+   * a store that reads the device's clock could lie in the future.
+   */
+  async function remember(
+    { isPro, checkedAt }: Pick<ProStatus, 'isPro'> & Partial<ProStatus>,
+    question = ++questions,
+  ) {
+    // A slow answer must not undo a later one, or a purchase made while it was on its way.
+    if (question < lastAnswered) return false;
+    lastAnswered = question;
+    const beforeMs = await readTrustedUntilMs();
     const { trustedMs } = await clock.read();
     const checkedMs = checkedAt ? Math.min(Date.parse(checkedAt), trustedMs) : trustedMs;
-    trustedUntilMs = isPro ? checkedMs + TRUST_MS : 0;
-    await flags.setItem(TRUSTED_UNTIL_KEY, String(trustedUntilMs));
+    const untilMs = (trustedUntilMs = isPro ? checkedMs + TRUST_MS : 0);
+    await flags.setItem(TRUSTED_UNTIL_KEY, String(untilMs));
+    return beforeMs <= trustedMs && trustedMs < untilMs;
+  }
+
+  async function rememberStatus(status: ProStatus, question?: number): Promise<void> {
+    if (await remember(status, question)) listeners.forEach((listener) => listener());
+  }
+
+  /** Asks the store again. If that fails, the last answer stays in use. */
+  async function check(): Promise<void> {
+    const question = ++questions;
+    await rememberStatus(await inTime(billing.status()), question);
   }
 
   return {
     /** Whether Pro is trusted at a moment of trusted time. Never waits for the store. */
-    isProAt: async (trustedMs: number): Promise<boolean> => {
-      if (trustedUntilMs === undefined) {
-        // Every save asks this first, so unreadable flags must not stop a mission.
-        const stored = await flags.getItem(TRUSTED_UNTIL_KEY).catch(() => null);
-        trustedUntilMs ??= Number(stored);
-      }
-      return trustedMs < trustedUntilMs;
-    },
+    isProAt: async (trustedMs: number): Promise<boolean> => trustedMs < (await readTrustedUntilMs()),
 
     getOffer: () => inTime(billing.getOffer()),
 
-    /** Asks the store again. If that fails, the last answer stays in use. */
-    check: async (): Promise<void> => {
-      const answersBefore = answers;
-      const status = await inTime(billing.status());
-      // A slow answer must not undo a purchase made while it was on its way.
-      if (answers === answersBefore) await remember(status);
+    check,
+
+    /** Asks again if the store's last answer was Pro, and has grown too old to trust. */
+    checkIfExpired: async (): Promise<void> => {
+      const untilMs = await readTrustedUntilMs();
+      if (untilMs > 0 && untilMs <= (await clock.read()).trustedMs) await check();
     },
 
     buy: async () => {
@@ -75,8 +97,16 @@ export function createSubscription({ billing, flags, clock }: Dependencies) {
     /** Resolves to whether the store knows of a purchase. */
     restore: async (): Promise<boolean> => {
       const status = await billing.restore().catch(failWith(UNREACHABLE));
-      await remember(status);
+      await rememberStatus(status);
       return status.isPro;
+    },
+
+    /** Calls back when the store confirms a subscription that was not trusted. A purchase is not that. */
+    onRegained(listener: () => void): () => void {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
     },
   };
 }
+
+export type Subscription = ReturnType<typeof createSubscription>;

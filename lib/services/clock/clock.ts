@@ -22,3 +22,11 @@ export interface DeviceTime {
   nowMs(): number;
   timeZone(): string;
 }
+
+/** What iOS has seen of time while the app was closed. */
+export interface SystemSignals {
+  /** The latest device time at which it called a schedule back, or zero. */
+  latestCallbackMs(): number;
+  /** Whether it has put back a shield that the app had lifted. */
+  hasRelocked(): boolean;
+}

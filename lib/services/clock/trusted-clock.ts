@@ -1,58 +1,81 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { Database } from '@/lib/db/database';
 import { localState } from '@/lib/db/local-state';
+import { usableZone } from '@/lib/rules/zones';
 import type { ClockReading } from '@/types/time';
 
-import type { Clock, DeviceTime, Elapsed } from './clock';
+import type { Clock, DeviceTime, Elapsed, SystemSignals } from './clock';
 
 /** What was known at one reading of the elapsed time. */
-type Anchor = Elapsed & Pick<ClockReading, 'trustedMs' | 'exact' | 'uptimeMs' | 'boot'>;
+interface Anchor
+  extends Elapsed, Pick<ClockReading, 'trustedMs' | 'confirmed' | 'deviceMs' | 'uptimeMs' | 'boot'> {
+  /** The latest device time seen since the last confirmation, carried forward by elapsed time. */
+  latestMs: number;
+  /** The latest callback of iOS that `latestMs` has taken into account, or that the server has outdated. */
+  callbackMs: number;
+}
 
 export interface ClockDependencies {
   database: Database;
   device: DeviceTime;
+  signals: SystemSignals;
   serverTime: () => Promise<number>;
 }
 
 const anchorState = localState<Anchor>('clock');
 
-/** No restart is quicker, so a reading that was never saved cannot make time fall. */
+/**
+ * Readings are saved at most this often, so up to this much can be lost at a kill. Every restart counts
+ * as at least this long, which keeps the time from falling below a reading that was lost.
+ */
 const SAVE_EVERY_MS = 1000;
 /** Longer than a request may take: the app was suspended while the answer waited. */
 const STALE_ANSWER_MS = 10_000;
+/** A device's clock that strays further from the elapsed time was set, or the device was off. */
+const STRAY_MS = 5 * millisecondsInMinute;
 
-function advance(anchor: Anchor, now: Elapsed): Anchor {
-  const rebooted = now.bootId !== anchor.bootId || now.elapsedMs < anchor.elapsedMs;
-  const passedMs = rebooted ? Math.max(now.elapsedMs, SAVE_EVERY_MS) : now.elapsedMs - anchor.elapsedMs;
-  return {
-    ...now,
-    trustedMs: anchor.trustedMs + passedMs,
-    exact: anchor.exact && !rebooted,
-    uptimeMs: anchor.uptimeMs + passedMs,
-    boot: anchor.boot + Number(rebooted),
-  };
-}
-
-/** The last server time plus the time elapsed since. The device's date is only the first guess of a new install. */
-export function createClock({ database, device, serverTime }: ClockDependencies): Clock {
+/** The last server time plus the time elapsed since. */
+export function createClock({ database, device, signals, serverTime }: ClockDependencies): Clock {
   const listeners = new Set<() => void>();
   let anchor: Anchor | undefined;
   let savedUptimeMs = -Infinity;
 
+  function advance(from: Anchor, isLaunch = false): Anchor {
+    const now = device.elapsed();
+    const deviceMs = device.nowMs();
+    const sawRestart = now.bootId !== from.bootId || now.elapsedMs < from.elapsedMs;
+    const passedMs = sawRestart ? Math.max(now.elapsedMs, SAVE_EVERY_MS) : now.elapsedMs - from.elapsedMs;
+    // Without a boot id, a restart between two launches is hidden by a longer uptime.
+    const strayed = Math.abs(deviceMs - from.deviceMs - passedMs) > STRAY_MS;
+    const restarted = sawRestart || (isLaunch && now.bootId === undefined && strayed);
+    const callbackMs = isLaunch ? Math.max(signals.latestCallbackMs(), from.callbackMs) : from.callbackMs;
+    return {
+      ...now,
+      trustedMs: from.trustedMs + passedMs,
+      confirmed: from.confirmed && !restarted,
+      deviceMs,
+      latestMs: Math.max(from.latestMs + passedMs, deviceMs, callbackMs > from.callbackMs ? callbackMs : 0),
+      callbackMs,
+      uptimeMs: from.uptimeMs + passedMs,
+      boot: from.boot + Number(restarted),
+    };
+  }
+
   async function load(): Promise<Anchor> {
     const stored = await database.transact((sql) => anchorState.read(sql));
-    return (anchor ??= stored ?? {
-      ...device.elapsed(),
-      trustedMs: device.nowMs(),
-      exact: false,
-      uptimeMs: 0,
-      boot: 0,
-    });
+    // A new install knows no time at all, and zero is a lower bound too.
+    const unknown = { trustedMs: 0, confirmed: false, latestMs: 0, callbackMs: 0, uptimeMs: 0, boot: 0 };
+    return (anchor ??= advance(
+      stored ?? { ...device.elapsed(), deviceMs: device.nowMs(), ...unknown },
+      true,
+    ));
   }
 
   async function save(next: Anchor): Promise<void> {
-    anchor = next;
-    await database.transact((sql) => anchorState.write(sql, next));
     savedUptimeMs = next.uptimeMs;
+    // An older anchor gives the same time or a lower bound, so full storage need not stop the clock.
+    await database.transact((sql) => anchorState.write(sql, next)).catch(() => undefined);
   }
 
   async function askServer(): Promise<{ serverMs: number; at: Elapsed }> {
@@ -64,15 +87,17 @@ export function createClock({ database, device, serverTime }: ClockDependencies)
 
   return {
     async read() {
-      const now = advance(anchor ?? (await load()), device.elapsed());
-      const { trustedMs, exact, uptimeMs, boot } = now;
+      const now = (anchor = advance(anchor ?? (await load())));
+      const { trustedMs, confirmed, deviceMs, uptimeMs, boot } = now;
       const reading = {
         trustedMs,
-        exact,
+        confirmed,
+        assumedMs: confirmed ? trustedMs : Math.max(trustedMs, now.latestMs),
+        relocked: !confirmed && signals.hasRelocked(),
+        deviceMs,
+        timeZone: usableZone(device.timeZone(), deviceMs),
         uptimeMs,
         boot,
-        deviceMs: device.nowMs(),
-        timeZone: device.timeZone(),
       };
       if (uptimeMs - savedUptimeMs >= SAVE_EVERY_MS) await save(now);
       return reading;
@@ -81,8 +106,16 @@ export function createClock({ database, device, serverTime }: ClockDependencies)
     async confirm() {
       const loaded = anchor ?? (await load());
       const { serverMs, at } = await askServer();
-      const now = advance(anchor ?? loaded, device.elapsed());
-      await save({ ...now, trustedMs: serverMs + now.elapsedMs - at.elapsedMs, exact: true });
+      const now = advance(anchor ?? loaded);
+      const trustedMs = serverMs + now.elapsedMs - at.elapsedMs;
+      anchor = {
+        ...now,
+        trustedMs,
+        confirmed: true,
+        latestMs: trustedMs,
+        callbackMs: signals.latestCallbackMs(),
+      };
+      await save(anchor);
       for (const listener of listeners) listener();
     },
 

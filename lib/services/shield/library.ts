@@ -18,6 +18,7 @@ export type ScreenTime = Pick<
   | 'startMonitoring'
   | 'stopMonitoring'
   | 'getActivities'
+  | 'getEvents'
   | 'onDeviceActivityMonitorEvent'
   | 'userDefaultsGet'
   | 'userDefaultsSet'

@@ -1,6 +1,7 @@
 import { AUTHORIZATION, type ScreenTime } from './library';
 import { aimRelock, registeredRelock, registerRelock } from './relock';
 import { readSelection, SELECTION_ID, writeSelection, type Selection } from './selection';
+import { noteBlocking, noteLifted } from './signals';
 import { wordShield } from './wording';
 
 /** Until when the apps have been earned, on the device's clock. Null when locked or unsure. */
@@ -21,8 +22,10 @@ export interface ShieldStatus {
 
 export const IDLE = { selection: null, voided: false, blocking: false, failure: null } as const;
 
-export const block = (screenTime: ScreenTime): void =>
+export function block(screenTime: ScreenTime): void {
+  noteBlocking(screenTime);
   screenTime.blockSelection({ activitySelectionId: SELECTION_ID });
+}
 
 function hold(screenTime: ScreenTime, openUntil: OpenUntil): void {
   if (openUntil === null) block(screenTime);
@@ -70,8 +73,12 @@ export async function reconcile(
     hold(screenTime, openUntil);
   }
   const lift = openUntil !== null && (relock.midnight || voided);
-  if (lift) screenTime.resetBlocks();
-  else if (openUntil !== null) block(screenTime);
+  if (lift) {
+    screenTime.resetBlocks();
+    noteLifted(screenTime);
+  } else if (openUntil !== null) {
+    block(screenTime);
+  }
 
   if (!approved || (voided && !relock.any)) return { ...IDLE, permission: 'revoked', voided };
   if (voided) return { ...IDLE, permission: 'granted', voided };

@@ -2,6 +2,7 @@ import type { DeviceActivitySchedule } from 'react-native-device-activity';
 
 import type { ScreenTime } from './library';
 import { SELECTION_ID } from './selection';
+import { noteRegistering } from './signals';
 
 type Time = [hour: number, minute: number, second: number];
 
@@ -46,6 +47,7 @@ export function aimRelock(screenTime: ScreenTime, openUntilDeviceMs: number | nu
 export async function registerRelock(screenTime: ScreenTime): Promise<void> {
   const running = screenTime.getActivities();
   const missing = Object.entries(SCHEDULES).filter(([name]) => !running.includes(name));
+  if (!running.includes('day')) noteRegistering(screenTime);
   await Promise.allSettled(
     missing.map(async ([name, schedule]) => screenTime.startMonitoring(name, schedule, [])),
   );

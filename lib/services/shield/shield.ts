@@ -1,5 +1,4 @@
-import { Refusal } from '@/lib/rules/account';
-import type { Today } from '@/lib/rules/today';
+import { Refusal, UNCONFIRMED } from '@/lib/rules/account';
 import type { Training } from '@/lib/services/training/training';
 import { createSerialQueue } from '@/lib/utils/serial-queue';
 
@@ -10,15 +9,15 @@ import { excessOf, readSelection, writeSelection, type Selection } from './selec
 
 export interface ShieldDependencies {
   screenTime: ScreenTime;
-  training: Pick<Training, 'refresh' | 'subscribe'>;
+  training: Pick<Training, 'readLock' | 'subscribe'>;
   canNotify: () => Promise<boolean>;
 }
+
+const LOCKED = "Your apps are locked, so the list cannot change. Finish today's mission first.";
 
 const RETRY_MS = 5000;
 /** A deadline that moved by less is jitter between two clocks. */
 const DRIFT_MS = 5000;
-
-const openUntilOf = (today: Today | null): OpenUntil => (today?.unlocked ? today.deadlineDeviceMs : null);
 
 const differ = (a: OpenUntil, b: OpenUntil): boolean =>
   a === null || b === null ? a !== b : Math.abs(a - b) > DRIFT_MS;
@@ -35,7 +34,7 @@ export function createShield({ screenTime, training, canNotify }: ShieldDependen
 
   async function readOpenUntil(): Promise<OpenUntil> {
     try {
-      return openUntilOf(await training.refresh());
+      return (await training.readLock()).openUntilDeviceMs;
     } catch {
       unsure = true;
       return null;
@@ -83,6 +82,9 @@ export function createShield({ screenTime, training, canNotify }: ShieldDependen
 
     reconcile: sync,
 
+    /** Whether there is a list of apps that iOS would block. */
+    hasApps: (): boolean => available && readSelection(screenTime)?.voided === false,
+
     /** Follows the day and the system until the returned function is called. */
     watch(): () => void {
       if (!available) return () => undefined;
@@ -92,9 +94,9 @@ export function createShield({ screenTime, training, canNotify }: ShieldDependen
         screenTime.onDeviceActivityMonitorEvent(() => void sync()),
       ];
       // A workout commits several times a second, and none of those concerns the shield but the last.
-      const unsubscribe = training.subscribe((today) => {
-        if (!differ(openUntilOf(today), lastOpenUntil)) return;
-        lastOpenUntil = openUntilOf(today);
+      const unsubscribe = training.subscribe((_today, _wrote, { openUntilDeviceMs }) => {
+        if (!differ(openUntilDeviceMs, lastOpenUntil)) return;
+        lastOpenUntil = openUntilDeviceMs;
         void sync();
       });
       void sync();
@@ -126,10 +128,11 @@ export function createShield({ screenTime, training, canNotify }: ShieldDependen
       inTurn(async () => {
         const excess = selection && excessOf(selection);
         if (excess) throw new Refusal(excess);
-        const locked = (await readOpenUntil()) === null;
+        const { editable, openUntilMs } = await training.readLock();
+        const locked = openUntilMs === null;
         const stored = readSelection(screenTime);
-        if (locked && stored && !(stored.voided && selection)) {
-          throw new Refusal("Your apps are locked, so the list cannot change. Finish today's mission first.");
+        if (!editable && stored && !(stored.voided && selection)) {
+          throw new Refusal(locked ? LOCKED : UNCONFIRMED);
         }
         if (!selection) return forget();
         writeSelection(screenTime, {

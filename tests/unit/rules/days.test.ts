@@ -39,6 +39,18 @@ describe('a mission', () => {
     expect([mission.targets[0].done, stats.totals.squat, mission.activeSec]).toEqual([7, 7, 100]);
   });
 
+  test.each([3, 40])('a session saved again %d days later adds only what is new', async (days) => {
+    const phone = await onboardedPhone(MONDAY);
+    const sessions = [sessionProgress('squat', 9), sessionProgress('breathing', 9, { forMission: false })];
+    for (const session of sessions) await phone.training.saveProgress(session);
+    phone.pass(days * DAY_MS);
+    await phone.today();
+    for (const session of sessions) await phone.training.saveProgress({ ...session, count: 10 });
+    const { stats } = await phone.today();
+    expect([stats.totals.squat, stats.totals.breathing, stats.bests.squat?.count]).toEqual([10, 10, 9]);
+    expect(stored(phone, 'session').map(({ count }) => count)).toEqual([9, 1, 9, 1]);
+  });
+
   test('surplus reps and extra sessions feed the totals, never the mission or its XP', async () => {
     const { training } = await onboardedPhone(MONDAY);
     expect(
@@ -70,7 +82,7 @@ describe('a mission', () => {
     phone.pass(90_000);
     const today = await phone.training.saveProgress({ ...squats, count: 19, durationSec: 60 });
     expect(today?.mission.targets.find(({ exerciseId }) => exerciseId === 'squat')?.done).toBe(7);
-    expect(stored(phone, 'mission').map(({ status }) => status)).toEqual(['missed', 'in_progress']);
+    expect(today?.stats.recent).toEqual(['missed']);
     expect(stored(phone, 'session').map(({ count, durationSec }) => [count, durationSec])).toEqual([
       [12, 30],
       [7, 30],
@@ -123,6 +135,16 @@ describe('weeks', () => {
     });
   });
 
+  test("Monday's review counts the days that the member had, and tomorrow's targets foresee it", async () => {
+    const phone = await onboardedPhone('2027-01-10T12:00:00Z');
+    const { tomorrow } = await completeMission(phone.training);
+    phone.pass(DAY_MS);
+    expect(await phone.today()).toMatchObject({
+      mission: { targets: tomorrow },
+      stats: { monday: { adjustment: { completed: 1, days: 1, outOf: 7 } } },
+    });
+  });
+
   test('after weeks away every midnight and Monday is replayed, and no joker is spent', async () => {
     const phone = await onboardedPhone(MONDAY, { level: 'advanced' });
     await completeMission(phone.training);
@@ -131,12 +153,10 @@ describe('weeks', () => {
       joker: 'available',
       mission: { difficulty: 6 },
       progress: { currentStreak: 0, bestStreak: 1 },
+      stats: { lostStreak: { days: 1, missedOn: '2027-01-05', best: 1 } },
     });
-    expect(
-      stored(phone, 'mission')
-        .map(({ status }) => status[0])
-        .join(''),
-    ).toBe(`c${'m'.repeat(21)}p`);
+    expect((await phone.today()).stats.recent).toEqual(['completed', ...Array(21).fill('missed')]);
+    expect(stored(phone, 'mission')).toHaveLength(1);
   });
 
   test('a profile edit applies from the next day', async () => {
@@ -170,10 +190,15 @@ describe('weeks', () => {
 });
 
 describe('zones', () => {
-  const hoursOfDays = (phone) => {
-    const deadlines = stored(phone, 'mission').map(({ deadline }) => Date.parse(deadline));
-    return deadlines.slice(1).map((deadline, day) => (deadline - deadlines[day]) / HOUR_MS);
-  };
+  /** The lengths of the days after the present one. */
+  async function hoursOfDays(phone, days: number) {
+    const hours: number[] = [];
+    while (hours.length < days) {
+      phone.pass((await phone.today()).remainingMs);
+      hours.push((await phone.today()).remainingMs / HOUR_MS);
+    }
+    return hours;
+  }
 
   test.each([
     ['Europe/Berlin', '2027-03-27', [23, 24]],
@@ -184,9 +209,7 @@ describe('zones', () => {
     ['Australia/Lord_Howe', '2027-04-03', [24.5, 24]],
   ])('%s turns over once on the day after %s', async (timeZone, date, hours) => {
     const phone = await onboardedPhone(`${date}T11:00:00Z`, { timeZone });
-    phone.pass(2 * DAY_MS);
-    await phone.today();
-    expect(hoursOfDays(phone)).toEqual(hours);
+    expect(await hoursOfDays(phone, 2)).toEqual(hours);
   });
 
   test("flying west keeps today's deadline and repeats no date", async () => {
@@ -198,15 +221,14 @@ describe('zones', () => {
       unlocked: false,
       mission: { date: '2027-01-05' },
       remainingMs: 29 * HOUR_MS,
+      endsAtMidnight: false,
     });
   });
 
   test('no day lasts over 36 hours across the date line', async () => {
     const phone = await onboardedPhone(MONDAY, { timeZone: 'Pacific/Kiritimati' });
     phone.now.timeZone = 'Pacific/Honolulu';
-    phone.pass(4 * DAY_MS);
-    await phone.today();
-    expect(hoursOfDays(phone)).toEqual([36, 36, 24]);
+    expect(await hoursOfDays(phone, 3)).toEqual([36, 36, 24]);
   });
 
   test('a date lost to travel keeps the streak and leaves the divisor, once in 30 days', async () => {

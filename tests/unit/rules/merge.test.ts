@@ -3,15 +3,7 @@ import fc from 'fast-check';
 import { readOutbox } from '@/lib/db/outbox';
 import { mergeRecord, recordKey } from '@/lib/rules/merge';
 import { historyBefore } from '@/tests/support/history';
-import {
-  sessionProgress,
-  completeMission,
-  createPhone,
-  DAY_MS,
-  onboardedPhone,
-  stored,
-  PROGRAM_SETTINGS,
-} from '@/tests/support/phone';
+import { sessionProgress, completeMission, createPhone, DAY_MS, stored } from '@/tests/support/phone';
 import { LEVELS, type AccountRecord } from '@/types/records';
 
 const NOON = '2027-01-06T12:00:00Z';
@@ -73,7 +65,7 @@ test('the merge gives one result in any order and when repeated', async () => {
   );
 });
 
-test('two phones that syncClient their records agree, and neither loses XP', async () => {
+test('two phones that exchange their records agree, and neither loses XP', async () => {
   await fc.assert(
     fc.asyncProperty(week, week, async (daysA, daysB) => {
       const [a, b] = [await playOffline(daysA), await playOffline(daysB)];
@@ -122,50 +114,31 @@ test('the latest profile edit wins', async () => {
   expect((await a.training.mergeRemote('member', await outbox(b)))?.profile.ageYears).toBe(42);
 });
 
-describe('accounts on one phone', () => {
-  test('the first sign-in adopts what was made before it', async () => {
-    const phone = await onboardedPhone(NOON);
-    await completeMission(phone.training);
-    expect((await phone.training.openAccount('member', []))?.progress.totalXp).toBe(44);
-    expect((await outbox(phone)).map(({ kind }) => kind)).toContain('ledger');
-  });
+test("setting the reminder on one phone keeps the other's program edit, and the latest reminder wins", async () => {
+  const [a, b] = [await signedIn(), await signedIn()];
+  await a.training.editProfile({ ageYears: 41, reminderTime: '06:00' });
+  b.pass(1000);
+  await b.training.editProfile({ reminderTime: '07:30' });
+  const profile = { ageYears: 41, reminderTime: '07:30' };
+  expect(await b.training.mergeRemote('member', await outbox(a))).toMatchObject({ profile });
+  expect(await a.training.mergeRemote('member', await outbox(b))).toMatchObject({ profile });
+});
 
-  test("another sees no history, but inherits today's mission and the spent joker", async () => {
-    const phone = await signedIn();
-    await phone.training.spendJoker();
-    phone.pass(DAY_MS);
-    const first = await phone.today();
-    expect(await phone.training.openAccount('other', [])).toBeNull();
-    const second = await phone.training.begin({ ...PROGRAM_SETTINGS, ageYears: 99 });
-    expect(second).toMatchObject({
-      joker: 'spent',
-      badges: [],
-      progress: { totalXp: 0 },
-      mission: { targets: first.mission.targets },
-    });
-    await expect(phone.training.mergeRemote('member', PAST)).rejects.toThrow('Another account');
-    expect((await phone.training.openAccount('member', []))?.progress).toEqual(first.progress);
-  });
+test('the untouched and missed missions of an older app change nothing', async () => {
+  const phone = await signedIn();
+  const { mission } = await phone.today();
+  const before = await phone.training.saveProgress(sessionProgress(mission.targets[0].exerciseId, 2));
+  const tomorrow = { date: '2027-01-07', deadline: '2027-01-07T23:00:00.000Z' };
+  const older: AccountRecord[] = [
+    { kind: 'mission', body: { ...mission, status: 'missed', revision: 9 } },
+    { kind: 'mission', body: { ...mission, ...tomorrow, difficulty: 1 } },
+  ];
+  expect(await phone.training.mergeRemote('member', older)).toEqual(before);
+  expect(mergeRecord({ kind: 'mission', body: before!.mission }, older[0]).body).toBe(before!.mission);
+});
 
-  test('an inherited completion unlocks and pays nothing', async () => {
-    const phone = await signedIn();
-    await completeMission(phone.training);
-    await phone.training.openAccount('other', []);
-    expect(await phone.training.begin(PROGRAM_SETTINGS)).toMatchObject({
-      unlocked: true,
-      progress: { totalXp: 0 },
-    });
-  });
-
-  test('erasing an account leaves no row of it', async () => {
-    const phone = await signedIn();
-    await completeMission(phone.training);
-    await phone.training.eraseAccount('member');
-    expect(
-      phone.sql.raw.all(
-        "SELECT owner FROM records UNION SELECT owner FROM weeks UNION SELECT owner FROM local_state WHERE name != 'device'",
-      ),
-    ).toEqual([]);
-    expect(await phone.training.refresh()).toBeNull();
-  });
+test('a pull for an account that is no longer shown is refused', async () => {
+  const phone = await signedIn();
+  expect(await phone.training.openAccount('other', [])).toBeNull();
+  await expect(phone.training.mergeRemote('member', PAST)).rejects.toThrow('Another account');
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { daysBetween, mondayOf } from '@/lib/rules/dates';
+import { mondayOf } from '@/lib/rules/dates';
 import { rankIndexOf } from '@/lib/rules/ranks';
 import { sessionProgress, completeMission, HOUR_MS, onboardedPhone, stored } from '@/tests/support/phone';
 import { LEVELS, recordSchema } from '@/types/records';
@@ -87,8 +87,8 @@ test('over random years, catching up through kills equals living each day, and t
       const missions = stored(phone, 'mission');
       const ledger = stored(phone, 'ledger');
 
-      const dates = [...missions, ...stored(phone, 'skip')].map(({ date }) => date).sort();
-      expect(dates.map((date) => daysBetween(dates[0], date))).toEqual([...dates.keys()]);
+      expect(missions.filter(({ status }) => status === 'pending' || status === 'missed')).toEqual([]);
+      expect(today.stats).toMatchObject({ ...(await steady.today()).stats, profile: expect.anything() });
 
       const jokerWeeks = missions
         .filter(({ status }) => status === 'joker')

@@ -118,8 +118,9 @@ async function play(phone: LockedPhone, truth: Truth, { kind, value }) {
   }
   if ((kind === 'edit' || kind === 'grant') && truth.granted) {
     const wasRefused = await refused(phone.select({ apps: value }));
+    const { confirmed } = await phone.app.clock.read();
     if (value.length > 0 || truth.picked.length > 0)
-      expect(wasRefused).toBe(!earned && truth.picked.length > 0);
+      expect(wasRefused).toBe(!(earned && confirmed) && truth.picked.length > 0);
     if (!wasRefused) truth.picked = value;
   }
   await openAndCheck(phone, truth);

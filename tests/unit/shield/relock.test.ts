@@ -22,10 +22,14 @@ function loseCallbacksAt(phone: LockedPhone, instant: string) {
   phone.system.callbacks = [];
 }
 
-const missionsOf = ({ device }: LockedPhone) =>
-  device.sql.raw
+/** Those stored, and today's if it is untouched. */
+async function missionsOf({ device, app }: LockedPhone) {
+  const { date, status } = (await app.training.refresh())!.mission;
+  const stored = device.sql.raw
     .all("SELECT date || ' ' || (body ->> 'status') FROM records WHERE kind = 'mission' ORDER BY date")
     .flatMap(Object.values);
+  return [...new Set([...stored, `${date} ${status}`])];
+}
 
 describe('with the app killed', () => {
   test('midnight locks, and the next launch finds a new mission', async () => {
@@ -33,7 +37,7 @@ describe('with the app killed', () => {
     expect(await blockedAt(phone, '2026-03-04T23:59:00Z')).toBe(false);
     expect(await blockedAt(phone, '2026-03-05T00:00:00Z')).toBe(true);
     await phone.open();
-    expect(missionsOf(phone)).toEqual(['2026-03-04 completed', '2026-03-05 pending']);
+    expect(await missionsOf(phone)).toEqual(['2026-03-04 completed', '2026-03-05 pending']);
     expect(phone.blocks()).toBe(true);
   });
 
@@ -84,7 +88,7 @@ describe('with the app killed', () => {
     }
     expect(await blockedAt(phone, '2026-11-02T05:00:00Z')).toBe(true);
     await phone.open();
-    expect(missionsOf(phone)).toEqual(['2026-11-01 completed', '2026-11-02 pending']);
+    expect(await missionsOf(phone)).toEqual(['2026-11-01 completed', '2026-11-02 pending']);
   });
 });
 
@@ -105,27 +109,26 @@ test('flying one zone west closes each date once', async () => {
     phone.device.pass(30 * MINUTE);
     await phone.open();
   }
-  expect(missionsOf(phone)).toEqual(['2026-03-04 completed', '2026-03-05 pending']);
+  expect(await missionsOf(phone)).toEqual(['2026-03-04 completed', '2026-03-05 pending']);
   expect(phone.blocks()).toBe(true);
 });
 
-test.each([true, false])(
-  'a clock set ahead changes neither day, lock nor joker (online: %s)',
-  async (online) => {
-    const phone = await newPhone('2026-03-03T12:00:00Z').onboard();
-    await phone.spendJoker();
-    phone.device.pass(DAY);
-    await phone.open();
-    phone.kill();
-    Object.assign(phone.device, { skewMs: 7 * DAY, online });
-    expect(await phone.open()).toMatchObject({
-      mission: { date: '2026-03-04' },
-      joker: 'spent',
-      provisional: false,
-    });
-    expect(phone.blocks()).toBe(true);
-  },
-);
+test('a clock set ahead opens nothing and returns no joker', async () => {
+  const phone = await newPhone('2026-03-03T12:00:00Z').onboard();
+  await phone.spendJoker();
+  phone.device.pass(DAY);
+  await phone.open();
+  const unchanged = { mission: { date: '2026-03-04' }, joker: 'spent', provisional: false };
+  Object.assign(phone.device, { skewMs: 7 * DAY, online: false });
+  expect(await phone.open()).toMatchObject(unchanged);
+
+  phone.kill();
+  phone.device.skewMs = 14 * DAY;
+  expect(await phone.open()).toMatchObject({ unlocked: false, joker: 'waiting' });
+  phone.device.online = true;
+  expect(await phone.open()).toMatchObject(unchanged);
+  expect(phone.blocks()).toBe(true);
+});
 
 describe('after an offline reboot', () => {
   test('an honest member unlocks at once and is paid on reconnecting', async () => {
@@ -156,6 +159,6 @@ describe('after an offline reboot', () => {
 
     phone.device.online = true;
     expect((await phone.open()).progress.totalXp).toBe(0);
-    expect(missionsOf(phone)).toEqual(['2026-03-04 joker']);
+    expect(await missionsOf(phone)).toEqual(['2026-03-04 joker']);
   });
 });

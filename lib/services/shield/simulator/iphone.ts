@@ -25,6 +25,7 @@ export function createIphone(system: System, surroundings: Surroundings) {
     for (const { selectionId, notBeforeMs = 0 } of system.defaults.actions[actionsKey(callback)] ?? []) {
       if (device.nowMs() >= notBeforeMs) addToBlocklist(system, selectionId);
     }
+    system.defaults.events = { ...system.defaults.events, [actionsKey(callback)]: device.nowMs() };
     for (const listener of process?.monitorListeners ?? []) listener({ callbackName: callback.callbackName });
   }
 

@@ -19,6 +19,8 @@ interface Defaults {
   blocklist: Picks;
   /** By activity and callback. Blocking is the one action that the simulator runs. */
   actions: Record<string, { selectionId: string; notBeforeMs?: number }[]>;
+  /** The device's time at the last delivery of each callback, under the same keys. */
+  events?: Record<string, number>;
   shield?: { look: ShieldConfiguration; actions: ShieldActions };
   values: Record<string, unknown>;
 }

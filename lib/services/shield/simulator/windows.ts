@@ -1,6 +1,6 @@
 import type { DateComponents, DeviceActivitySchedule } from 'react-native-device-activity';
 
-import { localDate } from '@/lib/rules/zones';
+import { localDate, usableZone } from '@/lib/rules/zones';
 
 const SHORTEST_SEC = 15 * 60;
 
@@ -13,7 +13,8 @@ export const isLongEnough = ({ intervalStart, intervalEnd }: DeviceActivitySched
 const formats = new Map<string, Intl.DateTimeFormat>();
 
 /** The date of the occurrence of a daily schedule that a wall clock is in, or null between two. */
-export function occurrenceAt(schedule: DeviceActivitySchedule, ms: number, timeZone: string): string | null {
+export function occurrenceAt(schedule: DeviceActivitySchedule, ms: number, zone: string): string | null {
+  const timeZone = usableZone(zone, ms);
   const format =
     formats.get(timeZone) ??
     new Intl.DateTimeFormat('en-GB', { timeZone, timeStyle: 'medium', hourCycle: 'h23' });
