@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
-import { PromotionHost } from '@/components/ladder/PromotionHost';
+import { Announcements } from '@/components/ladder/Announcements';
 import { useStartup } from '@/lib/hooks/use-startup';
 import { TodayContext, useTodayQuery } from '@/lib/hooks/use-today';
 import { useSession } from '@/stores/session';
@@ -45,7 +45,7 @@ export function Routes() {
           <Stack.Screen name="(workout)" options={{ gestureEnabled: false }} />
         </Stack.Protected>
       </Stack>
-      {onboarded && <PromotionHost />}
+      {onboarded && <Announcements />}
     </TodayContext>
   );
 }

@@ -1,5 +1,5 @@
 import { shiftDate } from '@/lib/rules/dates';
-import { rankIndexOf } from '@/lib/rules/ranks';
+import { rankIndexOf, starsOf } from '@/lib/rules/ranks';
 import { simulate, type Move, type Script } from '@/scripts/simulation';
 import type { AccountRecord } from '@/types/records';
 
@@ -17,9 +17,11 @@ export function historyBefore(today: string, days: string, script: Partial<Scrip
     moves: [...days] as Move[],
     ...script,
   });
-  const ceremonies = Array.from({ length: rankIndexOf(history.through(today).totalXp) }, (_, index) => ({
+  const { totalXp } = history.through(today);
+  const stars = starsOf(totalXp);
+  const ceremonies = Array.from({ length: rankIndexOf(totalXp) }, (_, index) => ({
     kind: 'ceremony' as const,
-    body: { rankIndex: index + 1 },
+    body: { rankIndex: index + 1, ...(index === 8 && stars > 0 && { stars }) },
   }));
   const untouched = { kind: 'mission', body: missions.at(-1)! } as const;
   return [...history.changes.map(({ record }) => record), untouched, ...ceremonies];

@@ -23,7 +23,7 @@ export async function chooseInPicker(page: Page, names: string[], leaveBy = 'Don
 
 /** From Home. */
 export async function openBlockedApps(page: Page) {
-  await page.getByRole('button', { name: /^(Locked|Unlocked until midnight)\./ }).click();
+  await page.getByRole('button', { name: /\. Blocked apps$/ }).click();
   await page.getByRole('heading', { name: 'Blocked apps' }).waitFor();
 }
 
