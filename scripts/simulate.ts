@@ -3,9 +3,10 @@ import { z } from 'zod';
 
 import { daysBetween, shiftDate } from '@/lib/rules/dates';
 import type { AccountHistory } from '@/lib/rules/account-history';
+import { isEarned } from '@/lib/rules/mission';
 import { rankOf, RANKS } from '@/lib/rules/ranks';
 import { parseWholeNumber } from '@/types/input';
-import { LEVELS, programSettingsSchema, type IsoDate } from '@/types/records';
+import { LEVELS, programSettingsSchema, type IsoDate, type Mission } from '@/types/records';
 
 import { simulate } from './simulation';
 
@@ -44,15 +45,15 @@ const optionsSchema = z.object({
     ),
 });
 
-function dayLine(history: AccountHistory, date: IsoDate): string {
-  const mission = history.get('mission', date);
+function dayLine(history: AccountHistory, mission: Mission): string {
+  const { date } = mission;
   const { difficulty, totalXp, streak } = history.through(date);
   return JSON.stringify({
     date,
-    status: mission?.status,
+    status: isEarned(mission) ? mission.status : 'missed',
     difficulty,
-    targets: mission?.targets.map(({ exerciseId, target }) => ({ exerciseId, target })),
-    xpEarned: mission?.xpEarned,
+    targets: mission.targets.map(({ exerciseId, target }) => ({ exerciseId, target })),
+    xpEarned: mission.xpEarned,
     totalXp,
     rank: rankOf(totalXp).name,
     streak,
@@ -92,9 +93,16 @@ function run(): string[] {
   }
 
   const { json, pro, level, age, start, days } = options.data;
-  const { history } = simulate({ level, ageYears: age, goal: 'general', start, moves: days, isPro: pro });
+  const { history, missions } = simulate({
+    level,
+    ageYears: age,
+    goal: 'general',
+    start,
+    moves: days,
+    isPro: pro,
+  });
   return json
-    ? days.map((_, day) => dayLine(history, shiftDate(start, day)))
+    ? missions.slice(0, -1).map((mission) => dayLine(history, mission))
     : rankLines(history, shiftDate(start, days.length - 1));
 }
 

@@ -8,6 +8,7 @@ import { RestoreButton } from '@/components/paywall/RestoreButton';
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
+import { useCanBlock } from '@/lib/hooks/use-can-block';
 import { useToday } from '@/lib/hooks/use-today';
 
 import { ExercisesCard } from './ExercisesCard';
@@ -16,17 +17,20 @@ import { ReminderCard } from './ReminderCard';
 
 export function ProfileScreen() {
   const { isPro } = useToday();
+  const canBlock = useCanBlock();
   return (
     <Screen title="Profile" inTabs>
       <RankSummary />
-      <Card>
-        <LinkRow
-          icon={Shield}
-          label="Blocked apps"
-          detail="What stays locked until you train"
-          onPress={() => router.push('/blocked-apps')}
-        />
-      </Card>
+      {canBlock && (
+        <Card>
+          <LinkRow
+            icon={Shield}
+            label="Blocked apps"
+            detail="What stays locked until you train"
+            onPress={() => router.push('/blocked-apps')}
+          />
+        </Card>
+      )}
       <ReminderCard />
       <ProgramCard />
       <ExercisesCard />
