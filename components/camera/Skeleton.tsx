@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
-import { usePalette } from '@/lib/theme/use-palette';
 import type { Workout } from '@/stores/workout';
 
 import { LivePath } from './LivePath';
@@ -14,12 +13,12 @@ interface Props {
   onFrame: Workout['onFrame'];
   projection: Projection;
   view: Size;
-  tone: 'accent' | 'success' | 'warning';
+  /** The colour of the tracked joints and bones. */
+  color: string;
 }
 
 /** The body as the model sees it. The joints that the exercise is judged by stand out. */
-export function Skeleton({ onFrame, projection, view, tone }: Props) {
-  const palette = usePalette();
+export function Skeleton({ onFrame, projection, view, color }: Props) {
   const paths = useSharedValue(NO_SKELETON);
   useEffect(
     () =>
@@ -30,8 +29,10 @@ export function Skeleton({ onFrame, projection, view, tone }: Props) {
     <Svg role="img" aria-label="Skeleton of your pose" {...view} style={StyleSheet.absoluteFill}>
       <LivePath paths={paths} layer="bones" stroke="white" strokeOpacity={0.7} strokeWidth={3} />
       <LivePath paths={paths} layer="joints" stroke="white" strokeWidth={8} />
-      <LivePath paths={paths} layer="trackedBones" stroke={palette[tone]} strokeWidth={6} />
-      <LivePath paths={paths} layer="trackedJoints" stroke={palette[tone]} strokeWidth={19} />
+      {/* A dark edge holds a pale metal against a pale wall. */}
+      <LivePath paths={paths} layer="trackedBones" stroke="black" strokeOpacity={0.45} strokeWidth={9} />
+      <LivePath paths={paths} layer="trackedBones" stroke={color} strokeWidth={6} />
+      <LivePath paths={paths} layer="trackedJoints" stroke={color} strokeWidth={19} />
       <LivePath paths={paths} layer="trackedJoints" stroke="white" strokeWidth={11} />
     </Svg>
   );

@@ -2,9 +2,13 @@ import Camera from 'lucide-react-native/icons/camera';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Timer from 'lucide-react-native/icons/timer';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Failure, Notice } from '@/components/ui/Notice';
+import { TapGuard } from '@/components/workout/TapGuard';
+import { Trial } from '@/components/workout/Trial';
 import { useCameraAccess } from '@/lib/hooks/use-camera-access';
 import { openSettings } from '@/lib/services/settings';
 
@@ -18,31 +22,63 @@ const POINTS = [
   { icon: Timer, text: 'It is on only during a workout.' },
 ];
 
+const TRIAL_NOTICES = {
+  untried: {
+    tone: 'accent',
+    title: 'Camera access is on.',
+    message: 'Three squats show whether it can see you in your room. They take half a minute and earn no XP.',
+  },
+  succeeded: {
+    tone: 'success',
+    title: 'Three squats counted',
+    message: 'That is all there is to it. Stand the phone in the same place for your missions.',
+  },
+  abandoned: {
+    tone: 'accent',
+    title: 'Not counted?',
+    message:
+      'Face a lamp or a window, and move back until the phone sees your head and feet. If squats are not for you, leave them out later in Profile.',
+  },
+} as const;
+
 export function CameraStep({ place }: { place: Place }) {
   const { granted, refused, canAsk, request } = useCameraAccess();
-  const buttons = (
-    <PermissionButtons
-      label="Allow camera"
-      settled={!canAsk}
-      busy={request.isPending}
-      onAsk={() => request.mutate(undefined, { onSuccess: (answer) => answer.granted && place.onNext() })}
-      onNext={place.onNext}
-    />
-  );
+  const [trial, setTrial] = useState<keyof typeof TRIAL_NOTICES | 'running'>('untried');
+  if (trial === 'running')
+    return <Trial onEnd={(succeeded) => setTrial(succeeded ? 'succeeded' : 'abandoned')} />;
+
+  const buttons =
+    granted && trial !== 'succeeded' ? (
+      <>
+        <Button label="Try three squats" onPress={() => setTrial('running')} />
+        <Button label="Continue" variant="ghost" onPress={place.onNext} />
+      </>
+    ) : (
+      <PermissionButtons
+        label="Allow camera"
+        settled={!canAsk}
+        busy={request.isPending}
+        onAsk={() => request.mutate()}
+        onNext={place.onNext}
+      />
+    );
   return (
-    <Step place={place} title="Camera" footer={buttons}>
-      {refused && (
-        <Notice
-          tone="warning"
-          title="Camera access is off"
-          message="Without it no rep can be counted, so no mission can be finished. Open Settings and turn on Camera."
-        >
-          <Button label="Open Settings" variant="outline" onPress={() => void openSettings()} />
-        </Notice>
-      )}
-      <Failure error={request.error} />
-      <Explanation icon={Camera} headline="The camera does the counting" points={POINTS} />
-      {granted && <Notice tone="success" message="Camera access is on." />}
-    </Step>
+    <View className="flex-1">
+      <Step place={place} title="Camera" footer={buttons}>
+        {refused && (
+          <Notice
+            tone="warning"
+            title="Camera access is off"
+            message="Without it no rep can be counted, so no mission can be finished. Open Settings and turn on Camera."
+          >
+            <Button label="Open Settings" variant="outline" onPress={() => void openSettings()} />
+          </Notice>
+        )}
+        {granted && <Notice {...TRIAL_NOTICES[trial]} />}
+        <Failure error={request.error} />
+        <Explanation icon={Camera} headline="The camera does the counting" points={POINTS} />
+      </Step>
+      {trial !== 'untried' && <TapGuard />}
+    </View>
   );
 }

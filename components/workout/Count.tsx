@@ -7,25 +7,35 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { EXERCISES, unitOf } from '@/lib/rules/exercises';
-import type { WorkoutDisplay } from '@/stores/workout';
+import type { Size } from '@/components/camera/projection';
+import { unitOf } from '@/lib/rules/exercises';
+import type { WorkoutDisplay } from '@/lib/services/workout/state';
 
 import { FarText } from './FarText';
+import { fitText } from './fit-text';
 
 interface Props extends Pick<WorkoutDisplay, 'exerciseId' | 'count' | 'target'> {
-  /** The height of the digits, if there is room. */
-  size: number;
-  width: number;
+  box: Size;
+  color: string;
 }
 
-const DIGIT_WIDTH = 0.7;
-const ASIDE_WIDTH = 120;
+const DIGIT_WIDTH = 0.62;
+export const CAPTION_HEIGHT = 28;
 
-export function Count({ exerciseId, count, target, size, width }: Props) {
-  const digits = String(target ?? count).length;
+/** One line under the count or the figure, as large as its width allows. */
+export function Caption({ text, width }: { text: string; width: number }) {
+  const { detailSize } = fitText(text, undefined, { width, height: CAPTION_HEIGHT });
+  return (
+    <FarText size={detailSize} className="text-center font-semibold">
+      {text}
+    </FarText>
+  );
+}
+
+export function Count({ exerciseId, count, target, box, color }: Props) {
   const unit = unitOf(exerciseId, target ?? count);
-  const met = count === target;
+  const label = target === null ? `${count} ${unit}` : `${count} of ${target} ${unit}`;
+  const size = Math.min(box.height - CAPTION_HEIGHT, box.width / (String(count).length * DIGIT_WIDTH));
 
   // A swell is noticed from the corner of an eye, where a changed digit is not.
   const scale = useSharedValue(1);
@@ -36,31 +46,13 @@ export function Count({ exerciseId, count, target, size, width }: Props) {
   const swell = useAnimatedStyle(() => ({ transform: [{ scale: scale.value }] }));
 
   return (
-    <View className="gap-1 rounded-2xl bg-black/60 px-4 pb-3 pt-1">
-      <View
-        accessible
-        role="status"
-        aria-label={target === null ? `${count} ${unit}` : `${count} of ${target} ${unit}`}
-        className="flex-row items-end justify-center gap-2.5"
-      >
-        <Animated.View style={swell}>
-          <FarText
-            size={Math.min(size, (width - ASIDE_WIDTH) / (digits * DIGIT_WIDTH))}
-            className={met ? 'text-success-ink' : undefined}
-          >
-            {count}
-          </FarText>
-        </Animated.View>
-        <View className="pb-[18px]">
-          {target !== null && <FarText size={38}>/{target}</FarText>}
-          <FarText size={20} className="font-semibold">
-            {unit}
-          </FarText>
-        </View>
-      </View>
-      {target !== null && (
-        <ProgressBar label={`${EXERCISES[exerciseId].name} done`} value={count} max={target} />
-      )}
+    <View accessible role="status" aria-label={label} className="items-center justify-center" style={box}>
+      <Animated.View style={swell}>
+        <FarText size={size} style={{ color }}>
+          {count}
+        </FarText>
+      </Animated.View>
+      <Caption text={target === null ? unit : `of ${target}`} width={box.width} />
     </View>
   );
 }

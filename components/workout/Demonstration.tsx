@@ -11,9 +11,15 @@ import { FormPicker } from './FormPicker';
 import { FORMS, formsOf, needsGentleForms, SAFETY, type Form } from './forms';
 import { Placement } from './Placement';
 
-/** How an exercise is done and where the phone goes, for looking up outside a workout. */
-export function Demonstration({ exerciseId }: { exerciseId: ExerciseId }) {
-  const forms = formsOf(exerciseId, needsGentleForms(useToday().profile));
+/** How an exercise is done and where the phone goes, to be read with the phone in the hand. */
+export function FormGuide({
+  exerciseId,
+  withGentleForms,
+}: {
+  exerciseId: ExerciseId;
+  withGentleForms: boolean;
+}) {
+  const forms = formsOf(exerciseId, withGentleForms);
   const [picked, setPicked] = useState<Form>();
   const form = forms.find((one) => one === picked) ?? FORMS[exerciseId][0];
   return (
@@ -32,4 +38,9 @@ export function Demonstration({ exerciseId }: { exerciseId: ExerciseId }) {
       <FormPicker forms={forms} shown={form} onShow={setPicked} />
     </View>
   );
+}
+
+/** The guide for the member who is signed in. */
+export function Demonstration({ exerciseId }: { exerciseId: ExerciseId }) {
+  return <FormGuide exerciseId={exerciseId} withGentleForms={needsGentleForms(useToday().profile)} />;
 }

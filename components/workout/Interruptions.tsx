@@ -1,45 +1,95 @@
+import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
 import { unitOf } from '@/lib/rules/exercises';
 import type { CameraFailure } from '@/lib/services/camera/camera';
-import type { Workout, WorkoutDisplay } from '@/stores/workout';
+import { openSettings } from '@/lib/services/settings';
+import type { WorkoutDisplay } from '@/lib/services/workout/state';
+import type { Workout } from '@/stores/workout';
 
+import { FAILURES } from './coaching';
 import { OnwardButton } from './Controls';
-import { Panel } from './Panel';
-import { SetupCard } from './SetupCard';
+import { FormGuide } from './Demonstration';
+import { ACTION, Panel } from './Panel';
+import { SoundCard } from './SoundCard';
+import { switchCamera } from './TopBar';
 
-export function Paused({ workout, state }: { workout: Workout; state: WorkoutDisplay }) {
+interface PausedProps {
+  workout: Workout;
+  state: WorkoutDisplay;
+  withGentleForms: boolean;
+}
+
+export function Paused({ workout, state, withGentleForms }: PausedProps) {
   const { exerciseId, count, target } = state;
   const done = `${count}${target === null ? '' : ` of ${target}`} ${unitOf(exerciseId, target ?? count)}`;
+  const actions = (
+    <>
+      <Button label="Resume" icon={Play} className={ACTION} onPress={workout.resume} />
+      <OnwardButton workout={workout} state={state} className={ACTION} />
+    </>
+  );
   return (
-    <Panel icon={Pause} title="Paused" message={`${done} done. The camera is off.`}>
-      <Button label="Resume" icon={Play} onPress={workout.resume} />
-      <OnwardButton workout={workout} state={state} />
-      {count !== target && <SetupCard {...state} />}
+    <Panel icon={Pause} title="Paused" message={`${done} done. The camera is off.`} actions={actions}>
+      <SoundCard />
+      <Card>
+        <FormGuide exerciseId={exerciseId} withGentleForms={withGentleForms} />
+      </Card>
     </Panel>
   );
 }
 
-const FAILURES = {
-  camera: { title: 'The camera stopped', advice: 'Close any other app that is using it, or switch cameras.' },
-  model: { title: 'Body tracking failed', advice: 'If it fails again, restart the app.' },
-  unsupported: {
-    title: "This phone can't count reps",
-    advice:
-      "Its graphics chip can't prepare the camera's pictures. A system update may help; otherwise sign in on another phone.",
-  },
-};
-
-export function Failed({ failure, onRetry }: { failure: CameraFailure; onRetry: () => void }) {
-  const { title, advice } = FAILURES[failure.source];
+export function Failed({
+  workout,
+  failure: { source, cause },
+}: {
+  workout: Workout;
+  failure: CameraFailure;
+}) {
+  const { title, advice } = FAILURES[source];
+  const actions =
+    (source as string) === 'unsupported' ? (
+      <Button label="Leave" className={ACTION} onPress={workout.leave} />
+    ) : (
+      <>
+        <Button label="Try again" className={ACTION} onPress={workout.restartCamera} />
+        {source === 'camera' && (
+          <Button
+            label="Switch cameras"
+            variant="outline"
+            className={ACTION}
+            onPress={() => switchCamera(workout)}
+          />
+        )}
+      </>
+    );
   return (
-    <Panel icon={CameraOff} title={title} message={`Your reps so far are kept. ${advice}`}>
-      <Notice tone="destructive" message={failure.cause} />
-      <Button label="Try again" onPress={onRetry} />
+    <Panel icon={CameraOff} title={title} message={advice} actions={actions}>
+      <Text role="alert" variant="small" tone="muted" className="text-center">
+        {cause}
+      </Text>
     </Panel>
+  );
+}
+
+export function CameraDenied({ canAsk, onAsk }: { canAsk: boolean; onAsk: () => void }) {
+  const actions = (
+    <>
+      <Button label="Open Settings" className={ACTION} onPress={() => void openSettings()} />
+      {canAsk && <Button label="Ask again" variant="outline" className={ACTION} onPress={onAsk} />}
+    </>
+  );
+  return (
+    <Panel
+      icon={Camera}
+      title="Camera access is off"
+      message="Only the camera can count your reps. Its pictures stay on this phone and are never saved. Open Settings and turn on Camera."
+      actions={actions}
+    />
   );
 }

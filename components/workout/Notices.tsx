@@ -2,18 +2,19 @@ import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import type { WorkoutDisplay } from '@/lib/services/workout/state';
 
 import { midnightWarning, NEW_DAY } from './coaching';
 import { FarText } from './FarText';
 
-export function SaveFailure({ cause, onRetry }: { cause: string | null; onRetry: () => void }) {
-  if (cause === null) return null;
+export function SaveFailure({ advice, onRetry }: { advice: string | null; onRetry: () => void }) {
+  if (advice === null) return null;
   return (
-    <ScrollView className="max-h-[150px] grow-0">
+    <ScrollView className="max-h-[150px] shrink-0 grow-0">
       <Notice
         tone="destructive"
-        title="Not saved yet"
-        message={`${cause} Your reps are kept, and saving is tried again.`}
+        title="Your reps are not saved yet"
+        message={`${advice} Saving is tried again by itself.`}
       >
         <Button label="Save now" variant="outline" onPress={onRetry} />
       </Notice>
@@ -21,13 +22,12 @@ export function SaveFailure({ cause, onRetry }: { cause: string | null; onRetry:
   );
 }
 
-/** One slim line, so that it takes no room from the count. */
-export function DayNotice({ newDay, minutesLeft }: { newDay: boolean; minutesLeft: number | null }) {
+export function DayNotice({ newDay, minutesLeft }: Pick<WorkoutDisplay, 'newDay' | 'minutesLeft'>) {
   const text = newDay ? NEW_DAY : minutesLeft !== null && midnightWarning(minutesLeft);
   if (!text) return null;
   return (
-    <View role="status" className={`rounded-lg px-2 py-1.5 ${newDay ? 'bg-primary' : 'bg-warning'}`}>
-      <FarText size={14} className={`text-center font-semibold ${newDay ? 'text-white' : 'text-black'}`}>
+    <View role="status" className={`rounded-xl px-3 py-1.5 ${newDay ? 'bg-primary' : 'bg-warning'}`}>
+      <FarText size={24} className={`text-center ${newDay ? 'text-white' : 'text-black'}`}>
         {text}
       </FarText>
     </View>

@@ -5,29 +5,40 @@ import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
+import { FarText } from './FarText';
+
 interface Props {
   icon: LucideIcon;
   title: string;
   message: string;
-  children: ReactNode;
+  /** Buttons, each with the class `ACTION`. They stay in view however little room there is. */
+  actions: ReactNode;
+  children?: ReactNode;
 }
 
+export const ACTION = 'grow basis-[140px]';
+
 /** Stands in for the camera while it is not running, and says what to do next. */
-export function Panel({ icon, title, message, children }: Props) {
+export function Panel({ icon, title, message, actions, children }: Props) {
   return (
-    <ScrollView contentContainerClassName="w-full max-w-md grow justify-center gap-3 self-center px-2.5 py-4">
-      <View className="items-center gap-2 pb-3">
-        <View className="rounded-full bg-accent-soft p-4">
-          <Icon of={icon} color="accent-ink" size={32} />
+    <View className="w-full max-w-xl flex-1 gap-3 self-center">
+      <ScrollView tabIndex={0} contentContainerClassName="grow justify-center gap-3 py-2">
+        <View className="items-center gap-2 pb-2">
+          <View className="flex-row flex-wrap items-center justify-center gap-3">
+            <View className="rounded-full bg-accent-soft p-3">
+              <Icon of={icon} color="accent-ink" size={28} />
+            </View>
+            <FarText role="heading" aria-level={2} size={32} className="shrink text-center">
+              {title}
+            </FarText>
+          </View>
+          <Text tone="muted" className="text-center">
+            {message}
+          </Text>
         </View>
-        <Text variant="heading" className="text-center text-2xl">
-          {title}
-        </Text>
-        <Text tone="muted" className="text-center">
-          {message}
-        </Text>
-      </View>
-      {children}
-    </ScrollView>
+        {children}
+      </ScrollView>
+      <View className="flex-row flex-wrap gap-3">{actions}</View>
+    </View>
   );
 }

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EXERCISE_ICONS } from '@/components/ui/exercise-icons';
 import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -14,12 +15,15 @@ import { useToday } from '@/lib/hooks/use-today';
 import { EXERCISES, unitOf } from '@/lib/rules/exercises';
 import type { Workout } from '@/stores/workout';
 
+import { isNewBest } from './coaching';
 import { SaveFailure } from './Notices';
+import { RepReview } from './RepReview';
+import { TapGuard } from './TapGuard';
 
 function Figure({ icon, value, label }: { icon: LucideIcon; value: string; label: string }) {
   return (
     <Card accessible className="grow basis-32 items-center gap-1">
-      <Icon of={icon} size={24} />
+      <Icon of={icon} size={28} />
       <Text variant="display">{value}</Text>
       <Text variant="small" tone="muted">
         {label}
@@ -33,30 +37,41 @@ const asMinutes = (seconds: number) => `${Math.floor(seconds / 60)}:${String(sec
 /** How an extra session ends. */
 export function SessionSummary({ workout }: { workout: Workout }) {
   const { challenges, unlocked } = useToday();
-  const saveError = useStore(workout.store, (state) => state.saveError);
-  const { exerciseId, count, durationSec } = workout.totals();
+  const { saveError, best } = useStore(workout.store);
+  const { exerciseId, count, durationSec, attempts } = workout.report();
   const challenge = challenges.find((one) => one.joined && one.exerciseId === exerciseId);
   return (
-    <Screen title="Session complete" footer={<Button label="Done" onPress={goBack} />}>
-      <SaveFailure cause={saveError} onRetry={workout.retrySave} />
-      <Text variant="heading">{EXERCISES[exerciseId].name}</Text>
-      <View className="flex-row flex-wrap gap-4">
-        <Figure icon={EXERCISE_ICONS[exerciseId]} value={String(count)} label={unitOf(exerciseId, count)} />
-        <Figure icon={Clock} value={asMinutes(Math.round(durationSec))} label="active time" />
-      </View>
-      {challenge && (
-        <Card title="Weekly challenge">
-          <ProgressBar label="Weekly challenge" value={challenge.progress} max={challenge.goal} />
-          <Text variant="small" tone="muted">
-            {Math.min(challenge.progress, challenge.goal)} of {challenge.goal}{' '}
-            {unitOf(exerciseId, challenge.goal)}
-          </Text>
-        </Card>
-      )}
-      <Text variant="small" tone="muted">
-        Extra sessions count toward your charts, badges and joined challenges.
-        {!unlocked && " Today's mission is still waiting."}
-      </Text>
-    </Screen>
+    <View className="flex-1">
+      <Screen title="Session complete" footer={<Button label="Done" onPress={goBack} />}>
+        <SaveFailure advice={saveError} onRetry={workout.retrySave} />
+        <Text variant="heading">{EXERCISES[exerciseId].name}</Text>
+        <View className="flex-row flex-wrap gap-4">
+          <Figure icon={EXERCISE_ICONS[exerciseId]} value={String(count)} label={unitOf(exerciseId, count)} />
+          <Figure icon={Clock} value={asMinutes(Math.round(durationSec))} label="active time" />
+        </View>
+        {isNewBest({ count, best }) && (
+          <Notice
+            tone="success"
+            title="New best"
+            message={`Your best was ${best} ${unitOf(exerciseId, best)}.`}
+          />
+        )}
+        <RepReview title={`Each ${unitOf(exerciseId, 1)}`} exerciseId={exerciseId} attempts={attempts} />
+        {challenge && (
+          <Card title="Weekly challenge">
+            <ProgressBar label="Weekly challenge" value={challenge.progress} max={challenge.goal} />
+            <Text variant="small" tone="muted">
+              {Math.min(challenge.progress, challenge.goal)} of {challenge.goal}{' '}
+              {unitOf(exerciseId, challenge.goal)}
+            </Text>
+          </Card>
+        )}
+        <Text variant="small" tone="muted">
+          Extra sessions count toward your charts, badges and joined challenges.
+          {!unlocked && " Today's mission is still waiting."}
+        </Text>
+      </Screen>
+      <TapGuard />
+    </View>
   );
 }

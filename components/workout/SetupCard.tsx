@@ -1,46 +1,34 @@
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { EXERCISES, unitOf } from '@/lib/rules/exercises';
-import type { WorkoutDisplay } from '@/stores/workout';
 
-import { COACHING } from './coaching';
-import { MovementFigure } from './figure/MovementFigure';
+import { FarText } from './FarText';
+import { FormPicker } from './FormPicker';
+import { SAFETY, type Form } from './forms';
+import { Placement } from './Placement';
 
-/** Before each exercise: what it looks like, how much of it is left, and where the phone goes. */
-export function SetupCard({
-  exerciseId,
-  count,
-  target,
-}: Pick<WorkoutDisplay, 'exerciseId' | 'count' | 'target'>) {
-  const { phone, place, move } = COACHING[exerciseId];
-  const left = target === null ? null : target - count;
+interface Props {
+  forms: readonly Form[];
+  shown: Form;
+  onShow: (form: Form) => void;
+  /** Another way to try, for someone who is not being counted. */
+  alternatives: string | null;
+}
+
+/** Where the phone goes, to be read from afar, and below it the movement and its forms, to be read in the hand. */
+export function SetupCard({ forms, shown, onShow, alternatives }: Props) {
   return (
-    <View className="max-h-[240px] shrink flex-row items-center gap-3 rounded-xl border border-border bg-card/90 p-3 pr-0.5">
-      <MovementFigure
-        formId={exerciseId}
-        name={EXERCISES[exerciseId].name}
-        width={phone === 'upright' ? 92 : 112}
-        height={128}
-      />
-      <ScrollView tabIndex={0} className="max-h-full flex-1" contentContainerClassName="gap-1.5 pr-2.5">
-        <Text variant="heading">
-          {left === null
-            ? `As ${EXERCISES[exerciseId].kind === 'hold' ? 'long' : 'many'} as you like`
-            : `${left} ${unitOf(exerciseId, left)}${count ? ' to go' : ''}`}
-        </Text>
-        <Text variant="small">{move}</Text>
-        <View className="flex-row items-center gap-2">
-          <View style={{ transform: [{ rotate: phone === 'upright' ? '0deg' : '90deg' }] }}>
-            <Icon of={Smartphone} color="accent-ink" />
-          </View>
-          <Text variant="small" tone="accent" className="flex-1">
-            {place}
-          </Text>
-        </View>
-      </ScrollView>
-    </View>
+    <ScrollView tabIndex={0} className="shrink grow-0" contentContainerClassName="gap-1.5">
+      <Placement phone={shown.phone}>
+        <FarText size={22} className="font-semibold text-accent-ink">
+          {alternatives ?? shown.place}
+        </FarText>
+      </Placement>
+      <Text variant="small">
+        {alternatives !== null && `${shown.place}. `}
+        {shown.move} {SAFETY}
+      </Text>
+      <FormPicker forms={forms} shown={shown} onShow={onShow} />
+    </ScrollView>
   );
 }

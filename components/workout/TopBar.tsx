@@ -7,29 +7,39 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { EXERCISES } from '@/lib/rules/exercises';
-import type { WorkoutDisplay } from '@/stores/workout';
+import type { WorkoutDisplay } from '@/lib/services/workout/state';
+import type { Workout } from '@/stores/workout';
 import { useWorkoutPreferences } from '@/stores/workout-preferences';
 
 import { FarText } from './FarText';
 
-interface Props extends Pick<WorkoutDisplay, 'exerciseId' | 'targets'> {
-  onLeave: () => void;
+const OTHER_WAY = { front: 'back', back: 'front' } as const;
+
+/** Also starts a camera that had failed. */
+export function switchCamera(workout: Workout): void {
+  useWorkoutPreferences.setState(({ facing }) => ({ facing: OTHER_WAY[facing] }));
+  workout.restartCamera();
 }
 
-export function TopBar({ exerciseId, targets, onLeave }: Props) {
+export function TopBar({
+  workout,
+  state: { exerciseId, targets },
+}: {
+  workout: Workout;
+  state: WorkoutDisplay;
+}) {
   const { muted, facing } = useWorkoutPreferences();
-  const otherWay = facing === 'front' ? 'back' : 'front';
   return (
-    <View className="gap-1">
+    <View>
       <View className="-mx-2.5 flex-row items-center">
-        <IconButton label="Leave workout" icon={X} onPress={onLeave} />
-        <FarText role="heading" aria-level={1} size={22} className="flex-1">
+        <IconButton label="Leave workout" icon={X} onPress={workout.leave} />
+        <FarText role="heading" aria-level={1} size={19} className="flex-1">
           {EXERCISES[exerciseId].name}
         </FarText>
         <IconButton
-          label={`Use the ${otherWay} camera`}
+          label={`Use the ${OTHER_WAY[facing]} camera`}
           icon={SwitchCamera}
-          onPress={() => useWorkoutPreferences.setState({ facing: otherWay })}
+          onPress={() => switchCamera(workout)}
         />
         <IconButton
           role="switch"

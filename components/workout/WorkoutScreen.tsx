@@ -1,15 +1,16 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { AlwaysDark } from '@/components/ui/AlwaysDark';
+import { metalOfRank } from '@/components/ladder/insignia/rank-metal';
 import { goBack } from '@/components/ui/Screen';
+import { useMinutesLeft } from '@/lib/hooks/use-minutes-left';
 import { useToday } from '@/lib/hooks/use-today';
 import { useWorkout } from '@/lib/hooks/use-workout';
 import { EXERCISES } from '@/lib/rules/exercises';
 import { EXERCISE_IDS, type ExerciseId } from '@/types/exercise';
 
+import { needsGentleForms } from './forms';
 import { SessionSummary } from './SessionSummary';
 import { WorkoutStage } from './WorkoutStage';
 
@@ -19,21 +20,28 @@ function Leave() {
 }
 
 function Session({ extra }: { extra: ExerciseId | null }) {
-  const { isPro } = useToday();
-  // Pro that lapses during a session does not end it.
+  const { isPro, mission, profile, progress, stats } = useToday();
+  // Pro that lapses during a session does not end it, and a promotion waits for its ceremony.
   const [allowed] = useState(!extra || isPro || !EXERCISES[extra].proOnly);
-  const workout = useWorkout(extra);
+  const [metal] = useState(() => metalOfRank(progress.rankIndex));
+  const workout = useWorkout(
+    extra
+      ? { kind: 'extra', exerciseId: extra, best: stats.bests[extra]?.count ?? 0 }
+      : { kind: 'mission', mission },
+  );
   const outcome = useStore(workout.store, (state) => state.outcome);
+  const minutesLeft = useMinutesLeft();
+  useEffect(() => workout.warnOfMidnight(minutesLeft), [workout, minutesLeft]);
 
   if (!allowed) return <Redirect href="/paywall" />;
   if (outcome === 'completed') return <Redirect href="/complete" />;
-  if (outcome === 'finished' && workout.totals().count > 0) return <SessionSummary workout={workout} />;
-  if (outcome) return <Leave />;
-  return (
-    <AlwaysDark>
-      <StatusBar style="light" />
-      <WorkoutStage workout={workout} onLeave={extra ? workout.finish : goBack} />
-    </AlwaysDark>
+  if (!outcome)
+    return <WorkoutStage workout={workout} metal={metal} withGentleForms={needsGentleForms(profile)} />;
+  const { count, attempts } = workout.report();
+  return outcome === 'finished' && count + attempts.length > 0 ? (
+    <SessionSummary workout={workout} />
+  ) : (
+    <Leave />
   );
 }
 

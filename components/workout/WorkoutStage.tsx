@@ -1,107 +1,156 @@
-import { useMemo, useState } from 'react';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { PoseCamera } from '@/components/camera/PoseCamera';
 import { project, turn, type Size } from '@/components/camera/projection';
-import { Skeleton } from '@/components/camera/Skeleton';
-import { useStallWatch } from '@/lib/hooks/use-stall-watch';
+import type { Metal } from '@/components/ladder/insignia/metals';
+import { AlwaysDark } from '@/components/ui/AlwaysDark';
 import { useWorkoutCamera } from '@/lib/hooks/use-workout-camera';
-import { useMinutesLeft } from '@/lib/hooks/use-minutes-left';
+import { classes } from '@/lib/theme/classes';
 import type { Workout } from '@/stores/workout';
 import { useWorkoutPreferences } from '@/stores/workout-preferences';
 
-import { CameraDenied } from './CameraDenied';
-import { COACHING } from './coaching';
-import { Failed, Paused } from './Interruptions';
-import { LiveHud } from './LiveHud';
+import { Controls } from './Controls';
+import { FORMS } from './forms';
+import { CameraDenied, Failed, Paused } from './Interruptions';
+import { layOutStage, previewInsets } from './layout';
 import { DayNotice, SaveFailure } from './Notices';
-import { Shade } from './Shade';
+import { PictureOverlay } from './PictureOverlay';
+import { Readout } from './Readout';
+import { TapGuard } from './TapGuard';
 import { TopBar } from './TopBar';
 import { useAnnouncer } from './use-announcer';
 
-const MARGIN = 16;
+interface Props {
+  workout: Workout;
+  /** The rank's metal, for the count and the skeleton. */
+  metal: Metal;
+  withGentleForms: boolean;
+}
 
-/** The camera, and over it everything else, turned upright by gravity. */
-export function WorkoutStage({ workout, onLeave }: { workout: Workout; onLeave: () => void }) {
+/** The camera, and around it everything else, turned upright by gravity. */
+export function WorkoutStage({ workout, metal, withGentleForms }: Props) {
   const state = useStore(workout.store);
-  const { picture, paused, failure, stage, hint } = state;
+  const { picture, paused, failure } = state;
   const facing = useWorkoutPreferences((preferences) => preferences.facing);
   const access = useWorkoutCamera();
-  const minutesLeft = useMinutesLeft();
-  useAnnouncer(workout, access.allowed, minutesLeft);
-
-  useStallWatch(workout, access.allowed && !paused && !failure);
+  useEffect(() => (access.allowed ? workout.run() : undefined), [access.allowed, workout]);
+  useAnnouncer(workout, access.allowed, withGentleForms);
 
   const [rotation, setRotation] = useState(0);
   // A failed camera no longer reports how the phone is held.
   const degrees = failure ? 0 : rotation;
-  // Measured, because the skeleton must share the preview's size exactly.
-  const [frame, setFrame] = useState<Size>(useWindowDimensions());
-  const safeArea = useSafeAreaInsets();
-  const { size, insets } = useMemo(
-    () => turn({ width: frame.width, height: frame.height }, safeArea, degrees),
-    [frame.width, frame.height, safeArea, degrees],
-  );
-  const along = COACHING[state.exerciseId].phone === 'upright' ? 'height' : 'width';
-  const projection = useMemo(() => picture && project(picture, size, along), [picture, size, along]);
-  const padding = {
-    paddingTop: insets.top + MARGIN / 4,
-    paddingBottom: Math.max(insets.bottom, MARGIN),
-    paddingLeft: Math.max(insets.left, MARGIN),
-    paddingRight: Math.max(insets.right, MARGIN),
-  };
-  const room = {
-    width: size.width - padding.paddingLeft - padding.paddingRight,
-    height: size.height - padding.paddingTop - padding.paddingBottom,
-  };
+  // Both are measured, because the skeleton must share the preview's size exactly.
+  const [screen, setScreen] = useState<Size>(useWindowDimensions());
+  const [view, setView] = useState(screen);
+  const { size, insets } = turn({ width: screen.width, height: screen.height }, useSafeAreaInsets(), degrees);
+  const layout = layOutStage(size, insets, state);
+  const along = FORMS[state.exerciseId][0].phone === 'upright' ? 'height' : 'width';
+  const projection = useMemo(() => picture && project(picture, view, along), [picture, view, along]);
 
   const interruption = access.refused ? (
     <CameraDenied canAsk={access.canAsk} onAsk={access.ask} />
   ) : failure ? (
-    <Failed failure={failure} onRetry={workout.retryCamera} />
+    <Failed workout={workout} failure={failure} />
   ) : (
-    paused && <Paused workout={workout} state={state} />
+    paused && <Paused workout={workout} state={state} withGentleForms={withGentleForms} />
   );
+  const notices = (
+    <>
+      <SaveFailure advice={state.saveError} onRetry={workout.retrySave} />
+      <DayNotice {...state} />
+    </>
+  );
+  const { paddingRight, paddingBottom, paddingTop } = layout.margins;
+  const hasNotice = state.saveError !== null || state.newDay || state.minutesLeft !== null;
 
-  return (
-    <View
-      className="flex-1 items-center justify-center overflow-hidden"
-      onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
-    >
-      {access.allowed && !failure && (
-        <PoseCamera
-          facing={facing}
-          active={!paused}
-          fit={projection?.fit ?? 'cover'}
-          intervalMs={state.frameIntervalMs}
-          onPose={workout.onPose}
-          onFailure={workout.onFailure}
-          onRotation={setRotation}
+  const running = (
+    <View className={classes('flex-1', layout.isWide && 'flex-row')}>
+      <View className="gap-2" style={layout.panel}>
+        <TopBar workout={workout} state={state} />
+        <Readout
+          workout={workout}
+          state={state}
+          layout={layout}
+          countColor={metal.shine}
+          withGentleForms={withGentleForms}
         />
-      )}
-      <View
-        className={interruption ? 'bg-background' : undefined}
-        style={degrees ? { ...size, transform: [{ rotate: `${degrees}deg` }] } : StyleSheet.absoluteFill}
-      >
-        {!interruption && <Shade topInset={insets.top} />}
-        {!interruption && projection && (
-          <Skeleton
-            onFrame={workout.onFrame}
-            projection={projection}
-            view={size}
-            tone={stage === 'met' ? 'success' : hint && stage === 'counting' ? 'warning' : 'accent'}
-          />
+        {layout.isColumn && (
+          <View className="flex-row gap-2">
+            <Controls workout={workout} state={state} className="flex-1 px-1" />
+          </View>
         )}
-
-        <View className="flex-1 gap-2.5" style={padding}>
-          <TopBar {...state} onLeave={onLeave} />
-          <SaveFailure cause={state.saveError} onRetry={workout.retrySave} />
-          <DayNotice newDay={state.newDay} minutesLeft={minutesLeft} />
-          {interruption || <LiveHud workout={workout} state={state} room={room} />}
+      </View>
+      <View className="flex-1">
+        {hasNotice && (
+          <View
+            className="gap-2 px-3 pb-2"
+            style={layout.isWide && { paddingTop: paddingTop + 8, paddingRight }}
+          >
+            {notices}
+          </View>
+        )}
+        <View
+          className="flex-1 justify-end"
+          onLayout={({ nativeEvent: { layout } }) => setView({ width: layout.width, height: layout.height })}
+        >
+          {projection && state.camera === 'live' && (
+            <PictureOverlay
+              workout={workout}
+              state={state}
+              projection={projection}
+              view={view}
+              skeletonColor={metal.light}
+            />
+          )}
+          {!layout.isColumn && (
+            <View className="flex-row justify-between gap-2 pl-3" style={{ paddingRight, paddingBottom }}>
+              <Controls workout={workout} state={state} className="shrink rounded-full bg-card/80 px-3" />
+            </View>
+          )}
         </View>
       </View>
     </View>
+  );
+
+  return (
+    <AlwaysDark>
+      <StatusBar style="light" />
+      <View
+        className="flex-1 items-center justify-center overflow-hidden"
+        onLayout={({ nativeEvent }) => setScreen(nativeEvent.layout)}
+      >
+        {access.allowed && !failure && (
+          <View className="absolute overflow-hidden" style={previewInsets(size, view, degrees)}>
+            <PoseCamera
+              facing={facing}
+              active={!paused}
+              fit={projection?.fit ?? 'cover'}
+              intervalMs={state.frameIntervalMs}
+              onPose={workout.onPose}
+              onFailure={workout.onFailure}
+              onRotation={setRotation}
+            />
+          </View>
+        )}
+        <View
+          style={degrees ? { ...size, transform: [{ rotate: `${degrees}deg` }] } : StyleSheet.absoluteFill}
+        >
+          {interruption ? (
+            <View className="flex-1 gap-2 bg-background" style={layout.margins}>
+              <TopBar workout={workout} state={state} />
+              {notices}
+              {interruption}
+            </View>
+          ) : (
+            running
+          )}
+        </View>
+        <TapGuard key={`${paused} ${state.exerciseId}`} />
+      </View>
+    </AlwaysDark>
   );
 }

@@ -1,97 +1,167 @@
-import { EXERCISES, unitOf } from '@/lib/rules/exercises';
-import { isMet } from '@/lib/rules/program';
+import { EXERCISES } from '@/lib/rules/exercises';
+import type { Tone } from '@/lib/services/tones';
 import type { Voice } from '@/lib/services/voice';
-import type { Workout, WorkoutDisplay } from '@/stores/workout';
-import type { Hint } from '@/types/counting';
+import { isMissionWon, isRunning } from '@/lib/services/workout/reducer';
+import type { WorkoutDisplay } from '@/lib/services/workout/state';
+import type { Workout } from '@/stores/workout';
 import type { ExerciseId } from '@/types/exercise';
 
-import { BREATH_CUES, COACHING, hintText, NEW_DAY } from './coaching';
+import {
+  alternativesText,
+  amountText,
+  BREATH_CUES,
+  diagnose,
+  FAILURES,
+  hintText,
+  isNewBest,
+  midnightWarning,
+  NEW_DAY,
+} from './coaching';
+import { formsOf, FORMS, offerOf } from './forms';
 
 /** These come faster than a number can be said, or too steadily to be worth saying each time. */
 const COUNTED_IN_FIVES: ExerciseId[] = ['plank', 'wall_sit', 'mountain_climber', 'shadow_boxing'];
-const HINT_CHECK_MS = 400;
-const HINT_REPEAT_MS = 8000;
+const COUNTDOWN_SEC = 3;
+const ADVICE_CHECK_MS = 400;
+const ADVICE_REPEAT_MS = 8000;
+
 /** Someone who has left the room is not nagged for ever. */
-const HINT_REPEATS = 3;
+const MAX_TIMES = { hint: 3, help: 1, tip: 1 };
 
-function introduction({ exerciseId, count, target }: WorkoutDisplay): string {
-  const { place, move } = COACHING[exerciseId];
-  const left = target === null ? 0 : target - count;
-  const amount = left ? ` ${left} ${unitOf(exerciseId, left)}${count ? ' to go' : ''}.` : '';
-  return `${EXERCISES[exerciseId].name}.${amount} ${place} ${move}`;
-}
-
-function isWorthSaying({ exerciseId, count, target }: WorkoutDisplay, countBefore: number): boolean {
-  if (!COUNTED_IN_FIVES.includes(exerciseId) || count === 1) return true;
-  return Math.floor(count / 5) > Math.floor(countBefore / 5) || (target !== null && target - count === 3);
-}
-
-interface Senses {
+export interface Senses {
   voice: Voice;
-  haptics: { rep(): void; success(): void };
+  /** A tone and a vibration, as far as the member wants them. */
+  signal: (tone: Tone) => void;
+}
+
+function introduction(state: WorkoutDisplay, withGentleForms: boolean): string {
+  const { exerciseId, stage } = state;
+  const [{ place, move }] = FORMS[exerciseId];
+  const what = [EXERCISES[exerciseId].name, amountText(state)].filter(Boolean).join('. ');
+  const offer = offerOf(formsOf(exerciseId, withGentleForms));
+  return `${stage === 'rest' ? 'Rest. Next: ' : ''}${what}. ${place}. ${move} ${offer}`.trim();
+}
+
+/** The words for a count that has just risen, if it is worth any. */
+function countWords(state: WorkoutDisplay, before: WorkoutDisplay): string | null {
+  const { exerciseId, count, target } = state;
+  const left = target === null ? Infinity : target - count;
+  if (isNewBest(state) && !isNewBest(before)) return `${count}. New best!`;
+  if (EXERCISES[exerciseId].kind === 'hold' && left <= COUNTDOWN_SEC) return String(left);
+  const isFifth = Math.floor(count / 5) > Math.floor(before.count / 5);
+  return !COUNTED_IN_FIVES.includes(exerciseId) || count === 1 || isFifth ? String(count) : null;
+}
+
+/** What the member must hear in full, whatever else is being said. `before` is null as the workout starts. */
+function alertsFor(state: WorkoutDisplay, before: WorkoutDisplay | null): string[] {
+  const { failure, camera, saveError, minutesLeft, newDay, stage } = state;
+  if (failure) return before?.failure ? [] : [`${FAILURES[failure.source].title}. Nothing is being counted.`];
+  const hadHeard = before !== null && isRunning(before) && before.minutesLeft !== null;
+  const alerts = [
+    camera === 'stalled' &&
+      before?.camera !== 'stalled' &&
+      'The camera has frozen. Nothing is being counted.',
+    saveError !== null &&
+      (!before?.saveError || (stage === 'saving' && before.stage !== 'saving')) &&
+      `Your reps are not saved yet. ${saveError}`,
+    minutesLeft !== null && !hadHeard && midnightWarning(minutesLeft),
+    newDay && !before?.newDay && NEW_DAY,
+  ];
+  return alerts.filter((alert) => alert !== false);
+}
+
+const isUnderWay = ({ stage, camera }: WorkoutDisplay) => stage === 'counting' && camera === 'live';
+
+function adviceFor({ exerciseId, help, hint, tip }: WorkoutDisplay) {
+  if (help) {
+    const { problem, remedy } = diagnose(exerciseId, help);
+    return { kind: 'help', text: `${problem}. ${remedy}.` } as const;
+  }
+  if (hint) return { kind: 'hint', text: hintText(exerciseId, hint) } as const;
+  return tip && ({ kind: 'tip', text: hintText(exerciseId, tip) } as const);
 }
 
 /** Tells a member who cannot see the screen what it shows. Returns the way to stop. */
-export function announce(store: Workout['store'], { voice, haptics }: Senses): () => void {
-  /** The hints said since the last rep: how often, and how long ago. */
-  const said = new Map<Hint, { times: number; agoMs: number }>();
-
+export function announce(
+  store: Workout['store'],
+  { voice, signal }: Senses,
+  withGentleForms: boolean,
+): () => void {
+  /** The advice given so far: how often, and how long ago. A count clears all but the tips. */
+  const said = new Map<string, { kind: keyof typeof MAX_TIMES; times: number; agoMs: number }>();
   /** The breathing cue starts as soon as the member sits, and must not talk over the introduction. */
   let introducing = false;
 
   function introduce(state: WorkoutDisplay) {
     said.clear();
     introducing = true;
-    voice.say(state.newDay ? `${NEW_DAY} ${introduction(state)}` : introduction(state));
+    voice.say(introduction(state, withGentleForms));
   }
 
-  function onChange(state: WorkoutDisplay, before: WorkoutDisplay) {
+  function onCount(state: WorkoutDisplay, before: WorkoutDisplay) {
+    for (const [text, { kind }] of said) if (kind !== 'tip') said.delete(text);
+    introducing = false;
+    const words = countWords(state, before);
+    if (isNewBest(state) && !isNewBest(before)) signal('done');
+    else if (words || EXERCISES[state.exerciseId].kind !== 'hold') signal('tick');
+    if (words) voice.say(words);
+  }
+
+  function onTargetMet(state: WorkoutDisplay) {
+    const lastCount = EXERCISES[state.exerciseId].kind === 'hold' ? '' : `${state.count}. `;
+    signal('done');
+    voice.say(`${lastCount}${isMissionWon(state) ? 'Mission complete' : 'Done'}.`);
+  }
+
+  function onChange(state: WorkoutDisplay, before: WorkoutDisplay | null) {
     const { exerciseId, stage, count, breath } = state;
-    if (state.paused || state.failure || state.outcome === 'finished') return voice.hush();
-    const resumed = before.paused || before.failure !== null;
-    if (
-      exerciseId !== before.exerciseId ||
-      (state.newDay && !before.newDay) ||
-      (resumed && stage === 'setup')
-    ) {
-      introduce(state);
-    } else if (stage === 'met' && before.stage !== 'met') {
-      haptics.success();
-      voice.say(`${count}. ${state.targets.every(isMet) ? 'Mission complete' : 'Done'}.`);
-    } else if (count > before.count) {
-      said.clear();
-      introducing = false;
-      const worthSaying = isWorthSaying(state, before.count);
-      if (worthSaying || EXERCISES[exerciseId].kind !== 'hold') haptics.rep();
-      if (worthSaying) voice.say(String(count));
-    } else if (stage === 'counting' && before.stage === 'setup' && !breath) {
+    if (state.paused || (state.outcome && !isMissionWon(state))) return voice.hush();
+    const alerts = alertsFor(state, before);
+    for (const alert of alerts) voice.alert(alert);
+    if (alerts.length > 0) signal('alert');
+    if (state.failure) return;
+
+    const isPreparing = stage === 'setup' || stage === 'rest';
+    const isBack = before !== null && !isRunning(before);
+    // An alert cuts an introduction off, so it is given again.
+    if (!before || exerciseId !== before.exerciseId || (isPreparing && (isBack || alerts.length > 0))) {
+      if (isPreparing) introduce(state);
+    } else if (stage === 'met') {
+      if (before.stage !== 'met') onTargetMet(state);
+    } else if (stage === 'counting' && count > before.count) {
+      onCount(state, before);
+    } else if (EXERCISES[exerciseId].kind !== 'cycles' && isUnderWay(state) && !isUnderWay(before)) {
       voice.sayNext('Go.');
     }
-    if (breath && breath !== before.breath && !introducing) {
+    if (breath && breath !== before?.breath && !introducing) {
       voice.sayNext(`${BREATH_CUES[breath].title}. ${BREATH_CUES[breath].detail}.`);
     }
-    if (state.saveError && !before.saveError) voice.sayNext('Your reps could not be saved yet.');
   }
 
-  /** A hint waits for silence, and is dropped if it has been followed by then. */
-  async function sayHint() {
-    for (const record of said.values()) record.agoMs += HINT_CHECK_MS;
-    if (!(introducing || store.getState().hint) || (await voice.isSpeaking())) return;
+  /** Advice waits for silence, and is dropped if it has been followed by then. */
+  async function advise() {
+    for (const record of said.values()) record.agoMs += ADVICE_CHECK_MS;
+    if (!(introducing || adviceFor(store.getState())) || (await voice.isSpeaking())) return;
     introducing = false;
-    const { hint, exerciseId } = store.getState();
-    if (!hint) return;
-    const { times, agoMs } = said.get(hint) ?? { times: 0, agoMs: Infinity };
-    if (times >= HINT_REPEATS || agoMs < HINT_REPEAT_MS) return;
-    said.set(hint, { times: times + 1, agoMs: 0 });
-    voice.sayNext(hintText(exerciseId, hint));
+    const state = store.getState();
+    const advice = adviceFor(state);
+    if (!advice) return;
+    const { kind, text } = advice;
+    const { times, agoMs } = said.get(text) ?? { times: 0, agoMs: Infinity };
+    if (times >= MAX_TIMES[kind] || agoMs < ADVICE_REPEAT_MS) return;
+    const isFirstHelp = kind === 'help' && ![...said.values()].some((record) => record.kind === 'help');
+    said.set(text, { kind, times: times + 1, agoMs: 0 });
+    voice.sayNext(text);
+    if (isFirstHelp) voice.sayNext(alternativesText(state.exerciseId, formsOf(state.exerciseId, true)));
   }
 
-  if (store.getState().stage === 'setup') introduce(store.getState());
+  onChange(store.getState(), null);
   const unsubscribe = store.subscribe(onChange);
-  const timer = setInterval(() => void sayHint(), HINT_CHECK_MS);
+  const timer = setInterval(() => void advise(), ADVICE_CHECK_MS);
   return () => {
     unsubscribe();
     clearInterval(timer);
-    voice.hush();
+    // "Mission complete" may still be sounding as its screen opens.
+    if (!isMissionWon(store.getState())) voice.hush();
   };
 }

@@ -1,81 +1,11 @@
-import type { Hint } from '@/types/counting';
+import { EXERCISES, unitOf } from '@/lib/rules/exercises';
+import type { CameraFailure } from '@/lib/services/camera/camera';
+import type { Help, WorkoutDisplay } from '@/lib/services/workout/state';
+import { pluralize } from '@/lib/utils/format';
+import type { BodyArea, Hint } from '@/types/counting';
 import type { ExerciseId } from '@/types/exercise';
 
-export interface Coaching {
-  /** How the phone stands. Either way counts; this one fits the body best. */
-  phone: 'upright' | 'sideways';
-  /** Where to put the phone. */
-  place: string;
-  /** The start pose and the movement. */
-  move: string;
-  /** Short enough to read from two metres, for the hints whose meaning depends on the exercise. */
-  hints: Partial<Record<Hint, string>> & { start_pose: string };
-}
-
-const STANDING = { phone: 'upright', place: 'Stand the phone upright, 2 to 3 metres away.' } as const;
-const LYING = {
-  phone: 'sideways',
-  place: 'Stand the phone on its side on the floor, 2 metres away.',
-} as const;
-const FROM_THE_HIPS = 'Move back, show your hips and head';
-
-export const COACHING: Record<ExerciseId, Coaching> = {
-  squat: {
-    ...STANDING,
-    move: 'Facing or side-on. Sit back until your thighs are nearly level, and stand up.',
-    hints: { start_pose: 'Stand tall to start', come_up: 'Stand all the way up' },
-  },
-  pushup: {
-    ...LYING,
-    move: 'Side-on, arms straight. Lower your chest and press up. From the knees counts.',
-    hints: { start_pose: 'Get on your hands, arms straight' },
-  },
-  jumping_jack: {
-    ...STANDING,
-    move: 'Face the phone. Jump your feet wide with your arms overhead, and back.',
-    hints: { start_pose: 'Stand with your arms down', come_up: 'Arms all the way down' },
-  },
-  breathing: {
-    phone: 'upright',
-    place: 'Stand the phone upright at chest height, about a metre away.',
-    move: 'Sit facing the phone. Lift your shoulders as you breathe in, and drop them as you breathe out.',
-    hints: { start_pose: 'Sit facing the phone', move_back: FROM_THE_HIPS, hold_still: 'Sit still' },
-  },
-  crunch: {
-    ...LYING,
-    move: 'Side-on, on your back, knees bent. Curl your shoulders up and lie back.',
-    hints: { start_pose: 'Lie on your back, knees bent', come_up: 'Lie all the way back' },
-  },
-  plank: {
-    ...LYING,
-    move: 'Side-on, on your forearms or hands. Hold a straight line from head to heels.',
-    hints: { start_pose: 'Get into a plank' },
-  },
-  mountain_climber: {
-    ...LYING,
-    move: 'Side-on, on your hands. Drive each knee toward your chest in turn.',
-    hints: { start_pose: 'Get on your hands, legs straight', come_up: 'Straighten your leg again' },
-  },
-  wall_sit: {
-    ...STANDING,
-    move: 'Side-on, back against a wall. Slide down until your thighs are level, and hold.',
-    hints: {
-      start_pose: 'Sit against the wall',
-      come_up: 'Come up a little',
-      chest_up: 'Back against the wall',
-    },
-  },
-  shadow_boxing: {
-    phone: 'upright',
-    place: 'Stand the phone upright at chest height, 2 metres away.',
-    move: 'Side-on, fists at your chin. Punch straight out and pull back.',
-    hints: {
-      start_pose: 'Fists up to your chin',
-      move_back: FROM_THE_HIPS,
-      come_up: 'Pull your fist back',
-    },
-  },
-};
+import { offerOf, type Form } from './forms';
 
 const HINTS: Record<Exclude<Hint, 'start_pose'>, string> = {
   step_in: 'Step into view',
@@ -101,15 +31,124 @@ const HINTS: Record<Exclude<Hint, 'start_pose'>, string> = {
   follow_cue: 'Breathe with the circle',
 };
 
+const FROM_THE_HIPS = 'Move back, show your hips and head';
+
+/** The hints whose meaning depends on the exercise. */
+const EXERCISE_HINTS: Record<ExerciseId, Partial<Record<Hint, string>> & { start_pose: string }> = {
+  squat: { start_pose: 'Stand tall to start', come_up: 'Stand all the way up' },
+  pushup: { start_pose: 'Get on your hands, arms straight' },
+  jumping_jack: { start_pose: 'Stand with your arms down', come_up: 'Arms all the way down' },
+  breathing: { start_pose: 'Sit facing the phone', move_back: FROM_THE_HIPS, hold_still: 'Sit still' },
+  crunch: { start_pose: 'Lie on your back, knees bent', come_up: 'Lie all the way back' },
+  plank: { start_pose: 'Get into a plank' },
+  mountain_climber: { start_pose: 'Get on your hands, legs straight', come_up: 'Straighten your leg again' },
+  wall_sit: {
+    start_pose: 'Sit against the wall',
+    come_up: 'Come up a little',
+    chest_up: 'Back against the wall',
+  },
+  shadow_boxing: {
+    start_pose: 'Fists up to your chin',
+    move_back: FROM_THE_HIPS,
+    come_up: 'Pull your fist back',
+  },
+};
+
+/** Short enough to read from two metres. */
 export const hintText = (exerciseId: ExerciseId, hint: Hint): string =>
-  ({ ...HINTS, ...COACHING[exerciseId].hints })[hint];
+  ({ ...HINTS, ...EXERCISE_HINTS[exerciseId] })[hint];
+
+/** What is wrong, and what to do about it. */
+export interface Diagnosis {
+  problem: string;
+  remedy: string;
+}
+
+const TILTS: Record<BodyArea, string> = {
+  head: 'Tilt the phone up',
+  hands: 'Move the phone back',
+  hips: 'Tilt the phone down',
+  feet: 'Tilt the phone down',
+};
+
+const DIAGNOSES: Partial<Record<Hint, Diagnosis>> = {
+  step_in: { problem: "I can't see you", remedy: 'Point the phone at you' },
+  move_back: { problem: "You don't fit the picture", remedy: 'Move the phone back' },
+  move_closer: { problem: 'You are too far away', remedy: 'Come a step closer' },
+  more_light: { problem: 'It is too dark to see you', remedy: 'Face a lamp or a window' },
+  steady_phone: { problem: 'The picture is shaking', remedy: 'Prop the phone up' },
+};
+
+const PROBLEMS: Partial<Record<Hint, string>> = {
+  start_pose: "I don't see the start pose",
+  turn_sideways: "I can't tell from this side",
+  face_camera: "I can't tell from this side",
+};
+
+/** The particular words for someone who has gone a long time without a count. */
+export function diagnose(exerciseId: ExerciseId, { hint, outOfView }: Help): Diagnosis {
+  if (hint === null) return { problem: 'I see you, but nothing to count', remedy: 'Move like the figure' };
+  if (outOfView) {
+    // A body on the floor leaves the picture at its sides, where tilting is no help.
+    const isLying = EXERCISES[exerciseId].position === 'floor';
+    return { problem: `I can't see your ${outOfView}`, remedy: isLying ? TILTS.hands : TILTS[outOfView] };
+  }
+  return (
+    DIAGNOSES[hint] ?? { problem: PROBLEMS[hint] ?? 'Not counting yet', remedy: hintText(exerciseId, hint) }
+  );
+}
+
+const HALF_TURN = 'Try it half-turned toward the phone.';
+
+export const OTHER_VIEWS: Record<ExerciseId, string> = {
+  squat: 'Try it side-on, or facing the phone.',
+  pushup: HALF_TURN,
+  jumping_jack: 'Try it square to the phone, with room above your head.',
+  breathing: 'Try it closer to the phone, with your shoulders uncovered.',
+  crunch: 'Try it with the phone raised on a chair.',
+  plank: HALF_TURN,
+  mountain_climber: HALF_TURN,
+  wall_sit: HALF_TURN,
+  shadow_boxing: 'Try it with your other side to the phone.',
+};
+
+/** Another view, and the other forms, for when the usual ones are not counting. */
+export const alternativesText = (exerciseId: ExerciseId, forms: readonly Form[]): string =>
+  `${OTHER_VIEWS[exerciseId]} ${offerOf(forms)}`.trim();
+
+/** "20 reps", "3 reps to go", or nothing without a target. */
+export function amountText({ exerciseId, count, target }: WorkoutDisplay): string {
+  if (target === null) return '';
+  const left = target - count;
+  return `${left} ${unitOf(exerciseId, left)}${count > 0 ? ' to go' : ''}`;
+}
+
+/** A first session has no best to pass. */
+export const isNewBest = ({ count, best }: Pick<WorkoutDisplay, 'count' | 'best'>): boolean =>
+  best > 0 && count > best;
 
 export const BREATH_CUES = {
   in: { title: 'Breathe in', detail: 'Lift your shoulders' },
   out: { title: 'Breathe out', detail: 'Let them drop' },
 } as const;
 
-export const midnightWarning = (minutes: number): string =>
-  `Mission ends at midnight, in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`;
+export const FAILURES: Record<CameraFailure['source'] | 'unsupported', { title: string; advice: string }> = {
+  camera: {
+    title: 'The camera stopped',
+    advice: 'Your reps so far are kept. Close any other app that is using it, or switch cameras.',
+  },
+  model: {
+    title: 'Body tracking failed',
+    advice: 'Your reps so far are kept. If it fails again, restart the app.',
+  },
+  unsupported: {
+    title: "This phone can't count reps",
+    advice:
+      "Its graphics chip can't prepare the camera's pictures. A system update may help; otherwise sign in on another phone.",
+  },
+};
 
-export const NEW_DAY = "It is past midnight. Your reps now count toward today's new mission.";
+export const midnightWarning = (minutes: number): string =>
+  `Mission ends at midnight, in ${pluralize(minutes, 'minute')}.`;
+
+export const NEW_DAY = "It is past midnight. Reps now count toward today's mission.";

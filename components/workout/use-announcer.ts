@@ -1,24 +1,39 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { haptics } from '@/lib/services/haptics';
+import { playTone, type Tone } from '@/lib/services/tones';
 import { createVoice } from '@/lib/services/voice';
 import type { Workout } from '@/stores/workout';
 import { useWorkoutPreferences } from '@/stores/workout-preferences';
 
 import { announce } from './announcer';
-import { midnightWarning } from './coaching';
 
-const isMuted = () => useWorkoutPreferences.getState().muted;
+const VIBRATIONS: Record<Tone, () => void> = {
+  tick: haptics.rep,
+  done: haptics.success,
+  alert: haptics.warning,
+};
 
-/** Speaks and vibrates along with a workout, and says once that midnight is near. */
-export function useAnnouncer({ store }: Workout, hasCamera: boolean, minutesLeft: number | null): void {
-  const [voice] = useState(() => createVoice(isMuted));
-  useEffect(() => (hasCamera ? announce(store, { voice, haptics }) : undefined), [hasCamera, store, voice]);
-  useEffect(() => useWorkoutPreferences.subscribe(({ muted }) => muted && voice.hush()), [voice]);
+function isVoiceOff(): boolean {
+  const { muted, sound } = useWorkoutPreferences.getState();
+  return muted || sound !== 'voice';
+}
 
-  const [firstWarning, setFirstWarning] = useState<number | null>(null);
-  if (firstWarning === null && minutesLeft !== null) setFirstWarning(minutesLeft);
+function signal(tone: Tone) {
+  const preferences = useWorkoutPreferences.getState();
+  if (preferences.haptics) VIBRATIONS[tone]();
+  if (!preferences.muted && preferences.sound === 'tick') playTone(tone);
+}
+
+/** Speaks, ticks and vibrates along with a workout, as the member has chosen. */
+export function useAnnouncer({ store }: Workout, hasCamera: boolean, withGentleForms: boolean): void {
   useEffect(() => {
-    if (firstWarning !== null) voice.sayNext(midnightWarning(firstWarning));
-  }, [firstWarning, voice]);
+    if (!hasCamera) return;
+    const voice = createVoice(isVoiceOff);
+    const stops = [
+      announce(store, { voice, signal }, withGentleForms),
+      useWorkoutPreferences.subscribe(() => isVoiceOff() && voice.hush()),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [hasCamera, store, withGentleForms]);
 }

@@ -1,18 +1,15 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
 import { useCameraAccess } from './use-camera-access';
 
-/** The camera permission, asked for as the workout opens. */
+/** The camera permission, asked for once, as soon as the workout finds itself without it. */
 export function useWorkoutCamera() {
-  const { granted, canAsk, request } = useCameraAccess();
-  const askIfNeeded = useEffectEvent(() => granted || request.mutate());
-  useEffect(() => void askIfNeeded(), []);
+  const { granted, refused, canAsk, request } = useCameraAccess();
+  const { isIdle, isPending, mutate: ask } = request;
+  useEffect(() => {
+    if (!granted && isIdle) ask();
+  }, [granted, isIdle, ask]);
   // Some browsers allow the camera for this visit only, and go on reporting it as unasked.
-  const allowed = granted || request.data?.granted === true;
-  return {
-    allowed,
-    refused: !allowed && !request.isPending && !request.isIdle,
-    canAsk,
-    ask: () => request.mutate(),
-  };
+  const allowed = granted || (request.data?.granted === true && !refused);
+  return { allowed, refused: !allowed && !isPending && !isIdle, canAsk, ask: () => ask() };
 }

@@ -4,17 +4,15 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { createCounter } from '@/lib/counting';
+import { reportError } from '@/lib/services/crash';
 import { training } from '@/lib/services/training';
+import type { Plan } from '@/lib/services/workout/state';
 import { createWorkout, type Workout } from '@/stores/workout';
-import type { ExerciseId } from '@/types/exercise';
 
-import { useToday } from './use-today';
-
-/** Today's mission, or an extra session, for as long as the screen lives. Leaving the app or the screen pauses it. */
-export function useWorkout(extra: ExerciseId | null): Workout {
-  const { mission } = useToday();
+/** A workout on the first plan given, for as long as the screen lives. Leaving the app or the screen pauses it. */
+export function useWorkout(plan: Plan): Workout {
   const [workout] = useState(() =>
-    createWorkout({ mission, extra, training, createCounter, newId: randomUUID }),
+    createWorkout({ plan, training, createCounter, newId: randomUUID, reportError }),
   );
   useEffect(() => workout.open(), [workout]);
   useFocusEffect(

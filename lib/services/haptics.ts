@@ -6,4 +6,5 @@ const ignore = () => undefined;
 export const haptics = {
   rep: () => void impactAsync(ImpactFeedbackStyle.Medium).catch(ignore),
   success: () => void notificationAsync(NotificationFeedbackType.Success).catch(ignore),
+  warning: () => void notificationAsync(NotificationFeedbackType.Warning).catch(ignore),
 };

@@ -1,7 +1,9 @@
 import * as Speech from 'expo-speech';
 
 export interface Voice {
-  /** Speaks at once, cutting off whatever is being said. */
+  /** Speaks at once, and to the end: whatever is said meanwhile waits. */
+  alert(text: string): void;
+  /** Speaks at once, cutting off whatever is being said, other than an alert. */
   say(text: string): void;
   /** Speaks after whatever is being said. */
   sayNext(text: string): void;
@@ -25,6 +27,9 @@ export function chooseVoice(voices: Speech.Voice[], locale: string): Speech.Voic
   return speaking(locale) ?? speaking('en-US') ?? usable[0];
 }
 
+/** Long enough for a phone's engine to have started on an alert. */
+const ALERT_CHECK_MS = 700;
+
 /** Silent while muted, and on a device with no such voice. */
 export function createVoice(isMuted: () => boolean): Voice {
   const chosen = Speech.getAvailableVoicesAsync().then(
@@ -33,8 +38,12 @@ export function createVoice(isMuted: () => boolean): Voice {
   );
   // Voices can take seconds to load. What was cut off meanwhile is never said.
   let turn = 0;
+  /** What waits for an alert to end, or null while there is none. */
+  let afterAlert: string[] | null = null;
 
-  function sayNext(text: string) {
+  const isSpeaking = () => chosen.then(Speech.isSpeakingAsync).catch(() => false);
+
+  function speak(text: string) {
     const ownTurn = turn;
     void chosen.then((voice) => {
       if (!voice || ownTurn !== turn || isMuted()) return;
@@ -49,16 +58,41 @@ export function createVoice(isMuted: () => boolean): Voice {
 
   function hush() {
     turn++;
+    afterAlert = null;
     Speech.stop().catch(() => undefined);
   }
 
+  /** Asks the engine rather than trust `onDone`, which never comes for words that were not spoken. */
+  async function awaitAlert() {
+    const ownTurn = turn;
+    do await new Promise((resolve) => setTimeout(resolve, ALERT_CHECK_MS));
+    while (ownTurn === turn && (await isSpeaking()));
+    if (ownTurn !== turn) return;
+    afterAlert?.forEach(speak);
+    afterAlert = null;
+  }
+
   return {
-    say(text) {
-      hush();
-      sayNext(text);
+    alert(text) {
+      if (!afterAlert) {
+        hush();
+        afterAlert = [];
+        void awaitAlert();
+      }
+      speak(text);
     },
-    sayNext,
-    isSpeaking: () => Speech.isSpeakingAsync().catch(() => false),
+    say(text) {
+      if (afterAlert) afterAlert = [text];
+      else {
+        hush();
+        speak(text);
+      }
+    },
+    sayNext(text) {
+      if (afterAlert) afterAlert.push(text);
+      else speak(text);
+    },
+    isSpeaking: async () => afterAlert !== null || isSpeaking(),
     hush,
   };
 }

@@ -11,10 +11,10 @@ import { countingStarts, countShows, openMission, press, startWorkout, watch } f
 const ONE_TO_TWENTY = Array.from({ length: 20 }, (_, index) => `${index + 1} of 20 reps`);
 
 async function assertBarIsFull(page: Page) {
-  await page.getByRole('heading', { name: 'Push-ups' }).waitFor();
+  await page.getByRole('heading', { name: 'Jumping jacks' }).waitFor();
   const bar = page.getByRole('progressbar', { name: 'Squats', exact: true });
   assert.equal(await bar.getAttribute('aria-valuenow'), '20');
-  assert.equal((await bar.locator('div').boundingBox())!.width, (await bar.boundingBox())!.width);
+  assert.equal((await bar.locator('div').first().boundingBox())!.width, (await bar.boundingBox())!.width);
 }
 
 test('Camera counting', needsChromium, async (t) => {
@@ -49,8 +49,8 @@ test('Camera counting, on real video and through a whole mission', needsClips, a
   assert.deepEqual((await counts()).slice(-20), ONE_TO_TWENTY);
 
   for (const [clip, next] of [
-    ['pushup-06', 'Jumping jacks'],
-    ['jumping_jack-02', 'Mission complete'],
+    ['jumping_jack-02', 'Push-ups'],
+    ['pushup-06', 'Mission complete'],
   ]) {
     await press(page, 'Pause');
     loadClip(camera, clip);

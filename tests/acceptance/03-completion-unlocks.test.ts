@@ -20,8 +20,8 @@ test('Completion unlocks', needsChromium, async (t) => {
   await app.context.setOffline(true);
   for (const [exerciseId, name] of [
     ['squat', 'Squats'],
-    ['pushup', 'Push-ups'],
     ['jumping_jack', 'Jumping jacks'],
+    ['pushup', 'Push-ups'],
   ] as const) {
     await page.getByRole('heading', { name }).waitFor();
     await member.pose(exerciseId);

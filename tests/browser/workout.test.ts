@@ -1,17 +1,18 @@
 import assert from 'node:assert/strict';
-import { after, before, describe, test } from 'node:test';
+import { test, type TestContext } from 'node:test';
 
 import type { Page } from 'playwright-core';
 
-import { DEFAULT_DATE, openApp, type App } from '@/tests/support/app';
+import { DEFAULT_DATE, openApp, type PhoneOptions } from '@/tests/support/app';
 import { needsChromium } from '@/tests/support/chromium';
 import { bodyAt, placement, SIDEWAYS, UPRIGHT, type Picture } from '@/tests/support/figure';
-import { puppetCamera, type Puppet } from '@/tests/support/figure-camera';
+import { puppetCamera } from '@/tests/support/figure-camera';
 import {
   bannerShows,
   countingStarts,
   countShows,
   firstMission,
+  headingShows,
   openMission,
   press,
   readCount,
@@ -19,7 +20,16 @@ import {
 } from '@/tests/support/workout';
 import { installProbes, readProbes, setHidden } from '@/tests/support/workout-probes';
 
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true }).waitFor();
+/** Home on the first mission, with the probes in place and the drawn figure for a camera. */
+async function openWatched(t: TestContext, options?: PhoneOptions) {
+  const app = await openMission(t, options);
+  await installProbes(app.context);
+  const page = await app.relaunch();
+  return { app, page, member: await puppetCamera(page) };
+}
+
+const says = (page: Page, words: string) =>
+  page.waitForFunction((words) => (window as any).probes.spoken.includes(`local: ${words}`), words);
 
 /** Waits until a tracked joint is drawn on the figure's shoulder and on its hip, as the video shows them. */
 function skeletonLiesOnBody(page: Page, picture: Picture) {
@@ -53,70 +63,57 @@ function skeletonLiesOnBody(page: Page, picture: Picture) {
   );
 }
 
-describe('one workout, from Start to midnight', needsChromium, () => {
-  let app: App;
-  let page: Page;
-  let member: Puppet;
-  const requests: string[] = [];
-
-  async function relaunch() {
-    page = await app.relaunch();
-    member = await puppetCamera(page);
+/** The count and the message are large, on the screen, and off the picture. */
+async function assertReadoutIsClear(page: Page) {
+  const picture = (await page.locator('video').boundingBox())!;
+  const screen = page.viewportSize()!;
+  assert.ok(picture.width * picture.height > 0.5 * screen.width * screen.height, 'the picture is too small');
+  for (const [role, minPx] of [
+    ['status', 80],
+    ['alert', 24],
+  ] as const) {
+    const text = page.getByRole(role).locator('[dir]').first();
+    const { x, y, width, height } = (await text.boundingBox())!;
+    assert.ok(
+      x >= 0 && y >= 0 && (y + height <= picture.y || x + width <= picture.x),
+      `the ${role} is on the picture`,
+    );
+    const sizePx = await text.evaluate((element) => parseFloat(getComputedStyle(element).fontSize));
+    assert.ok(sizePx >= minPx, `the ${role} is ${sizePx} px`);
   }
+}
 
-  async function squat() {
-    const count = await readCount(page);
-    await member.pose('squat');
-    await member.perform('squat', 1);
-    await countShows(page, `${count + 1} of 20 reps`);
-  }
-
-  before(async () => {
-    app = await openApp({ history: firstMission() });
-    await installProbes(app.context);
+test(
+  'a workout teaches, counts, speaks and pauses, and asks nothing of other hosts',
+  needsChromium,
+  async (t) => {
+    const { app, page, member } = await openWatched(t);
+    const requests: string[] = [];
     app.context.on('request', (request) => requests.push(request.url()));
-    await relaunch();
-  });
-  after(() => app?.close());
-
-  test('shows why the model failed to load, and loads it on a retry', async () => {
-    await page.route('**/*.tflite*', (route) => route.fulfill({ status: 503 }), { times: 1 });
     await startWorkout(page);
-    await heading(page, 'Body tracking failed');
-    await bannerShows(page, 'HTTP 503');
-    await press(page, 'Try again');
-    await bannerShows(page, 'Step into view');
-  });
 
-  test('demonstrates the exercise, and starts by itself in the start pose', async () => {
     const figure = page.getByRole('img', { name: 'Demonstration: Squats' });
-    const drawn = await figure.innerHTML();
     await page.waitForFunction(([figure, drawn]) => figure.innerHTML !== drawn, [
       (await figure.elementHandle())!,
-      drawn,
+      await figure.innerHTML(),
     ] as const);
-    await page.getByText('Stand the phone upright').waitFor();
+    await page.getByText('Phone upright').waitFor();
+    await page.getByRole('radio', { name: 'To a chair' }).click();
+    await page.getByText(/touch a steady chair.*Stop if it hurts/).waitFor();
     await page.getByRole('img', { name: 'Framing guide' }).waitFor();
     await member.pose('squat');
     await countShows(page, '0 of 20 reps');
-  });
 
-  test('says why a shallow rep did not count', async () => {
     await member.perform('squat', 1, { depth: 1 / 3 });
     await bannerShows(page, 'Go lower');
     assert.equal(await readCount(page), 0);
-  });
 
-  test('speaks and taps each rep in a local voice, with the screen kept awake', async () => {
-    await squat();
-    await page.waitForFunction("probes.spoken.includes('local: 1')");
-    const { spoken, taps, wakeLocks } = await readProbes(page);
+    await member.perform('squat', 1);
+    await says(page, '1');
+    const { spoken, tones, taps, wakeLocks } = await readProbes(page);
     assert.ok(spoken.some((words) => words.startsWith('local: Squats. 20 reps.')));
-    assert.deepEqual({ taps, wakeLocks }, { taps: 1, wakeLocks: 1 });
-  });
+    assert.deepEqual({ tones, taps, wakeLocks }, { tones: [], taps: 1, wakeLocks: 1 });
 
-  test('draws frames without rendering React', async () => {
-    await page.getByRole('alert').waitFor({ state: 'hidden' });
     // The last rep's save and sync may still be rendering, so this waits for a quiet run of frames.
     const commitsInRuns: number[] = [];
     while (commitsInRuns.length < 5 && commitsInRuns.at(-1) !== 0) {
@@ -125,45 +122,96 @@ describe('one workout, from Start to midnight', needsChromium, () => {
       await page.waitForFunction(`probes.frames >= ${frames + 20}`);
       commitsInRuns.push((await readProbes(page)).commits - commits);
     }
-    assert.equal(commitsInRuns.at(-1), 0);
-  });
+    assert.equal(commitsInRuns.at(-1), 0, 'frames render React');
 
-  test('leaving the app pauses, releases the camera and rests the model', async () => {
     await setHidden(page, true);
     await member.held(false);
     await setHidden(page, false);
-    await heading(page, 'Paused');
+    await headingShows(page, 'Paused');
     const { frames } = await readProbes(page);
     await member.perform('squat', 1, { periodMs: 1000 });
     assert.deepEqual(await readProbes(page).then((now) => [now.frames, now.wakeLocks]), [frames, 0]);
+
+    await page.getByRole('radio', { name: 'Tick' }).click();
+    await page.getByRole('checkbox', { name: 'Vibrate on each rep' }).click();
     await press(page, 'Resume');
-    await member.held(true);
-    assert.equal(await readCount(page), 1);
-  });
-
-  test('a camera failure shows its cause and loses no reps', async () => {
-    await member.breakDown('Could not start video source');
-    await bannerShows(page, 'The camera was disconnected.');
-    await press(page, 'Try again');
-    await bannerShows(page, 'Could not start video source');
-    await member.breakDown(null);
-    await press(page, 'Try again');
     await page.getByRole('img', { name: 'Skeleton' }).waitFor();
-    await squat();
-    assert.equal(await readCount(page), 2);
-  });
+    await page.evaluate('Object.assign(probes, { spoken: [], tones: [], taps: 0 })');
+    await member.pose('squat');
+    await member.perform('squat', 1);
+    await countShows(page, '2 of 20 reps');
+    await page.waitForFunction("probes.tones.includes('tick')");
+    assert.deepEqual(await readProbes(page).then((now) => [now.spoken, now.taps]), [[], 0]);
 
-  test('the skeleton lies on the body with either camera, upright or on its side', async () => {
-    await press(page, 'Skip');
-    await heading(page, 'Push-ups');
-    for (const [picture, viewport] of [
+    const isOwn = (url: string) =>
+      url.replace(/^blob:/, '').startsWith(app.backend.url) || url.startsWith('data:');
+    assert.deepEqual(
+      requests.filter((url) => !isOwn(url)),
+      [],
+    );
+  },
+);
+
+test(
+  'each way of losing the camera is said, and has a way out on a small screen',
+  needsChromium,
+  async (t) => {
+    const { page, member } = await openWatched(t, {
+      width: 667,
+      height: 375,
+      history: firstMission({ squat: 3 }),
+    });
+    await page.route('**/*.tflite*', (route) => route.fulfill({ status: 503 }), { times: 1 });
+    await startWorkout(page);
+    await headingShows(page, 'Body tracking failed');
+    await bannerShows(page, 'HTTP 503');
+    await press(page, 'Try again');
+    await bannerShows(page, 'Step into view');
+
+    await member.freeze(true);
+    await bannerShows(page, 'The camera has frozen');
+    await says(page, 'The camera has frozen. Nothing is being counted.');
+    await member.freeze(false);
+    await bannerShows(page, 'Step into view');
+
+    for (const wayOut of ['Try again', 'Switch cameras', 'Use the front camera']) {
+      await member.breakDown('Could not start video source');
+      await headingShows(page, 'The camera stopped');
+      const { y, height } = (await page.getByRole('button', { name: wayOut }).boundingBox())!;
+      assert.ok(y + height <= 375, `${wayOut} is cut off`);
+      await member.breakDown(null);
+      await press(page, wayOut);
+      await page.getByRole('img', { name: 'Skeleton' }).waitFor();
+    }
+    await says(page, 'The camera stopped. Nothing is being counted.');
+    await page.getByText('17 reps to go').waitFor();
+
+    await press(page, 'Leave workout');
+    await page.evaluate(`
+    navigator.permissions.query = async () => ({ state: 'denied' });
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+    null`);
+    await startWorkout(page);
+    await headingShows(page, 'Camera access is off');
+  },
+);
+
+test(
+  'the skeleton lies on the body and nothing else does, with either camera and any screen',
+  needsChromium,
+  async (t) => {
+    const { page, member } = await openWatched(t, { history: firstMission({ squat: 20, jumping_jack: 32 }) });
+    await startWorkout(page);
+    await page.getByRole('radio', { name: 'Wall' }).waitFor();
+    const screens = [
       [SIDEWAYS, { width: 844, height: 390 }],
       [
         { width: 960, height: 540 },
         { width: 700, height: 700 },
       ],
       [UPRIGHT, { width: 390, height: 844 }],
-    ] as const) {
+    ] as const;
+    for (const [picture, viewport] of screens) {
       await page.setViewportSize(viewport);
       await member.turn(picture);
       await member.pose('pushup');
@@ -172,77 +220,125 @@ describe('one workout, from Start to midnight', needsChromium, () => {
         await skeletonLiesOnBody(page, picture);
       }
     }
-  });
 
-  test('a killed app resumes with its reps, its skip and its mute', async () => {
-    await page.getByRole('switch', { name: 'Mute' }).click();
-    await relaunch();
+    await countingStarts(page);
+    await member.leave();
+    await bannerShows(page, 'Counting paused');
+    for (const [width, height] of [
+      [390, 844],
+      [844, 390],
+      [667, 375],
+      [320, 568],
+    ]) {
+      await page.setViewportSize({ width, height });
+      await page.waitForTimeout(500);
+      await assertReadoutIsClear(page);
+    }
+  },
+);
+
+test(
+  'a killed app resumes with its reps, its skip and an earlier mute, through midnight',
+  needsChromium,
+  async (t) => {
+    const { app, page: first } = await openWatched(t, { history: firstMission({ squat: 2 }) });
+    await startWorkout(first);
+    await press(first, 'Skip');
+    await headingShows(first, 'Jumping jacks');
+    await press(first, 'Pause');
+    await headingShows(first, 'Paused');
+    // As the first release stored it.
+    await first.evaluate(() =>
+      localStorage.setItem('workout-preferences', '{"state":{"muted":true,"facing":"back"},"version":0}'),
+    );
+
+    const page = await app.relaunch();
+    const member = await puppetCamera(page);
     await startWorkout(page);
-    await heading(page, 'Push-ups');
-    await page.getByRole('switch', { name: 'Mute', checked: true }).waitFor();
+    await headingShows(page, 'Jumping jacks');
+    await page.getByRole('button', { name: 'Use the front camera' }).waitFor();
     await press(page, 'Skip');
-    await heading(page, 'Jumping jacks');
+    await headingShows(page, 'Push-ups');
     await press(page, 'Skip');
     await page.getByText('18 reps to go').waitFor();
-    await member.pose('squat');
-    await countingStarts(page);
-    await squat();
     assert.deepEqual((await readProbes(page)).spoken, []);
-  });
+    await page.getByRole('switch', { name: 'Mute', checked: true }).click();
 
-  test('warns from 23:45, and feeds the new mission after midnight', async () => {
     const passTo = (time: string) => app.passTime(Date.parse(`${DEFAULT_DATE}T${time}Z`) - app.now());
     await passTo('23:40:00');
     assert.equal(await page.getByText('ends at midnight').count(), 0);
     await passTo('23:45:01');
     await page.getByText(/ends at midnight, in 1[45] minutes/).waitFor();
+    await page.waitForFunction("probes.spoken.some((words) => words.includes('ends at midnight'))");
+    await member.pose('squat');
     await passTo('23:59:59');
     await page.getByText('It is past midnight').waitFor();
     await countShows(page, '0 of 20 reps');
-    await squat();
-  });
+    await member.perform('squat', 1);
+    await countShows(page, '1 of 20 reps');
+  },
+);
 
-  test('asked nothing of any host but its own', () => {
-    assert.deepEqual(
-      requests.filter(
-        (url) => !url.replace(/^blob:/, '').startsWith(app.backend.url) && !url.startsWith('data:'),
-      ),
-      [],
-    );
-  });
-});
-
-test('an extra session ends on a summary and leaves the mission as it was', needsChromium, async (t) => {
-  const { page, backend } = await openMission(t);
-  const member = await puppetCamera(page);
-  const open = (exercise: string) => page.goto(`${backend.url}/workout?exercise=${exercise}`);
+test('an extra session ends on a summary, and the next one can pass its best', needsChromium, async (t) => {
+  const { app, page, member } = await openWatched(t);
+  const open = (exercise: string) => page.goto(`${app.backend.url}/workout?exercise=${exercise}`);
 
   await open('squat');
   await member.pose('squat');
   await countingStarts(page);
-  await member.perform('squat', 2);
-  await countShows(page, '2 reps');
-  await press(page, 'Finish');
-  await heading(page, 'Session complete');
+  await member.perform('squat', 1, { depth: 1 / 3 });
+  await member.perform('squat', 1);
+  await countShows(page, '1 rep');
+  await page.getByRole('button', { name: 'Finish' }).dblclick({ delay: 50 });
+  await headingShows(page, 'Session complete');
+  await page.getByRole('img', { name: 'Depth of each rep: 1 counted, 1 not counted' }).waitFor();
+  await page.getByText('1 rep not counted. Go lower.').waitFor();
+  await page.getByText(/^\d\.\d s a rep$/).waitFor();
   await member.held(false);
   await press(page, 'Done');
   assert.equal(await page.getByRole('progressbar', { name: 'Squats' }).getAttribute('aria-valuenow'), '0');
 
+  await open('squat');
+  await member.pose('squat');
+  await page.getByText('Best: 1').waitFor();
+  await member.perform('squat', 2);
+  await bannerShows(page, 'New best');
+  await says(page, '2. New best!');
+
   await open('plank');
   await page.waitForURL('**/paywall');
   await open('constructor');
-  await heading(page, "Today's mission");
+  await headingShows(page, "Today's mission");
 
   await open('breathing');
   await member.pose('breathing');
-  await page.getByText('Lift your shoulders', { exact: true }).waitFor();
+  await page.getByRole('img', { name: 'Breathing circle' }).waitFor();
   await page.getByText('Breathe out', { exact: true }).waitFor();
+});
+
+test('onboarding offers three squats, which can be skipped', needsChromium, async (t) => {
+  const { page, close } = await openApp();
+  t.after(close);
+  const member = await puppetCamera(page);
+  await page.getByLabel('Age', { exact: true }).fill('30');
+  await press(page, 'Continue');
+  await press(page, 'Try three squats');
+  await press(page, 'Skip');
+  await page.getByRole('button', { name: 'Continue' }).waitFor();
+  await press(page, 'Try three squats');
+  await member.pose('squat');
+  await countShows(page, '0 of 3 reps');
+  await member.perform('squat', 3);
+  await page.getByText('Three squats counted').waitFor();
+  await member.held(false);
+  await press(page, 'Continue');
+  await page.getByText('Step 3 of 4').waitFor();
 });
 
 test('without the camera there is a way to Settings and no way to count', needsChromium, async (t) => {
   const { page } = await openMission(t, { camera: null });
   await startWorkout(page);
-  await heading(page, 'Camera access is off');
+  await headingShows(page, 'Camera access is off');
   assert.equal(await page.getByRole('textbox').count(), 0);
   const told = page.waitForEvent('dialog').then(async (dialog) => (await dialog.dismiss(), dialog.message()));
   await press(page, 'Open Settings');

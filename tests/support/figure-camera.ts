@@ -57,7 +57,7 @@ export function figureCamera(
 const PUPPET_CAMERA = `(picture, scene) => {
   const canvas = Object.assign(document.createElement('canvas'), picture);
   const context = canvas.getContext('2d');
-  const puppet = (window.puppet = { canvas, scene, queue: [], tracks: [], refusal: null, onDrawn: null });
+  const puppet = (window.puppet = { canvas, scene, queue: [], tracks: [], refusal: null, isFrozen: false });
   const draw = () => {
     const next = puppet.queue.shift();
     if (next) puppet.scene = next.scene;
@@ -75,7 +75,8 @@ const PUPPET_CAMERA = `(picture, scene) => {
   const ticker = new Worker(URL.createObjectURL(new Blob(['onmessage = (e) => setTimeout(postMessage, e.data, 0)'])));
   let dueMs = 0;
   ticker.onmessage = ({ timeStamp }) => {
-    if (puppet.queue.length || puppet.tracks.some((track) => track.readyState === 'live')) draw();
+    const isWatched = puppet.tracks.some((track) => track.readyState === 'live');
+    if (!puppet.isFrozen && (puppet.queue.length || isWatched)) draw();
     dueMs = Math.max(dueMs + 1000 / 30, timeStamp + 1);
     ticker.postMessage(dueMs - timeStamp);
   };
@@ -145,6 +146,9 @@ export async function puppetCamera(page: Page, startPicture: Picture = UPRIGHT) 
         (isHeld) => (window as any).puppet.tracks.some((track) => track.readyState === 'live') === isHeld,
         isHeld,
       ),
+
+    /** Stops sending frames, without an error, until called with false. */
+    freeze: (isFrozen: boolean) => page.evaluate(`puppet.isFrozen = ${isFrozen}`),
 
     /** Ends the stream, and refuses new ones with this message until called with null. */
     breakDown: (refusal: string | null) =>

@@ -2,10 +2,10 @@ import type { Page } from 'playwright-core';
 
 /**
  * Watches a page from outside, through the browser's own interfaces: the frames read for the model, React's
- * commits, speech, vibration and wake locks. It takes effect at the next page load.
+ * commits, speech, tones, vibration and wake locks. It takes effect at the next page load.
  */
 const PROBES = `
-  const probes = (window.probes = { frames: 0, commits: 0, spoken: [], taps: 0, wakeLocks: 0 });
+  const probes = (window.probes = { frames: 0, commits: 0, spoken: [], tones: [], taps: 0, wakeLocks: 0 });
   const { getImageData } = OffscreenCanvasRenderingContext2D.prototype;
   OffscreenCanvasRenderingContext2D.prototype.getImageData = function (...area) {
     probes.frames++;
@@ -18,6 +18,9 @@ const PROBES = `
     { voiceURI: 'local', lang: 'en-US', localService: true },
   ];
   speechSynthesis.speak = ({ voice, text }) => probes.spoken.push(voice.voiceURI + ': ' + text);
+  HTMLAudioElement.prototype.play = async function () {
+    probes.tones.push(/(\\w+)\\.[^/]*$/.exec(this.src)[1]);
+  };
   navigator.vibrate = () => ++probes.taps;
   navigator.wakeLock.request = async () => (probes.wakeLocks++, { release: () => probes.wakeLocks-- });
 `;
@@ -26,6 +29,7 @@ export interface Probes {
   frames: number;
   commits: number;
   spoken: string[];
+  tones: string[];
   taps: number;
   wakeLocks: number;
 }

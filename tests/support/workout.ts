@@ -8,7 +8,7 @@ import type { AccountRecord } from '@/types/records';
 import { DEFAULT_DATE, openApp, type PhoneOptions } from './app';
 import { historyBefore } from './history';
 
-/** A beginner's first mission (20 squats, 10 push-ups, 32 jumping jacks), with some of it done. */
+/** A beginner's first mission (20 squats, 32 jumping jacks, 10 push-ups), with some of it done. */
 export function firstMission(done: Partial<Record<ExerciseId, number>> = {}): AccountRecord[] {
   return historyBefore(DEFAULT_DATE, '').map((record) => {
     if (record.kind !== 'mission' || Object.keys(done).length === 0) return record;
@@ -37,6 +37,9 @@ export const readCount = async (page: Page) => parseInt((await counter(page).get
 /** Waits for the count as a screen reader says it: "3 of 20 reps". */
 export const countShows = (page: Page, name: string | RegExp, timeout?: number) =>
   page.getByRole('status', { name, exact: true }).waitFor({ timeout });
+
+export const headingShows = (page: Page, name: string) =>
+  page.getByRole('heading', { name, exact: true }).waitFor();
 
 export const bannerShows = (page: Page, text: string) =>
   page.getByRole('alert').filter({ hasText: text }).waitFor();

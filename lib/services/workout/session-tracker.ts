@@ -1,16 +1,22 @@
 import type { SessionProgress } from '@/lib/rules/account';
-import type { Counter, CounterReading } from '@/types/counting';
+import type { Attempt, Counter, CounterReading } from '@/types/counting';
 import type { Pose } from '@/types/pose';
 
 /** A longer wait between frames is a pause or a camera restart, not exercise. */
 const MAX_FRAME_GAP_MS = 2000;
 
-/** One go at one exercise: its counter, and the running totals that are saved. */
+/** What the camera saw of one exercise. The attempts are shown in the summary, and never stored. */
+export interface SessionReport extends Pick<SessionProgress, 'exerciseId' | 'count' | 'durationSec'> {
+  attempts: Attempt[];
+}
+
+/** One go at one exercise: its counter, its attempts, and the running totals that are saved. */
 export function trackSession(
   identity: Pick<SessionProgress, 'id' | 'exerciseId' | 'forMission'>,
   counter: Counter,
 ) {
   const totals: SessionProgress = { ...identity, count: 0, durationSec: 0, avgConfidence: 0 };
+  const attempts: Attempt[] = [];
   let lastMs = NaN;
 
   return {
@@ -24,6 +30,8 @@ export function trackSession(
         totals.durationSec += gapMs / 1000;
       totals.count = reading.count;
       totals.avgConfidence = reading.meanConfidence;
+      // The counter answers a repeated frame with its last reading.
+      if (reading.attempt && reading.attempt !== attempts.at(-1)) attempts.push(reading.attempt);
       return reading;
     },
 
@@ -31,5 +39,7 @@ export function trackSession(
     interrupt() {
       lastMs = NaN;
     },
+
+    report: (): SessionReport => ({ ...totals, attempts: [...attempts] }),
   };
 }

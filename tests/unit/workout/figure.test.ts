@@ -8,8 +8,10 @@ const pointsAt = (id, share: number) => {
 test.each(Object.keys(MOVEMENTS))(
   'the %s figure moves, loops without a jump and stays above the floor',
   (id) => {
-    const steps = Array.from({ length: 100 }, (_, step) => {
-      const [from, to] = [pointsAt(id, step / 100), pointsAt(id, ((step + 1) % 100) / 100)];
+    // One step is a frame of the screen.
+    const length = Math.round(MOVEMENTS[id].periodMs / 16);
+    const steps = Array.from({ length }, (_, step) => {
+      const [from, to] = [pointsAt(id, step / length), pointsAt(id, ((step + 1) % length) / length)];
       expect(Math.max(...from.map(([, y]) => y))).toBeLessThan(2);
       return Math.max(...from.map(([x, y], joint) => Math.hypot(x - to[joint][0], y - to[joint][1])));
     });

@@ -1,7 +1,9 @@
+import type { Plan } from '@/lib/services/workout/state';
 import { createWorkout } from '@/stores/workout';
 import { sessionProgress, createPhone, PROGRAM_SETTINGS } from '@/tests/support/phone';
-import type { CounterReading } from '@/types/counting';
+import type { Attempt, CounterReading } from '@/types/counting';
 import type { ExerciseId } from '@/types/exercise';
+import type { Target } from '@/types/records';
 
 const FRAME_MS = 100;
 let ids = 0;
@@ -11,15 +13,25 @@ export const settle = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
 /**
  * A workout on the real training service, fed by a counter that reads what the test tells it. The first
- * mission is 20 squats, 10 push-ups and 32 jumping jacks. Needs fake timers.
+ * mission is 20 squats, 32 jumping jacks and 10 push-ups, unless `first` replaces the squats. Needs fake timers.
  */
 export async function rig({
   at = '2026-03-04T12:00:00Z',
   extra = null as ExerciseId | null,
+  best = 0,
+  trial = false,
+  first = null as Pick<Target, 'exerciseId' | 'target'> | null,
   done = {} as Partial<Record<ExerciseId, number>>,
 } = {}) {
   const phone = createPhone(at);
   await phone.training.begin(PROGRAM_SETTINGS);
+  if (first) {
+    const { mission } = await phone.today();
+    const targets = [{ ...first, done: 0 }, ...mission.targets.slice(1)];
+    phone.sql.raw.run("UPDATE records SET body = ? WHERE kind = 'mission'", [
+      JSON.stringify({ ...mission, targets }),
+    ]);
+  }
   for (const [exerciseId, count] of Object.entries(done))
     await phone.training.saveProgress(sessionProgress(exerciseId, count));
 
@@ -32,6 +44,7 @@ export async function rig({
     skip: unlessFailing(phone.training.skip),
   };
 
+  const reportError = jest.fn();
   let reading: CounterReading;
   let timeMs = 0;
   const createCounter = () => {
@@ -52,13 +65,20 @@ export async function rig({
   };
   const open = async () => {
     const { mission } = await phone.today();
-    const workout = createWorkout({ mission, extra, training, createCounter, newId: () => `go${++ids}` });
-    return { ...workout, close: workout.open() };
+    const plan: Plan = trial
+      ? { kind: 'trial' }
+      : extra
+        ? { kind: 'extra', exerciseId: extra, best }
+        : { kind: 'mission', mission };
+    const workout = createWorkout({ plan, training, createCounter, newId: () => `go${++ids}`, reportError });
+    const stops = [workout.open(), workout.run()];
+    return { ...workout, close: () => stops.forEach((stop) => stop()) };
   };
 
   const it = {
     phone,
     disk,
+    reportError,
     workout: await open(),
     state: () => it.workout.store.getState(),
     reopen: async () => void (it.workout = await open()),
@@ -75,9 +95,23 @@ export async function rig({
         });
       }
     },
+    /** Lets time pass with the camera running, and every frame reading like this. */
+    async watch(ms: number, change: Partial<CounterReading> = {}) {
+      for (let passedMs = 0; passedMs < ms; passedMs += FRAME_MS) {
+        it.see(change);
+        await settle(FRAME_MS);
+      }
+    },
+    /** One rep, counted or not. */
+    attempt(attempt: Partial<Attempt>) {
+      const whole = { isCounted: true, depth: 2, durationMs: 2000, hint: null, ...attempt };
+      const own = reading;
+      it.see({ count: own.count + Number(whole.isCounted), attempt: whole });
+      own.attempt = null;
+    },
     /** Reps in quick succession, faster than they can be saved. */
     rep(times = 1) {
-      for (let rep = 0; rep < times; rep++) it.see({ count: reading.count + 1 });
+      for (let rep = 0; rep < times; rep++) it.attempt({});
     },
     saved: async () =>
       (await phone.today()).mission.targets.map(({ exerciseId, done }) => `${exerciseId} ${done}`),

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { TARGET_MET_MS } from '@/stores/workout';
-import { sessionProgress } from '@/tests/support/phone';
+import { TARGET_MET_MS } from '@/lib/services/workout/timing';
+import { useMissionReports } from '@/stores/mission-reports';
+import { DAY_MS, sessionProgress } from '@/tests/support/phone';
 
 import { rig, settle } from './rig';
 
@@ -17,29 +18,29 @@ describe('a mission', () => {
     expect(state()).toMatchObject({ exerciseId: 'squat', count: 3, target: 20, stage: 'counting' });
     await settle();
     expect(state().count).toBe(3);
-    expect(await saved()).toEqual(['squat 3', 'pushup 0', 'jumping_jack 0']);
+    expect(await saved()).toEqual(['squat 3', 'jumping_jack 0', 'pushup 0']);
   });
 
   test('starts each exercise from its own saved progress, and moves on by itself', async () => {
-    const { rep, state } = await rig({ done: { squat: 18, pushup: 4 } });
+    const { rep, state } = await rig({ done: { squat: 18, jumping_jack: 4 } });
     expect(state().count).toBe(18);
     rep(2);
     expect(state()).toMatchObject({ exerciseId: 'squat', stage: 'met', count: 20 });
     await settle(TARGET_MET_MS);
-    expect(state()).toMatchObject({ exerciseId: 'pushup', stage: 'setup', count: 4, target: 10 });
+    expect(state()).toMatchObject({ exerciseId: 'jumping_jack', stage: 'rest', count: 4, target: 32 });
   });
 
   test('keeps the demonstration up for four seconds for someone already in position', async () => {
-    const { see, state } = await rig();
-    see({}, 35);
+    const { watch, state } = await rig();
+    await watch(3500);
     expect(state().stage).toBe('setup');
-    see({}, 10);
+    await watch(1000);
     expect(state().stage).toBe('counting');
   });
 
   test('keeps the demonstration up until the start pose', async () => {
-    const { see, state } = await rig();
-    see({ phase: 'waiting', hint: 'start_pose' }, 200);
+    const { watch, state } = await rig();
+    await watch(20_000, { phase: 'waiting', hint: 'start_pose' });
     expect(state()).toMatchObject({ stage: 'setup', hint: 'start_pose' });
   });
 
@@ -58,10 +59,10 @@ describe('a mission', () => {
     const { rep, state, saved, workout } = await rig();
     rep(5);
     workout.skip();
-    expect(state()).toMatchObject({ exerciseId: 'pushup', count: 0 });
+    expect(state()).toMatchObject({ exerciseId: 'jumping_jack', stage: 'setup', count: 0 });
     workout.skip();
     await settle();
-    expect(await saved()).toEqual(['jumping_jack 0', 'squat 5', 'pushup 0']);
+    expect(await saved()).toEqual(['pushup 0', 'squat 5', 'jumping_jack 0']);
     workout.skip();
     expect(state()).toMatchObject({ exerciseId: 'squat', count: 5 });
   });
@@ -74,10 +75,10 @@ describe('a mission', () => {
   });
 
   test('closes when there is nothing left to do, or the joker is spent', async () => {
-    expect((await rig({ done: { ...ALL_BUT_ONE, squat: 20 } })).state().outcome).toBe('closed');
+    expect((await rig({ done: { ...ALL_BUT_ONE, squat: 20 } })).state().outcome).toBe('left');
     const { phone, state } = await rig();
     await phone.training.spendJoker();
-    expect(state().outcome).toBe('closed');
+    expect(state().outcome).toBe('left');
   });
 
   test('follows progress that arrives from elsewhere', async () => {
@@ -89,14 +90,21 @@ describe('a mission', () => {
   });
 });
 
-test('frames alone change nothing that React sees', async () => {
-  const { see, rep, workout } = await rig();
+test('frames and passing time change nothing that React sees', async () => {
+  const { watch, rep, workout } = await rig();
   rep();
   await settle();
   const [onChange, onFrame] = [jest.fn(), jest.fn()];
   workout.store.subscribe(onChange);
   workout.onFrame(onFrame);
-  for (let frame = 0; frame < 100; frame++) see({ depth: frame / 100, meanConfidence: 0.7 + frame / 1000 });
+  for (let frame = 0; frame < 100; frame++) {
+    await watch(100, {
+      depth: frame / 100,
+      meanConfidence: 0.7 + frame / 1000,
+      isInStartPose: frame % 9 < 4,
+      outOfView: frame % 2 ? 'feet' : null,
+    });
+  }
   expect(onFrame).toHaveBeenCalledTimes(100);
   expect(onChange).not.toHaveBeenCalled();
 });
@@ -128,19 +136,23 @@ test('a camera failure loses no reps', async () => {
   rep(4);
   workout.onFailure({ source: 'camera', cause: 'In use' });
   expect(state()).toMatchObject({ count: 4, failure: { cause: 'In use' } });
-  workout.retryCamera();
+  workout.restartCamera();
   rep();
   await settle();
   expect(await saved()).toContain('squat 5');
 });
 
 describe('a failed save', () => {
-  test('is shown while counting goes on, and is retried', async () => {
-    const { disk, rep, state, saved } = await rig();
-    disk.failure = 'The disk is full.';
+  test('says what to do while counting goes on, and is reported and retried', async () => {
+    const { disk, rep, state, saved, reportError } = await rig();
+    disk.failure = 'Error finalizing statement';
     rep(3);
-    await settle();
-    expect(state()).toMatchObject({ count: 3, saveError: 'The disk is full.' });
+    await settle(6000);
+    expect(state()).toMatchObject({
+      count: 3,
+      saveError: 'Free up some storage on this phone, and keep the app open.',
+    });
+    expect(reportError.mock.calls).toEqual([[new Error('Error finalizing statement')]]);
     disk.failure = null;
     await settle(3000);
     expect(state()).toMatchObject({ count: 3, saveError: null });
@@ -152,10 +164,12 @@ describe('a failed save', () => {
     disk.failure = 'The disk is full.';
     rep();
     await settle(10_000);
-    expect(state()).toMatchObject({ stage: 'met', outcome: null });
+    expect(state()).toMatchObject({ stage: 'saving', outcome: null });
     disk.failure = null;
     workout.retrySave();
     await settle();
+    expect(state().stage).toBe('met');
+    await settle(TARGET_MET_MS);
     expect(state().outcome).toBe('completed');
   });
 
@@ -182,16 +196,102 @@ describe('at midnight', () => {
     rep(2);
     await settle();
     expect(state()).toMatchObject({ exerciseId: 'squat', count: 2, newDay: true });
-    expect(await saved()).toEqual(['breathing 0', 'squat 2', 'pushup 0']);
+    expect(await saved()).toEqual(['squat 2', 'breathing 0', 'pushup 0']);
   });
 
   test('an exercise that the new mission lacks gives way to its first', async () => {
-    const { phone, rep, state } = await rig({ at, done: { squat: 20, pushup: 10 } });
+    const { phone, rep, state } = await rig({ at, done: { squat: 20 } });
     rep(5);
     await settle();
     phone.pass(120_000);
     await phone.today();
-    expect(state()).toMatchObject({ exerciseId: 'breathing', stage: 'setup', count: 0, newDay: true });
+    expect(state()).toMatchObject({ exerciseId: 'squat', stage: 'setup', count: 0, newDay: true });
+  });
+
+  test('a mission finished just before it still ends on Mission complete', async () => {
+    const { phone, rep, state } = await rig({ at, done: ALL_BUT_ONE });
+    rep();
+    await settle(500);
+    phone.pass(120_000);
+    await phone.today();
+    expect(state()).toMatchObject({ stage: 'met', count: 20, newDay: false });
+    await settle(TARGET_MET_MS);
+    expect(state().outcome).toBe('completed');
+  });
+});
+
+test.each([
+  ['a mission', null, ['pushup 1']],
+  ['an extra session', 'pushup', ['pushup 0']],
+] as const)('%s paused on Monday and resumed on Thursday counts no rep twice', async (_, extra, progress) => {
+  const it = await rig({ at: '2026-03-02T12:00:00Z', extra, done: { squat: 20, jumping_jack: 32 } });
+  it.rep(9);
+  it.workout.pause();
+  await settle();
+  it.phone.pass(3 * DAY_MS);
+  await it.phone.today();
+  it.workout.resume();
+  it.rep();
+  await settle();
+  expect(await it.saved()).toEqual(expect.arrayContaining(progress));
+  expect(it.state()).toMatchObject({ exerciseId: 'pushup', count: extra ? 10 : 1 });
+  const pushups = (await it.sessions()).filter(({ exerciseId }) => exerciseId === 'pushup');
+  expect(pushups.map(({ date, count }) => `${date} ${count}`)).toEqual(['2026-03-02 9', '2026-03-05 1']);
+});
+
+describe('during the last "Done"', () => {
+  test.each([
+    ['leaving', (workout) => workout.leave()],
+    ['going to the background', (workout) => workout.pause()],
+    ['losing the camera', (workout) => workout.onFailure({ source: 'camera', cause: 'In use' })],
+  ])('%s leads to Mission complete', async (_, act) => {
+    const { rep, state, workout } = await rig({ done: ALL_BUT_ONE });
+    rep();
+    await settle(500);
+    act(workout);
+    expect(state().outcome).toBe('completed');
+  });
+
+  test('of an earlier exercise, leaving just leaves', async () => {
+    const { rep, state, workout } = await rig({ done: { squat: 19 } });
+    rep();
+    await settle(500);
+    workout.leave();
+    expect(state().outcome).toBe('left');
+  });
+});
+
+test('a completed mission leaves each attempt for its summary', async () => {
+  const { attempt, rep } = await rig({ done: { squat: 19, jumping_jack: 32, pushup: 9 } });
+  attempt({ isCounted: false, depth: 0.6, hint: 'go_lower' });
+  rep();
+  await settle(TARGET_MET_MS);
+  rep();
+  await settle(TARGET_MET_MS);
+  expect(useMissionReports.getState()).toMatchObject({
+    date: '2026-03-04',
+    reports: [
+      { exerciseId: 'squat', attempts: [{ hint: 'go_lower' }, { isCounted: true }] },
+      { exerciseId: 'pushup', attempts: [{ isCounted: true }] },
+    ],
+  });
+});
+
+describe('the trial', () => {
+  test('ends after three squats, and saves and pays nothing', async () => {
+    const { rep, state, saved, sessions } = await rig({ trial: true });
+    rep(4);
+    expect(state()).toMatchObject({ exerciseId: 'squat', count: 3, target: 3, stage: 'met' });
+    await settle(TARGET_MET_MS);
+    expect(state().outcome).toBe('finished');
+    expect([await saved(), await sessions()]).toEqual([['squat 0', 'jumping_jack 0', 'pushup 0'], []]);
+  });
+
+  test('can be given up', async () => {
+    const { rep, state, workout } = await rig({ trial: true });
+    rep(2);
+    workout.leave();
+    expect(state().outcome).toBe('left');
   });
 });
 
@@ -200,7 +300,7 @@ test('an extra session has no target and never feeds the mission', async () => {
   rep(25);
   await settle(TARGET_MET_MS);
   expect(state()).toMatchObject({ count: 25, target: null, stage: 'counting' });
-  workout.finish();
+  workout.leave();
   await settle();
   expect(state().outcome).toBe('finished');
   expect(await saved()).toContain('squat 3');
