@@ -30,7 +30,7 @@ export function Skeleton({ onFrame, projection, view, color }: Props) {
       <LivePath paths={paths} layer="bones" stroke="white" strokeOpacity={0.7} strokeWidth={3} />
       <LivePath paths={paths} layer="joints" stroke="white" strokeWidth={8} />
       {/* A dark edge holds a pale metal against a pale wall. */}
-      <LivePath paths={paths} layer="trackedBones" stroke="black" strokeOpacity={0.45} strokeWidth={9} />
+      <LivePath paths={paths} layer="trackedBones" stroke="black" strokeOpacity={0.7} strokeWidth={10} />
       <LivePath paths={paths} layer="trackedBones" stroke={color} strokeWidth={6} />
       <LivePath paths={paths} layer="trackedJoints" stroke={color} strokeWidth={19} />
       <LivePath paths={paths} layer="trackedJoints" stroke="white" strokeWidth={11} />

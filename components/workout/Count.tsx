@@ -20,13 +20,14 @@ interface Props extends Pick<WorkoutDisplay, 'exerciseId' | 'count' | 'target'> 
 }
 
 const DIGIT_WIDTH = 0.62;
+const CAPTION_SIZE = 25;
 export const CAPTION_HEIGHT = 28;
 
 /** One line under the count or the figure, as large as its width allows. */
 export function Caption({ text, width }: { text: string; width: number }) {
-  const { detailSize } = fitText(text, undefined, { width, height: CAPTION_HEIGHT });
+  const { titleSize } = fitText(text, undefined, { width, height: CAPTION_HEIGHT }, CAPTION_SIZE);
   return (
-    <FarText size={detailSize} className="text-center font-semibold">
+    <FarText size={titleSize} className="text-center font-semibold">
       {text}
     </FarText>
   );

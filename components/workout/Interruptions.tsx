@@ -53,7 +53,7 @@ export function Failed({
 }) {
   const { title, advice } = FAILURES[source];
   const actions =
-    (source as string) === 'unsupported' ? (
+    source === 'unsupported' ? (
       <Button label="Leave" className={ACTION} onPress={workout.leave} />
     ) : (
       <>

@@ -9,11 +9,14 @@ import { fitText } from './fit-text';
 import type { Message } from './message';
 
 const PADDING = 8;
+const ALERT_SIZE = 48;
+/** The ordinary message must not compete with the count. */
+const QUIET_SIZE = 38;
 
 const boxVariants = cva('flex-1 self-stretch rounded-2xl', {
   variants: {
     tone: {
-      quiet: 'bg-muted',
+      quiet: 'border border-border bg-card',
       plain: 'bg-muted',
       tip: 'bg-primary',
       warning: 'bg-warning',
@@ -32,7 +35,12 @@ const textVariants = cva('text-center', {
 export function MessageBox({ tone, title, detail }: Message) {
   const [box, setBox] = useState<Size>({ width: 200, height: 110 });
   const inside = { width: box.width - 2 * PADDING, height: box.height - PADDING };
-  const { titleSize, detailSize } = fitText(title, detail, inside);
+  const { titleSize, detailSize } = fitText(
+    title,
+    detail,
+    inside,
+    tone === 'quiet' ? QUIET_SIZE : ALERT_SIZE,
+  );
   return (
     <View className={boxVariants({ tone })} onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}>
       <View

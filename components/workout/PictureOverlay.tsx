@@ -16,8 +16,8 @@ interface Props {
 }
 
 function guideState({ phase, hint }: WorkoutDisplay) {
-  if (hint) return hint === 'step_in' || hint === 'start_pose' ? 'posing' : 'adjusting';
-  return phase === 'counting' ? 'ready' : 'posing';
+  if (hint === 'step_in') return 'posing';
+  return phase === 'counting' && !hint ? 'ready' : 'adjusting';
 }
 
 /** The only things drawn on the picture: the skeleton, and a guide until the member stands in it. */

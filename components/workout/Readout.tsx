@@ -41,7 +41,7 @@ export function Readout({ workout, state, layout, countColor, withGentleForms }:
     <MovementFigure formId={form.id} name={name} width={countBox.width} height={height} />
   );
   const circle = kind === 'cycles' && !hasCard && (
-    <BreathingCircle onFrame={workout.onFrame} size={countBox.height} />
+    <BreathingCircle onFrame={workout.onFrame} size={layout.circleSize} />
   );
   return (
     <>
@@ -60,9 +60,7 @@ export function Readout({ workout, state, layout, countColor, withGentleForms }:
       {isColumn && message}
       {!isColumn && circle && (
         <View className="flex-row items-center gap-2">
-          <View className="items-center" style={{ width: countBox.width }}>
-            {circle}
-          </View>
+          {circle}
           <FarText size={20} className="flex-1 text-center font-medium text-muted-foreground">
             The white ring is your shoulders
           </FarText>

@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { NewAwards } from '@/components/ladder/NewAwards';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EXERCISE_ICONS } from '@/components/ui/exercise-icons';
@@ -13,6 +14,8 @@ import { goBack, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/lib/hooks/use-today';
 import { EXERCISES, unitOf } from '@/lib/rules/exercises';
+import { isOpen } from '@/lib/rules/mission';
+import { formatClock } from '@/lib/utils/format';
 import type { Workout } from '@/stores/workout';
 
 import { isNewBest } from './coaching';
@@ -32,11 +35,9 @@ function Figure({ icon, value, label }: { icon: LucideIcon; value: string; label
   );
 }
 
-const asMinutes = (seconds: number) => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-
 /** How an extra session ends. */
 export function SessionSummary({ workout }: { workout: Workout }) {
-  const { challenges, unlocked } = useToday();
+  const { challenges, mission } = useToday();
   const { saveError, best } = useStore(workout.store);
   const { exerciseId, count, durationSec, attempts } = workout.report();
   const challenge = challenges.find((one) => one.joined && one.exerciseId === exerciseId);
@@ -47,7 +48,7 @@ export function SessionSummary({ workout }: { workout: Workout }) {
         <Text variant="heading">{EXERCISES[exerciseId].name}</Text>
         <View className="flex-row flex-wrap gap-4">
           <Figure icon={EXERCISE_ICONS[exerciseId]} value={String(count)} label={unitOf(exerciseId, count)} />
-          <Figure icon={Clock} value={asMinutes(Math.round(durationSec))} label="active time" />
+          <Figure icon={Clock} value={formatClock(Math.round(durationSec))} label="active time" />
         </View>
         {isNewBest({ count, best }) && (
           <Notice
@@ -56,6 +57,7 @@ export function SessionSummary({ workout }: { workout: Workout }) {
             message={`Your best was ${best} ${unitOf(exerciseId, best)}.`}
           />
         )}
+        <NewAwards />
         <RepReview title={`Each ${unitOf(exerciseId, 1)}`} exerciseId={exerciseId} attempts={attempts} />
         {challenge && (
           <Card title="Weekly challenge">
@@ -68,7 +70,7 @@ export function SessionSummary({ workout }: { workout: Workout }) {
         )}
         <Text variant="small" tone="muted">
           Extra sessions count toward your charts, badges and joined challenges.
-          {!unlocked && " Today's mission is still waiting."}
+          {isOpen(mission) && " Today's mission is still waiting."}
         </Text>
       </Screen>
       <TapGuard />

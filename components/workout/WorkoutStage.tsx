@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -36,8 +36,7 @@ export function WorkoutStage({ workout, metal, withGentleForms }: Props) {
   const state = useStore(workout.store);
   const { picture, paused, failure } = state;
   const facing = useWorkoutPreferences((preferences) => preferences.facing);
-  const access = useWorkoutCamera();
-  useEffect(() => (access.allowed ? workout.run() : undefined), [access.allowed, workout]);
+  const access = useWorkoutCamera(workout);
   useAnnouncer(workout, access.allowed, withGentleForms);
 
   const [rotation, setRotation] = useState(0);

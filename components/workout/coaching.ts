@@ -72,7 +72,7 @@ const TILTS: Record<BodyArea, string> = {
 };
 
 const DIAGNOSES: Partial<Record<Hint, Diagnosis>> = {
-  step_in: { problem: "I can't see you", remedy: 'Point the phone at you' },
+  step_in: { problem: "I can't see you", remedy: 'Step into view' },
   move_back: { problem: "You don't fit the picture", remedy: 'Move the phone back' },
   move_closer: { problem: 'You are too far away', remedy: 'Come a step closer' },
   more_light: { problem: 'It is too dark to see you', remedy: 'Face a lamp or a window' },
@@ -132,7 +132,7 @@ export const BREATH_CUES = {
   out: { title: 'Breathe out', detail: 'Let them drop' },
 } as const;
 
-export const FAILURES: Record<CameraFailure['source'] | 'unsupported', { title: string; advice: string }> = {
+export const FAILURES: Record<CameraFailure['source'], { title: string; advice: string }> = {
   camera: {
     title: 'The camera stopped',
     advice: 'Your reps so far are kept. Close any other app that is using it, or switch cameras.',

@@ -4,7 +4,6 @@ import type { Size } from '@/components/camera/projection';
 const LETTER_WIDTH = 0.56;
 export const LINE_HEIGHT = 1.12;
 
-const MAX_SIZE = 56;
 const MIN_SIZE = 16;
 /** A detail keeps this size until its title is smaller. */
 const DETAIL_SIZE = 24;
@@ -21,8 +20,8 @@ function heightOf(text: string, size: number, width: number): number {
 }
 
 /** The largest sizes at which a title and its detail wrap inside a box. */
-export function fitText(title: string, detail: string | undefined, { width, height }: Size) {
-  for (let titleSize = MAX_SIZE; ; titleSize--) {
+export function fitText(title: string, detail: string | undefined, { width, height }: Size, maxSize: number) {
+  for (let titleSize = maxSize; ; titleSize--) {
     const detailSize = Math.min(DETAIL_SIZE, titleSize);
     const needed = heightOf(title, titleSize, width) + (detail ? heightOf(detail, detailSize, width) : 0);
     if (needed <= height || titleSize === MIN_SIZE) return { titleSize, detailSize };

@@ -32,7 +32,7 @@ export function layOutStage(screen: Size, insets: Insets, state: WorkoutDisplay)
   const isColumn = isWide && !hasCard;
   const height = isWide
     ? clamp(screen.height * (isColumn ? 0.34 : 0.29), 96, 180)
-    : clamp(screen.height * 0.18, 112, 180);
+    : clamp(screen.height * 0.18, 124, 180);
   const countWidth = isColumn ? width * 0.52 : Math.min(width * 0.36, height * 1.2);
   return {
     isWide,
@@ -43,6 +43,7 @@ export function layOutStage(screen: Size, insets: Insets, state: WorkoutDisplay)
       ...padding,
       ...(isWide ? { width: padding.paddingLeft + width + MARGIN } : { maxHeight: screen.height * 0.66 }),
     },
+    circleSize: isWide ? Math.min(height, width - countWidth - MARGIN) : screen.height * 0.22,
     countBox: { width: countWidth, height },
   };
 }

@@ -7,7 +7,7 @@ const queryKey = queryKeys.device('camera-access');
 
 /** The camera permission, read again on each return from Settings. */
 export function useCameraAccess() {
-  const { data } = useQuery({
+  const { data, isFetched } = useQuery({
     queryKey,
     queryFn: Camera.getCameraPermissionsAsync,
     refetchOnMount: 'always',
@@ -18,6 +18,7 @@ export function useCameraAccess() {
     onSuccess: (answer) => queryClient.setQueryData(queryKey, answer),
   });
   return {
+    known: isFetched,
     granted: data?.granted ?? false,
     refused: data?.status === PermissionStatus.DENIED,
     canAsk: !data || (!data.granted && data.canAskAgain),

@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { createCounter } from '@/lib/counting';
 import { reportError } from '@/lib/services/crash';
@@ -9,21 +8,12 @@ import { training } from '@/lib/services/training';
 import type { Plan } from '@/lib/services/workout/state';
 import { createWorkout, type Workout } from '@/stores/workout';
 
-/** A workout on the first plan given, for as long as the screen lives. Leaving the app or the screen pauses it. */
+/** A workout on the first plan given, for as long as the screen lives. Another screen on top pauses it. */
 export function useWorkout(plan: Plan): Workout {
   const [workout] = useState(() =>
     createWorkout({ plan, training, createCounter, newId: randomUUID, reportError }),
   );
   useEffect(() => workout.open(), [workout]);
-  useFocusEffect(
-    useCallback(() => {
-      // Not `inactive`, which iOS also reports under its own permission prompt.
-      const watch = AppState.addEventListener('change', (state) => state === 'background' && workout.pause());
-      return () => {
-        watch.remove();
-        workout.pause();
-      };
-    }, [workout]),
-  );
+  useFocusEffect(useCallback(() => workout.pause, [workout]));
   return workout;
 }

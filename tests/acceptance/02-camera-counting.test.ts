@@ -59,6 +59,6 @@ test('Camera counting, on real video and through a whole mission', needsClips, a
   }
   await press(page, 'Done');
   await page.reload();
-  await page.getByText('Unlocked until midnight', { exact: true }).waitFor();
+  await page.getByText('Done for today', { exact: true }).waitFor();
   await page.getByText('+44 XP').waitFor();
 });
