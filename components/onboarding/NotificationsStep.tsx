@@ -7,8 +7,8 @@ import { PermissionButtons } from './PermissionButtons';
 import { Step, type Place } from './Step';
 
 const POINTS = [
-  { icon: Hand, text: "A locked app can't open this one, but it can send a notification that does." },
-  { icon: BellOff, text: 'You get one only when you ask for it there, or set a daily reminder.' },
+  { icon: Hand, text: "Tap the button on a locked app, and a notification takes you to today's mission." },
+  { icon: BellOff, text: 'You get no others, unless you set a daily reminder.' },
 ];
 
 interface Props {

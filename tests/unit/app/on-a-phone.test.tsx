@@ -23,7 +23,7 @@ test('a new member signs in, blocks an app, does the mission and sees every tab 
   await press('Allow Screen Time');
 
   // Notifications are asked for after their reason, and refused.
-  await screen.findByText(/can't open this one, but it can send a notification/);
+  await screen.findByText(/a notification takes you to today's mission/);
   expect(phone.notifications).toBe('undetermined');
   phone.notificationsAnswer = 'denied';
   await press('Allow notifications');
