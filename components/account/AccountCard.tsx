@@ -10,7 +10,9 @@ import { Failure, Notice } from '@/components/ui/Notice';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { passkeysAvailable, useAddPasskey, useDeleteAccount, useSignOut } from '@/lib/hooks/use-account';
+import { useLocksApps } from '@/lib/hooks/use-locks-apps';
 import { useSession } from '@/stores/session';
+import { readableAddress } from '@/types/input';
 
 const SYNC_TAGS = {
   waiting: { label: 'Syncing', tone: 'muted' },
@@ -21,6 +23,7 @@ const SYNC_TAGS = {
 
 export function AccountCard() {
   const { email, sync, scheduler } = useSession();
+  const locksApps = useLocksApps();
   const addPasskey = useAddPasskey();
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
@@ -30,12 +33,15 @@ export function AccountCard() {
     deleteAccount.reset();
     setAsking(null);
   };
+  const meanwhile = locksApps
+    ? 'Your apps still lock each day, and you can still do the mission to open them.'
+    : "You can still do each day's mission on this phone.";
   const unsent = sync.phase === 'synced' ? '' : " What hasn't synced yet is sent when you next sign in here.";
 
   return (
     <Card title="Account" aside={<Tag {...SYNC_TAGS[sync.phase]} />}>
       <Text tone="muted" selectable>
-        {email}
+        {readableAddress(email ?? '')}
       </Text>
       {sync.phase === 'failed' && (
         <Notice tone="warning" title="Your progress is saved on this phone" message={sync.error.message}>
@@ -61,7 +67,7 @@ export function AccountCard() {
       <ConfirmDialog
         open={asking === 'signOut'}
         title="Sign out?"
-        message={`Your apps still lock each day, and you can still do the mission to open them.${unsent}`}
+        message={meanwhile + unsent}
         confirmLabel="Sign out"
         busy={signOut.isPending}
         error={signOut.error}
@@ -72,7 +78,7 @@ export function AccountCard() {
         open={asking === 'delete'}
         destructive
         title="Delete your account?"
-        message="Your rank, XP, streak, badges and history are erased from this phone and the server, and your apps are unblocked. This can't be undone."
+        message={`Your rank, XP, streak, badges and history are erased from the server and your phones${locksApps ? ', and your apps are unblocked' : ''}. This can't be undone.`}
         confirmLabel="Delete everything"
         busy={deleteAccount.isPending}
         error={deleteAccount.error}

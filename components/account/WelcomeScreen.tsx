@@ -28,7 +28,7 @@ export function WelcomeScreen() {
       {reason === 'deleted' && !today && (
         <Notice tone="success" message="Your account and its data are deleted." />
       )}
-      {today && !typing && <SignedOutMission unlocked={today.unlocked} />}
+      {today && !typing && <SignedOutMission today={today} />}
       <AddressForm email={email} onSent={(address) => setStep({ email: address, sent: true })} />
     </Screen>
   );

@@ -14,9 +14,9 @@ export function SelectionEditor({
 }: {
   status: ShieldStatus;
 }) {
-  const { unlocked } = useToday();
+  const { unlocked, canEditApps } = useToday();
   const draft = useSelectionDraft();
-  const frozen = saved !== null && !unlocked;
+  const frozen = saved !== null && !canEditApps;
   const tag = draft.changed ? (
     <Tag label="Not saved" tone="warning" />
   ) : (
@@ -50,7 +50,9 @@ export function SelectionEditor({
         {draft.changed && <Button label="Discard changes" variant="ghost" onPress={draft.discard} />}
         {frozen && (
           <Text variant="small" tone="muted">
-            {"You can edit this list once today's mission is done."}
+            {unlocked
+              ? 'You can edit this list once you have been online, so that the date is confirmed.'
+              : "You can edit this list once today's mission is done."}
           </Text>
         )}
       </SelectionCard>

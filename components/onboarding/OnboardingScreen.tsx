@@ -12,6 +12,7 @@ import { useBegin } from '@/lib/hooks/use-today';
 import { AppsStep } from './AppsStep';
 import { CameraStep } from './CameraStep';
 import { ScreenTimeStep } from './ScreenTimeStep';
+import { SignedInAs } from './SignedInAs';
 import { Step, type Place } from './Step';
 
 const STEPS = ['about', 'camera', 'screenTime', 'apps'] as const;
@@ -53,6 +54,7 @@ export function OnboardingScreen() {
           title="About you"
           footer={<Button label="Continue" onPress={form.handleSubmit(place.onNext)} />}
         >
+          <SignedInAs />
           <Text tone="muted">These set your first targets. You can change them later.</Text>
           <ProgramSettingsFields form={form} />
         </Step>

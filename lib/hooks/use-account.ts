@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 
 import { account } from '@/lib/services/account';
 import { ENDPOINTS } from '@/types/api';
+
+import { queryKeys } from './queries';
 
 export { passkeysAvailable } from '@/lib/services/account/passkeys';
 
@@ -12,6 +14,9 @@ export const useAddressForm = (email: string) =>
 
 export const useCodeForm = (email: string) =>
   useForm({ resolver: zodResolver(ENDPOINTS.verifyCode.input), defaultValues: { email, code: '' } });
+
+export const useOwnerAddress = () =>
+  useQuery({ queryKey: queryKeys.device('address'), queryFn: account.ownerAddress, gcTime: 0 }).data;
 
 export const useSendCode = () => useMutation({ mutationFn: account.sendCode });
 export const useCodeSignIn = () => useMutation({ mutationFn: account.signInWithCode });

@@ -40,8 +40,6 @@ export interface Today {
   joker: JokerState;
   /** What the mission pays when completed, or has paid. */
   reward: LedgerEntry;
-  /** The ledger's entries of today. */
-  earnings: LedgerEntry[];
   /** The newest version; `stats.profile` is the one that applies today. */
   profile: UserProfile;
   isPro: boolean;
@@ -86,7 +84,6 @@ export function todayOf(account: Account, lock: Lock, news: News): Today {
     reward:
       (isPaid ? history.get('ledger', missionEntryId(confirmed)) : undefined) ??
       missionReward(mission.date, mission.targets, streakBefore + 1),
-    earnings: history.on(mission.date, 'ledger'),
     profile,
     isPro,
     progress: {

@@ -81,10 +81,13 @@ export function createAccount({
     }
   }
 
+  /** Of the account that this phone shows, signed in or not. */
+  const ownerAddress = () => database.transact(async (sql) => addressState.read(sql, await readOwner(sql)));
+
   /** The one address that may sign in while apps are being blocked, or null if anyone may. */
   async function lockedBy(): Promise<string | null> {
     if (!shield.hasApps() || (await training.readLock()).editable) return null;
-    return database.transact(async (sql) => addressState.read(sql, await readOwner(sql)));
+    return ownerAddress();
   }
 
   async function refuseIfLockedByOther(email: string): Promise<void> {
@@ -132,7 +135,7 @@ export function createAccount({
       if (saved) await tokenStore.write(null);
     },
 
-    lockedBy,
+    ownerAddress,
 
     sendCode: async (email: string): Promise<void> => {
       await refuseIfLockedByOther(email);
