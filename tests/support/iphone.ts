@@ -71,6 +71,8 @@ export function createLockedPhone(startAt: string, options?: Parameters<typeof c
       } while (system.callbacks.length > 0);
     },
 
+    launch: () => void (running ??= launch()),
+
     /** Launches the app, or brings it to the foreground. */
     async open() {
       await phone.use();
