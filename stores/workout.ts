@@ -76,9 +76,8 @@ export function createWorkout({ plan, training, createCounter, newId, reportErro
 
   function onPose(pose: Pose) {
     if (!isRunning(state)) return;
-    if (state.stage === 'rest') session.interrupt();
     const countBefore = session.totals.count;
-    const reading = session.push(pose);
+    const reading = session.push(pose, state.stage === 'rest');
     for (const listener of frameListeners) listener(pose, reading);
 
     const frame: WorkoutEvent = { type: 'frame', reading, width: pose.width, height: pose.height };

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Failure, Notice } from '@/components/ui/Notice';
+import { FAILURES } from '@/components/workout/coaching';
 import { TapGuard } from '@/components/workout/TapGuard';
 import { Trial } from '@/components/workout/Trial';
 import { useCameraAccess } from '@/lib/hooks/use-camera-access';
@@ -39,16 +40,16 @@ const TRIAL_NOTICES = {
     message:
       'Face a lamp or a window, and move back until the phone sees your head and feet. If squats are not for you, leave them out later in Profile.',
   },
+  unsupported: { tone: 'warning', title: FAILURES.unsupported.title, message: FAILURES.unsupported.advice },
 } as const;
 
 export function CameraStep({ place }: { place: Place }) {
   const { granted, refused, canAsk, request } = useCameraAccess();
   const [trial, setTrial] = useState<keyof typeof TRIAL_NOTICES | 'running'>('untried');
-  if (trial === 'running')
-    return <Trial onEnd={(succeeded) => setTrial(succeeded ? 'succeeded' : 'abandoned')} />;
+  if (trial === 'running') return <Trial onEnd={setTrial} />;
 
   const buttons =
-    granted && trial !== 'succeeded' ? (
+    granted && (trial === 'untried' || trial === 'abandoned') ? (
       <>
         <Button label="Try three squats" onPress={() => setTrial('running')} />
         <Button label="Continue" variant="ghost" onPress={place.onNext} />

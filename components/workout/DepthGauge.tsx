@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { usePalette } from '@/lib/theme/use-palette';
 import type { Workout } from '@/stores/workout';
 
+import { GAUGE_WIDTH } from './layout';
 import { depthOf, useLiveValue } from './use-live-value';
 
 const DEEP_ENOUGH = 0.98;
@@ -17,7 +18,11 @@ export function DepthGauge({ onFrame }: { onFrame: Workout['onFrame'] }) {
     transform: [{ scaleY: depth.value }],
   }));
   return (
-    <View aria-hidden className="w-[18px] self-stretch overflow-hidden rounded-full bg-muted">
+    <View
+      aria-hidden
+      className="self-stretch overflow-hidden rounded-full bg-muted"
+      style={{ width: GAUGE_WIDTH }}
+    >
       <Animated.View style={[{ flex: 1, transformOrigin: 'bottom' }, fill]} />
     </View>
   );

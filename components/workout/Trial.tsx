@@ -7,13 +7,17 @@ import { useWorkout } from '@/lib/hooks/use-workout';
 
 import { WorkoutStage } from './WorkoutStage';
 
-/** Three squats that prove the camera, the room and the member to each other. Nothing is saved. */
-export function Trial({ onEnd }: { onEnd: (succeeded: boolean) => void }) {
+export type TrialResult = 'succeeded' | 'abandoned' | 'unsupported';
+
+/** Three squats that show whether this phone can count this member in this room. Nothing is saved. */
+export function Trial({ onEnd }: { onEnd: (result: TrialResult) => void }) {
   const workout = useWorkout({ kind: 'trial' });
   const outcome = useStore(workout.store, (state) => state.outcome);
+  const isUnsupported = useStore(workout.store, (state) => state.failure?.source === 'unsupported');
   useEffect(() => {
-    if (outcome) onEnd(outcome === 'finished');
-  }, [outcome, onEnd]);
+    if (outcome === 'finished') onEnd('succeeded');
+    else if (outcome) onEnd(isUnsupported ? 'unsupported' : 'abandoned');
+  }, [outcome, isUnsupported, onEnd]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;

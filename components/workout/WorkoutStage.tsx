@@ -148,7 +148,7 @@ export function WorkoutStage({ workout, metal, withGentleForms }: Props) {
             running
           )}
         </View>
-        <TapGuard key={`${paused} ${state.exerciseId}`} />
+        <TapGuard key={`${paused} ${failure?.source} ${state.exerciseId}`} />
       </View>
     </AlwaysDark>
   );

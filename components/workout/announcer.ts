@@ -56,16 +56,15 @@ function countWords(state: WorkoutDisplay, before: WorkoutDisplay): string | nul
 function alertsFor(state: WorkoutDisplay, before: WorkoutDisplay | null): string[] {
   const { failure, camera, saveError, minutesLeft, newDay, stage } = state;
   if (failure) return before?.failure ? [] : [`${FAILURES[failure.source].title}. Nothing is being counted.`];
-  const hadHeard = before !== null && isRunning(before) && before.minutesLeft !== null;
+  // Whatever arose during a pause is said on resuming.
+  const heard = before && isRunning(before) ? before : null;
   const alerts = [
-    camera === 'stalled' &&
-      before?.camera !== 'stalled' &&
-      'The camera has frozen. Nothing is being counted.',
+    camera === 'stalled' && heard?.camera !== 'stalled' && 'The camera has frozen. Nothing is being counted.',
     saveError !== null &&
-      (!before?.saveError || (stage === 'saving' && before.stage !== 'saving')) &&
+      (!heard?.saveError || (stage === 'saving' && heard.stage !== 'saving')) &&
       `Your reps are not saved yet. ${saveError}`,
-    minutesLeft !== null && !hadHeard && midnightWarning(minutesLeft),
-    newDay && !before?.newDay && NEW_DAY,
+    minutesLeft !== null && !heard?.minutesLeft && midnightWarning(minutesLeft),
+    newDay && !heard?.newDay && NEW_DAY,
   ];
   return alerts.filter((alert) => alert !== false);
 }

@@ -73,21 +73,21 @@ const TILTS: Record<BodyArea, string> = {
 
 const DIAGNOSES: Partial<Record<Hint, Diagnosis>> = {
   step_in: { problem: "I can't see you", remedy: 'Step into view' },
-  move_back: { problem: "You don't fit the picture", remedy: 'Move the phone back' },
+  move_back: { problem: 'You are too close', remedy: 'Move the phone back' },
   move_closer: { problem: 'You are too far away', remedy: 'Come a step closer' },
-  more_light: { problem: 'It is too dark to see you', remedy: 'Face a lamp or a window' },
+  more_light: { problem: 'It is too dark', remedy: 'Face a lamp or window' },
   steady_phone: { problem: 'The picture is shaking', remedy: 'Prop the phone up' },
 };
 
 const PROBLEMS: Partial<Record<Hint, string>> = {
-  start_pose: "I don't see the start pose",
+  start_pose: 'Not in place yet',
   turn_sideways: "I can't tell from this side",
   face_camera: "I can't tell from this side",
 };
 
 /** The particular words for someone who has gone a long time without a count. */
 export function diagnose(exerciseId: ExerciseId, { hint, outOfView }: Help): Diagnosis {
-  if (hint === null) return { problem: 'I see you, but nothing to count', remedy: 'Move like the figure' };
+  if (hint === null) return { problem: 'Nothing to count yet', remedy: 'Rest, or try another way' };
   if (outOfView) {
     // A body on the floor leaves the picture at its sides, where tilting is no help.
     const isLying = EXERCISES[exerciseId].position === 'floor';
@@ -116,11 +116,10 @@ export const OTHER_VIEWS: Record<ExerciseId, string> = {
 export const alternativesText = (exerciseId: ExerciseId, forms: readonly Form[]): string =>
   `${OTHER_VIEWS[exerciseId]} ${offerOf(forms)}`.trim();
 
-/** "20 reps", "3 reps to go", or nothing without a target. */
+/** "20 reps", "3 to go", or nothing without a target. */
 export function amountText({ exerciseId, count, target }: WorkoutDisplay): string {
   if (target === null) return '';
-  const left = target - count;
-  return `${left} ${unitOf(exerciseId, left)}${count > 0 ? ' to go' : ''}`;
+  return count > 0 ? `${target - count} to go` : `${target} ${unitOf(exerciseId, target)}`;
 }
 
 /** A first session has no best to pass. */

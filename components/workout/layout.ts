@@ -1,7 +1,10 @@
 import { turn, type Insets, type Size } from '@/components/camera/projection';
+import { EXERCISES } from '@/lib/rules/exercises';
 import type { WorkoutDisplay } from '@/lib/services/workout/state';
 
 const MARGIN = 12;
+const GAP = 8;
+export const GAUGE_WIDTH = 18;
 /** A phone camera's picture, on its side. */
 const PICTURE_SHAPE = 4 / 3;
 
@@ -31,9 +34,11 @@ export function layOutStage(screen: Size, insets: Insets, state: WorkoutDisplay)
   /** The message stands below the count, rather than beside it. */
   const isColumn = isWide && !hasCard;
   const height = isWide
-    ? clamp(screen.height * (isColumn ? 0.34 : 0.29), 96, 180)
-    : clamp(screen.height * 0.18, 124, 180);
-  const countWidth = isColumn ? width * 0.52 : Math.min(width * 0.36, height * 1.2);
+    ? clamp(screen.height * (isPreparing(state) ? 0.29 : 0.34), 96, 180)
+    : clamp(screen.height * 0.22, 124, 156);
+  const circleSize = isWide ? Math.min(height, width * 0.46) : screen.height * 0.22;
+  const besideCount = EXERCISES[state.exerciseId].kind === 'cycles' ? circleSize : GAUGE_WIDTH;
+  const countWidth = isColumn ? width - besideCount - GAP : Math.min(width * 0.36, height * 1.2);
   return {
     isWide,
     isColumn,
@@ -43,7 +48,7 @@ export function layOutStage(screen: Size, insets: Insets, state: WorkoutDisplay)
       ...padding,
       ...(isWide ? { width: padding.paddingLeft + width + MARGIN } : { maxHeight: screen.height * 0.66 }),
     },
-    circleSize: isWide ? Math.min(height, width - countWidth - MARGIN) : screen.height * 0.22,
+    circleSize,
     countBox: { width: countWidth, height },
   };
 }

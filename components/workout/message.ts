@@ -46,7 +46,7 @@ export function messageFor(state: WorkoutDisplay): Message {
   }
   if (help) {
     const { problem, remedy } = diagnose(exerciseId, help);
-    return { tone: 'warning', title: problem, detail: remedy };
+    return { tone: help.hint ? 'warning' : 'plain', title: problem, detail: remedy };
   }
   const advice = hint && hintText(exerciseId, hint);
   if (stage === 'counting' && phase === 'away') {

@@ -184,7 +184,7 @@ test(
       await page.getByRole('img', { name: 'Skeleton' }).waitFor();
     }
     await says(page, 'The camera stopped. Nothing is being counted.');
-    await page.getByText('17 reps to go').waitFor();
+    await page.getByText('17 to go').waitFor();
 
     await press(page, 'Leave workout');
     await page.evaluate(`
@@ -260,7 +260,7 @@ test(
     await press(page, 'Skip');
     await headingShows(page, 'Push-ups');
     await press(page, 'Skip');
-    await page.getByText('18 reps to go').waitFor();
+    await page.getByText('18 to go').waitFor();
     assert.deepEqual((await readProbes(page)).spoken, []);
     await page.getByRole('switch', { name: 'Mute', checked: true }).click();
 

@@ -1,3 +1,4 @@
+import { StorageFull } from '@/lib/db/database';
 import { Refusal, type SessionProgress } from '@/lib/rules/account';
 import type { Today } from '@/lib/rules/today';
 import type { Training } from '@/lib/services/training/training';
@@ -50,7 +51,7 @@ export function createSaveQueue(training: WorkoutTraining, { onChange, onFault }
     } catch (cause) {
       if (cause instanceof Refusal) error = cause.message;
       else {
-        if (error === null) onFault(cause);
+        if (error === null && !(cause instanceof StorageFull)) onFault(cause);
         error = SAVE_FAILED;
         retryTimer = setTimeout(() => void flush(), RETRY_MS);
       }

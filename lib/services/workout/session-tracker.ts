@@ -22,16 +22,19 @@ export function trackSession(
   return {
     totals: totals as Readonly<SessionProgress>,
 
-    push(pose: Pose): CounterReading {
+    /** A rest is no part of the duration, and moving the phone during one is no failed attempt. */
+    push(pose: Pose, isResting: boolean): CounterReading {
       const reading = counter.push(pose);
+      const { attempt } = reading;
       const gapMs = pose.timeMs - lastMs;
       lastMs = pose.timeMs;
-      if (gapMs > 0 && gapMs < MAX_FRAME_GAP_MS && reading.phase !== 'away')
-        totals.durationSec += gapMs / 1000;
+      const isActive = !isResting && reading.phase !== 'away';
+      if (isActive && gapMs > 0 && gapMs < MAX_FRAME_GAP_MS) totals.durationSec += gapMs / 1000;
       totals.count = reading.count;
       totals.avgConfidence = reading.meanConfidence;
       // The counter answers a repeated frame with its last reading.
-      if (reading.attempt && reading.attempt !== attempts.at(-1)) attempts.push(reading.attempt);
+      const isNew = attempt !== null && attempt !== attempts.at(-1);
+      if (isNew && (attempt.isCounted || !isResting)) attempts.push(attempt);
       return reading;
     },
 

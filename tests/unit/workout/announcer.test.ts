@@ -41,7 +41,7 @@ test('introduces each exercise, counts aloud, and announces the rest without a h
   const { count, watch, signals } = await listen({ done: { squat: 17 } });
   await watch(INTRODUCTION_MS);
   expect(engine.take()).toEqual([
-    expect.stringMatching(/^Squats\. 3 reps to go\. Phone upright.* to a chair\.$/),
+    expect.stringMatching(/^Squats\. 3 to go\. Phone upright.* to a chair\.$/),
     'Go.',
   ]);
   await count(3);
@@ -180,6 +180,17 @@ describe('the midnight warning', () => {
     await count(1);
     expect(engine.take()).toEqual([WARNING, '2', '3', '4']);
   });
+});
+
+test('a day that turned during a pause is said on Resume', async () => {
+  const { begin, workout, phone, watch } = await listen({ at: '2026-03-04T23:59:00Z' });
+  await begin();
+  workout.pause();
+  phone.pass(120_000);
+  await phone.today();
+  workout.resume();
+  await watch(6000);
+  expect(engine.take()).toEqual(["It is past midnight. Reps now count toward today's mission.", 'Go.']);
 });
 
 describe('"Mission complete"', () => {

@@ -48,10 +48,12 @@ describe('the rest', () => {
     expect(state().stage).toBe('counting');
   });
 
-  test('refuses no rep, and is left out of the duration', async () => {
-    const { watch, rep, state, sessions } = await resting();
+  test('refuses no rep, and is left out of the duration and the summary', async () => {
+    const { watch, attempt, rep, state, sessions, workout } = await resting();
     await watch(10_000, ON_THE_FLOOR);
+    attempt({ isCounted: false, hint: 'arms_higher' });
     rep();
+    expect(workout.report().attempts).toMatchObject([{ isCounted: true }]);
     expect(state()).toMatchObject({ stage: 'counting', count: 1 });
     await settle();
     expect((await sessions()).at(-1)).toMatchObject({ exerciseId: 'jumping_jack', count: 1, durationSec: 0 });

@@ -29,7 +29,7 @@ export async function rig({
     const { mission } = await phone.today();
     const targets = [{ ...first, done: 0 }, ...mission.targets.slice(1)];
     phone.sql.raw.run("UPDATE records SET body = ? WHERE kind = 'mission'", [
-      JSON.stringify({ ...mission, targets }),
+      JSON.stringify({ ...mission, targets, status: 'in_progress' }),
     ]);
   }
   for (const [exerciseId, count] of Object.entries(done))
