@@ -8,6 +8,7 @@ import { RestoreButton } from '@/components/paywall/RestoreButton';
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
+import { SoundCard } from '@/components/workout/SoundCard';
 import { useCanBlock } from '@/lib/hooks/use-can-block';
 import { useToday } from '@/lib/hooks/use-today';
 
@@ -32,6 +33,7 @@ export function ProfileScreen() {
         </Card>
       )}
       <ReminderCard />
+      <SoundCard />
       <ProgramCard />
       <ExercisesCard />
       <Card title="Subscription">

@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import { DEFAULT_DATE, openApp, type PhoneOptions } from './app';
 import { puppetCamera } from './figure-camera';
 import { historyBefore } from './history';
-import { ceremony, openTab, press, withSquatsLeft } from './ladder';
+import { ceremony, openProgress, openTab, press, withSquatsLeft } from './ladder';
 import { allowScreenTime, chooseInPicker, openBlockedApps, pickApps, TWO_APPS } from './shield';
 
 export type Visit = (screen: string, page: Page) => Promise<unknown>;
@@ -26,6 +26,10 @@ export async function tourAsNewcomer(visit: Visit, options: PhoneOptions = {}) {
     await press(page, 'Continue');
     await page.getByText('Step 2 of 4').waitFor();
     await see('onboarding-camera');
+    await press(page, 'Try three squats');
+    await page.getByRole('button', { name: 'Skip', exact: true }).waitFor();
+    await see('workout-trial');
+    await press(page, 'Skip');
     await page.getByRole('button', { name: /^(Not now|Continue)$/ }).click();
     await page.getByText('Step 3 of 4').waitFor();
     await see('onboarding-screen-time');
@@ -63,18 +67,34 @@ export async function tourAsMember(visit: Visit, options: PhoneOptions = {}) {
     await see(screen);
     await press(page, 'Cancel');
   };
+  const sheet = async (screen: string, button: RegExp) => {
+    await page.getByRole('button', { name: button }).first().click();
+    await page.getByRole('button', { name: 'Close' }).waitFor();
+    await see(screen);
+    await press(page, 'Close');
+  };
   try {
     await pickApps(page);
     await see('home');
     await ask('joker', 'Use joker');
+    await sheet('demonstration', /^How to do it/);
     await open('extra', /^Extra session/, 'Extra session');
     await openBlockedApps(page);
     await see('blocked-apps');
     await press(page, 'Back');
 
-    await openTab(page, 'Progress');
+    await openProgress(page, 'Ranks');
+    await see('progress-ranks');
+    await sheet('rank', /^Captain/);
+    await openProgress(page, 'Badges');
+    await see('progress-badges');
+    await sheet('badge', /^30-day streak/);
+    await openProgress(page, 'Exercises');
+    await see('progress-exercises');
+    await openProgress(page, 'History');
     await page.getByRole('img', { name: /^Chart/ }).waitFor();
-    await see('progress');
+    await see('progress-history');
+    await sheet('day', /March: Done/);
     await open('ledger', /^XP ledger/, 'XP ledger');
     await openTab(page, 'Challenges');
     await see('challenges');

@@ -50,7 +50,7 @@ jest.mock('@/lib/services/notifier', () => ({
 }));
 jest.mock('@/lib/services/crash', () => ({ reportError: jest.fn(), setCrashUser: jest.fn() }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
-jest.mock('expo-router', () => ({ router: {} }));
+jest.mock('expo-router', () => ({ router: {}, useFocusEffect: () => undefined }));
 
 const DAY = 86_400_000;
 
@@ -246,14 +246,8 @@ describe('reminder', () => {
     show(<ReminderCard />);
     await setReminder('7:30');
     await screen.findByText(/every day at 07:30/);
-    const { profile } = (await training.refresh())!;
-    const body = {
-      ...profile,
-      reminderTime: '21:15',
-      editedAt: '2026-03-02T10:00:00.000Z',
-      deviceId: 'other',
-    };
-    await act(() => training.mergeRemote('member', [{ kind: 'profile', body }]));
+    const body = { time: '21:15', editedAt: '2026-03-02T10:00:00.000Z', deviceId: 'other' };
+    await act(() => training.mergeRemote('member', [{ kind: 'reminder', body }]));
     await screen.findByDisplayValue('21:15');
     await waitFor(() => expect(notifications.device.scheduled).toBe('21:15'));
     await act(() => training.eraseAccount('member'));
@@ -279,7 +273,7 @@ describe('error reports', () => {
     const { phone } = await setUp();
     show(<ReminderCard />);
     await pass(1);
-    const failure = new Error('database or disk is full');
+    const failure = new Error('disk I/O error');
     jest.spyOn(phone.sql, 'runAsync').mockRejectedValue(failure);
     await setReminder('7pm');
     await screen.findByText(failure.message);
