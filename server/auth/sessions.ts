@@ -6,6 +6,7 @@ import { ApiError, type Credentials } from '@/types/api';
 
 import { secondsAhead, type Context } from '../context';
 import { sessions, users } from '../db/schema';
+import { wasDeleted } from '../deleted-accounts';
 import type { SignedInUser } from '../router';
 
 export const TOKEN_LIFE_SEC = { access: 15 * 60, refresh: 180 * 24 * 60 * 60 };
@@ -60,7 +61,8 @@ export function createSessions(context: Context) {
     const claims = await claimsOf(token, purpose);
     if (!claims) throw signInAgain();
     const [found] = await findSession.execute(claims);
-    if (!found) throw accountDeleted();
+    // Phones wipe a deleted account, so one that a restored backup merely lacks must not pass for that.
+    if (!found) throw (await wasDeleted(context, claims.sub)) ? accountDeleted() : signInAgain();
     if (found.generation === null) throw signInAgain();
     if (claims.gen > found.generation) {
       await db

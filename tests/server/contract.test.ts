@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, before, describe, test } from 'node:test';
 
 import { RECORDS_PER_REQUEST, SYNC_VERSION, type Credentials } from '@/types/api';
@@ -156,6 +157,7 @@ for (const { name, options, start } of BACKENDS) {
             'GET /profile',
             'PUT /profile',
             'DELETE /account',
+            'POST /account/deleted',
             'POST /auth/passkey/register/start',
           ]) {
             const [method, path] = request.split(' ');
@@ -214,6 +216,9 @@ for (const { name, options, start } of BACKENDS) {
           await assert.rejects(refresh(old), { code: 'account_deleted' });
         }
         assert.notEqual(again.userId, phone.userId);
+        const deleted = async ({ userId }: Credentials) =>
+          (await backend.api.call('wasDeleted', { userId }, again.accessToken)).deleted;
+        assert.deepEqual([await deleted(phone), await deleted(again)], [true, false]);
         assert.deepEqual(await again.records(), []);
       });
     });
@@ -271,7 +276,10 @@ for (const { name, options, start } of BACKENDS) {
           undefined,
           (await backend.signIn()).accessToken,
         );
-        assert.deepEqual([status, body], [200, { version: 1, records: [], cursor: 0, more: false }]);
+        assert.deepEqual(
+          [status, body],
+          [200, { version: SYNC_VERSION, records: [], cursor: 0, more: false, restored: false }],
+        );
       });
 
       test('what is read can be written back, which changes nothing', async () => {
@@ -281,7 +289,7 @@ for (const { name, options, start } of BACKENDS) {
         const page = await pull(member);
         assert.deepEqual(sorted(page.records), sorted(history));
         const { body } = await send('PUT', '/profile', page, member.accessToken);
-        assert.deepEqual(body, { previousCursor: page.cursor, cursor: page.cursor });
+        assert.deepEqual(body, { previousCursor: page.cursor, cursor: page.cursor, receipt: page.receipt });
       });
 
       test('a write merges, and a cursor gives only what changed', async () => {
@@ -291,6 +299,20 @@ for (const { name, options, start } of BACKENDS) {
         await member.put([sessionRecord('a', 3), sessionRecord('b', 9), sessionRecord('b', 7)]);
         assert.deepEqual((await pull(member, cursor)).records, [sessionRecord('b', 9)]);
         assert.deepEqual(await member.records(), [sessionRecord('a', 5), sessionRecord('b', 9)]);
+      });
+
+      test('a cursor or a receipt that the server never gave reads as a restore, and gets everything', async () => {
+        const member = await backend.signIn();
+        await member.put([sessionRecord('a')]);
+        const { cursor, receipt } = await pull(member);
+        for (const [position, restored] of [
+          [{ since: cursor, receipt }, false],
+          [{ since: cursor + 1, receipt }, true],
+          [{ since: cursor, receipt: randomUUID() }, true],
+        ] as const) {
+          const page = await backend.api.call('pull', position, member.accessToken);
+          assert.deepEqual([page.restored, page.records], [restored, restored ? [sessionRecord('a')] : []]);
+        }
       });
 
       test('a long history comes in pages', async () => {

@@ -44,26 +44,35 @@ for (const { name, options, open } of STORES) {
         assert.ok(!JSON.stringify(rows).includes(secret));
     });
 
-    test('no row of a deleted account remains', async (t) => {
+    test('of a deleted account, only a hash of its id remains', async (t) => {
       await empty();
       const { api, signIn } = await start(t);
-      const { accessToken, email, put } = await signIn();
+      const { accessToken, userId, email, put } = await signIn();
       await put([sessionRecord('a')]);
       const ask = () => api.call('startPasskeyRegistration', {}, accessToken);
       await api.call('verifyPasskeyRegistration', await createPasskey().create(await ask()), accessToken);
       await ask();
       await api.call('startCode', { email });
       const filled = (rows) => Object.keys(rows).filter((table) => rows[table].length > 0);
-      assert.equal(filled(await everyRow()).length, Object.keys(schema).length - 1);
+      assert.equal(filled(await everyRow()).length, Object.keys(schema).length - 2);
 
       await api.call('deleteAccount', {}, accessToken);
       const rows = await everyRow();
-      assert.deepEqual(filled(rows), ['rate_limits']);
+      assert.deepEqual(filled(rows).sort(), ['deleted_accounts', 'rate_limits']);
+      assert.ok(!JSON.stringify(rows).includes(userId));
       assert.deepEqual(rows.rate_limits.map(({ rule }) => rule).sort(), [
         'codesFromNetwork',
         'guessesFromNetwork',
         'passkeyChallenges',
       ]);
+    });
+
+    test('an account that a restored backup lacks is signed out, and not called deleted', async (t) => {
+      const { api, signIn } = await start(t);
+      const { records, refreshToken } = await signIn();
+      await empty();
+      await assert.rejects(records(), { code: 'unauthorized' });
+      await assert.rejects(api.call('refresh', { refreshToken }), { code: 'unauthorized' });
     });
 
     test('two copies share codes, tokens and rate limits', async (t) => {
@@ -133,12 +142,13 @@ for (const { name, options, open } of STORES) {
         'challenges',
         'codes',
         'rate_limits',
+        'receipts',
         'records',
         'sessions',
         'users',
       ]);
-      assert.deepEqual(await leftAfter(2), ['records', 'sessions', 'users']);
-      assert.deepEqual(await leftAfter(181), ['records', 'users']);
+      assert.deepEqual(await leftAfter(2), ['receipts', 'records', 'sessions', 'users']);
+      assert.deepEqual(await leftAfter(181), ['receipts', 'records', 'users']);
     });
   });
 }
