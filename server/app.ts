@@ -19,6 +19,9 @@ import { networkReader } from './network';
 import { createRouter, replyWithError } from './router';
 import { isDevelopmentOrigin } from './settings';
 
+/** Above a day's records, which cost less to send than to compress. */
+const COMPRESS_FROM_BYTES = 4096;
+
 function createApi(context: Context): Hono {
   const sessions = createSessions(context);
   const readNetwork = networkReader(context.settings, console.warn);
@@ -63,7 +66,7 @@ export function createApp(context: Context, webRoot?: string): Hono {
   }
   if (webRoot) app.route('/', browserBuild(webRoot));
   return app
-    .get(ENDPOINTS.pull.path, compress())
+    .get(ENDPOINTS.pull.path, compress({ threshold: COMPRESS_FROM_BYTES }))
     .route('/', createApi(context))
     .notFound((c) => replyWithError(new ApiError('not_found', 'There is no such endpoint.'), c));
 }

@@ -83,14 +83,18 @@ export function createRouter({ handlers, authenticate, networkOf }: Backend): Ho
           'This data is from a newer version than the server. Nothing was changed.',
         );
       }
-      return c.json(
-        await (handlers[name] as AnyHandler)(validate(input, given), {
-          user,
-          get network() {
-            return networkOf(c);
-          },
-        }),
-      );
+      const caller = {
+        user,
+        get network() {
+          return networkOf(c);
+        },
+      };
+      const reply = JSON.stringify(await (handlers[name] as AnyHandler)(validate(input, given), caller));
+      // Without a length, even the shortest reply would be compressed.
+      return c.body(reply, 200, {
+        'Content-Type': 'application/json',
+        'Content-Length': String(Buffer.byteLength(reply)),
+      });
     });
   }
   return router;
