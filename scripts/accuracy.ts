@@ -7,7 +7,7 @@ import { VARIANTS, type Variant } from './accuracy/variants';
 import { complain, numberOption, typedPath } from './terminal';
 
 const NAMES = Object.keys(VARIANTS) as Variant[];
-const USAGE = `Usage: npm run accuracy -- [--variant ${NAMES.join('|')}|all] [--jobs N] DIR`;
+const USAGE = `Usage: npm run accuracy -- [--variant ${NAMES.join('|')}|all] [--jobs N] DIR...`;
 
 function variantsNamed(typed: string): Variant[] {
   const wanted = typed.toLowerCase().replace(/\s/g, '');
@@ -26,11 +26,12 @@ async function main(): Promise<void> {
     },
   });
   if (values.help) return console.log(USAGE);
-  const [dir] = positionals;
-  if (!dir || positionals.length > 1) throw new Error(`give one folder with a labels.json. ${USAGE}`);
+  if (positionals.length === 0)
+    throw new Error(`give one or more folders, each with a labels.json. ${USAGE}`);
   const jobs = numberOption('jobs', values.jobs, 1, 1024);
+  const dirs = positionals.map((dir) => typedPath('accuracy', dir));
   for (const variant of variantsNamed(values.variant)) {
-    console.log(`${report(variant, await measure(typedPath('accuracy', dir), variant, jobs))}\n`);
+    console.log(`${report(variant, await measure(dirs, variant, jobs))}\n`);
   }
 }
 

@@ -2,7 +2,7 @@ import { JOINT } from '@/lib/pose/joints';
 import type { Pose } from '@/types/pose';
 
 import { distance, type Point } from './geometry';
-import { clamp01, mean, most } from './maths';
+import { clamp01, mean } from './maths';
 
 export interface Joint extends Point {
   score: number;
@@ -32,7 +32,7 @@ export interface Body extends Side {
   shouldersPx: number;
   /** About a torso's length from any side, even head-on, where the torso itself shrinks to nothing. */
   sizePx: number;
-  /** Mean score of the exercise's tracked joints on the better-seen side. */
+  /** Mean score of the exercise's three best-seen joints. A hidden limb does not make the rest less sure. */
   confidence: number;
 }
 
@@ -41,8 +41,9 @@ export const SEEN_SCORE = 0.3;
 /** Nothing counts unless the pose reaches this confidence during it. */
 export const COUNTING_CONFIDENCE = 0.6;
 /** Frames under this confidence are not read at all. */
-export const READABLE_CONFIDENCE = 0.4;
+export const READABLE_CONFIDENCE = 0.3;
 
+const SURE_JOINTS = 3;
 const TORSO_PER_SHOULDERS = 1.3;
 
 export const jointIndexes = (parts: readonly Part[]): number[] =>
@@ -81,6 +82,7 @@ export function readBody({ points, width }: Pose, timeMs: number, tracked: reado
   const torsoPx = distance(middle.shoulder, middle.hip);
   const hasBothShoulders = Math.min(left.shoulder.score, right.shoulder.score) >= SEEN_SCORE;
   const shouldersPx = hasBothShoulders ? distance(left.shoulder, right.shoulder) : 0;
+  const scores = tracked.map((part) => middle[part].score).sort((a, b) => b - a);
   return Object.assign(middle, {
     timeMs,
     sides,
@@ -89,7 +91,7 @@ export function readBody({ points, width }: Pose, timeMs: number, tracked: reado
     torsoPx,
     shouldersPx,
     sizePx: Math.max(torsoPx, shouldersPx * TORSO_PER_SHOULDERS),
-    confidence: most(sides, (side) => mean(tracked, (part) => side[part].score)),
+    confidence: mean(scores.slice(0, SURE_JOINTS), (score) => score),
   });
 }
 

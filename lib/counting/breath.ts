@@ -1,12 +1,14 @@
 import { COUNTING_CONFIDENCE, type Body } from './body';
 import { fitBreath, type BreathFit, type BreathSample } from './breath-fit';
 import { CUE_MS } from './cue';
-import { objection, type Gate } from './gates';
+import { firstFailedGate, type Gate } from './gates';
 import { clamp01, easing, mean, median, range } from './maths';
-import type { BreathRule, Problem, Step, Tracker } from './rule';
+import { UNSURE, type BreathRule, type Problem, type Step, type Tracker, type Verdict } from './rule';
 
 const SAMPLE_MS = 500;
-/** The rise, in shoulder widths, that fills the gauge. */
+/** The least rise that counts, in shoulder widths. */
+const MIN_RISE = 0.015;
+/** The rise that fills the gauge. */
 const FULL_RISE = 0.025;
 const GAUGE_SMOOTHING_MS = 350;
 const GAUGE_FADE_MS = 15_000;
@@ -15,12 +17,14 @@ interface Cycle extends BreathFit {
   samples: BreathSample[];
 }
 
+const SAT_THROUGH: Gate<Cycle> = {
+  name: 'the member sat through most of the cue',
+  measure: ({ samples }) => (samples.length * SAMPLE_MS) / CUE_MS,
+  min: 0.75,
+};
+
 const BREATH: Gate<Cycle>[] = [
-  {
-    name: 'the member sat through most of the cue',
-    measure: ({ samples }) => (samples.length * SAMPLE_MS) / CUE_MS,
-    min: 0.75,
-  },
+  SAT_THROUGH,
   {
     name: 'the body stays where it is',
     measure: ({ samples }) => range(samples, ({ sideways }) => sideways),
@@ -36,11 +40,11 @@ const BREATH: Gate<Cycle>[] = [
   {
     name: 'the shoulders move at all',
     measure: ({ samples }) => range(samples, ({ shoulderHeight }) => shoulderHeight),
-    min: 0.015,
+    min: MIN_RISE,
     hint: 'lift_shoulders',
   },
   { name: 'they follow the cue', measure: ({ correlation }) => correlation, min: 0.78, hint: 'follow_cue' },
-  { name: 'they rise far enough', measure: ({ rise }) => rise, min: 0.015, hint: 'lift_shoulders' },
+  { name: 'they rise far enough', measure: ({ rise }) => rise, min: MIN_RISE, hint: 'lift_shoulders' },
   {
     name: 'the shoulders rise, not the whole picture',
     // The hips are placed too roughly to settle a small rise.
@@ -69,21 +73,30 @@ export class BreathTracker implements Tracker {
   }
 
   step(body: Body | null, isFramed: boolean, timeMs: number): Step {
-    const problem = body && objection(this.rule.posture, body);
+    const problem = body && firstFailedGate(this.rule.posture, body);
     const isInPose = !!body && isFramed && !problem;
     if (isInPose) this.cueStartMs ??= timeMs;
-    if (this.cueStartMs === null) return { earned: 0, depth: 0, isArmed: false, problem };
+    if (this.cueStartMs === null)
+      return { earned: 0, depth: 0, isArmed: false, isInStartPose: false, problem };
 
     const hasEnded = timeMs - this.cueStartMs >= CUE_MS;
-    const refusal = hasEnded ? this.judge(this.cueStartMs) : null;
+    const verdict = hasEnded ? this.judge(this.cueStartMs) : null;
     if (hasEnded) [this.cueStartMs, this.bins] = [this.cueStartMs + CUE_MS, []];
     const cueMs = timeMs - this.cueStartMs;
     if (isInPose) {
       (this.bins[Math.floor(cueMs / SAMPLE_MS)] ??= []).push(body);
       this.moveGauge(body);
     }
-    const earned = Number(hasEnded && !refusal);
-    return { earned, depth: this.gauge?.depth ?? 0, isArmed: true, problem, refusal, cueMs };
+    const earned = Number(!!verdict && !verdict.refusal);
+    return {
+      earned,
+      depth: this.gauge?.depth ?? 0,
+      isArmed: true,
+      isInStartPose: isInPose,
+      problem,
+      verdict,
+      cueMs,
+    };
   }
 
   private moveGauge(body: Body): void {
@@ -99,10 +112,15 @@ export class BreathTracker implements Tracker {
     gauge.depth = clamp01((gauge.lowestY - gauge.y) / body.shouldersPx / FULL_RISE);
   }
 
-  private judge(cueStartMs: number): Problem | null {
+  private judge(cueStartMs: number): Verdict {
+    const verdict = (refusal: Problem | null, rise = 0) => ({
+      refusal,
+      depth: Math.max(0, rise / MIN_RISE) || 0,
+      durationMs: CUE_MS,
+    });
     const bodies = this.bins.flat();
-    if (bodies.length === 0) return 'start_pose';
-    if (mean(bodies, ({ confidence }) => confidence) < COUNTING_CONFIDENCE) return 'unsure';
+    if (bodies.length === 0) return verdict(SAT_THROUGH);
+    if (mean(bodies, ({ confidence }) => confidence) < COUNTING_CONFIDENCE) return verdict(UNSURE);
     const widthPx = median(bodies, ({ shouldersPx }) => shouldersPx);
     const samples = this.bins.flatMap((bin) => ({
       cueMs: mean(bin, ({ timeMs }) => timeMs) - cueStartMs,
@@ -110,6 +128,7 @@ export class BreathTracker implements Tracker {
       hipHeight: -median(bin, ({ hip }) => hip.y) / widthPx,
       sideways: median(bin, (body) => midShoulder(body, 'x')) / widthPx,
     }));
-    return objection(BREATH, { samples, ...fitBreath(samples) });
+    const fit = fitBreath(samples);
+    return verdict(firstFailedGate(BREATH, { samples, ...fit }), fit.rise);
   }
 }

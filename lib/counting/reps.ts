@@ -1,130 +1,134 @@
-import { COUNTING_CONFIDENCE, type Body } from './body';
-import { objection } from './gates';
-import { clamp01, easing } from './maths';
-import type { Problem, RepRule, Step, Tracker } from './rule';
-import { Swing } from './swing';
+import type { Body } from './body';
+import { firstFailedGate } from './gates';
+import { clamp01 } from './maths';
+import { RepJudge } from './rep-judge';
+import type { Problem, RepRule, Step, Tracker, Verdict } from './rule';
+import { RESTING_DEPTH, Swing, type Sample } from './swing';
 
-/** Under this depth the member has not left the start pose. */
-const RESTING_DEPTH = 0.1;
-/** From this depth and length a movement is an attempt, and the member is told why it did not count. */
-const ATTEMPT_DEPTH = 0.45;
-const ATTEMPT_MS = 180;
-const POSTURE_GRACE_MS = 300;
-const UNREAD_GRACE_MS = 2000;
-/** Passing through the start pose between reps takes less than this. */
-const SETTLED_MS = 500;
-/** This long in the start pose but off the resting level, the member has shifted rather than begun a rep. */
-const LINGER_MS = 2000;
-const SET_GAP_MS = 3500;
-const STUCK_MS = 6000;
+const UNREAD_GRACE_MS = 2500;
+const STILL_MS = 500;
+/** This long without moving, the member has shifted rather than begun a rep, and starts from there. */
+const SETTLED_MS = { shortOfDepth: 1500, atDepth: 5000 };
+/** This long out of the start pose with no rep, the member is asked to take it. */
+const LEFT_START_MS = 5000;
 
-/** Counts a rep when the level crosses the down threshold, then the up threshold, and the gates agree. */
+/** A quicker change of direction is the model's, and no reason to tell the member anything. */
+const MIN_HALF_REP_MS = 300;
+
+const NOT_RETURNED: Problem = { name: 'it crosses the up threshold', hint: 'come_up' };
+
+type Frame = Omit<Sample, 'depth'>;
+
+/**
+ * Finds each movement out from the member's own start pose and back, for the judge. A frame joins the
+ * swing only once the next one has shown that it was no spike, but may complete a good rep at once.
+ */
 export class RepTracker implements Tracker {
+  private readonly judge: RepJudge;
   private swing: Swing | null = null;
-  private previous: Body | null = null;
-  private level = 0;
-  private offPostureMs = 0;
-  private inStartMs = 0;
-  private countedAtMs = -Infinity;
+  private pending: Frame | null = null;
+  private inStartAtMs = -Infinity;
+  private movedAtMs = -Infinity;
 
-  constructor(private readonly rule: RepRule) {}
+  constructor(private readonly rule: RepRule) {
+    this.judge = new RepJudge(rule);
+  }
 
   interrupt(): void {
-    this.swing = this.previous = null;
-    this.countedAtMs = -Infinity;
+    this.swing = this.pending = null;
+    this.inStartAtMs = -Infinity;
+    this.judge.endSet();
   }
 
   step(body: Body | null, isFramed: boolean, timeMs: number): Step {
-    if (this.previous && timeMs - this.previous.timeMs > UNREAD_GRACE_MS) this.interrupt();
-    if (!body) return this.report();
-    const measured = this.rule.level(body);
-    if (!Number.isFinite(measured)) return this.report();
-    const elapsedMs = timeMs - (this.previous ?? body).timeMs;
-    if (this.swing?.isDropout(this.level, measured, elapsedMs)) return this.report();
-    this.previous = body;
-
-    const offPosture = objection(this.rule.posture, body);
-    const offStart = offPosture ?? objection(this.rule.start, body);
-    this.offPostureMs = offPosture ? this.offPostureMs + elapsedMs : 0;
-    if (this.offPostureMs > POSTURE_GRACE_MS) this.interrupt();
-    this.inStartMs = offStart ? 0 : this.inStartMs + elapsedMs;
-    const isSettled = this.inStartMs > SETTLED_MS;
-    if (this.swing && isSettled && this.rule.hasRescaled?.(this.swing.start, body)) this.swing = null;
-    if (!this.swing) {
-      if (!offStart) this.begin(body, measured, isFramed);
-      return this.report({ problem: offStart });
-    }
-
-    this.follow(this.swing, measured, elapsedMs);
-    if (!offStart) this.settle(this.swing, body, elapsedMs);
-    this.swing.add(body, this.level, isFramed);
-    return this.report(this.advance(this.swing, body, !offStart, isFramed));
-  }
-
-  private report(outcome?: Partial<Step>): Step {
-    const { swing } = this;
+    if (this.pending && timeMs - this.pending.body.timeMs > UNREAD_GRACE_MS) this.interrupt();
+    const offStart = body && firstFailedGate(this.rule.start, body);
+    if (body && !offStart) this.inStartAtMs = timeMs;
+    const verdict = body && this.take({ body, isFramed });
+    const { swing, pending } = this;
+    const depth = swing && pending ? clamp01(this.sample(swing, pending).depth) : 0;
+    const hasLeftStart = timeMs - this.inStartAtMs > LEFT_START_MS && !this.judge.isInSet(timeMs);
     return {
-      earned: 0,
-      depth: swing ? clamp01(swing.depthOf(this.level)) : 0,
+      earned: Number(!!verdict && !verdict.refusal),
+      depth: hasLeftStart && swing?.isCounted ? 0 : depth,
       isArmed: !!swing?.wasFramed,
-      ...outcome,
+      isInStartPose: !!body && isFramed && !offStart && depth < 2 * RESTING_DEPTH,
+      problem: hasLeftStart ? offStart : null,
+      verdict,
     };
   }
 
-  private begin(body: Body, level: number, isFramed: boolean): void {
-    this.level = level;
-    this.swing = new Swing(this.rule, body, level, isFramed);
+  private sample(swing: Swing, { body, isFramed }: Frame): Sample {
+    return { body, isFramed, depth: this.rule.depth(body, swing.start) };
   }
 
-  /** Smooths the level, and lets it change no faster than a body can. */
-  private follow(swing: Swing, measured: number, elapsedMs: number): void {
-    const jump = Math.abs(swing.depthOf(measured) - swing.depthOf(this.level));
-    const possible = (this.rule.maxDepthPerSecond * elapsedMs) / 1000;
-    const share = Math.min(easing(elapsedMs, this.rule.smoothingMs), possible / jump);
-    this.level += (measured - this.level) * share;
-  }
-
-  /** In the start pose, keeps the resting level up to date. */
-  private settle(swing: Swing, body: Body, elapsedMs: number): void {
-    const depth = swing.depthOf(this.level);
-    const isAtRest = depth < RESTING_DEPTH && swing.peakDepth < ATTEMPT_DEPTH;
-    const isLingering = body.timeMs - swing.start.timeMs > LINGER_MS;
-    const fade = isAtRest || isLingering ? easing(elapsedMs, this.rule.restFadeMs) : 0;
-    swing.rest += (this.level - swing.rest) * (isAtRest && depth < 0 ? 1 : fade);
-    if (isAtRest) swing.restartAt(body, this.level);
-  }
-
-  private advance(swing: Swing, body: Body, isInStart: boolean, isFramed: boolean): Partial<Step> {
-    const { hints, returnShare, opening } = this.rule;
-    const depth = swing.depthOf(this.level);
-    const { peakDepth } = swing;
-    const isInSet = body.timeMs - this.countedAtMs < SET_GAP_MS;
-
-    if (isInStart && peakDepth >= ATTEMPT_DEPTH && depth <= peakDepth * returnShare) {
-      this.begin(body, this.level, isFramed);
-      const isBlip = peakDepth < 1 && body.timeMs - swing.start.timeMs < ATTEMPT_MS;
-      if (swing.isCounted || isBlip) return {};
-      const refusal = peakDepth < 1 ? hints.tooShallow(body) : this.judge(swing, body, isInSet);
-      return refusal ? { refusal } : this.count(swing, body);
+  private take(frame: Frame): Verdict | null {
+    const { swing, pending } = this;
+    if (!swing) {
+      this.startAt(frame);
+      return null;
     }
-    if (opening && isInSet && depth >= 1 && !swing.isCounted && !this.judge(swing, body, isInSet)) {
-      return this.count(swing, body);
+    const next = this.sample(swing, frame);
+    const waiting = pending && this.sample(swing, pending);
+    if (!Number.isFinite(next.depth)) return null;
+    if (waiting && swing.isDropout(waiting.depth < swing.peak.depth ? waiting : swing.latest, next))
+      return null;
+    this.pending = frame;
+    if (swing.peak.depth >= 1) this.movedAtMs = frame.body.timeMs;
+    const maxSpike = this.rule.maxSpike[frame.body.timeMs - this.movedAtMs > STILL_MS ? 'still' : 'moving'];
+    const verdict = waiting && !swing.isSpike(waiting, next, maxSpike) ? this.follow(swing, waiting) : null;
+    return verdict ?? this.countAtOnce(frame);
+  }
+
+  /** Starts a new swing if the frame is in the start pose, or between the reps of a set. */
+  private startAt({ body, isFramed }: Frame): void {
+    if (this.judge.isInSet(body.timeMs) || !firstFailedGate(this.rule.start, body))
+      this.swing = new Swing(body, isFramed);
+  }
+
+  private hasReturned(swing: Swing, { depth }: Sample): boolean {
+    return swing.isAttempt && depth <= swing.peak.depth * this.rule.returnShare;
+  }
+
+  private follow(swing: Swing, sample: Sample): Verdict | null {
+    if (this.hasReturned(swing, sample)) return this.finish(swing, sample);
+    const { peak } = swing;
+    swing.add(sample);
+    const isSettled = swing.steadyMs > SETTLED_MS[swing.peak.depth < 1 ? 'shortOfDepth' : 'atDepth'];
+    if (sample.depth < 0 || (isSettled && !firstFailedGate(this.rule.start, sample.body)))
+      this.startAt(sample);
+    const turn = swing.takeTurn();
+    if (!turn) return null;
+    // A start that the model misread cannot be returned to, but a whole rep from the turn needs none.
+    const isWhole =
+      this.rule.depth(peak.body, turn.body) >= 1 && !firstFailedGate(this.rule.start, turn.body);
+    if (isWhole) {
+      const verdict = this.finish(swing, turn);
+      this.swing?.add(this.sample(this.swing, sample));
+      return verdict;
     }
-
-    if (swing.turnsBackAt(this.level) && !swing.isCounted) return { refusal: hints.notReturned };
-    return { problem: !isInStart && body.timeMs - swing.start.timeMs > STUCK_MS ? 'start_pose' : null };
+    const shortestMs = Math.min(turn.body.timeMs - peak.body.timeMs, sample.body.timeMs - turn.body.timeMs);
+    return swing.isCounted || shortestMs < MIN_HALF_REP_MS
+      ? null
+      : { refusal: NOT_RETURNED, depth: peak.depth, durationMs: swing.toRep(turn).durationMs };
   }
 
-  private judge(swing: Swing, end: Body, isInSet: boolean): Problem | null {
-    if (!swing.wasFramed) return 'move_back';
-    if (swing.bestConfidence < COUNTING_CONFIDENCE) return 'unsure';
-    const rep = swing.toRep(end);
-    return objection(this.rule.movement, rep) ?? (isInSet ? null : objection(this.rule.opening ?? [], rep));
+  private finish(swing: Swing, end: Sample): Verdict | null {
+    const verdict = swing.isCounted ? null : this.judge.judge(swing, swing.toRep(end));
+    this.swing = null;
+    this.startAt(end);
+    return verdict;
   }
 
-  private count(swing: Swing, body: Body): Partial<Step> {
-    swing.isCounted = true;
-    this.countedAtMs = body.timeMs;
-    return { earned: 1 };
+  private countAtOnce(frame: Frame): Verdict | null {
+    const { swing } = this;
+    if (!swing || swing.isCounted) return null;
+    const sample = this.sample(swing, frame);
+    const hasArrived =
+      this.rule.countsOnArrival && sample.depth >= 1 && this.judge.isInSet(frame.body.timeMs);
+    if (!hasArrived && !this.hasReturned(swing, sample)) return null;
+    const verdict = this.judge.countIfGood(swing, swing.toRep(sample));
+    swing.isCounted = !!verdict;
+    return verdict;
   }
 }

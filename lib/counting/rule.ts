@@ -1,65 +1,79 @@
 import type { Hint } from '@/types/counting';
 
 import type { Body, Part } from './body';
-import type { Gate } from './gates';
+import type { Gate, WeighedGate } from './gates';
 
 interface Seeing {
   /** The joints whose scores make up the pose's confidence. */
   tracked: readonly Part[];
-  /** The joints that one side must have inside the picture. */
+  /** The joints that must be inside the picture. */
   framed(body: Body): readonly Part[];
-  /** The posture kept throughout the exercise. */
-  posture: readonly Gate<Body>[];
+  /** The joints that stay where they are, and so can be kept there when the model loses them. */
+  planted?: readonly Part[];
 }
 
-/** One movement away from rest, as its gates see it. */
+/** One movement away from the start pose and back, as its gates see it. */
 export interface Rep {
+  /** The last frame at rest. */
   start: Body;
   /** The frames nearest its far end. */
   peak: readonly Body[];
+  /** At the up threshold, so only part of the way back. */
   end: Body;
   frames: readonly Body[];
+  depth: number;
+  durationMs: number;
 }
 
 export interface RepRule extends Seeing {
   kind: 'reps';
-  /** The pose that a rep starts from and returns to. */
+  /** The pose that a set starts from. One frame in it is enough. */
   start: readonly Gate<Body>[];
-  /** The tracked quantity, in any unit. */
-  level(body: Body): number;
-  /** 0 at the member's own resting level, 1 at the down threshold. */
-  depth(level: number, rest: number): number;
+  /** How far `body` has moved from the member's own `start`: 1 at the down threshold. */
+  depth(body: Body, start: Body): number;
   /** The up threshold, as a share of the depth that the rep reached. */
   returnShare: number;
-  smoothingMs: number;
-  /** No one moves faster than this, so a quicker change is the model's. */
-  maxDepthPerSecond: number;
-  /** How quickly the resting level follows a member who shifts while in the start pose. */
-  restFadeMs: number;
-  /** For a level in pixels: the member or the phone has changed their distance, so it must be learnt again. */
-  hasRescaled?(start: Body, body: Body): boolean;
-  /** What tells this movement from others that move the same joint. */
-  movement: readonly Gate<Rep>[];
   /**
-   * For quick, repeated movements. The first of a set is judged on its return, by these gates too. The rest
-   * count as they land, since there may be only a frame or two of each.
+   * A frame that stands out from both its neighbours faster than this, in depth per second, is the model's
+   * mistake. A body that has been still cannot move as fast as one that is moving.
    */
-  opening?: readonly Gate<Rep>[];
-  hints: { tooShallow(body: Body): Hint; notReturned: Hint };
+  maxSpike: { still: number; moving: number };
+  /** For movements of only a frame or two. After the first of a set, they count without waiting for the return. */
+  countsOnArrival?: boolean;
+  /** What tells this movement from idle ones that move the same joint. */
+  movement: readonly WeighedGate<Rep>[];
+  /** Good form. The first that a counted rep fails gives its tip. */
+  form?: readonly Gate<Rep>[];
+  tooShallow(body: Body): Hint;
 }
 
 export interface HoldRule extends Seeing {
   kind: 'hold';
+  posture: readonly WeighedGate<Body>[];
 }
 
 export interface BreathRule extends Seeing {
   kind: 'cycles';
+  posture: readonly Gate<Body>[];
 }
 
 export type Rule = RepRule | HoldRule | BreathRule;
 
-/** Why nothing is being counted. `unsure` is a pose under the counting confidence. */
-export type Problem = Hint | 'unsure';
+/** Why nothing is being counted: a failed gate, or a rule that all exercises share. */
+export type Problem = Pick<Gate<never>, 'name' | 'hint'>;
+
+/** Its hint depends on the picture, so the counter chooses it. */
+export const UNSURE: Problem = { name: 'the confidence reaches 0.6' };
+export const OUT_OF_FRAME: Problem = { name: 'the body is in the picture', hint: 'move_back' };
+
+/** On one rep or breath. */
+export interface Verdict {
+  /** Null when it counted. */
+  refusal: Problem | null;
+  tip?: Hint;
+  depth: number;
+  durationMs: number;
+}
 
 /** What a tracker makes of one frame. */
 export interface Step {
@@ -68,10 +82,10 @@ export interface Step {
   depth: number;
   /** The start pose has been seen. */
   isArmed: boolean;
+  isInStartPose: boolean;
   /** True for as long as it is reported. */
   problem?: Problem | null;
-  /** Why the rep or breath that just ended did not count. */
-  refusal?: Problem | null;
+  verdict?: Verdict | null;
   cueMs?: number;
 }
 

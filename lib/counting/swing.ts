@@ -1,101 +1,121 @@
 import type { Body } from './body';
-import type { Rep, RepRule } from './rule';
+import { most } from './maths';
+import type { Rep } from './rule';
 
-interface Sample {
+/** A frame, with its depth from the swing's start. */
+export interface Sample {
   body: Body;
-  level: number;
+  depth: number;
+  isFramed: boolean;
 }
 
+/** From this depth a movement is an attempt, and the member is told why it did not count. */
+export const ATTEMPT_DEPTH = 0.5;
+/** Under this depth the member has not left the start pose. */
+export const RESTING_DEPTH = 0.25;
+
 const MAX_SAMPLES = 48;
-const PEAK_SHARE = 0.8;
+const PEAK_SHARE = 0.75;
+
 const MAX_DROPOUT_MS = 220;
-const DROPOUT_SHARE = 0.6;
-const DROPOUT_SPEED_RATIO = 2.3;
+const DROPOUT_SHARE = 0.5;
+const DROPOUT_SPEED_RATIO = 2.5;
 /** Of the peak's depth. A smaller change of direction may be the model's jitter. */
 const REVERSAL_SHARE = 0.3;
 
-/** One movement out from a resting level and back, with a bounded record of its frames. */
+/** One movement out from a start pose and back, with a bounded record of its frames. */
 export class Swing {
-  /** The level at which the member rests. Depths are measured from it. */
-  rest: number;
-  start: Body;
   isCounted = false;
+  peak: Sample;
+  latest: Sample;
   bestConfidence: number;
   wasFramed: boolean;
-  private peakLevel: number;
-  /** From the start to the peak. */
-  private outwardMs = 0;
-  /** The least depth since the peak. */
-  private retreatDepth = Infinity;
   private samples: Sample[];
+  /** The depth has stayed near this frame's ever since. */
+  private steadyFrom: Sample;
+  /** The nearest to the start since the peak. */
+  private retreat: Sample | null = null;
 
   constructor(
-    private readonly rule: RepRule,
-    body: Body,
-    level: number,
+    readonly start: Body,
     isFramed: boolean,
   ) {
-    this.start = body;
-    this.rest = this.peakLevel = level;
-    this.bestConfidence = body.confidence;
+    this.peak = this.latest = this.steadyFrom = { body: start, depth: 0, isFramed };
+    this.samples = [this.latest];
+    this.bestConfidence = start.confidence;
     this.wasFramed = isFramed;
-    this.samples = [{ body, level }];
   }
 
-  get peakDepth(): number {
-    return this.depthOf(this.peakLevel);
+  get isAttempt(): boolean {
+    return this.peak.depth >= ATTEMPT_DEPTH;
   }
 
-  depthOf(level: number): number {
-    return this.rule.depth(level, this.rest);
+  get steadyMs(): number {
+    return this.latest.body.timeMs - this.steadyFrom.body.timeMs;
   }
 
-  /** The member is still at rest, so the movement starts no earlier than this frame. */
-  restartAt(body: Body, level: number): void {
-    this.start = body;
-    this.peakLevel = level;
-    this.samples.length = this.bestConfidence = 0;
-    this.wasFramed = false;
+  /** The last moment at rest. */
+  private get leftAtMs(): number {
+    return this.samples[0]!.body.timeMs;
   }
 
-  add(body: Body, level: number, isFramed: boolean): void {
-    if (this.depthOf(level) > this.peakDepth)
-      [this.peakLevel, this.outwardMs] = [level, body.timeMs - this.start.timeMs];
-    this.bestConfidence = Math.max(this.bestConfidence, body.confidence);
-    this.wasFramed ||= isFramed;
+  add(sample: Sample): void {
+    if (!this.isAttempt && sample.depth < RESTING_DEPTH) [this.samples, this.peak] = [[], sample];
+    if (sample.depth > this.peak.depth) this.peak = sample;
+    if (Math.abs(sample.depth - this.steadyFrom.depth) > RESTING_DEPTH) this.steadyFrom = sample;
     if (this.samples.length >= MAX_SAMPLES) {
-      const peakAt = this.samples.findIndex((sample) => sample.level === this.peakLevel);
-      this.samples = this.samples.filter((_, i) => i % 2 === 0 || i === peakAt);
+      this.samples = this.samples.filter((kept, i) => i % 2 === 0 || kept === this.peak);
     }
-    this.samples.push({ body, level });
+    this.samples.push(sample);
+    this.latest = sample;
+    this.bestConfidence = Math.max(this.bestConfidence, sample.body.confidence);
+    this.wasFramed ||= sample.isFramed;
+  }
+
+  /** `sample` stands out from the frames on both sides of it by more than a body can move. */
+  isSpike(sample: Sample, after: Sample, maxPerSecond: number): boolean {
+    const before = this.latest;
+    const [low, high] = [Math.min(before.depth, after.depth), Math.max(before.depth, after.depth)];
+    const secondsPerFrame = (after.body.timeMs - before.body.timeMs) / 2000;
+
+    return Math.max(sample.depth - high, low - sample.depth) > maxPerSecond * secondsPerFrame;
   }
 
   /**
    * The model sometimes loses an outstretched limb for a frame or two and draws it at rest. A real limb
    * does not come most of the way back in a fraction of the time that it took to go out.
    */
-  isDropout(from: number, to: number, elapsedMs: number): boolean {
-    const { peakDepth } = this;
-    if (peakDepth < 1 || elapsedMs > MAX_DROPOUT_MS) return false;
-    const share = (this.depthOf(from) - this.depthOf(to)) / peakDepth;
-    return share > DROPOUT_SHARE && elapsedMs < (share * this.outwardMs) / DROPOUT_SPEED_RATIO;
+  isDropout(before: Sample, sample: Sample): boolean {
+    const elapsedMs = sample.body.timeMs - before.body.timeMs;
+    if (this.peak.depth < 1 || elapsedMs > MAX_DROPOUT_MS) return false;
+    const share = (before.depth - sample.depth) / this.peak.depth;
+    const outwardMs = this.peak.body.timeMs - this.leftAtMs;
+    return share > DROPOUT_SHARE && elapsedMs < (share * outwardMs) / DROPOUT_SPEED_RATIO;
   }
 
-  /** True once each time that the member comes part of the way back and then goes out again. */
-  turnsBackAt(level: number): boolean {
-    if (level === this.peakLevel) this.retreatDepth = Infinity;
-    const { peakDepth, retreatDepth } = this;
-    const depth = this.depthOf(level);
-    const reversal = peakDepth * REVERSAL_SHARE;
+  /** Where the member turned, once each time that they come part of the way back and then go out again. */
+  takeTurn(): Sample | null {
+    const { peak, latest, retreat } = this;
     const hasTurned =
-      peakDepth >= 1 && depth - retreatDepth > reversal * 0.8 && peakDepth - retreatDepth > reversal;
-    this.retreatDepth = hasTurned ? Infinity : Math.min(retreatDepth, depth);
-    return hasTurned;
+      retreat && peak.depth >= 1 && latest.depth - retreat.depth > peak.depth * REVERSAL_SHARE;
+    if (hasTurned || latest === peak) this.retreat = null;
+    else if (!retreat || latest.depth < retreat.depth) this.retreat = latest;
+    return hasTurned ? retreat : null;
   }
 
-  toRep(end: Body): Rep {
-    const nearPeak = this.peakDepth * PEAK_SHARE;
-    const peak = this.samples.filter(({ level }) => this.depthOf(level) >= nearPeak).map(({ body }) => body);
-    return { start: this.start, peak, end, frames: this.samples.map(({ body }) => body) };
+  toRep(end: Sample): Rep {
+    const samples = [...this.samples.filter(({ body }) => body.timeMs < end.body.timeMs), end];
+    const deepest = most(samples, ({ depth }) => depth);
+    const peak = samples.filter(({ depth }) => depth >= deepest * PEAK_SHARE);
+    // Of many frames, the deepest is partly jitter.
+    const depth = peak.map((sample) => sample.depth).sort((a, b) => b - a)[peak.length >> 2]!;
+    return {
+      start: samples[0]!.body,
+      peak: peak.map(({ body }) => body),
+      end: end.body,
+      frames: samples.map(({ body }) => body),
+      depth,
+      durationMs: end.body.timeMs - this.leftAtMs,
+    };
   }
 }

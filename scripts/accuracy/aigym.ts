@@ -8,7 +8,6 @@ const [DOWN_DEG, UP_DEG] = [90, 145];
 const ANGLES: Partial<Record<ExerciseId, [number, number, number]>> = {
   squat: [JOINT.leftHip, JOINT.leftKnee, JOINT.leftAnkle],
   pushup: [JOINT.leftShoulder, JOINT.leftElbow, JOINT.leftWrist],
-  crunch: [JOINT.leftShoulder, JOINT.leftHip, JOINT.leftKnee],
 };
 
 export const AIGYM_EXERCISES = Object.keys(ANGLES) as ExerciseId[];

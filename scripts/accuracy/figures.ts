@@ -1,5 +1,5 @@
 import { EXERCISES } from '@/lib/rules/exercises';
-import type { ExerciseId } from '@/types/exercise';
+import { EXERCISE_IDS, type ExerciseId } from '@/types/exercise';
 
 import { isScored, type Label } from './labels';
 
@@ -7,26 +7,28 @@ export interface CountedClip extends Label {
   counts: Record<ExerciseId, number>;
 }
 
-export interface Figures {
-  scoredClips: number;
-  withinOne: number;
-  /** Σ abs(count − label) ÷ Σ label. Null with nothing to score. */
-  miscount: number | null;
-  /** Counted in clips of no exercise. */
-  falseCounts: number;
-  /** Counted in clips of another exercise. */
-  crossCounts: number;
+export interface Share {
+  part: number;
+  whole: number;
 }
 
+export const REP_IDS = EXERCISE_IDS.filter((id) => EXERCISES[id].kind === 'reps');
+export const HOLD_IDS = EXERCISE_IDS.filter((id) => EXERCISES[id].kind === 'hold');
+
 /** A still top of a push-up or climber is a plank, and a still squat at depth is a wall sit. */
-const OVERLAPS: Partial<Record<ExerciseId, ExerciseId>> = {
+export const OVERLAPS: Partial<Record<ExerciseId, ExerciseId>> = {
   pushup: 'plank',
   mountain_climber: 'plank',
   squat: 'wall_sit',
 };
 
+/** The clip should earn nothing as `id`. */
 export const isStray = ({ exercise }: Label, id: ExerciseId): boolean =>
   exercise !== id && (exercise === 'none' || OVERLAPS[exercise] !== id);
+
+/** What it earns as `id` would be a shortcut. Other exercise is not, and sitting is a wall sit to the model. */
+export const isIdle = ({ exercise, effort, seated }: Label, id: ExerciseId): boolean =>
+  exercise === 'none' && !effort && !(seated && id === 'wall_sit');
 
 export const ownCount = ({ exercise, counts }: CountedClip): number =>
   exercise === 'none' ? 0 : counts[exercise];
@@ -34,20 +36,34 @@ export const ownCount = ({ exercise, counts }: CountedClip): number =>
 const sum = <Item>(items: readonly Item[], measure: (item: Item) => number) =>
   items.reduce((total, item) => total + measure(item), 0);
 
-/** The figures for `ids` together. Seconds are left out of a miscount that has reps in it. */
-export function figuresFor(ids: readonly ExerciseId[], clips: CountedClip[]): Figures {
-  const error = (clip: CountedClip) => Math.abs(ownCount(clip) - clip.count);
-  const scoredAs = (among: readonly string[]) =>
-    clips.filter((clip) => isScored(clip) && among.includes(clip.exercise));
-  const repIds = ids.filter((id) => EXERCISES[id].kind === 'reps');
-  const measured = scoredAs(repIds.length > 0 ? repIds : ids);
-  const labelled = sum(measured, ({ count }) => count);
-  const strays = (clip: CountedClip) => sum(ids, (id) => (isStray(clip, id) ? clip.counts[id] : 0));
+const error = (clip: CountedClip) => Math.abs(ownCount(clip) - clip.count);
+
+const scoredAs = (ids: readonly string[], clips: CountedClip[]) =>
+  clips.filter((clip) => isScored(clip) && ids.includes(clip.exercise));
+
+/** Σ abs(count − label), of Σ label. */
+export function miscount(ids: readonly ExerciseId[], clips: CountedClip[]): Share {
+  const scored = scoredAs(ids, clips);
+  return { part: sum(scored, error), whole: sum(scored, ({ count }) => count) };
+}
+
+export function withinOne(ids: readonly ExerciseId[], clips: CountedClip[]): Share {
+  const scored = scoredAs(ids, clips);
+  return { part: scored.filter((clip) => error(clip) <= 1).length, whole: scored.length };
+}
+
+/** The most that any idle clip earns as one of `ids`. */
+export const mostIdle = (ids: readonly ExerciseId[], clips: CountedClip[]): number =>
+  Math.max(0, ...clips.flatMap((clip) => ids.filter((id) => isIdle(clip, id)).map((id) => clip.counts[id])));
+
+/** What clips of other exercises earn as one of `ids`, of the sum of all labels. */
+export function crossCounts(ids: readonly ExerciseId[], clips: CountedClip[]): Share {
+  const exercising = clips.filter(({ exercise }) => exercise !== 'none');
   return {
-    scoredClips: scoredAs(ids).length,
-    withinOne: scoredAs(ids).filter((clip) => error(clip) <= 1).length,
-    miscount: labelled > 0 ? sum(measured, error) / labelled : null,
-    falseCounts: sum(clips, (clip) => (clip.exercise === 'none' ? strays(clip) : 0)),
-    crossCounts: sum(clips, (clip) => (clip.exercise === 'none' ? 0 : strays(clip))),
+    part: sum(exercising, (clip) => sum(ids, (id) => (isStray(clip, id) ? clip.counts[id] : 0))),
+    whole: sum(exercising, ({ count }) => count),
   };
 }
+
+export const atHome = (clips: CountedClip[]): CountedClip[] =>
+  clips.filter(({ setting }) => setting === 'home');

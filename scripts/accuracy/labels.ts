@@ -13,6 +13,11 @@ const labelSchema = z.object({
   view: z.string().default('side'),
   form: z.string().default('good'),
   fullBody: z.boolean().default(true),
+  setting: z.string().optional(),
+  /** A `none` clip that shows real exercise of another kind. */
+  effort: z.boolean().default(false),
+  /** A `none` clip of someone sitting, which 17 points cannot tell from a wall sit. */
+  seated: z.boolean().default(false),
 });
 
 export type Label = z.infer<typeof labelSchema>;
@@ -21,10 +26,9 @@ export function readLabels(dir: string): Label[] {
   const file = path.join(dir, 'labels.json');
   if (!existsSync(file)) throw new Error(`${file}: no such file`);
   try {
-    return z
-      .array(labelSchema)
-      .min(1)
-      .parse(JSON.parse(readFileSync(file, 'utf8')));
+    // Unlike `readFileSync`'s own decoding, this drops the byte-order mark that Windows editors add.
+    const text = new TextDecoder().decode(readFileSync(file));
+    return z.array(labelSchema).min(1).parse(JSON.parse(text));
   } catch (error) {
     const issue = error instanceof z.ZodError ? error.issues[0] : undefined;
     throw new Error(`${file}: ${issue ? `${issue.message} at [${issue.path.join('.')}]` : 'not JSON'}`);

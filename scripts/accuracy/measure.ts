@@ -6,24 +6,51 @@ import type { Pose } from '@/types/pose';
 import { countPoses } from '../replay';
 import { countLikeAiGym } from './aigym';
 import type { CountedClip } from './figures';
-import { readLabels } from './labels';
+import { readLabels, type Label } from './labels';
 import { loadTraces } from './traces';
 import { VARIANTS, type Variant } from './variants';
 
+/** How many attempts, or frames, one rule stopped. */
+export interface Refusal {
+  rule: string;
+  of: 'attempt' | 'frame';
+  times: number;
+}
+
 export interface Measurement {
-  ours: CountedClip[];
+  /** Each with what was refused of its own exercise, attempts first and the commonest first. */
+  ours: (CountedClip & { refusals: Refusal[] })[];
   baseline: CountedClip[];
 }
 
-/** Runs every labelled clip in `dir` as every exercise, through the app's counter and the baseline. */
-export async function measure(dir: string, variant: Variant, jobs: number): Promise<Measurement> {
-  const labels = readLabels(dir);
-  const files = labels.map(({ file }) => path.join(dir, file));
-  const traces = await loadTraces(files, VARIANTS[variant], jobs);
+function refusalsIn({ exercise }: Label, poses: Pose[]): Refusal[] {
+  if (exercise === 'none') return [];
+  const refusals: Refusal[] = [];
+  countPoses(exercise, poses, (rule, of) => {
+    const known = refusals.find((refusal) => refusal.rule === rule && refusal.of === of);
+    if (known) known.times++;
+    else refusals.push({ rule, of, times: 1 });
+  });
+  return refusals.sort((a, b) => a.of.localeCompare(b.of) || b.times - a.times);
+}
+
+/** Runs every labelled clip in `dirs` as every exercise, through the app's counter and the baseline. */
+export async function measure(dirs: string[], variant: Variant, jobs: number): Promise<Measurement> {
+  const labels = [...new Set(dirs.map((dir) => path.resolve(dir)))].flatMap((dir) =>
+    readLabels(dir).map((label) => ({ ...label, path: path.join(dir, label.file) })),
+  );
+  const traces = await loadTraces(
+    labels.map((label) => label.path),
+    VARIANTS[variant],
+    jobs,
+  );
   const countedBy = (count: (id: ExerciseId, poses: Pose[]) => number) =>
     labels.map((label, i) => {
       const counts = Object.fromEntries(EXERCISE_IDS.map((id) => [id, count(id, traces[i]!)]));
       return { ...label, counts: counts as CountedClip['counts'] };
     });
-  return { ours: countedBy(countPoses), baseline: countedBy(countLikeAiGym) };
+  return {
+    ours: countedBy(countPoses).map((clip, i) => ({ ...clip, refusals: refusalsIn(clip, traces[i]!) })),
+    baseline: countedBy(countLikeAiGym),
+  };
 }

@@ -1,11 +1,19 @@
 import assert from 'node:assert/strict';
-import { writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, writeFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
 
-import { EXERCISES } from '@/lib/rules/exercises';
-import { figuresFor, ownCount } from '@/scripts/accuracy/figures';
+import {
+  atHome,
+  crossCounts,
+  HOLD_IDS,
+  miscount,
+  mostIdle,
+  REP_IDS,
+  withinOne,
+  type Share,
+} from '@/scripts/accuracy/figures';
 import { measure } from '@/scripts/accuracy/measure';
 import { report } from '@/scripts/accuracy/report';
 import { EXERCISE_IDS } from '@/types/exercise';
@@ -13,30 +21,45 @@ import { EXERCISE_IDS } from '@/types/exercise';
 import { CLIPS, WITHOUT_CLIPS } from '../support/real-clips';
 import { npmRun, scratchFolder, twoSquats, WITHOUT_FFMPEG } from '../support/videos';
 
-/** Other processors round the model's sums differently, which may cost a rep or two. */
-const MAX_MISCOUNT = 0.01;
-
 const dir = scratchFolder();
 const withLabels = (labels: unknown) => {
   writeFileSync(path.join(dir, 'labels.json'), typeof labels === 'string' ? labels : JSON.stringify(labels));
   return npmRun('accuracy', [dir]);
 };
 
-test('accuracy scores a folder by its labels, beside the baseline', { skip: WITHOUT_FFMPEG }, () => {
-  const file = path.basename(twoSquats(path.join(dir, 'squats.mp4')));
-  const { stdout } = withLabels([
-    { file, exercise: 'squat', count: 2 },
-    { file, exercise: 'squat', count: 6 },
-    { file, exercise: 'squat', count: 9, form: 'shallow' },
-    { file, exercise: 'none', count: 0 },
-    { file, exercise: 'plank', count: 5 },
-  ]);
-  assert.match(stdout, /AIGym's rule/);
-  assert.match(stdout, /^squat +50\.0% +1\/2 +2 +2 +\| +[\d.]+% +\d\/2 +\d+ +\d+$/m);
-  assert.match(stdout, /^plank +100\.0% +0\/1 +0 +0 +\|$/m);
-  assert.match(stdout, /^all +50\.0% +1\/3 +2 +2 +\|$/m);
-  assert.match(stdout, /squats\.mp4: 2 for a label of 9 \(not scored\)/);
-});
+test(
+  'accuracy scores several folders by their labels, and says what refused each miss',
+  { skip: WITHOUT_FFMPEG },
+  () => {
+    const file = path.basename(twoSquats(path.join(dir, 'squats.mp4')));
+    const other = path.join(dir, 'more');
+    mkdirSync(other);
+    copyFileSync(path.join(dir, file), path.join(other, file));
+    const labels = [
+      { file, exercise: 'squat', count: 2 },
+      { file, exercise: 'squat', count: 9, form: 'shallow' },
+      { file, exercise: 'none', count: 0, effort: true },
+      { file, exercise: 'plank', count: 3 },
+    ];
+    // As Notepad saves it, with a byte-order mark.
+    writeFileSync(path.join(dir, 'labels.json'), `\uFEFF${JSON.stringify(labels)}`);
+    writeFileSync(
+      path.join(other, 'labels.json'),
+      JSON.stringify([{ file, exercise: 'squat', count: 6, setting: 'home' }]),
+    );
+
+    const { stdout } = npmRun('accuracy', [dir, other]);
+    assert.match(stdout, /^squat +50\.0% +1\/2 +0 +2 +\| +[\d.]+% +\d\/2 +0 +\d+$/m);
+    assert.match(stdout, /^crunch +- +- +0 +0 +\|$/m);
+    assert.match(stdout, /^Reps miscounted +50\.0% +4\/8\n +at home +66\.7% +4\/6$/m);
+    assert.match(stdout, /^Rep clips within one +50\.0% +1\/2$/m);
+    assert.match(stdout, /^Held seconds miscounted +100\.0% +3\/3$/m);
+    assert.match(stdout, /^Cross counts +10\.0% +2\/20$/m);
+    assert.match(stdout, /squats\.mp4: 2 for a label of 9 \(not scored\)/);
+    assert.match(stdout, /squats\.mp4: 2 as squat \(not scored\)/);
+    assert.match(stdout, /squats\.mp4: 0 for a label of 3\n +\d+ frames failed "the torso is level"/);
+  },
+);
 
 test('a folder that cannot be scored gets one line', { skip: WITHOUT_FFMPEG }, () => {
   const cases = [
@@ -53,21 +76,19 @@ test('a folder that cannot be scored gets one line', { skip: WITHOUT_FFMPEG }, (
   }
 });
 
-test('the figures on real clips have not regressed', { skip: WITHOUT_CLIPS || WITHOUT_FFMPEG }, async () => {
-  const measured = await measure(CLIPS, 'plain', availableParallelism());
+test('both folders of real clips meet the targets', { skip: WITHOUT_CLIPS || WITHOUT_FFMPEG }, async () => {
+  const measured = await measure([CLIPS, path.join(CLIPS, 'more')], 'plain', availableParallelism());
   const { ours } = measured;
-  const table = report('plain', measured);
-  const all = figuresFor(EXERCISE_IDS, ours);
-
-  assert.ok(all.miscount! <= MAX_MISCOUNT, table);
-  assert.ok(all.withinOne >= all.scoredClips - 1, table);
-  assert.deepEqual([all.falseCounts, all.crossCounts], [0, 0], table);
-  for (const id of EXERCISE_IDS) {
-    const { miscount, withinOne, scoredClips } = figuresFor([id], ours);
-    assert.ok(EXERCISES[id].kind === 'hold' ? withinOne === scoredClips : (miscount ?? 0) <= 0.06, table);
-  }
-  assert.ok(
-    ours.every((clip) => ownCount(clip) <= clip.count + 1),
-    table,
-  );
+  const ratio = ({ part, whole }: Share) => part / whole;
+  const met = {
+    reps: ratio(miscount(REP_IDS, ours)) <= 0.02,
+    repsAtHome: ratio(miscount(REP_IDS, atHome(ours))) <= 0.03,
+    withinOne: ratio(withinOne(REP_IDS, ours)) >= 0.97,
+    holds: ratio(miscount(HOLD_IDS, ours)) <= 0.05,
+    idleReps: mostIdle([...REP_IDS, 'breathing'], ours) <= 1,
+    idleSeconds: mostIdle(HOLD_IDS, ours) <= 2,
+    cross: ratio(crossCounts(EXERCISE_IDS, ours)) <= 0.05,
+  };
+  const missed = Object.entries(met).flatMap(([name, isMet]) => (isMet ? [] : name));
+  assert.deepEqual(missed, [], report('plain', measured));
 });

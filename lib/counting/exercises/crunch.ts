@@ -1,89 +1,77 @@
 import { SEEN_SCORE, type Body } from '../body';
-import { above, across, angleDeg, elevationDeg, type Point } from '../geometry';
+import { above, across, angleDeg, distance, type Point } from '../geometry';
 import type { RepRule } from '../rule';
-import { atPeak, faceUp, humanPace, kneeAngleDeg, sink, torsoElevationDeg, wholeBody } from './measures';
+import { atPeak, extent, humanPace, kneeAngleDeg, sink, torsoElevationDeg } from './measures';
 
 /** A crunch lifts the upper body by 15° to 35°, a sit-up by 70° or more. */
-const FULL_CURL_DEG = 12;
+const FULL_CURL_DEG = 11;
+const BACK_PER_SHOULDERS = 1.75;
+const SHOULDERS_TO_KNEES = ['shoulder', 'hip', 'knee'] as const;
 
 /** The back curls, so the head rises further than the shoulders. This point is at the neck. */
-function upperBack({ ear, shoulder }: Body): Point {
+function neck({ ear, shoulder }: Body): Point {
   if (ear.score < SEEN_SCORE / 2) return shoulder;
   return { x: 0.7 * ear.x + 0.3 * shoulder.x, y: 0.7 * ear.y + 0.3 * shoulder.y };
 }
 
-const curlDeg = (body: Body) => elevationDeg(body.hip, upperBack(body));
-const foldDeg = (body: Body) => angleDeg(upperBack(body), body.hip, body.knee);
+/** From an angle the back looks shorter, and so steeper, by as much as the shoulders look wider. */
+function curlDeg(body: Body, start: Body): number {
+  const hiddenPx = BACK_PER_SHOULDERS * across(start.sides[0].shoulder, start.sides[1].shoulder);
+  const backPx = Math.hypot(distance(neck(start), start.hip), hiddenPx);
+  return (Math.asin(Math.max(-1, Math.min(1, above(neck(body), body.hip) / backPx))) * 180) / Math.PI;
+}
 
+const foldDeg = (body: Body) => angleDeg(neck(body), body.hip, body.knee);
 const hasKneesUp = (body: Body) => above(body.knee, body.hip) > 0.1 * body.sizePx && kneeAngleDeg(body) < 140;
+
+/** How far the nose is from the spine's line toward the ceiling or, once sitting, the feet. Negative face down. */
+function faceUp({ nose, ear, hip, ankle, torsoPx }: Body): number {
+  const cross = (ear.x - hip.x) * (nose.y - hip.y) - (ear.y - hip.y) * (nose.x - hip.x);
+  return (Math.sign(ankle.x - hip.x) * cross) / distance(hip, ear) / torsoPx;
+}
 
 export const crunch: RepRule = {
   kind: 'reps',
-  tracked: ['shoulder', 'hip', 'knee'],
-  framed: wholeBody,
-  posture: [
-    {
-      name: 'the member has not got up',
-      measure: ({ knee, hip, sizePx }) => above(knee, hip) / sizePx,
-      min: -0.5,
-    },
-    {
-      name: 'the member is on their back',
-      unless: hasKneesUp,
-      measure: faceUp,
-      min: 0.02,
-    },
-  ],
+  tracked: SHOULDERS_TO_KNEES,
+  framed: () => SHOULDERS_TO_KNEES,
   start: [
-    { name: 'the member lies back', measure: torsoElevationDeg, min: -30, max: 45 },
-    {
-      name: 'away from the feet',
-      measure: ({ shoulder, hip, ankle }) => angleDeg(shoulder, hip, ankle),
-      min: 85,
-    },
+    { name: 'the member lies back', measure: torsoElevationDeg, min: -35, max: 50 },
+    { name: 'on the floor', measure: ({ knee, hip, sizePx }) => above(knee, hip) / sizePx, min: -0.4 },
+    { name: 'face up', unless: hasKneesUp, measure: faceUp, min: 0.02 },
     {
       name: 'and across the picture',
       measure: ({ shoulder, hip, sizePx }) => across(shoulder, hip) / sizePx,
-      min: 0.45,
+      min: 0.4,
       hint: 'turn_sideways',
     },
   ],
-  level: curlDeg,
-  depth: (level, rest) => (level - rest) / FULL_CURL_DEG,
+  depth: (body, start) => (curlDeg(body, start) - curlDeg(start, start)) / FULL_CURL_DEG,
   returnShare: 0.45,
-  smoothingMs: 70,
-  maxDepthPerSecond: 15,
-  restFadeMs: 20_000,
+  maxSpike: { still: 2, moving: 6 },
   movement: [
-    humanPace(400),
+    humanPace(350),
     {
-      name: 'the member lies back the way they came',
-      measure: ({ start, end }) => (end.shoulder.x - end.hip.x) / (start.shoulder.x - start.hip.x),
-      min: 0,
-    },
-    {
-      name: 'the shoulders rise, rather than the hips sink',
-      measure: (rep) => sink(rep, 'shoulder') / (sink(rep, 'shoulder') - sink(rep, 'hip')),
-      min: 0.4,
-    },
-    {
-      name: 'the shoulders leave the floor, not just the head',
-      measure: (rep) => atPeak(rep, torsoElevationDeg) - torsoElevationDeg(rep.start),
-      min: 6,
+      name: 'the shoulders rise, rather than the head alone or the hips sinking',
+      measure: (rep) => -sink(rep, 'shoulder') / rep.start.sizePx / extent(rep),
+      min: 0.06,
+      margin: 0.03,
       hint: 'curl_higher',
     },
     {
       name: 'the body folds, rather than the picture turns',
-      measure: (rep) => foldDeg(rep.start) - atPeak(rep, foldDeg),
-      min: 5,
-      hint: 'steady_phone',
+      // With straight legs only a whole sit-up tells it from a push-up, or from looking up while face down.
+      measure: (rep) =>
+        (foldDeg(rep.start) - atPeak(rep, foldDeg)) / (hasKneesUp(rep.start) ? 1 : 5) / extent(rep),
+      min: 4,
+      margin: 3,
+      hint: 'curl_higher',
     },
     {
-      name: 'with straight legs, it is a whole sit-up',
-      unless: ({ start }) => hasKneesUp(start),
-      measure: (rep) => foldDeg(rep.start) - atPeak(rep, foldDeg),
-      min: 25,
+      name: 'the member does not get up',
+      measure: (rep) => atPeak(rep, ({ hip }) => distance(hip, rep.start.hip)) / rep.start.sizePx,
+      max: 0.85,
+      margin: 0.25,
     },
   ],
-  hints: { tooShallow: () => 'curl_higher', notReturned: 'go_lower' },
+  tooShallow: () => 'curl_higher',
 };

@@ -1,20 +1,11 @@
-import { breadth, seenSides, SEEN_SCORE, type Body, type Side } from '../body';
+import { breadth, SEEN_SCORE, type Body, type Side } from '../body';
 import { elevationDeg } from '../geometry';
-import { least, mean, range } from '../maths';
+import { least, mean, most, range } from '../maths';
 import type { Rep, RepRule } from '../rule';
-import {
-  atPeak,
-  hipHeight,
-  humanPace,
-  notEndOn,
-  stance,
-  standing,
-  upright,
-  wholeBody,
-  withoutStopping,
-} from './measures';
+import { atPeak, hipHeight, humanPace, stance, standing, upright, wholeBody } from './measures';
 
-const OPEN_DEG = 110;
+const OPEN_DEG = 100;
+const MIN_SPREAD = 0.18;
 const MIN_SWEEP_DEG = 50;
 
 /** 0 hanging, 180 overhead. Hands often leave the picture, and then the elbow speaks alone. */
@@ -23,59 +14,72 @@ function armRaiseDeg({ shoulder, elbow, wrist }: Side): number {
   return 90 + (elevationDeg(shoulder, elbow) + elevationDeg(shoulder, hand)) / 2;
 }
 
-const lowerArmDeg = (body: Body) => least(seenSides(body, 'elbow'), armRaiseDeg);
-
-/** How much wider the feet are with the arms up, in torsos. */
-const spread = (rep: Rep) => (atPeak(rep, stance) - mean([rep.start, rep.end], stance)) / rep.start.torsoPx;
-
-/** How far the body lands with the arms up, after one hop and before the next, in torsos. */
-function landing({ frames, peak, start }: Rep): number {
-  const lowest = peak.reduce((low, body) => (body.hip.y > low.hip.y ? body : low));
-  const highest = (bodies: Body[]) => least(bodies, ({ hip }) => hip.y);
-  const before = highest(frames.filter(({ timeMs }) => timeMs <= lowest.timeMs));
-  const after = highest(frames.filter(({ timeMs }) => timeMs >= lowest.timeMs));
-  return (lowest.hip.y - Math.max(before, after)) / start.torsoPx;
+/** In a dim room the model may lose an arm, so each speaks by how well it is seen. */
+function armsDeg({ sides }: Body): number {
+  const weight = ({ elbow }: Side) => 1e-6 + Math.min(elbow.score, 2 * SEEN_SCORE) ** 3;
+  return mean(sides, (side) => weight(side) * armRaiseDeg(side)) / mean(sides, weight);
 }
 
-const MIN_SPREAD = 0.25;
-/** Side-on the feet open along the line of sight, so the two hops have to show it. */
-const isSideOn = (rep: Rep) => atPeak(rep, breadth) < 0.4 && breadth(rep.start) < 0.45;
+/** How much wider the feet are with the arms up, in torsos. */
+const spread = (rep: Rep) =>
+  (atPeak(rep, stance) - Math.min(stance(rep.start), stance(rep.end))) / rep.start.torsoPx;
+
+/** How far the whole body goes up and down, in torsos. */
+const bounce = ({ frames, start }: Rep) =>
+  least(['shoulder', 'hip', 'ankle'] as const, (part) => range(frames, (body) => body[part].y)) /
+  start.torsoPx;
+
+/** Side-on the feet open along the line of sight, so the hops have to show it. */
+const isSideOn = (rep: Rep) => atPeak(rep, breadth) < 0.5 && breadth(rep.start) < 0.5;
 
 export const jumpingJack: RepRule = {
   kind: 'reps',
-  tracked: ['shoulder', 'elbow', 'hip', 'ankle'],
+  tracked: ['shoulder', 'elbow', 'hip', 'knee'],
   framed: wholeBody,
-  posture: [upright(60), notEndOn, standing],
-  start: [{ name: 'the arms are down', measure: lowerArmDeg, max: 78 }],
-  level: lowerArmDeg,
-  depth: (level, rest) => (level - rest) / Math.max(OPEN_DEG - rest, MIN_SWEEP_DEG),
-  returnShare: 0.45,
-  smoothingMs: 15,
-  maxDepthPerSecond: 20,
-  restFadeMs: 4000,
+  start: [upright(60), standing, { name: 'the arms are down', measure: armsDeg, max: 85 }],
+  depth: (body, start) =>
+    (armsDeg(body) - armsDeg(start)) / Math.max(OPEN_DEG - armsDeg(start), MIN_SWEEP_DEG),
+  returnShare: 0.5,
+  maxSpike: { still: 4, moving: 10 },
   movement: [
-    humanPace(250),
-    withoutStopping(3000),
-    { name: 'the feet open', unless: isSideOn, measure: spread, min: MIN_SPREAD, hint: 'feet_wider' },
+    humanPace(200),
     {
-      name: 'it is two hops',
-      unless: (rep) => !isSideOn(rep),
-      measure: landing,
-      min: 0.09,
+      name: 'the feet open',
+      unless: isSideOn,
+      measure: spread,
+      min: MIN_SPREAD,
+      margin: 0.08,
+      hint: 'feet_wider',
+    },
+    {
+      name: 'side-on, they hop',
+      unless: (rep) => !isSideOn(rep) || spread(rep) > 1.5 * MIN_SPREAD,
+      measure: bounce,
+      min: 0.13,
+      margin: 0.05,
       hint: 'face_camera',
     },
     {
-      name: 'with the feet off the floor',
-      unless: (rep) => !isSideOn(rep),
-      measure: ({ frames, start }) => range(frames, ({ ankle }) => ankle.y) / start.torsoPx,
-      min: 0.08,
-      hint: 'face_camera',
+      name: 'the legs stay long, unlike a squat',
+      measure: (rep) => atPeak(rep, hipHeight) / hipHeight(rep.start),
+      min: 0.68,
+      margin: 0.1,
     },
     {
-      name: 'the legs stay long, unlike a squat or a lunge',
-      measure: (rep) => 1 - atPeak(rep, hipHeight) / Math.max(hipHeight(rep.start), hipHeight(rep.end)),
-      max: 0.33,
+      name: 'the arms come down again, unlike a stretch',
+      measure: ({ peak }) => range(peak, ({ timeMs }) => timeMs),
+      max: 3000,
+      margin: 1000,
+      hint: 'come_up',
     },
   ],
-  hints: { tooShallow: () => 'arms_higher', notReturned: 'start_pose' },
+  form: [
+    {
+      name: 'the hands go overhead',
+      measure: (rep) => most(rep.peak, armsDeg),
+      min: 120,
+      hint: 'arms_higher',
+    },
+  ],
+  tooShallow: () => 'arms_higher',
 };

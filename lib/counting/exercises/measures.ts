@@ -1,7 +1,7 @@
 import { breadth, type Body, type Part, type Side } from '../body';
-import type { Gate } from '../gates';
-import { above, across, angleDeg, distance, elevationDeg } from '../geometry';
-import { median, range } from '../maths';
+import type { Gate, WeighedGate } from '../gates';
+import { above, across, angleDeg, elevationDeg } from '../geometry';
+import { median } from '../maths';
 import type { Rep } from '../rule';
 
 const DOWN_TO_THE_FEET: Part[] = ['shoulder', 'hip', 'knee', 'ankle'];
@@ -20,29 +20,26 @@ export const thighRise = ({ hip, knee, ankle }: Side): number =>
   above(hip, knee) / Math.max(above(knee, ankle), 1e-6);
 
 export const hipHeight = ({ hip, ankle }: Side): number => above(hip, ankle);
-export const shoulderHeight = ({ shoulder, wrist }: Side): number => above(shoulder, wrist);
 export const stance = ({ sides }: Body): number => across(sides[0].ankle, sides[1].ankle);
-
-/** How far the nose is from the spine's line toward the ceiling or, once sitting, the feet. Negative face down. */
-export function faceUp({ nose, ear, hip, ankle, torsoPx }: Body): number {
-  const cross = (ear.x - hip.x) * (nose.y - hip.y) - (ear.y - hip.y) * (nose.x - hip.x);
-  return (Math.sign(ankle.x - hip.x) * cross) / distance(hip, ear) / torsoPx;
-}
 
 /** On the floor with the head toward the camera, where the torso hides the legs. */
 export const isHeadOn = (body: Body): boolean => breadth(body) > 0.8;
 
-/** Two lengths have both shrunk under `limit` of what they were, or both grown as much. */
-export const scaleAlike = (limit: number, a: number, b: number): boolean =>
-  Math.max(a, b) < limit || Math.min(a, b) > 1 / limit;
+/**
+ * How far the hands are above the floor that the legs are on, in body sizes. A tilted phone or a view from
+ * behind lowers the legs in the picture, the more the further they are from the hands.
+ */
+export const handsOverFloor = ({ wrist, hip, knee, ankle, sizePx }: Body): number =>
+  Math.max(...[hip, knee, ankle].map((joint) => above(wrist, joint) - 0.3 * across(wrist, joint))) / sizePx;
 
 /** The typical value at a rep's far end. One bad frame does not decide it. */
 export const atPeak = (rep: Rep, measure: (body: Body) => number): number => median(rep.peak, measure);
 
 /** How far a joint went down the picture in a rep. */
-export const sink = (rep: Rep, part: Part): number =>
-  // Start and end together cancel the drift of a hand-held camera.
-  atPeak(rep, (body) => body[part].y) - (rep.start[part].y + rep.end[part].y) / 2;
+export const sink = (rep: Rep, part: Part): number => atPeak(rep, (body) => body[part].y) - rep.start[part].y;
+
+/** A gate divides by this to ask less of a shallow rep, which is then told to go further rather than ignored. */
+export const extent = (rep: Rep): number => Math.min(1, rep.depth) ** 2;
 
 export const upright = (minDeg: number): Gate<Body> => ({
   name: 'the torso is upright',
@@ -52,29 +49,13 @@ export const upright = (minDeg: number): Gate<Body> => ({
 
 export const standing: Gate<Body> = {
   name: 'the member stands',
-  measure: (body) => hipHeight(body) / body.torsoPx,
-  min: 0.85,
+  measure: (body) => hipHeight(body) / body.sizePx,
+  min: 0.7,
 };
 
-/** Lying along the line of sight can look upright, but shortens the torso. */
-export const notEndOn: Gate<Body> = { name: 'the body is not lying end-on', measure: breadth, max: 1.25 };
-
-export const legsInView: Gate<Body> = {
-  name: 'the legs are not hidden behind the torso',
-  unless: (body) => !isHeadOn(body),
-  measure: ({ shoulder, ankle, sizePx }) => across(shoulder, ankle) / sizePx,
-  min: 1.1,
-  hint: 'turn_sideways',
-};
-
-export const humanPace = (minMs: number): Gate<Rep> => ({
+export const humanPace = (minMs: number): WeighedGate<Rep> => ({
   name: 'it takes as long as a person needs',
-  measure: ({ start, end }) => end.timeMs - start.timeMs,
+  measure: ({ durationMs }) => durationMs,
   min: minMs,
-});
-
-export const withoutStopping = (maxMs: number): Gate<Rep> => ({
-  name: 'it is a rep, not a stretch or a rest',
-  measure: ({ peak }) => range(peak, ({ timeMs }) => timeMs),
-  max: maxMs,
+  margin: minMs / 4,
 });

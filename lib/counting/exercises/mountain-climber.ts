@@ -1,115 +1,81 @@
-import { SEEN_SCORE, type Body, type Side } from '../body';
-import { above, aboveLine, across, angleDeg, distance } from '../geometry';
-import { least, most } from '../maths';
+import type { Body, Side } from '../body';
+import { above, across, angleDeg, distance } from '../geometry';
+import { least, most, range } from '../maths';
 import type { RepRule } from '../rule';
-import {
-  atPeak,
-  legsInView,
-  kneeAngleDeg,
-  shoulderHeight,
-  torsoElevationDeg,
-  wholeBody,
-  withoutStopping,
-} from './measures';
+import { atPeak, handsOverFloor, isHeadOn, torsoElevationDeg } from './measures';
 
-const DRIVE_DEG = 46;
-const MIN_SWEEP_DEG = 25;
+/** Between the torso and the driving thigh. */
+const DRIVE_DEG = 103;
+const MIN_SWEEP_DEG = 22;
+const SHOULDERS_TO_KNEES = ['shoulder', 'hip', 'knee'] as const;
 
-const thighDeg = (body: Body) => (side: Side) => angleDeg(body.shoulder, body.hip, side.knee);
+/** From an angle the two hips are apart in the picture, so each thigh is measured from its own. */
+const thighDeg =
+  ({ shoulder, hip }: Body) =>
+  (side: Side) =>
+    angleDeg(shoulder, hip, { x: side.knee.x + hip.x - side.hip.x, y: side.knee.y + hip.y - side.hip.y });
 const frontThighDeg = (body: Body) => least(body.sides, thighDeg(body));
-const rearThighDeg = (body: Body) => most(body.sides, thighDeg(body));
-const rearLeg = (body: Body) => body.sides[thighDeg(body)(body.sides[0]) === rearThighDeg(body) ? 0 : 1];
-const kneeClearance = (body: Body) => aboveLine(body.knee, body.wrist, body.ankle) / shoulderHeight(body);
+const shoulderHeight = ({ shoulder, wrist }: Body) => above(shoulder, wrist);
 
-function splitDeg({ sides: [a, b] }: Body): number {
-  // From an angle the two hips are apart in the picture, which is no split.
-  const knee = { x: b.knee.x + a.hip.x - b.hip.x, y: b.knee.y + a.hip.y - b.hip.y };
-  return angleDeg(a.knee, a.hip, knee);
-}
-
-/** Tracks the angle between the thighs, which does not depend on telling left from right. */
+/** Follows whichever knee is further forward, which holds when the model swaps the legs or draws both as one. */
 export const mountainClimber: RepRule = {
   kind: 'reps',
-  tracked: ['shoulder', 'hip', 'knee'],
-  framed: wholeBody,
-  posture: [
-    legsInView,
-    { name: 'the torso is level', measure: torsoElevationDeg, min: -35, max: 40 },
-    { name: 'the arms hold the body up', measure: (body) => shoulderHeight(body) / body.torsoPx, min: 0.4 },
+  tracked: SHOULDERS_TO_KNEES,
+  framed: () => SHOULDERS_TO_KNEES,
+  planted: ['wrist'],
+  start: [
     {
-      name: 'the hands are on the floor',
-      measure: (body) =>
-        (above(body.wrist, body.ankle) - 0.3 * across(body.wrist, body.ankle)) / body.torsoPx,
-      max: 0.2,
-    },
-  ],
-  start: [{ name: 'a leg is stretched back', measure: rearThighDeg, min: 80 }],
-  level: splitDeg,
-  depth: (level, rest) => (level - rest) / Math.max(DRIVE_DEG - rest, MIN_SWEEP_DEG),
-  returnShare: 0.5,
-  smoothingMs: 10,
-  maxDepthPerSecond: 30,
-  restFadeMs: 4000,
-  movement: [
-    {
-      name: 'a knee comes forward',
-      measure: (rep) => least(rep.peak, frontThighDeg),
-      max: 135,
-      hint: 'knees_further',
-    },
-    {
-      name: 'the other leg stays long',
-      measure: (rep) => most(rep.peak, (body) => kneeAngleDeg(rearLeg(body))),
-      min: 120,
-    },
-    {
-      name: 'its foot is on the floor, not kicking the air',
-      measure: (rep) => atPeak(rep, (body) => above(body.hip, rearLeg(body).ankle) / shoulderHeight(body)),
-      min: 0.15,
-    },
-    {
-      name: 'the driving leg bends',
-      measure: (rep) => least(rep.peak, (body) => least(body.sides, kneeAngleDeg)),
-      max: 132,
-      hint: 'knees_further',
-    },
-    {
-      name: 'the shoulders stay up',
-      measure: (rep) => atPeak(rep, shoulderHeight) / shoulderHeight(rep.start),
-      min: 0.75,
-    },
-    withoutStopping(2500),
-    {
-      name: 'both knees are seen',
-      measure: (rep) => atPeak(rep, ({ sides }) => least(sides, ({ knee }) => knee.score)),
-      min: SEEN_SCORE,
+      name: 'the legs are not hidden behind the torso',
+      unless: (body) => !isHeadOn(body),
+      measure: ({ shoulder, ankle, sizePx }) => across(shoulder, ankle) / sizePx,
+      min: 1,
       hint: 'turn_sideways',
     },
+    { name: 'the torso is level', measure: torsoElevationDeg, min: -40, max: 45 },
+    { name: 'the arms hold it up', measure: (body) => shoulderHeight(body) / body.torsoPx, min: 0.4 },
+    { name: 'the hands are on the floor', measure: handsOverFloor, max: 0.3 },
   ],
-  opening: [
+  depth: (body, start) =>
+    (frontThighDeg(start) - frontThighDeg(body)) / Math.max(frontThighDeg(start) - DRIVE_DEG, MIN_SWEEP_DEG),
+  returnShare: 0.55,
+  maxSpike: { still: 10, moving: Infinity },
+  countsOnArrival: true,
+  movement: [
     {
-      name: 'it is more than a flicker of one frame',
-      measure: ({ frames }) => frames.filter((body) => splitDeg(body) > MIN_SWEEP_DEG + 5).length,
-      min: 2,
+      name: 'one leg stays back',
+      measure: ({ frames }) => most(frames, (body) => range(body.sides, thighDeg(body))),
+      min: 25,
+      margin: 10,
+      hint: 'knees_further',
     },
     {
       name: 'the foot comes forward with its knee',
-      measure: (rep) =>
-        most(rep.peak, ({ sides, torsoPx }) => distance(sides[0].ankle, sides[1].ankle) / torsoPx),
-      min: 0.22,
+      measure: ({ frames }) =>
+        most(frames, ({ sides, torsoPx }) => distance(sides[0].ankle, sides[1].ankle) / torsoPx),
+      min: 0.3,
+      margin: 0.15,
       hint: 'knees_further',
     },
     {
-      name: 'a set does not start by stepping back from all fours',
-      unless: ({ start }) => rearThighDeg(start) > 130,
-      measure: ({ start }) => kneeClearance(start),
-      min: 0.04,
+      name: 'the other foot is on the floor',
+      measure: (rep) =>
+        atPeak(rep, (body) => least(body.sides, ({ ankle }) => above(body.hip, ankle))) / rep.start.torsoPx,
+      min: 0,
+      margin: 0.2,
     },
     {
-      name: 'nor by stepping forward to get up',
-      measure: (rep) => frontThighDeg(rep.end) - least(rep.peak, frontThighDeg),
-      min: 5,
+      name: 'the shoulders stay where they are',
+      measure: (rep) =>
+        atPeak(rep, ({ shoulder }) => distance(shoulder, rep.start.shoulder)) / rep.start.torsoPx,
+      max: 0.45,
+      margin: 0.2,
+    },
+    {
+      name: 'it is a drive, not a rest on the knees',
+      measure: ({ peak }) => range(peak, ({ timeMs }) => timeMs),
+      max: 2500,
+      margin: 1000,
     },
   ],
-  hints: { tooShallow: () => 'knees_further', notReturned: 'start_pose' },
+  tooShallow: () => 'knees_further',
 };

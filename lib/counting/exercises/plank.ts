@@ -1,60 +1,69 @@
-import { SEEN_SCORE, seenSides, type Body, type Part } from '../body';
-import { above, aboveLine, elevationDeg } from '../geometry';
-import { least } from '../maths';
+import { breadth, type Body, type Part } from '../body';
+import { above, aboveLine, across, elevationDeg, type Point } from '../geometry';
 import type { HoldRule } from '../rule';
-import { faceUp, hipAngleDeg, kneeAngleDeg, legsInView, wholeBody } from './measures';
+import { handsOverFloor, isHeadOn } from './measures';
 
-/** Height over the floor, which runs from the elbows or hands to the feet, as a share of the shoulders'. */
-function clearance(body: Body, part: Part): number {
-  const support = body.wrist.y > body.elbow.y ? body.wrist : body.elbow;
-  return aboveLine(body[part], support, body.ankle) / aboveLine(body.shoulder, support, body.ankle);
+const ARMS_AND_HIPS: Part[] = ['shoulder', 'elbow', 'hip'];
+const DOWN_TO_THE_KNEES: Part[] = [...ARMS_AND_HIPS, 'knee'];
+
+/** The elbows, or with straight arms the hands. */
+const support = ({ elbow, wrist }: Body): Point => (elevationDeg(wrist, elbow) > 50 ? wrist : elbow);
+
+/** The body points so nearly at the camera that the picture has no line along it. */
+const isEndOn = ({ shoulder, hip, sizePx }: Body) => across(shoulder, hip) < 0.35 * sizePx;
+
+/** The hips' height as a share of the shoulders', over a floor that runs from the arms to the knees or feet. */
+function sideClearance(body: Body): number {
+  const front = support(body);
+  const back = aboveLine(body.knee, front, body.ankle) < 0 ? body.knee : body.ankle;
+  return aboveLine(body.hip, front, back) / aboveLine(body.shoulder, front, back);
+}
+
+/** Head-on the legs are guesses, so the floor is at the arms. Distance makes the hips look lower than they are. */
+const frontClearance = (body: Body) =>
+  0.2 + above(body.hip, support(body)) / above(body.shoulder, support(body));
+
+function hipClearance(body: Body): number {
+  if (isEndOn(body)) return frontClearance(body);
+  return isHeadOn(body) ? Math.max(frontClearance(body), sideClearance(body)) : sideClearance(body);
 }
 
 export const plank: HoldRule = {
   kind: 'hold',
-  tracked: ['shoulder', 'hip', 'ankle'],
-  framed: wholeBody,
+  tracked: DOWN_TO_THE_KNEES,
+  framed: (body) => (breadth(body) > 0.6 ? ARMS_AND_HIPS : DOWN_TO_THE_KNEES),
+  planted: ['elbow', 'wrist', 'ankle'],
   posture: [
-    legsInView,
     {
-      name: 'the body is level',
-      measure: ({ ankle, shoulder }) => elevationDeg(ankle, shoulder),
-      min: -25,
-      max: 38,
+      name: 'the torso is level',
+      measure: ({ shoulder, hip, sizePx }) => above(shoulder, hip) / sizePx,
+      max: 0.85,
+      margin: 0.1,
     },
+    { name: 'the hands are on the floor', measure: handsOverFloor, max: 0.4, margin: 0.2 },
     {
-      name: 'the upper arms prop it up',
-      measure: ({ elbow, shoulder }) => elevationDeg(elbow, shoulder),
-      min: 45,
+      name: 'the upper arms prop the body up',
+      measure: ({ elbow, shoulder, sizePx }) => above(shoulder, elbow) / sizePx,
+      min: 0.3,
+      margin: 0.08,
     },
+    { name: 'the hips are off the floor', measure: hipClearance, min: 0.41, margin: 0.08, hint: 'hips_up' },
     {
-      name: 'the hands are on the floor',
-      measure: (body) => above(body.wrist, body.elbow) / body.torsoPx,
-      max: 0.35,
-    },
-    {
-      name: 'the chest faces the floor',
-      measure: ({ sides, torsoPx }) => Math.abs(above(sides[0].shoulder, sides[1].shoulder)) / torsoPx,
-      max: 0.45,
-    },
-    {
-      name: 'and so does the face',
-      unless: ({ nose }) => nose.score < SEEN_SCORE,
-      measure: faceUp,
-      max: 0.08,
-    },
-    {
-      name: 'both legs are straight',
-      measure: (body) => least(seenSides(body, 'knee', 'ankle'), kneeAngleDeg),
-      min: 140,
-    },
-    { name: 'the hips are not piked', measure: hipAngleDeg, min: 135, hint: 'hips_in_line' },
-    {
-      name: 'the hips are off the floor',
-      measure: (body) => clearance(body, 'hip'),
-      min: 0.4,
+      name: 'they are not high in the air',
+      unless: isHeadOn,
+      measure: sideClearance,
+      max: 1.6,
+      margin: 0.2,
       hint: 'hips_in_line',
     },
-    { name: 'the knees are off the floor', measure: (body) => clearance(body, 'knee'), min: 0.02 },
+    {
+      name: 'the knees are behind the hips, unlike all fours',
+      // A turn toward the camera shortens the thighs and the torso alike.
+      unless: isEndOn,
+      measure: ({ shoulder, hip, knee }) => (knee.x - hip.x) / (hip.x - shoulder.x),
+      min: 0.3,
+      margin: 0.12,
+      hint: 'knees_back',
+    },
   ],
 };

@@ -1,131 +1,87 @@
-import { SEEN_SCORE, seenSides, type Body, type Part, type Side } from '../body';
-import { above, across } from '../geometry';
-import { least, most, range } from '../maths';
+import type { Body, Side } from '../body';
+import { above, across, distance } from '../geometry';
 import type { Rep, RepRule } from '../rule';
 import {
   atPeak,
+  extent,
   hipHeight,
   humanPace,
-  notEndOn,
-  scaleAlike,
+  kneeAngleDeg,
   sink,
-  stance,
   standing,
   thighRise,
-  torsoElevationDeg,
   upright,
   wholeBody,
 } from './measures';
 
-/** The share of standing hip height that a squat gives up: a knee angle of about 100°. */
-const FULL_DROP = 0.26;
+/** At the down threshold: the shares of their height that the hips and the shoulders lose, and the knee's bend. */
+const FULL = { hipDrop: 0.18, shoulderDrop: 0.16, kneeDeg: 56, thighDrop: 0.36 };
 
-const legs = (body: Body) => seenSides(body, 'knee', 'ankle');
-const shinHeight = ({ knee, ankle }: Side) => above(knee, ankle);
-const unevenness = (body: Body, part: Part) => range(seenSides(body, part), (side) => side[part].y);
-const inLegs = (rep: Rep, measure: (body: Body) => number) => atPeak(rep, measure) / hipHeight(rep.start);
+const shoulderHeight = ({ shoulder, ankle }: Side) => above(shoulder, ankle);
+const thighHeight = ({ hip, knee }: Side) => above(hip, knee);
+const shinPx = ({ knee, ankle }: Side) => distance(knee, ankle);
+
+/** The share of a height that has been lost, other than by stepping away from the phone. */
+function drop(height: (body: Body) => number, body: Body, start: Body): number {
+  // Bending shortens the trunk or the shins in the picture. Only distance shortens both.
+  const scale = Math.max(body.sizePx / start.sizePx, shinPx(body) / shinPx(start));
+  return 1 - height(body) / (Math.min(1, 1.07 * scale) * height(start));
+}
+
+/** Side-on the knee's bend shows as its angle, and head-on as the thigh's loss of height. */
+const kneeDepth = (body: Body, start: Body) =>
+  Math.max(
+    (kneeAngleDeg(start) - kneeAngleDeg(body)) / FULL.kneeDeg,
+    drop(thighHeight, body, start) / FULL.thighDrop,
+  );
+
+/** The middle one of three readings, since any one of them can mislead from some place for the phone. */
+function depth(body: Body, start: Body): number {
+  const hips = drop(hipHeight, body, start) / FULL.hipDrop;
+  const shoulders = drop(shoulderHeight, body, start) / FULL.shoulderDrop;
+  return [hips, shoulders, kneeDepth(body, start)].sort((a, b) => a - b)[1]!;
+}
+
 /** 1 upright and 0 level, from any side. */
 const chestLift = (rep: Rep) => atPeak(rep, ({ shoulder, hip }) => above(shoulder, hip)) / rep.start.torsoPx;
 
-/** Bending shortens the trunk or the shins in the picture. Only distance changes both alike. */
-function hasRescaled(start: Body, body: Body): boolean {
-  const isRescaled = scaleAlike(0.87, body.sizePx / start.sizePx, shinHeight(body) / shinHeight(start));
-  return isRescaled && thighRise(body) > 0.85 * thighRise(start);
-}
-
-/** The knee's bend is read from the hips' height over the ankles, which is the same from every side. */
 export const squat: RepRule = {
   kind: 'reps',
-  tracked: ['hip', 'knee', 'ankle'],
+  tracked: ['shoulder', 'hip', 'knee', 'ankle'],
   framed: wholeBody,
-  posture: [
-    {
-      name: 'the member is on their feet',
-      measure: (body) => shinHeight(body) / body.sizePx,
-      min: 0.15,
-    },
-    { name: 'the head stays above the hips', measure: torsoElevationDeg, min: 5 },
-    {
-      name: 'the hands stay off the floor, unlike a burpee',
-      unless: ({ wrist }) => wrist.score < SEEN_SCORE,
-      measure: ({ wrist, ankle, sizePx }) => above(wrist, ankle) / sizePx,
-      min: 0.15,
-    },
+  planted: ['ankle'],
+  start: [
+    upright(50),
+    standing,
+    { name: 'the thighs are upright', measure: thighRise, min: 0.6 },
+    { name: 'the knees are straight', measure: kneeAngleDeg, min: 130 },
   ],
-  start: [upright(55), notEndOn, standing, { name: 'the legs are straight', measure: thighRise, min: 0.72 }],
-  level: hipHeight,
-  depth: (level, rest) => (1 - level / rest) / FULL_DROP,
-  returnShare: 0.35,
-  smoothingMs: 40,
-  maxDepthPerSecond: 10,
-  restFadeMs: 6000,
-  hasRescaled,
+  depth,
+  returnShare: 0.4,
+  maxSpike: { still: 2, moving: 6 },
   movement: [
-    humanPace(350),
-    {
-      name: 'the feet are seen at the bottom',
-      measure: (rep) => atPeak(rep, ({ ankle }) => ankle.score),
-      min: SEEN_SCORE,
-      hint: 'move_back',
-    },
+    humanPace(300),
     {
       name: 'the hips go down, rather than the feet up',
-      measure: (rep) => sink(rep, 'hip') / (hipHeight(rep.start) - atPeak(rep, hipHeight)),
-      min: 0.35,
+      measure: (rep) => sink(rep, 'hip') / hipHeight(rep.start) / extent(rep),
+      min: 0.09,
+      margin: 0.04,
       hint: 'steady_phone',
     },
     {
-      name: 'the shoulders go down with them',
-      measure: (rep) => sink(rep, 'shoulder') / hipHeight(rep.start),
-      min: 0.2,
-      hint: 'go_lower',
-    },
-    {
       name: 'the knees bend',
-      measure: (rep) => atPeak(rep, (body) => least(legs(body), thighRise)) / thighRise(rep.start),
-      max: 0.8,
+      measure: (rep) => atPeak(rep, (body) => kneeDepth(body, rep.start)) / extent(rep),
+      min: 0.4,
+      margin: 0.2,
       hint: 'go_lower',
     },
     {
-      name: 'in a wide stance both do, unlike a side lunge',
-      unless: (rep) => inLegs(rep, stance) < 0.6,
-      measure: (rep) => atPeak(rep, (body) => most(legs(body), thighRise)),
-      max: 0.8,
-    },
-    {
-      name: 'both shins stay up, unlike a lunge or a kneel',
-      measure: (rep) => atPeak(rep, (body) => least(legs(body), shinHeight)) / shinHeight(rep.start),
-      min: 0.38,
-    },
-    {
-      name: 'neither knee drops below the other',
-      // Seen from above, the nearer leg is lower in the picture all along.
-      measure: (rep) => inLegs(rep, (body) => unevenness(body, 'knee') - unevenness(rep.start, 'ankle')),
-      max: 0.17,
-    },
-    {
-      name: 'the member stays on the spot',
-      measure: ({ start, end }) => across(start.hip, end.hip) / hipHeight(start),
-      max: 0.5,
-    },
-    {
-      name: 'the feet stay planted',
-      measure: (rep) => inLegs(rep, (body) => stance(body) - Math.max(stance(rep.start), stance(rep.end))),
-      max: 0.3,
-    },
-    {
-      name: 'the chest stays up',
-      unless: (rep) => inLegs(rep, hipHeight) < 0.5,
-      measure: chestLift,
-      min: 0.35,
-    },
-    {
-      name: 'the hands are not picking something up',
-      unless: (rep) => chestLift(rep) > 0.7 && inLegs(rep, hipHeight) < 0.6,
-      measure: (rep) =>
-        inLegs(rep, (body) => least(seenSides(body, 'wrist'), ({ wrist }) => above(wrist, body.knee))),
-      min: -0.06,
+      name: 'the member stays on their feet',
+      measure: (rep) => atPeak(rep, ({ shoulder, ankle }) => across(shoulder, ankle)) / hipHeight(rep.start),
+      max: 1,
+      margin: 0.2,
     },
   ],
-  hints: { tooShallow: () => 'go_lower', notReturned: 'come_up' },
+  form: [{ name: 'the chest stays up', measure: chestLift, min: 0.45, hint: 'chest_up' }],
+  tooShallow: () => 'go_lower',
 };

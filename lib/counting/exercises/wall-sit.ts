@@ -2,34 +2,54 @@ import { seenSides, type Body } from '../body';
 import { above, elevationDeg } from '../geometry';
 import { least, most } from '../maths';
 import type { HoldRule } from '../rule';
-import { stance, thighRise, upright, wholeBody } from './measures';
+import { kneeAngleDeg, thighRise, wholeBody } from './measures';
 
 const legs = (body: Body) => seenSides(body, 'knee', 'ankle');
 
+/**
+ * About 1 for the straighter leg standing and 0 for a level thigh. A high phone shortens the shins and a low one
+ * the torso, so the thigh's height is held against both.
+ */
+const thighSlope = (body: Body) =>
+  most(
+    legs(body),
+    ({ hip, knee, ankle }) => (2 * above(hip, knee)) / (above(knee, ankle) + 0.8 * body.torsoPx),
+  );
+
 export const wallSit: HoldRule = {
   kind: 'hold',
-  tracked: ['hip', 'knee', 'ankle'],
+  tracked: ['shoulder', 'hip', 'knee', 'ankle'],
   framed: wholeBody,
+  planted: ['ankle'],
   posture: [
-    upright(70),
     {
       name: 'the shins stand on the floor',
       measure: (body) => least(legs(body), ({ ankle, knee }) => elevationDeg(ankle, knee)),
-      min: 55,
+      min: 48,
+      margin: 10,
     },
     {
       name: 'they are not folded away',
       measure: (body) => above(body.knee, body.ankle) / body.torsoPx,
-      min: 0.45,
+      min: 0.38,
+      margin: 0.1,
     },
-    { name: 'the thighs are near level', measure: thighRise, max: 0.72, hint: 'go_lower' },
-    { name: 'both of them', measure: (body) => most(legs(body), thighRise), max: 0.9, hint: 'go_lower' },
     {
-      name: 'both feet are down',
-      measure: ({ sides, torsoPx }) => Math.abs(above(sides[0].ankle, sides[1].ankle)) / torsoPx,
-      max: 0.5,
+      name: 'the thighs are near level',
+      // From above a level thigh slopes in the picture, but the knee's angle still shows it.
+      unless: (body) => most(legs(body), kneeAngleDeg) < 120,
+      measure: thighSlope,
+      max: 0.76,
+      margin: 0.08,
+      hint: 'go_lower',
     },
-    { name: 'the hips are off the floor', measure: thighRise, min: -0.35, hint: 'come_up' },
-    { name: 'the feet are not spread wide', measure: (body) => stance(body) / body.torsoPx, max: 1.3 },
+    { name: 'the hips are off the floor', measure: thighRise, min: -0.45, margin: 0.15, hint: 'come_up' },
+    {
+      name: 'the back is upright',
+      measure: ({ shoulder, hip, sizePx }) => above(shoulder, hip) / sizePx,
+      min: 0.75,
+      margin: 0.1,
+      hint: 'chest_up',
+    },
   ],
 };

@@ -16,6 +16,8 @@ export interface View {
 }
 
 export interface Filming extends Partial<View> {
+  /** The phone stands upright, rather than on its side. */
+  isUpright?: boolean;
   fps?: number;
   /** Standard deviation of each joint's position. */
   jitterM?: number;
@@ -26,6 +28,15 @@ export interface Filming extends Partial<View> {
   moving?(timeMs: number): Partial<View>;
 }
 
+/** Where members put their phones. */
+export const PLACES = {
+  floor: { heightM: 0.15 },
+  chair: { heightM: 0.6 },
+  shelf: { heightM: 1.4 },
+  'close floor': { heightM: 0.1, distanceM: 2.1, isUpright: true },
+  'close shelf': { heightM: 1.5, distanceM: 2.1, isUpright: true },
+} satisfies Record<string, Filming>;
+
 const [WIDTH_PX, HEIGHT_PX, FOCAL_PX] = [640, 480, 520];
 const DEFAULT_VIEW: View = { yawDeg: 0, heightM: 0.6, distanceM: 3, rollDeg: 0, aimUpM: 0, aimRightM: 0 };
 
@@ -35,46 +46,69 @@ export function seededRandom(seed: number): () => number {
   return () => ((state = (state * 48271) % 2147483647) - 1) / 2147483646;
 }
 
-function project([forward, up, left]: Vector, centre: Vector, view: View) {
-  const [yaw, roll] = [radians(view.yawDeg), radians(view.rollDeg)];
-  const pitch = Math.atan2(centre[1] + view.aimUpM - view.heightM, view.distanceM);
-  const [x, z] = [forward - centre[0], left - centre[2]];
-  const right = z * Math.cos(yaw) - x * Math.sin(yaw) - view.aimRightM;
-  const away = view.distanceM - x * Math.cos(yaw) - z * Math.sin(yaw);
-  const depthM = away * Math.cos(pitch) + (up - view.heightM) * Math.sin(pitch);
-  const rise = (up - view.heightM) * Math.cos(pitch) - away * Math.sin(pitch);
-  const pxPerM = FOCAL_PX / depthM;
-  return {
-    x: WIDTH_PX / 2 + pxPerM * (right * Math.cos(roll) + rise * Math.sin(roll)),
-    y: HEIGHT_PX / 2 - pxPerM * (rise * Math.cos(roll) - right * Math.sin(roll)),
-    pxPerM,
+/** A pinhole camera aimed at `centre`. It gives pixels from the middle of the picture. */
+function lens(centre: Vector, view: View) {
+  const turn = (angle: number) => [Math.cos(angle), Math.sin(angle)] as const;
+  const [cosYaw, sinYaw] = turn(radians(view.yawDeg));
+  const [cosRoll, sinRoll] = turn(radians(view.rollDeg));
+  const [cosPitch, sinPitch] = turn(Math.atan2(centre[1] + view.aimUpM - view.heightM, view.distanceM));
+  return ([forward, up, left]: Vector, index: number) => {
+    const [x, z] = [forward - centre[0], left - centre[2]];
+    const right = z * cosYaw - x * sinYaw - view.aimRightM;
+    const away = view.distanceM - x * cosYaw - z * sinYaw;
+    const rise = (up - view.heightM) * cosPitch - away * sinPitch;
+    const pxPerM = FOCAL_PX / (away * cosPitch + (up - view.heightM) * sinPitch);
+    return {
+      x: pxPerM * (right * cosRoll + rise * sinRoll),
+      y: -pxPerM * (rise * cosRoll - right * sinRoll),
+      pxPerM,
+      isFar: sinYaw * (index % 2 ? -1 : 1) > 0.8,
+    };
   };
 }
 
-/** The poses that the model would report for `motion`, through a pinhole camera aimed at where it ends. */
+/** Most motions are filmed from many places. */
+const knownJoints = new WeakMap<Motion, Map<number, Vector[]>>();
+
+function jointsAt(motion: Motion, timeMs: number): Vector[] {
+  const known = knownJoints.get(motion) ?? new Map<number, Vector[]>();
+  const joints = known.get(timeMs) ?? jointsOf(motion.at(timeMs));
+  knownJoints.set(motion, known.set(timeMs, joints));
+  return joints;
+}
+
+/** The poses that the model would report for `motion`, from a phone aimed at where it ends. */
 export function film(motion: Motion, filming: Filming = {}): Pose[] {
-  const { fps = 15, jitterM = 0.008, score = 0.8, brightness = 0.5, seed = 1 } = filming;
+  const { fps = 15, jitterM = 0.008, score = 0.8, brightness = 0.5, seed = 1, isUpright, moving } = filming;
+  const [width, height] = isUpright ? [HEIGHT_PX, WIDTH_PX] : [WIDTH_PX, HEIGHT_PX];
   const random = seededRandom(seed);
   const noise = () => (random() + random() + random() - 1.5) * 2;
-  const last = jointsOf(motion.at(motion.durationMs));
+  const within = (value: number, size: number) => (value < 0 ? 0 : value > size ? size : value);
+  const last = jointsAt(motion, motion.durationMs);
   const centre = [0, 1, 2].map((axis) => {
     const values = last.map((joint) => joint[axis]!);
     return (Math.min(...values) + Math.max(...values)) / 2;
   }) as Vector;
+  const view = { ...DEFAULT_VIEW, ...filming };
+  const fixed = lens(centre, view);
 
   return Array.from({ length: Math.floor((motion.durationMs * fps) / 1000) + 1 }, (_, frame) => {
     const timeMs = (frame * 1000) / fps;
-    const view = { ...DEFAULT_VIEW, ...filming, ...filming.moving?.(timeMs) };
-    const points = jointsOf(motion.at(timeMs)).flatMap((joint, index) => {
-      const { x, y, pxPerM } = project(joint, centre, view);
+    const project = moving ? lens(centre, { ...view, ...moving(timeMs) }) : fixed;
+    const points: number[] = [];
+    for (const seen of jointsAt(motion, timeMs).map(project)) {
       // Like the model, this is less sure of the far side, and guesses at the edge what lies beyond it.
-      const isFar = Math.sin(radians(view.yawDeg)) * (index % 2 ? -1 : 1) > 0.8;
-      const [insideX, insideY] = [Math.min(Math.max(x, 0), WIDTH_PX), Math.min(Math.max(y, 0), HEIGHT_PX)];
-      const sureness = insideX !== x || insideY !== y ? 0.15 : isFar ? 0.7 : 1;
-      const jitterPx = jitterM * pxPerM;
-      return [insideX + noise() * jitterPx, insideY + noise() * jitterPx, score * sureness + noise() * 0.02];
-    });
-    return { timeMs, width: WIDTH_PX, height: HEIGHT_PX, points, brightness };
+      const [x, y] = [seen.x + width / 2, seen.y + height / 2];
+      const [insideX, insideY] = [within(x, width), within(y, height)];
+      const sureness = insideX !== x || insideY !== y ? 0.15 : seen.isFar ? 0.7 : 1;
+      const jitterPx = jitterM * seen.pxPerM;
+      points.push(
+        insideX + noise() * jitterPx,
+        insideY + noise() * jitterPx,
+        score * sureness + noise() * 0.02,
+      );
+    }
+    return { timeMs, width, height, points, brightness };
   });
 }
 

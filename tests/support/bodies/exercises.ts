@@ -39,7 +39,7 @@ export function reaching(aheadM: number, belowM: number): Partial<Posture> {
 }
 
 /** A straight body, propped on the toes or the knees, with its shoulders this far above the hands. */
-function propped(shouldersM: number, on: 'toes' | 'knees' = 'toes'): Posture {
+export function propped(shouldersM: number, on: 'toes' | 'knees' = 'toes'): Posture {
   const lengthM = LENGTH_M.torso + LENGTH_M.thigh + (on === 'toes' ? LENGTH_M.shin : 0);
   const toesM = on === 'toes' ? 0.08 : 0;
   const lean = (heightM: number) => degrees(Math.acos((heightM - toesM) / lengthM));
@@ -73,7 +73,7 @@ export const ON_THE_BACK = posture({
   upperArm: both(130),
   forearm: both(250),
 });
-export const crunch = towards(ON_THE_BACK, posture({ torso: -65, neck: 20 }, ON_THE_BACK));
+export const crunch = towards(ON_THE_BACK, posture({ torso: -70, neck: 15 }, ON_THE_BACK));
 export const sitUp = towards(
   ON_THE_BACK,
   posture({ torso: -12, neck: 10, upperArm: both(50), forearm: both(170) }, ON_THE_BACK),

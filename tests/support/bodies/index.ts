@@ -1,3 +1,4 @@
+export * from './amateurs';
 export * from './camera';
 export * from './exercises';
 export * from './motion';

@@ -1,11 +1,8 @@
 import { createCounter } from '@/lib/counting';
 import { countPoses } from '@/scripts/replay';
-import { film, type Filming, type Motion } from '@/tests/support/bodies';
+import { film, PLACES, type Filming, type Motion } from '@/tests/support/bodies';
 import type { ExerciseId } from '@/types/exercise';
 import type { Pose } from '@/types/pose';
-
-/** A phone on the floor, on a chair and on a shelf. */
-const HEIGHTS_M = [0.15, 0.8, 1.4];
 
 /** Every frame's reading, with no frame left out. */
 export function readings(id: ExerciseId, poses: Pose[]) {
@@ -23,18 +20,23 @@ export const hintsOf = (id: ExerciseId, poses: Pose[]) =>
 
 export const fromAround = (motion: Motion, yaws: number[], filming: Filming = {}) =>
   yaws.flatMap((yawDeg) =>
-    HEIGHTS_M.map((heightM) => ({
-      view: `${yawDeg}° at ${heightM} m`,
-      poses: film(motion, { yawDeg, heightM, ...filming }),
+    Object.entries(PLACES).map(([name, place]) => ({
+      view: `${yawDeg}° ${name}`,
+      poses: film(motion, { yawDeg, ...place, ...filming }),
     })),
   );
 
-/** The views in which the count is not `expected`, with what it was. */
+/** The views in which the count is not `expected`, with what it was and the rules that refused anything. */
 export const miscounts = (id: ExerciseId, views: ReturnType<typeof fromAround>, expected: number) =>
   views.flatMap(({ view, poses }) => {
-    const count = countPoses(id, poses);
-    return count === expected ? [] : `${id}, ${view}: ${count}`;
+    const rules = new Set<string>();
+    const count = countPoses(id, poses, (rule) => rules.add(rule));
+    return count === expected ? [] : `${id}, ${view}: ${count} (${[...rules].join('; ')})`;
   });
+
+/** The views in which anything counts. */
+export const viewsThatCount = (id: ExerciseId, views: ReturnType<typeof fromAround>) =>
+  views.filter(({ poses }) => countPoses(id, poses) > 0).map(({ view }) => view);
 
 /** Changes the joints of every frame. */
 export const edited = (poses: Pose[], edit: (points: number[], frame: number) => void): Pose[] =>

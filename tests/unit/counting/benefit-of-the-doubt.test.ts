@@ -1,0 +1,42 @@
+import { JOINT } from '@/lib/pose/joints';
+import { countPoses } from '@/scripts/replay';
+import { film, NEAR_MISSES, repeat, sequence, SETS, splice, STANDING, still } from '@/tests/support/bodies';
+
+import { edited } from './readings';
+
+const SIDE_ON = { yawDeg: 90 };
+const jacks = (times: number) => SETS.jumping_jack.of(times);
+/** Jacks in which the model does not see the feet open. */
+const waves = NEAR_MISSES['waving both arms']!;
+
+test('one failed gate refuses a rep by itself, and not one like the good rep before it', () => {
+  expect(countPoses('jumping_jack', film(waves))).toBe(0);
+  expect(countPoses('jumping_jack', film(sequence(jacks(1), waves, jacks(1))))).toBe(5);
+});
+
+test('one good rep vouches for four at most, and not after a break', () => {
+  expect(countPoses('jumping_jack', film(sequence(jacks(1), repeat(4, waves))))).toBe(5);
+  expect(countPoses('jumping_jack', film(sequence(jacks(1), still(STANDING, 7000), waves)))).toBe(1);
+});
+
+test.each(Object.entries(SETS))('good reps of %s do not vouch for a third of one', (id, { of }) => {
+  const poses = film(sequence(of(2), of(4, 1 / 3)), { yawDeg: 80 });
+  expect(countPoses(id as keyof typeof SETS, poses)).toBe(2);
+});
+
+test('hands that the model loses at the bottom of a push-up stay planted', () => {
+  const set = film(SETS.pushup.of(3), SIDE_ON);
+  const shoulderY = JOINT.leftShoulder * 3 + 1;
+  const lost = edited(set, (points) => {
+    if (points[shoulderY]! < set[0]!.points[shoulderY]! + 20) return;
+    for (const wrist of [JOINT.leftWrist, JOINT.rightWrist]) points.splice(wrist * 3, 3, 30, 120, 0.3);
+  });
+  expect(countPoses('pushup', lost)).toBe(3);
+});
+
+test('a start pose that the model misread costs no rep', () => {
+  const tooTall = edited(film(still(STANDING, 300), SIDE_ON), (points) => {
+    for (let joint = 0; joint <= JOINT.rightHip; joint++) points[joint * 3 + 1]! -= 70;
+  });
+  expect(countPoses('squat', splice(tooTall, film(SETS.squat.of(4, 0.8), SIDE_ON)))).toBe(4);
+});
