@@ -23,11 +23,11 @@ const COUNTED = `
 ..... ..... .3... ..... ..... .....  lateral raises as shadow_boxing
 ..... 33333 66666 24343 33323 .....  clapping as shadow_boxing
 ..... 33333 33333 33333 33333 .....  pushing both arms out as shadow_boxing
-66666 ..... ..... ..... ..... 66.6.  all fours as plank
+44444 ..... ..... ..... ..... 44.4.  all fours as plank
 99694 ..... ..... ..... ..... 99.9.  bird dogs as plank
 33333 33333 ..... ..... ..... 33.3.  bending the arms on all fours as pushup
 ..112 ..... ..... ..... ..... .....  bending the arms on all fours as plank
-..6.6 ..6.6 ..... ..... ..... .....  lying face down as plank
+..4.4 ..4.4 ..... ..... ..... .....  lying face down as plank
 .49.9 .49.9 ..... ..... ..... .....  sphinx as plank
 ..... ..... ..... ..... ..... ..4..  sphinx as wall_sit
 33333 .13.3 ..... ..... ....3 3..3.  cobras as pushup
@@ -38,13 +38,13 @@ const COUNTED = `
 ..... ..2.2 ..2.2 ..... ..... .....  glute bridges as crunch
 ..4.3 ..... ..... ..... ..... .....  leg raises as squat
 ....2 ..... ..... ..... ..... .....  bent-over rows as plank
-..... ..... ..... ..... ..... ....6  sitting on the floor as plank
-..6.6 ....6 ..... ..... ..... .....  sitting on the floor as wall_sit
+..... ..... ..... ..... ..... ....4  sitting on the floor as plank
+..4.4 ....4 ..... ..... ..... .....  sitting on the floor as wall_sit
 11111 11111 11111 ..... ..... 1111.  lying down and getting up as squat
 11.1. 1111. 11111 ...11 11.1. 1111.  lying down and getting up as pushup
 ..... ..... ..... ..... .1... 1..2.  lying down and getting up as jumping_jack
 ..... 11111 11111 11111 111.1 .....  lying down and getting up as crunch
-89983 43374 56555 55554 66676 77697  burpees as squat
+79983 43374 56555 55554 66676 77687  burpees as squat
 ..... ..... 331.. 33333 ....3 .....  burpees as jumping_jack
 `.split('\n');
 
