@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { openApp } from '../support/app';
 import { needsChromium } from '../support/chromium';
 import { historyBefore } from '../support/history';
-import { calendarDay, exactly, openTab, press, shownXp } from '../support/ladder';
+import { calendarDay, exactly, openProgress, press, shownXp } from '../support/ladder';
 import { meetsShield, pickApps } from '../support/shield';
 
 const MONDAY = '2026-03-09';
@@ -34,6 +34,6 @@ test('Joker use', needsChromium, async (t) => {
   await exactly(page, '5-day streak').waitFor();
   assert.equal(await meetsShield(page), false);
   assert.equal(await shownXp(page), xpBefore);
-  await openTab(page, 'Progress');
+  await openProgress(page, 'History');
   await calendarDay(page, '9 March: Joker').waitFor();
 });

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { openApp } from '../support/app';
 import { needsChromium } from '../support/chromium';
 import { historyBefore } from '../support/history';
-import { calendarDay, exactly, openTab, shownXp } from '../support/ladder';
+import { calendarDay, exactly, openProgress, shownXp } from '../support/ladder';
 
 const TODAY = '2026-03-11';
 
@@ -20,8 +20,9 @@ test('Missed day', needsChromium, async (t) => {
   await passTime(31 * 60_000);
 
   await exactly(page, '0-day streak').waitFor();
+  await page.getByText('Your last streak ran for 5 days, your best so far.').waitFor();
   assert.equal(await shownXp(page), xpBefore);
-  await openTab(page, 'Progress');
+  await openProgress(page, 'History');
   await calendarDay(page, '11 March: Missed').waitFor();
   await calendarDay(page, '12 March: Not done yet').waitFor();
   await exactly(page, 'Best streak: 5 days').waitFor();

@@ -9,6 +9,12 @@ import { ceremony, exactly, press, promotedTo, shownXp, withSquatsLeft } from '.
 
 const TODAY = '2026-03-06';
 
+/** Keeps every state of every XP bar, with the text of its card. */
+const RECORD_RANK_CARDS = `window.rankCards = [];
+  new MutationObserver(() => document.querySelectorAll('[aria-label^="XP to "]').forEach((bar) =>
+    rankCards.push([bar.ariaLabel, Number(bar.ariaValueNow), bar.parentElement.textContent]),
+  )).observe(document, { subtree: true, attributeFilter: ['aria-valuenow'] });`;
+
 test('Rank up', needsChromium, async (t) => {
   const history = withSquatsLeft(historyBefore(TODAY, 'JCCC', { level: 'intermediate' }), TODAY, 2);
   const { page, close } = await openApp({ at: `${TODAY}T09:00:00Z`, history, camera: figureCamera('squat') });
@@ -16,8 +22,16 @@ test('Rank up', needsChromium, async (t) => {
   await page.getByRole('heading', { name: 'Recruit' }).waitFor();
   assert.equal(await shownXp(page), 190);
 
+  await page.evaluate(RECORD_RANK_CARDS);
   await press(page, 'Resume');
   await promotedTo(page, 'Trainee').waitFor();
+  const cards = await page.evaluate<[string, number, string][]>('rankCards');
+  assert.ok(cards.some(([, xp]) => xp > 190 && xp < 200), 'The bar climbs as Recruit first');
+  for (const [goal, xp, text] of cards) {
+    assert.equal(goal, xp < 200 ? 'XP to Trainee' : 'XP to Cadet');
+    assert.match(text, new RegExp(`${xp < 200 ? 'Recruit' : 'Trainee'}Rank . of 10${xp} XP`));
+  }
+
   await press(page, 'Continue');
   await ceremony(page).waitFor({ state: 'hidden' });
 

@@ -9,12 +9,14 @@ import { exactly } from '../support/ladder';
 const SUNDAY = '2026-03-08';
 const MONDAY = '2026-03-09';
 
-async function targets(page) {
-  const card = ['Squats', 'Push-ups', 'Jumping jacks', 'Breathing'].map(async (name) => {
-    const bar = page.getByRole('progressbar', { name });
-    return (await bar.count()) > 0 ? [[name, Number(await bar.getAttribute('aria-valuemax'))]] : [];
-  });
-  return Object.fromEntries((await Promise.all(card)).flat());
+const AT_8 = { Squats: 25, 'Push-ups': 12, 'Jumping jacks': 40, Breathing: 12 };
+const AT_10 = { Squats: 28, 'Push-ups': 13, 'Jumping jacks': 44, Breathing: 13 };
+
+async function assertTargets(page, expected: Record<string, number>) {
+  const bars = await page.getByRole('progressbar', { name: /^(?!XP to)/ }).all();
+  assert.equal(bars.length, 3);
+  for (const bar of bars)
+    assert.equal(Number(await bar.getAttribute('aria-valuemax')), expected[await bar.getAttribute('aria-label')]);
 }
 
 test('Weekly adjustment', needsChromium, async (t) => {
@@ -24,11 +26,14 @@ test('Weekly adjustment', needsChromium, async (t) => {
   );
   const { page, passTime, close } = await openApp({ at: `${SUNDAY}T23:30:00Z`, history });
   t.after(close);
-  await exactly(page, 'Unlocked until midnight').waitFor();
-  assert.deepEqual(await targets(page), { Squats: 25, 'Jumping jacks': 40, Breathing: 12 });
+  await exactly(page, 'Done for today').waitFor();
+  await assertTargets(page, AT_8);
+  const tomorrow = await page.getByRole('button', { name: /^Tomorrow:/ }).allInnerTexts();
 
   await passTime(31 * 60_000);
 
   await exactly(page, 'You completed 7 of 7 missions last week, so difficulty rises from 8 to 10.').waitFor();
-  assert.deepEqual(await targets(page), { 'Push-ups': 13, 'Jumping jacks': 44, Breathing: 13 });
+  await assertTargets(page, AT_10);
+  assert.equal(tomorrow.length, 3);
+  for (const [amount, name] of tomorrow.map((tile) => tile.split('\n'))) assert.equal(await page.getByRole('progressbar', { name }).getAttribute('aria-valuemax'), String(parseInt(amount)));
 });

@@ -13,7 +13,7 @@ const DAY_MS = 86_400_000;
 const heading = (page, name: string) => page.getByRole('heading', { name });
 
 describe('Mission complete', needsChromium, () => {
-  test('itemises exercises, streak and challenge to the exact total, and leaves at midnight', async (t) => {
+  test('itemises exercises, streak and challenge to the exact total, and stays true past midnight', async (t) => {
     const history = [
       ...withSquatsLeft(historyBefore(DEFAULT_DATE, 'C'.repeat(6)), DEFAULT_DATE, 1),
       squatChallenge(DEFAULT_DATE, 1, 30),
@@ -25,7 +25,9 @@ describe('Mission complete', needsChromium, () => {
 
     await press(page, 'Resume');
     await heading(page, 'Mission complete').waitFor();
-    const lines = await page.getByRole('list', { name: 'XP of today' }).getByRole('listitem').allInnerTexts();
+    await heading(page, 'Mission complete').click();
+    const shownAtTap = await shownXp(page);
+    const lines = await page.getByRole('list', { name: 'XP earned' }).getByRole('listitem').allInnerTexts();
     const rows = lines.map((line) => line.split('\n'));
     const total = parseInt(rows.pop().at(-1));
     assert.deepEqual(rows.slice(3), [
@@ -36,12 +38,14 @@ describe('Mission complete', needsChromium, () => {
       rows.reduce((sum, row) => sum + Number(row.at(-1)), 0),
       total,
     );
-    assert.equal(await shownXp(page), xpBefore + total);
+    assert.equal(shownAtTap, xpBefore + total, 'A tap skips the count');
+    await exactly(page, `+${total} XP`).waitFor();
+    await exactly(page, 'You earned 30 XP.').waitFor();
     await exactly(page, 'Keep a streak for 7 days').waitFor();
-    await exactly(page, '7 days').waitFor();
 
     await passTime(DAY_MS / 2);
-    await heading(page, "Today's mission").waitFor();
+    await exactly(page, "That was Wednesday's. A new day has begun since.").waitFor();
+    await press(page, 'Done');
     await press(page, 'Start');
   });
 

@@ -4,22 +4,37 @@ import { describe, test } from 'node:test';
 import { openApp } from '../support/app';
 import { needsChromium } from '../support/chromium';
 import { historyBefore } from '../support/history';
-import { calendarDay, exactly, openTab, press } from '../support/ladder';
+import { calendarDay, exactly, openProgress, openTab, press, spendJoker } from '../support/ladder';
 
 const TODAY = '2026-03-12';
 
 describe('Progress', needsChromium, () => {
-  test('tells a new member that the first mission is waiting, with every badge locked', async (t) => {
+  test('tells a new member that the first mission is waiting, also after a joker on day one', async (t) => {
     const { page, close } = await openApp({ at: `${TODAY}T09:00:00Z`, history: historyBefore(TODAY, '') });
     t.after(close);
     await openTab(page, 'Progress');
-
     await exactly(page, 'Your first mission is waiting').waitFor();
-    await calendarDay(page, '12 March: Not done yet').waitFor();
-    assert.equal(await page.getByRole('img', { name: /March:/ }).count(), 1);
-    assert.equal(await page.getByRole('button', { name: /, locked$/ }).count(), 24);
-    assert.equal(await page.getByRole('button', { name: 'Previous month' }).isDisabled(), true);
     await exactly(page, '200 XP to go, around 15 Mar').waitFor();
+
+    await openTab(page, 'History');
+    await calendarDay(page, '12 March: Not done yet').waitFor();
+    assert.equal(await page.getByRole('button', { name: /March:/ }).count(), 1);
+    assert.equal(await page.getByRole('button', { name: 'Previous month' }).isDisabled(), true);
+
+    await openTab(page, 'Badges');
+    await press(page, 'Four in a month, Pro, locked');
+    assert.equal(await page.getByRole('button', { name: /, locked$/ }).count(), 24);
+    // The last row's explanation is on screen, with nothing over it.
+    const { y, height } = await exactly(page, '0 of 4 challenges').boundingBox();
+    assert.ok(y + height <= page.viewportSize().height);
+    await exactly(page, '0 of 4 challenges').click({ trial: true });
+    await press(page, 'Close');
+
+    await openTab(page, 'Home');
+    await spendJoker(page);
+    await openProgress(page, 'Ranks');
+    await exactly(page, 'Today is a joker day, so your climb starts tomorrow.').waitFor();
+    await exactly(page, '200 XP to go, around 16 Mar').waitFor();
   });
 
   test("shows a Corporal's ranks, days, reps, badges and whole ledger", async (t) => {
@@ -29,36 +44,36 @@ describe('Progress', needsChromium, () => {
     await openTab(page, 'Progress');
 
     const ranks = page.getByRole('list', { name: 'Ranks' }).getByRole('listitem');
-    await ranks.nth(1).getByRole('button').click();
+    const sheet = page.getByRole('dialog');
+    const read = async (button, shown: RegExp) => {
+      await button.click();
+      await sheet.filter({ hasText: shown }).waitFor();
+      await press(page, 'Close');
+    };
+    await read(ranks.nth(1), /From 200 XP6 FebReached6Days\d+Reps/);
+    await read(ranks.nth(6), /What it brings.*your skeleton in gold/);
     assert.equal(await ranks.count(), 10);
-    assert.match(
-      await ranks.nth(1).innerText(),
-      /^Trainee\s+200 XP\s+Reached\s+6 Feb\s+Days\s+6\s+Reps\s+\d+$/,
-    );
-    assert.match(await ranks.nth(4).innerText(), /^Corporal\s+Your rank/);
-    assert.match(await ranks.nth(5).innerText(), /^Sergeant\s+[\d,]+ XP to go, around \d+ (Mar|Apr)$/);
+    assert.match(await ranks.nth(4).innerText(), /^Corporal I+\s+Your rank/);
+    assert.match(await ranks.nth(5).innerText(), /^Sergeant\s+[\d,]+ XP to go, around \d+\s(Mar|Apr)$/);
 
+    await openTab(page, 'Badges');
+    await read(page.getByRole('button', { name: '50 missions, locked', exact: true }), /35 of 50 missions/);
+    await read(page.getByRole('button', { name: 'First mission, earned' }), /Earned on 1 Feb/);
+
+    await openTab(page, 'Exercises');
+    const squats = history.filter(({ kind, body }) => kind === 'session' && body.exerciseId === 'squat').map(({ body }) => body);
+    const sum = (sessions) => sessions.reduce((total, { count }) => total + count, 0);
+    const best = Math.max(...squats.map(({ count }) => count));
+    await page.getByRole('listitem').filter({ hasText: `Squats${sum(squats)} repsBest: ${best} reps` }).waitFor();
+    await press(page, 'Previous week');
+    const lastWeek = squats.filter(({ date }) => date >= '2026-03-02' && date <= '2026-03-08');
+    await exactly(page, `${sum(lastWeek)} reps`).first().waitFor();
+
+    await openTab(page, 'History');
     await calendarDay(page, '10 March: Joker').waitFor();
     await press(page, 'Previous month');
-    await calendarDay(page, '3 February: Done').waitFor();
+    await read(calendarDay(page, '1 February: Done'), /20 repsSquats.*Streak bonus\+5Total44 XP/);
     await calendarDay(page, '4 February: Missed').waitFor();
-
-    const squatsBetween = (from: string, to: string) =>
-      history
-        .filter(
-          ({ kind, body }) =>
-            kind === 'session' && body.exerciseId === 'squat' && body.date >= from && body.date <= to,
-        )
-        .reduce((sum, { body }) => sum + body.count, 0);
-    await press(page, 'Previous week');
-    await exactly(page, `${squatsBetween('2026-03-02', '2026-03-08')} reps`)
-      .first()
-      .waitFor();
-
-    await press(page, '50 missions, locked');
-    await exactly(page, '70% of the way').waitFor();
-    await press(page, 'First mission, earned');
-    await exactly(page, 'Earned on 1 Feb').waitFor();
 
     await page.getByRole('button', { name: /^XP ledger/ }).click();
     await exactly(page, 'Wed 11 Mar 2026').hover();

@@ -5,7 +5,7 @@ import { DEFAULT_DATE, openApp } from '../support/app';
 import { needsChromium } from '../support/chromium';
 import { figureCamera } from '../support/figure-camera';
 import { historyBefore } from '../support/history';
-import { ceremony, press, promotedTo, squatChallenge } from '../support/ladder';
+import { ceremony, exactly, press, promotedTo, squatChallenge } from '../support/ladder';
 import { buyPro } from '../support/pro';
 
 describe('The promotion ceremony', needsChromium, () => {
@@ -28,6 +28,20 @@ describe('The promotion ceremony', needsChromium, () => {
     assert.equal(await ceremony(page).count(), 0);
   });
 
+  test("is held for Master, and then for a Master's star", async (t) => {
+    const history = historyBefore(DEFAULT_DATE, 'C'.repeat(135)).filter(
+      ({ kind, body }) => kind !== 'ceremony' || body.rankIndex < 9,
+    );
+    const { page, close } = await openApp({ history, reducedMotion: true });
+    t.after(close);
+    await exactly(page, 'You have climbed the whole ladder.').waitFor();
+    await press(page, 'Continue');
+    await ceremony(page).getByRole('heading', { name: 'You earned your 1st star' }).waitFor();
+    await press(page, 'Continue');
+    await ceremony(page).waitFor({ state: 'hidden' });
+    await page.getByRole('progressbar', { name: 'XP to your 2nd star' }).waitFor();
+  });
+
   test('waits for the end of the workout in which a challenge earned it, and is still under reduced motion', async (t) => {
     const history = [...historyBefore(DEFAULT_DATE, 'JCCC'), squatChallenge(DEFAULT_DATE, 1, 50)];
     const { page, close } = await openApp({ history, camera: figureCamera('squat'), reducedMotion: true });
@@ -40,6 +54,7 @@ describe('The promotion ceremony', needsChromium, () => {
     assert.equal(await ceremony(page).count(), 0);
 
     await press(page, 'Finish');
+    await exactly(page, 'Challenge complete').waitFor();
     await press(page, 'Done');
     await promotedTo(page, 'Trainee').waitFor();
     await page.evaluate('buzzes.length = 0');

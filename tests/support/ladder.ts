@@ -15,6 +15,12 @@ export async function openProgress(page: Page, part: 'Ranks' | 'Badges' | 'Histo
   await openTab(page, part);
 }
 
+export async function spendJoker(page: Page) {
+  await press(page, 'Use joker');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Use joker' }).click();
+  await page.getByRole('alertdialog').waitFor({ state: 'hidden' });
+}
+
 export const ceremony = (page: Page) => page.getByRole('dialog', { name: 'Promotion' });
 
 export const promotedTo = (page: Page, rank: string) =>
