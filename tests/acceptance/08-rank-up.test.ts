@@ -26,7 +26,10 @@ test('Rank up', needsChromium, async (t) => {
   await press(page, 'Resume');
   await promotedTo(page, 'Trainee').waitFor();
   const cards = await page.evaluate<[string, number, string][]>('rankCards');
-  assert.ok(cards.some(([, xp]) => xp > 190 && xp < 200), 'The bar climbs as Recruit first');
+  assert.ok(
+    cards.some(([, xp]) => xp > 190 && xp < 200),
+    'The bar climbs as Recruit first',
+  );
   for (const [goal, xp, text] of cards) {
     assert.equal(goal, xp < 200 ? 'XP to Trainee' : 'XP to Cadet');
     assert.match(text, new RegExp(`${xp < 200 ? 'Recruit' : 'Trainee'}Rank . of 10${xp} XP`));

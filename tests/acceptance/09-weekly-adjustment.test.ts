@@ -16,7 +16,10 @@ async function assertTargets(page, expected: Record<string, number>) {
   const bars = await page.getByRole('progressbar', { name: /^(?!XP to)/ }).all();
   assert.equal(bars.length, 3);
   for (const bar of bars)
-    assert.equal(Number(await bar.getAttribute('aria-valuemax')), expected[await bar.getAttribute('aria-label')]);
+    assert.equal(
+      Number(await bar.getAttribute('aria-valuemax')),
+      expected[await bar.getAttribute('aria-label')],
+    );
 }
 
 test('Weekly adjustment', needsChromium, async (t) => {
@@ -35,5 +38,9 @@ test('Weekly adjustment', needsChromium, async (t) => {
   await exactly(page, 'You completed 7 of 7 missions last week, so difficulty rises from 8 to 10.').waitFor();
   await assertTargets(page, AT_10);
   assert.equal(tomorrow.length, 3);
-  for (const [amount, name] of tomorrow.map((tile) => tile.split('\n'))) assert.equal(await page.getByRole('progressbar', { name }).getAttribute('aria-valuemax'), String(parseInt(amount)));
+  for (const [amount, name] of tomorrow.map((tile) => tile.split('\n')))
+    assert.equal(
+      await page.getByRole('progressbar', { name }).getAttribute('aria-valuemax'),
+      String(parseInt(amount)),
+    );
 });

@@ -20,7 +20,10 @@ test("Home on a new member's first Monday, into the evening", needsChromium, asy
   assert.equal(await page.getByRole('img', { name: /: Missed$/ }).count(), 0);
   await press(page, 'Dismiss: Last week');
 
-  await page.getByRole('button', { name: /^How to do it/ }).first().click();
+  await page
+    .getByRole('button', { name: /^How to do it/ })
+    .first()
+    .click();
   await page.getByRole('dialog').getByText('Stop if it hurts').waitFor();
   await press(page, 'Close');
 

@@ -61,13 +61,20 @@ describe('Progress', needsChromium, () => {
     await read(page.getByRole('button', { name: 'First mission, earned' }), /Earned on 1 Feb/);
 
     await openTab(page, 'Exercises');
-    const squats = history.filter(({ kind, body }) => kind === 'session' && body.exerciseId === 'squat').map(({ body }) => body);
+    const squats = history
+      .filter(({ kind, body }) => kind === 'session' && body.exerciseId === 'squat')
+      .map(({ body }) => body);
     const sum = (sessions) => sessions.reduce((total, { count }) => total + count, 0);
     const best = Math.max(...squats.map(({ count }) => count));
-    await page.getByRole('listitem').filter({ hasText: `Squats${sum(squats)} repsBest: ${best} reps` }).waitFor();
+    await page
+      .getByRole('listitem')
+      .filter({ hasText: `Squats${sum(squats)} repsBest: ${best} reps` })
+      .waitFor();
     await press(page, 'Previous week');
     const lastWeek = squats.filter(({ date }) => date >= '2026-03-02' && date <= '2026-03-08');
-    await exactly(page, `${sum(lastWeek)} reps`).first().waitFor();
+    await exactly(page, `${sum(lastWeek)} reps`)
+      .first()
+      .waitFor();
 
     await openTab(page, 'History');
     await calendarDay(page, '10 March: Joker').waitFor();

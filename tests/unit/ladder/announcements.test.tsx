@@ -17,7 +17,10 @@ jest.mock('@/lib/hooks/use-today', () => ({
 /** Goes along some paths with a completion that stays unshown, as it does when saving fails. */
 function walk(paths: string[]) {
   jest.mocked(router.push).mockClear();
-  Object.assign(mockApp, { path: paths[0], news: { ...NO_NEWS, completion: { mission: { date: '2027-01-04' } } } });
+  Object.assign(mockApp, {
+    path: paths[0],
+    news: { ...NO_NEWS, completion: { mission: { date: '2027-01-04' } } },
+  });
   const { rerender } = render(<Announcements />);
   for (mockApp.path of paths) rerender(<Announcements />);
   return jest.mocked(router.push).mock.calls.flat();
