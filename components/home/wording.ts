@@ -8,11 +8,11 @@ import type { Today } from '@/lib/rules/today';
 import { streakBonus } from '@/lib/rules/xp';
 import type { ShieldStatus } from '@/lib/services/shield/reconcile';
 import { describeSelection } from '@/lib/services/shield/selection';
-import { formatNumber, formatXp, pluralize } from '@/lib/utils/format';
+import { formatDeadline, formatNumber, formatXp, pluralize } from '@/lib/utils/format';
 
-export function lockTitle({ mission, unlocked }: Today, locksApps: boolean): string {
-  if (!locksApps) return isOpen(mission) ? 'Mission to do' : 'Done for today';
-  return unlocked ? 'Unlocked until midnight' : 'Locked';
+export function lockTitle(today: Today, locksApps: boolean): string {
+  if (!locksApps) return isOpen(today.mission) ? 'Mission to do' : 'Done for today';
+  return today.unlocked ? `Unlocked until ${formatDeadline(today)}` : 'Locked';
 }
 
 /** Says only what iOS confirms. */
@@ -90,8 +90,11 @@ export function streakBonusText({ mission, provisional, reward, progress }: Toda
   return `+${formatXp(reward.parts.find(({ source }) => source === 'streak')?.xp ?? 0)} bonus today`;
 }
 
-export function jokerWarning({ reward, progress }: Today, locksApps: boolean): string {
+export function jokerWarning(today: Today, locksApps: boolean): string {
+  const { reward, progress } = today;
   const streak = progress.currentStreak > 0 ? 'streak goes on' : 'streak begins';
-  const gain = locksApps ? `Your apps unlock until midnight and your ${streak}` : `Your ${streak}`;
+  const gain = locksApps
+    ? `Your apps unlock until ${formatDeadline(today)} and your ${streak}`
+    : `Your ${streak}`;
   return `${gain}, but you give up today's ${formatXp(reward.amount)}. This can't be undone, and the next joker comes on Monday.`;
 }

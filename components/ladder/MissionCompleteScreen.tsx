@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { MissionReps } from '@/components/workout/MissionReps';
 import { useLocksApps } from '@/lib/hooks/use-locks-apps';
 import { useNewsOnScreen } from '@/lib/hooks/use-news';
 import { useToday, useTodayQuery } from '@/lib/hooks/use-today';
@@ -76,12 +77,12 @@ function Celebration({ completion, news, today, onDone }: Props) {
   const locksApps = useLocksApps();
   const { reached, skip } = useCelebration();
   const payments = paymentsOf(completion, news, today);
-  const waiting = today.provisional && mission.date >= today.stats.date;
+  const waiting = today.provisional && today.stats.lastCountedDate !== mission.date;
   return (
     <View className="flex-1" onStartShouldSetResponderCapture={() => (skip(), false)}>
       <Screen footer={<Button label="Done" onPress={onDone} />}>
-        <View className="flex-row items-center py-2">
-          {reached('lockOpens') && <Burst color={success} size={280} />}
+        <View className="flex-row items-center pb-1 pt-4">
+          {reached('lockOpens') && <Burst color={success} size={210} />}
           <StreakFigure streak={today.progress.currentStreak} ticked={reached('flameTicks')} />
           <View className="rounded-full bg-background">
             <LockDial targets={mission.targets} open={reached('lockOpens')} closedColor={accent} />
@@ -123,6 +124,7 @@ function Celebration({ completion, news, today, onDone }: Props) {
           <View className="gap-4">
             {hasAwards(news) && <Awards news={news} today={today} shown={reached('awardsShow')} />}
             <Earnings entries={payments} targets={mission.targets} />
+            <MissionReps date={mission.date} />
           </View>
         </Reveal>
         {reached('over') && <Ceremonies />}

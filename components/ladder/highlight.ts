@@ -49,9 +49,7 @@ export function highlightOf({ date, targets }: Mission, stats: Stats): string {
     streak === 1 && 'The first day of a new streak',
     streak % 7 === 0 && streak > 0 && `${pluralize(streak / 7, 'week')} without a miss`,
     ...targets.map((target) => bestSession(target, stats, date)),
+    missions % 2 === 0 && `${pluralize(totalReps(stats.totals), 'rep')} since you began`,
   ];
-  return (
-    lines.find((line) => typeof line === 'string') ??
-    `${missionLine}, and ${pluralize(totalReps(stats.totals), 'rep')} so far`
-  );
+  return lines.find((line) => typeof line === 'string') ?? missionLine;
 }

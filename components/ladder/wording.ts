@@ -5,7 +5,14 @@ import { EXERCISES, unitOf } from '@/lib/rules/exercises';
 import { MASTER_INDEX, RANKS, rankSpanOf, starsOf, xpOfStar, type RankSpan } from '@/lib/rules/ranks';
 import type { Stats } from '@/lib/rules/stats';
 import type { Today } from '@/lib/rules/today';
-import { formatDate, formatNumber, formatOrdinal, formatXp, pluralize } from '@/lib/utils/format';
+import {
+  formatDate,
+  formatDeadline,
+  formatNumber,
+  formatOrdinal,
+  formatXp,
+  pluralize,
+} from '@/lib/utils/format';
 import type { ExerciseId } from '@/types/exercise';
 import type { LedgerEntry, Mission, XpPart } from '@/types/records';
 
@@ -98,5 +105,5 @@ export const challengePayment = (rewardXp: number, paid: boolean): string =>
 export function completionSentence({ date }: Mission, today: Today, locksApps: boolean): string {
   if (date !== today.mission.date)
     return `That was ${formatDate(date, 'EEEE')}'s. A new day has begun since.`;
-  return locksApps ? 'Your apps are unlocked until midnight.' : 'That is today done.';
+  return locksApps ? `Your apps are unlocked until ${formatDeadline(today)}.` : 'You are done for today.';
 }

@@ -1,5 +1,6 @@
 import { utc } from '@date-fns/utc';
 import { format } from 'date-fns/format';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
 import type { IsoDate } from '@/types/records';
 
@@ -25,6 +26,10 @@ export function formatMinutes(minutes: number): string {
   if (hours === 0) return `${minutes} min`;
   return minutes % 60 === 0 ? `${formatNumber(hours)} h` : `${formatNumber(hours)} h ${minutes % 60} min`;
 }
+
+/** When the day ends: "midnight", or after a flight the hour on the phone's own clock. */
+export const formatDeadline = (day: { endsAtMidnight: boolean; deadlineDeviceMs: number }): string =>
+  day.endsAtMidnight ? 'midnight' : format(roundToNearestMinutes(day.deadlineDeviceMs), 'HH:mm');
 
 /** "4:05". */
 export const formatClock = (seconds: number): string =>

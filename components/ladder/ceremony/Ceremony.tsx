@@ -54,7 +54,7 @@ export function Ceremony({ picture, landingMs, lead, title, onClose, children }:
         </View>
         {children}
       </ScrollView>
-      <View className="w-full max-w-xl self-center px-4 pb-4 pt-2">
+      <View className="w-full max-w-xl self-center border-t border-border px-4 pb-4 pt-3">
         <Button label="Continue" onPress={onClose} />
       </View>
     </View>

@@ -173,6 +173,12 @@ test('a phone with no apps to lock is never told of a lock', async () => {
   expect(jokerWarning(today, false)).toMatch(/^Your streak goes on, but/);
 });
 
+test('after a flight the lock names the hour at which it closes', async () => {
+  const done = await completeMission((await morningAfter('CCC')).phone.training);
+  const deadlineDeviceMs = new Date(2027, 2, 8, 14, 59, 59).getTime();
+  expect(lockTitle({ ...done, endsAtMidnight: false, deadlineDeviceMs }, true)).toBe('Unlocked until 15:00');
+});
+
 test('the minutes to go fall as the mission is done', async () => {
   const { phone, today } = await morningAfter('');
   expect(effortSentence(today)).toBe('About 4 min to go');
@@ -268,7 +274,6 @@ describe('the line that marks the day', () => {
     const day = { ...mission, targets: [{ exerciseId: 'squat', target: 20, done: 20 }] };
     const lineAt = (squat) => highlightOf(day, { ...stats, bests: {}, totals: { ...stats.totals, squat } });
     expect([2000, 2019].map(lineAt)).toEqual(Array(2).fill('Your 2,000th squat'));
-    for (const squat of [1999, 2020])
-      expect(lineAt(squat)).toMatch(/^Your 3rd mission, and [\d,]+ reps so far$/);
+    for (const squat of [1999, 2020]) expect(lineAt(squat)).toBe('Your 3rd mission');
   });
 });

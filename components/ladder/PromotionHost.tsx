@@ -1,1 +1,0 @@
-export { Announcements as PromotionHost } from './Announcements';
