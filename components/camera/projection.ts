@@ -15,7 +15,8 @@ export interface Projection extends Size {
 
 /** A 4:3 picture on the tallest phones keeps 57%. A laptop's webcam in an upright window would keep a third. */
 const MIN_VISIBLE_SHARE = 0.55;
-const MIN_BODY_SHARE = 0.8;
+/** A body may fill the picture from end to end, so next to nothing of that length may be cut off. */
+const MIN_BODY_SHARE = 0.96;
 
 /** Fills the view, unless that would hide too much of the picture, or cut across a body that lies `along` it. */
 export function project(picture: Size, view: Size, along: keyof Size): Projection {

@@ -31,9 +31,7 @@ const WITHOUT_BLOCKING = [
 /** The last step. A phone that cannot block has nothing to pick, and is told what it gets instead. */
 export function AppsStep({ place, draft, busy, error }: Props) {
   const canBlock = useCanBlock();
-  const status = useShieldStatus();
-  const granted = status?.permission === 'granted';
-  const inherited = Boolean(status?.selection);
+  const granted = useShieldStatus()?.permission === 'granted';
   const mustPick = granted && !draft.selection;
   const finish = (
     <Button
@@ -62,14 +60,12 @@ export function AppsStep({ place, draft, busy, error }: Props) {
           <PickerButton
             label={draft.selection ? 'Edit' : 'Pick apps'}
             variant={mustPick ? 'primary' : 'outline'}
-            disabled={inherited}
             selection={draft.selection}
             onPick={draft.pick}
           />
           <Text variant="small" tone="muted">
-            {inherited
-              ? "These are already blocked on this phone. You can edit the list once today's mission is done."
-              : "They lock as soon as you finish here. After that you can edit the list once the day's mission is done."}
+            They lock as soon as you finish here. After that you can edit the list once the day&apos;s mission
+            is done.
           </Text>
         </SelectionCard>
       ) : (

@@ -79,7 +79,7 @@ jest.mock('@/lib/services/clock/elapsed', () => ({
   elapsed: () => ({ elapsedMs: Date.now() - mockPhone.bootMs }),
 }));
 jest.mock('react-native-device-activity', () =>
-  require('react-native').Platform.OS === 'ios'
+  jest.requireActual('react-native').Platform.OS === 'ios'
     ? {
         ...mockPhone.ios.launch(),
         DeviceActivitySelectionSheetView: (props) => void (mockPhone.picker = props),
@@ -88,7 +88,7 @@ jest.mock('react-native-device-activity', () =>
 );
 
 // Expo Router's test library puts Reanimated's own mock in place, which lacks this hook.
-Object.assign(require('react-native-reanimated'), { useReducedMotion: () => false });
+Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => false });
 
 export const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -131,7 +131,7 @@ export async function pickApps(apps: string[]) {
 }
 
 /** Today's state, from the app's own service. */
-export const readToday = () => act(() => require('@/lib/services/training').training.refresh());
+export const readToday = () => act(() => jest.requireActual('@/lib/services/training').training.refresh());
 
 /** Hands a generated body's poses to `phone.camera`, in real time. */
 export async function perform(exerciseId, reps: number) {

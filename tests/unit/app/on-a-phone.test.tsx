@@ -37,7 +37,7 @@ test('a new member signs in, blocks an app, does the mission and sees every tab 
 
   // Once they are allowed in Settings, the shield leads into the app.
   phone.notifications = 'granted';
-  await act(() => require('@/lib/services/shield').shield.reconcile());
+  await act(() => jest.requireActual('@/lib/services/shield').shield.reconcile());
   const { look, actions } = phone.ios.shield()!;
   expect(look.subtitle).toMatch('tap the notification');
   expect(actions.primary.actions).toEqual([expect.objectContaining({ type: 'sendNotification' })]);
