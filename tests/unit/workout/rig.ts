@@ -1,3 +1,4 @@
+import { readOwner } from '@/lib/db/accounts';
 import type { Plan } from '@/lib/services/workout/state';
 import { createWorkout } from '@/stores/workout';
 import { sessionProgress, createPhone, PROGRAM_SETTINGS } from '@/tests/support/phone';
@@ -28,9 +29,8 @@ export async function rig({
   if (first) {
     const { mission } = await phone.today();
     const targets = [{ ...first, done: 0 }, ...mission.targets.slice(1)];
-    phone.sql.raw.run("UPDATE records SET body = ? WHERE kind = 'mission'", [
-      JSON.stringify({ ...mission, targets, status: 'in_progress' }),
-    ]);
+    const body = { ...mission, targets, status: 'in_progress' as const };
+    await phone.training.mergeRemote(await readOwner(phone.sql), [{ kind: 'mission', body }]);
   }
   for (const [exerciseId, count] of Object.entries(done))
     await phone.training.saveProgress(sessionProgress(exerciseId, count));
