@@ -114,7 +114,8 @@ class ExerciseCounter implements Counter {
       meanConfidence: reading.meanConfidence + (body.confidence - reading.meanConfidence) * share,
       trackedJoints: reading.trackedJoints,
       cueMs: step.cueMs ?? null,
-      frameIntervalMs: this.frameIntervalMs(),
+      // Every frame is read just before a rep counts, so that the count shows at once.
+      frameIntervalMs: step.isReturning && isMember ? 0 : this.frameIntervalMs(),
     });
   }
 

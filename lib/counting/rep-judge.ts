@@ -51,8 +51,13 @@ export class RepJudge {
       this.forgiven++;
       return this.count(rep);
     }
-    const isStray = rep.depth < standard.minDepth && this.weigh(rep).doubt >= standard.maxDoubt;
-    return isStray ? null : { refusal, depth: rep.depth, durationMs: rep.durationMs };
+    if (rep.depth < standard.minDepth && this.isStray(rep)) return null;
+    return { refusal, depth: rep.depth, durationMs: rep.durationMs };
+  }
+
+  /** It is some other movement, such as getting into place. */
+  isStray(rep: Rep): boolean {
+    return this.weigh(rep).doubt >= (this.isFamiliar(rep) ? FAMILIAR : STRICT).maxDoubt;
   }
 
   private count(rep: Rep): Verdict {

@@ -8,7 +8,7 @@ import { RESTING_DEPTH, Swing, type Sample } from './swing';
 const UNREAD_GRACE_MS = 2500;
 const STILL_MS = 500;
 /** This long without moving, the member has shifted rather than begun a rep, and starts from there. */
-const SETTLED_MS = { shortOfDepth: 1500, atDepth: 5000 };
+const SETTLED_MS = { afterStrayMovement: 300, shortOfDepth: 1500, atDepth: 5000 };
 /** This long out of the start pose with no rep, the member is asked to take it. */
 const LEFT_START_MS = 5000;
 
@@ -50,11 +50,12 @@ export class RepTracker implements Tracker {
     const hasLeftStart = timeMs - this.inStartAtMs > LEFT_START_MS && !this.judge.isInSet(timeMs);
     return {
       earned: Number(!!verdict && !verdict.refusal),
-      depth: hasLeftStart && swing?.isCounted ? 0 : depth,
+      depth,
       isArmed: !!swing?.wasFramed,
       isInStartPose: !!body && isFramed && !offStart && depth < 2 * RESTING_DEPTH,
       problem: hasLeftStart ? offStart : null,
       verdict,
+      isReturning: !this.rule.countsOnArrival && !!swing?.isReturning,
     };
   }
 
@@ -90,13 +91,21 @@ export class RepTracker implements Tracker {
     return swing.isAttempt && depth <= swing.peak.depth * this.rule.returnShare;
   }
 
+  /** The member has come to rest in the start pose, somewhere other than where the swing began. */
+  private hasSettled(swing: Swing, sample: Sample): boolean {
+    if (swing.steadyMs < SETTLED_MS.afterStrayMovement || firstFailedGate(this.rule.start, sample.body))
+      return false;
+    if (swing.peak.depth < 1) return swing.steadyMs > SETTLED_MS.shortOfDepth;
+    return (
+      swing.steadyMs > SETTLED_MS.atDepth || (!swing.isCounted && this.judge.isStray(swing.toRep(sample)))
+    );
+  }
+
   private follow(swing: Swing, sample: Sample): Verdict | null {
     if (this.hasReturned(swing, sample)) return this.finish(swing, sample);
     const { peak } = swing;
     swing.add(sample);
-    const isSettled = swing.steadyMs > SETTLED_MS[swing.peak.depth < 1 ? 'shortOfDepth' : 'atDepth'];
-    if (sample.depth < 0 || (isSettled && !firstFailedGate(this.rule.start, sample.body)))
-      this.startAt(sample);
+    if (sample.depth < 0 || this.hasSettled(swing, sample)) this.startAt(sample);
     const turn = swing.takeTurn();
     if (!turn) return null;
     // A start that the model misread cannot be returned to, but a whole rep from the turn needs none.

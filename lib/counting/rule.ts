@@ -87,6 +87,8 @@ export interface Step {
   problem?: Problem | null;
   verdict?: Verdict | null;
   cueMs?: number;
+  /** A rep is on its way back, so the next frame may count it. */
+  isReturning?: boolean;
 }
 
 export interface Tracker {

@@ -17,6 +17,8 @@ export const RESTING_DEPTH = 0.25;
 const MAX_SAMPLES = 48;
 const PEAK_SHARE = 0.75;
 
+const RETURNING_SHARE = 0.9;
+const MAX_RETURN_PAUSE_MS = 500;
 const MAX_DROPOUT_MS = 220;
 const DROPOUT_SHARE = 0.5;
 const DROPOUT_SPEED_RATIO = 2.5;
@@ -48,6 +50,13 @@ export class Swing {
 
   get isAttempt(): boolean {
     return this.peak.depth >= ATTEMPT_DEPTH;
+  }
+
+  /** Deep enough to count, not counted yet, and now moving back. */
+  get isReturning(): boolean {
+    const { peak, latest } = this;
+    const hasTurned = peak.depth >= 1 && latest.depth < RETURNING_SHARE * peak.depth;
+    return hasTurned && !this.isCounted && this.steadyMs < MAX_RETURN_PAUSE_MS;
   }
 
   get steadyMs(): number {

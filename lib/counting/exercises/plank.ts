@@ -44,7 +44,7 @@ export const plank: HoldRule = {
     {
       name: 'the upper arms prop the body up',
       measure: ({ elbow, shoulder, sizePx }) => above(shoulder, elbow) / sizePx,
-      min: 0.3,
+      min: 0.36,
       margin: 0.08,
     },
     { name: 'the hips are off the floor', measure: hipClearance, min: 0.41, margin: 0.08, hint: 'hips_up' },
@@ -52,14 +52,14 @@ export const plank: HoldRule = {
       name: 'they are not high in the air',
       unless: isHeadOn,
       measure: sideClearance,
-      max: 1.6,
-      margin: 0.2,
+      max: 1.52,
+      margin: 0.16,
       hint: 'hips_in_line',
     },
     {
       name: 'the knees are behind the hips, unlike all fours',
       // A turn toward the camera shortens the thighs and the torso alike.
-      unless: isEndOn,
+      unless: (body) => isEndOn(body) || above(body.hip, body.knee) < 0.3 * body.sizePx,
       measure: ({ shoulder, hip, knee }) => (knee.x - hip.x) / (hip.x - shoulder.x),
       min: 0.3,
       margin: 0.12,

@@ -1,11 +1,13 @@
-import { SEEN_SCORE, type Body, type Part } from '../body';
+import { SEEN_SCORE, seenSides, type Body, type Part } from '../body';
 import { above, aboveLine, across, angleDeg, distance, elevationDeg, type Point } from '../geometry';
-import { least, most } from '../maths';
+import { least, mean, most } from '../maths';
 import type { Rep, RepRule } from '../rule';
-import { atPeak, handsOverFloor, hipAngleDeg, humanPace, isHeadOn } from './measures';
+import { atPeak, elbowAngleDeg, handsOverFloor, hipAngleDeg, humanPace, isHeadOn } from './measures';
 
 /** The share of their distance from the hands that the shoulders give up: an elbow angle of about 100°. */
 const FULL_DROP = 0.28;
+const FULL_BEND_DEG = 65;
+const MAX_ELBOW_BOOST = 1.4;
 const ARMS: Part[] = ['shoulder', 'wrist'];
 const ARMS_AND_HIPS: Part[] = ['shoulder', 'wrist', 'hip'];
 
@@ -26,6 +28,15 @@ function drop(body: Body, start: Body): number {
   // A body that has shrunk in the picture is only further away.
   const scale = Math.min(1, (1.1 * body.sizePx) / start.sizePx);
   return 1 - alongArms(start, body.wrist, body.shoulder) / scale;
+}
+
+const elbowsDeg = (body: Body) => mean(seenSides(body, 'elbow', 'wrist'), elbowAngleDeg);
+
+/** From above the drop looks small, and the elbows' angle makes up for it. Side-on they may hide their bend. */
+function depth(body: Body, start: Body): number {
+  const dropped = drop(body, start) / FULL_DROP;
+  const bent = (elbowsDeg(start) - elbowsDeg(body)) / FULL_BEND_DEG;
+  return dropped > 0 ? Math.min(Math.max(dropped, (dropped + bent) / 2), MAX_ELBOW_BOOST * dropped) : dropped;
 }
 
 /** How far a joint goes toward the floor or the wall, as a share of what the arms give. */
@@ -61,7 +72,7 @@ export const pushup: RepRule = {
       min: 40,
     },
   ],
-  depth: (body, start) => drop(body, start) / FULL_DROP,
+  depth,
   returnShare: 0.45,
   maxSpike: { still: 3, moving: 9 },
   movement: [
@@ -83,8 +94,8 @@ export const pushup: RepRule = {
     {
       name: 'the arms shorten, rather than the picture turns',
       measure: (rep) => atPeak(rep, spanPx) / spanPx(rep.start),
-      max: 0.95,
-      margin: 0.08,
+      max: 0.97,
+      margin: 0.05,
       hint: 'go_lower',
     },
     {

@@ -29,9 +29,10 @@ export const wallSit: HoldRule = {
       margin: 10,
     },
     {
-      name: 'they are not folded away',
+      name: "they are a shin's height, not folded away or drawn up",
       measure: (body) => above(body.knee, body.ankle) / body.torsoPx,
       min: 0.38,
+      max: 1.32,
       margin: 0.1,
     },
     {
@@ -39,8 +40,8 @@ export const wallSit: HoldRule = {
       // From above a level thigh slopes in the picture, but the knee's angle still shows it.
       unless: (body) => most(legs(body), kneeAngleDeg) < 120,
       measure: thighSlope,
-      max: 0.76,
-      margin: 0.08,
+      max: 0.79,
+      margin: 0.06,
       hint: 'go_lower',
     },
     { name: 'the hips are off the floor', measure: thighRise, min: -0.45, margin: 0.15, hint: 'come_up' },

@@ -1,8 +1,24 @@
 import { JOINT } from '@/lib/pose/joints';
 import { countPoses } from '@/scripts/replay';
-import { film, NEAR_MISSES, repeat, sequence, SETS, splice, STANDING, still } from '@/tests/support/bodies';
+import {
+  film,
+  GETTING_INTO_POSITION,
+  NEAR_MISSES,
+  padded,
+  posture,
+  pushup,
+  repeat,
+  sequence,
+  SETS,
+  splice,
+  squat,
+  STANDING,
+  still,
+  swings,
+  through,
+} from '@/tests/support/bodies';
 
-import { edited } from './readings';
+import { edited, fromAround, miscounts } from './readings';
 
 const SIDE_ON = { yawDeg: 90 };
 const jacks = (times: number) => SETS.jumping_jack.of(times);
@@ -32,6 +48,21 @@ test('hands that the model loses at the bottom of a push-up stay planted', () =>
     for (const wrist of [JOINT.leftWrist, JOINT.rightWrist]) points.splice(wrist * 3, 3, 30, 120, 0.3);
   });
   expect(countPoses('pushup', lost)).toBe(3);
+});
+
+test('getting down to the floor does not cost the first push-up', () => {
+  const onTheSpot = swings((extent) => ({ ...pushup(extent), forwardM: -1.25 }), 2, 1600);
+  const motion = sequence(GETTING_INTO_POSITION.pushup, padded(onTheSpot, 200));
+  expect(miscounts('pushup', fromAround(motion, SETS.pushup.yaws), 2)).toEqual([]);
+});
+
+test('backing away from the phone does not cost the first squat', () => {
+  const motion = sequence(
+    through(2000, posture({ forwardM: 1.2 }), STANDING),
+    swings(squat, 2, 1800),
+    still(STANDING, 300),
+  );
+  expect(miscounts('squat', fromAround(motion, [0, 45]), 2)).toEqual([]);
 });
 
 test('a start pose that the model misread costs no rep', () => {

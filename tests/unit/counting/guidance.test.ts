@@ -171,6 +171,13 @@ test('boxing needs the body only from the hips up', () => {
   ).toBe(6);
 });
 
+test('every frame is asked for only as a squat comes back up', () => {
+  const all = readings('squat', film(SETS.squat.of(1), { fps: 30 }));
+  const eager = all.filter(({ frameIntervalMs }) => frameIntervalMs === 0);
+  expect(all[all.indexOf(eager.at(-1)!) + 1]!.attempt).toMatchObject({ isCounted: true });
+  expect(eager.length / 30).toBeLessThan(0.5);
+});
+
 test('holds and breathing ask for at most half the frames of reps, and an empty room for a fifth', () => {
   const intervalMs = (id: ExerciseId, poses = standing()) => lastReading(id, poses).frameIntervalMs;
   const repsMs = intervalMs('squat');
