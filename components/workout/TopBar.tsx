@@ -2,6 +2,7 @@ import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -21,19 +22,20 @@ export function switchCamera(workout: Workout): void {
   workout.restartCamera();
 }
 
-export function TopBar({
-  workout,
-  state: { exerciseId, targets },
-}: {
+interface Props {
   workout: Workout;
   state: WorkoutDisplay;
-}) {
+  /** Further controls, at the far end. */
+  children?: ReactNode;
+}
+
+export function TopBar({ workout, state: { exerciseId, targets }, children }: Props) {
   const { muted, facing } = useWorkoutPreferences();
   return (
     <View>
       <View className="-mx-2.5 flex-row items-center">
         <IconButton label="Leave workout" icon={X} onPress={workout.leave} />
-        <FarText role="heading" aria-level={1} size={19} className="flex-1">
+        <FarText role="heading" aria-level={1} size={18} className="flex-1">
           {EXERCISES[exerciseId].name}
         </FarText>
         <IconButton
@@ -48,6 +50,7 @@ export function TopBar({
           icon={muted ? VolumeX : Volume2}
           onPress={() => useWorkoutPreferences.setState({ muted: !muted })}
         />
+        {children}
       </View>
       <View className="flex-row gap-1.5">
         {targets.map(({ exerciseId: id, done, target }) => (

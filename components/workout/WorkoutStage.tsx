@@ -63,13 +63,15 @@ export function WorkoutStage({ workout, metal, withGentleForms }: Props) {
       <DayNotice {...state} />
     </>
   );
-  const { paddingRight, paddingBottom, paddingTop } = layout.margins;
+  const { paddingRight, paddingTop } = layout.margins;
   const hasNotice = state.saveError !== null || state.newDay || state.minutesLeft !== null;
 
   const running = (
     <View className={classes('flex-1', layout.isWide && 'flex-row')}>
       <View className="gap-2" style={layout.panel}>
-        <TopBar workout={workout} state={state} />
+        <TopBar workout={workout} state={state}>
+          {!layout.isColumn && <Controls workout={workout} state={state} look="icons" />}
+        </TopBar>
         <Readout
           workout={workout}
           state={state}
@@ -79,7 +81,7 @@ export function WorkoutStage({ workout, metal, withGentleForms }: Props) {
         />
         {layout.isColumn && (
           <View className="flex-row gap-2">
-            <Controls workout={workout} state={state} className="flex-1 px-1" />
+            <Controls workout={workout} state={state} look="buttons" />
           </View>
         )}
       </View>
@@ -93,7 +95,7 @@ export function WorkoutStage({ workout, metal, withGentleForms }: Props) {
           </View>
         )}
         <View
-          className="flex-1 justify-end"
+          className="flex-1"
           onLayout={({ nativeEvent: { layout } }) => setView({ width: layout.width, height: layout.height })}
         >
           {projection && state.camera === 'live' && (
@@ -104,11 +106,6 @@ export function WorkoutStage({ workout, metal, withGentleForms }: Props) {
               view={view}
               skeletonColor={metal.light}
             />
-          )}
-          {!layout.isColumn && (
-            <View className="flex-row justify-between gap-2 pl-3" style={{ paddingRight, paddingBottom }}>
-              <Controls workout={workout} state={state} className="shrink rounded-full bg-card/80 px-3" />
-            </View>
           )}
         </View>
       </View>

@@ -19,8 +19,11 @@ export interface Form {
   isGentle?: boolean;
 }
 
-const STANDING = { phone: 'upright', place: 'Phone upright, 2 to 3 metres away' } as const;
-const LYING = { phone: 'sideways', place: 'Phone on its side on the floor, 2 metres away' } as const;
+const STANDING = {
+  phone: 'upright',
+  place: 'Phone upright, 2\u00a0to\u00a03\u00a0metres\u00a0away',
+} as const;
+const LYING = { phone: 'sideways', place: 'Phone on its side on the floor, 2\u00a0metres away' } as const;
 
 /** The usual form comes first. */
 export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
@@ -146,7 +149,7 @@ export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
       id: 'shadow_boxing',
       label: 'Standard',
       phone: 'upright',
-      place: 'Phone upright at chest height, 2 metres away',
+      place: 'Phone upright at chest height, 2\u00a0metres away',
       move: 'Side-on, fists at your chin. Punch straight out and pull back.',
     },
   ],
