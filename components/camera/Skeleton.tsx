@@ -26,7 +26,13 @@ export function Skeleton({ onFrame, projection, view, color }: Props) {
     [onFrame, paths, projection],
   );
   return (
-    <Svg role="img" aria-label="Skeleton of your pose" {...view} style={StyleSheet.absoluteFill}>
+    <Svg
+      role="img"
+      aria-label="Skeleton of your pose"
+      width={view.width}
+      height={view.height}
+      style={StyleSheet.absoluteFill}
+    >
       <LivePath paths={paths} layer="bones" stroke="white" strokeOpacity={0.7} strokeWidth={3} />
       <LivePath paths={paths} layer="joints" stroke="white" strokeWidth={8} />
       {/* A dark edge holds a pale metal against a pale wall. */}

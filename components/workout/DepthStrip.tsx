@@ -5,12 +5,12 @@ import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/lib/theme/use-palette';
 import type { Attempt } from '@/types/counting';
 
-/** A full rep is about 2, and the least that counts is 1. */
-const MAX_DEPTH = 2.4;
-const MIN_DEPTH = 0.15;
+/** The least that counts is 1, and a full rep 2 to 3. A sit-up goes far beyond, and is drawn as full. */
+const MAX_DEPTH = 3.2;
+const MIN_DEPTH = 0.2;
 /** A short set keeps slim bars. */
 const MIN_SLOTS = 16;
-const HEIGHT_PX = 64;
+const HEIGHT_PX = 72;
 
 const heightOf = (depth: number) => (HEIGHT_PX * Math.max(MIN_DEPTH, Math.min(MAX_DEPTH, depth))) / MAX_DEPTH;
 

@@ -26,8 +26,8 @@ export function FramingGuide({ exerciseId, state, style }: Props) {
   return (
     <View role="img" aria-label="Framing guide" style={style} className={guideVariants({ state })}>
       {state === 'posing' && (
-        <Svg width="100%" height="78%" viewBox={viewBox}>
-          <G opacity={0.5} fill="none" stroke="white" strokeLinecap="round" strokeLinejoin="round">
+        <Svg width="100%" height="78%" viewBox={viewBox} style={{ opacity: 0.5 }}>
+          <G fill="none" stroke="white" strokeLinecap="round" strokeLinejoin="round">
             {(['far', 'torso', 'head', 'near'] as const).map((layer) => (
               <Path key={layer} d={frames[0]![layer]} strokeWidth={STROKE_WIDTHS[layer]} />
             ))}

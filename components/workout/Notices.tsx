@@ -10,7 +10,7 @@ import { FarText } from './FarText';
 export function SaveFailure({ advice, onRetry }: { advice: string | null; onRetry: () => void }) {
   if (advice === null) return null;
   return (
-    <ScrollView className="max-h-[150px] shrink-0 grow-0">
+    <ScrollView tabIndex={0} className="max-h-[150px] shrink-0 grow-0">
       <Notice
         tone="destructive"
         title="Your reps are not saved yet"
@@ -26,8 +26,8 @@ export function DayNotice({ newDay, minutesLeft }: Pick<WorkoutDisplay, 'newDay'
   const text = newDay ? NEW_DAY : minutesLeft !== null && midnightWarning(minutesLeft);
   if (!text) return null;
   return (
-    <View role="status" className={`rounded-xl px-3 py-1.5 ${newDay ? 'bg-primary' : 'bg-warning'}`}>
-      <FarText size={24} className={`text-center ${newDay ? 'text-white' : 'text-black'}`}>
+    <View role="status" className={`rounded-xl px-3 py-1.5 ${newDay ? 'bg-accent-soft' : 'bg-warning-soft'}`}>
+      <FarText size={24} className={`text-center ${newDay ? 'text-accent-ink' : 'text-warning-ink'}`}>
         {text}
       </FarText>
     </View>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { PoseCamera } from '@/components/camera/PoseCamera';
-import { project, turn, type Size } from '@/components/camera/projection';
+import { turn, type Size } from '@/components/camera/projection';
 import type { Metal } from '@/components/ladder/insignia/metals';
 import { AlwaysDark } from '@/components/ui/AlwaysDark';
 import { useWorkoutCamera } from '@/lib/hooks/use-workout-camera';
@@ -14,9 +14,8 @@ import type { Workout } from '@/stores/workout';
 import { useWorkoutPreferences } from '@/stores/workout-preferences';
 
 import { Controls } from './Controls';
-import { FORMS } from './forms';
 import { CameraDenied, Failed, Paused } from './Interruptions';
-import { layOutStage, previewInsets } from './layout';
+import { layOutStage, previewInsets, projectPicture } from './layout';
 import { DayNotice, SaveFailure } from './Notices';
 import { PictureOverlay } from './PictureOverlay';
 import { Readout } from './Readout';
@@ -34,7 +33,7 @@ interface Props {
 /** The camera, and around it everything else, turned upright by gravity. */
 export function WorkoutStage({ workout, metal, withGentleForms }: Props) {
   const state = useStore(workout.store);
-  const { picture, paused, failure } = state;
+  const { exerciseId, picture, paused, failure } = state;
   const facing = useWorkoutPreferences((preferences) => preferences.facing);
   const access = useWorkoutCamera(workout);
   useAnnouncer(workout, access.allowed, withGentleForms);
@@ -47,8 +46,10 @@ export function WorkoutStage({ workout, metal, withGentleForms }: Props) {
   const [view, setView] = useState(screen);
   const { size, insets } = turn({ width: screen.width, height: screen.height }, useSafeAreaInsets(), degrees);
   const layout = layOutStage(size, insets, state);
-  const along = FORMS[state.exerciseId][0].phone === 'upright' ? 'height' : 'width';
-  const projection = useMemo(() => picture && project(picture, view, along), [picture, view, along]);
+  const projection = useMemo(
+    () => picture && projectPicture(picture, view, exerciseId),
+    [picture, view, exerciseId],
+  );
 
   const interruption = access.refused ? (
     <CameraDenied canAsk={access.canAsk} onAsk={access.ask} />
@@ -63,12 +64,11 @@ export function WorkoutStage({ workout, metal, withGentleForms }: Props) {
       <DayNotice {...state} />
     </>
   );
-  const { paddingRight, paddingTop } = layout.margins;
   const hasNotice = state.saveError !== null || state.newDay || state.minutesLeft !== null;
 
   const running = (
     <View className={classes('flex-1', layout.isWide && 'flex-row')}>
-      <View className="gap-2" style={layout.panel}>
+      <View className="gap-2" style={layout.readoutStyle}>
         <TopBar workout={workout} state={state}>
           {!layout.isColumn && <Controls workout={workout} state={state} look="icons" />}
         </TopBar>
@@ -85,18 +85,16 @@ export function WorkoutStage({ workout, metal, withGentleForms }: Props) {
           </View>
         )}
       </View>
-      <View className="flex-1">
+      <View className={layout.isWide ? 'flex-1' : 'grow'}>
         {hasNotice && (
-          <View
-            className="gap-2 px-3 pb-2"
-            style={layout.isWide && { paddingTop: paddingTop + 8, paddingRight }}
-          >
+          <View className="gap-2 pb-2" style={layout.noticesStyle}>
             {notices}
           </View>
         )}
         <View
-          className="flex-1"
-          onLayout={({ nativeEvent: { layout } }) => setView({ width: layout.width, height: layout.height })}
+          className="grow"
+          style={{ minHeight: layout.pictureMinHeight }}
+          onLayout={({ nativeEvent }) => setView(nativeEvent.layout)}
         >
           {projection && state.camera === 'live' && (
             <PictureOverlay
@@ -145,7 +143,7 @@ export function WorkoutStage({ workout, metal, withGentleForms }: Props) {
             running
           )}
         </View>
-        <TapGuard key={`${paused} ${failure?.source} ${state.exerciseId}`} />
+        <TapGuard key={`${paused} ${failure?.source} ${exerciseId}`} />
       </View>
     </AlwaysDark>
   );

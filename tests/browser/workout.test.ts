@@ -280,7 +280,8 @@ test(
 );
 
 test('an extra session ends on a summary, and the next one can pass its best', needsChromium, async (t) => {
-  const { app, page, member } = await openWatched(t);
+  // On its side, Finish stands just where the summary's Done will.
+  const { app, page, member } = await openWatched(t, { width: 667, height: 375 });
   const open = (exercise: string) => page.goto(`${app.backend.url}/workout?exercise=${exercise}`);
 
   await open('squat');

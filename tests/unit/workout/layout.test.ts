@@ -1,4 +1,4 @@
-import { previewInsets } from '@/components/workout/layout';
+import { previewInsets, projectPicture } from '@/components/workout/layout';
 
 // Turned a quarter clockwise, the content's left is the screen's top.
 test.each([
@@ -19,3 +19,11 @@ test.each([
     });
   },
 );
+
+test('a picture is cropped only across the way that every form of the exercise lies', () => {
+  const fitOf = (exerciseId, height: number) =>
+    projectPicture({ width: 480, height: 640 }, { width: 390, height }, exerciseId).fit;
+  expect([fitOf('squat', 620), fitOf('squat', 400)]).toEqual(['cover', 'contain']);
+  expect([fitOf('crunch', 620), fitOf('crunch', 400)]).toEqual(['contain', 'cover']);
+  expect([fitOf('pushup', 620), fitOf('pushup', 400)]).toEqual(['contain', 'contain']);
+});
