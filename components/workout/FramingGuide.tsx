@@ -23,14 +23,14 @@ interface Props {
 /** A frame that shows how much of the picture to fill. */
 export function FramingGuide({ exerciseId, state, style }: Props) {
   const { frames, viewBox } = useMemo(() => drawMovement(exerciseId), [exerciseId]);
+  const { far, torso, near, head } = frames[0]!;
   return (
     <View role="img" aria-label="Framing guide" style={style} className={guideVariants({ state })}>
       {state === 'posing' && (
-        <Svg width="100%" height="78%" viewBox={viewBox} style={{ opacity: 0.5 }}>
-          <G fill="none" stroke="white" strokeLinecap="round" strokeLinejoin="round">
-            {(['far', 'torso', 'head', 'near'] as const).map((layer) => (
-              <Path key={layer} d={frames[0]![layer]} strokeWidth={STROKE_WIDTHS[layer]} />
-            ))}
+        <Svg width="100%" height="78%" viewBox={viewBox}>
+          <G fill="none" stroke="white" strokeOpacity={0.6} strokeLinecap="round" strokeLinejoin="round">
+            <Path d={far + torso + near} strokeWidth={STROKE_WIDTHS.near} />
+            <Path d={head} strokeWidth={STROKE_WIDTHS.head} />
           </G>
         </Svg>
       )}
