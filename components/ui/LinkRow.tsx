@@ -8,6 +8,7 @@ import { Text } from './Text';
 
 interface Props {
   icon: LucideIcon;
+  iconSize?: number;
   label: string;
   detail?: string;
   aside?: ReactNode;
@@ -15,14 +16,14 @@ interface Props {
 }
 
 /** A row that leads to another screen. */
-export function LinkRow({ icon, label, detail, aside, onPress }: Props) {
+export function LinkRow({ icon, iconSize, label, detail, aside, onPress }: Props) {
   return (
     <Pressable
       role="button"
       onPress={onPress}
       className="min-h-12 flex-row items-center gap-3 active:opacity-60"
     >
-      <Icon of={icon} />
+      <Icon of={icon} size={iconSize} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="shrink">
           <Text variant="label">{label}</Text>
