@@ -2,21 +2,27 @@ import { Builder } from 'flatbuffers';
 
 export const TENSOR_TYPE = { float32: 0, float16: 1, int32: 2, uint8: 3 } as const;
 
-/** From TensorFlow Lite's schema, version 3: operator code, operator version, and the tag of its options. */
+/**
+ * From TensorFlow Lite's schema, version 3: operator code, operator version, and the tag of its options.
+ * The oldest runtime that must have each version is the iPhone's, TensorFlow Lite 2.17.
+ */
 const OPERATORS = {
   ADD: [0, 1, 11],
   CONCATENATION: [2, 1, 10],
   CONV_2D: [3, 1, 1],
-  DEPTHWISE_CONV_2D: [4, 1, 2],
+  DEPTHWISE_CONV_2D: [4, 2, 2],
   DEQUANTIZE: [6, 3, 0],
   LOGISTIC: [14, 1, 0],
   MUL: [18, 1, 21],
   RESHAPE: [22, 1, 0],
   RESIZE_BILINEAR: [23, 3, 15],
+  PAD: [34, 1, 0],
+  GATHER: [36, 1, 23],
   SUB: [41, 1, 28],
   DIV: [42, 1, 29],
   CAST: [53, 1, 0],
   ARG_MAX: [56, 1, 40],
+  MINIMUM: [57, 1, 0],
   SQRT: [75, 1, 0],
   PACK: [83, 1, 59],
   UNPACK: [88, 1, 64],
@@ -28,6 +34,24 @@ const OPERATORS = {
 export type OperatorName = keyof typeof OPERATORS;
 type Kind = 'Int8' | 'Int32' | 'Offset';
 export type Field = [slot: number, kind: Kind, value: number];
+
+export const ACTIVATION = { none: 0, relu: 1, withinOne: 2, relu6: 3 } as const;
+
+export function convolutionOptions(
+  name: 'CONV_2D' | 'DEPTHWISE_CONV_2D',
+  { isPadded = true, stride = 1, multiplier = 1, dilation = 1, activation = 0 },
+): Field[] {
+  const fields: [Kind, number][] = [
+    ['Int8', isPadded ? 0 : 1],
+    ['Int32', stride],
+    ['Int32', stride],
+    ['Int8', activation],
+    ['Int32', dilation],
+    ['Int32', dilation],
+  ];
+  if (name === 'DEPTHWISE_CONV_2D') fields.splice(3, 0, ['Int32', multiplier]);
+  return fields.map((field, slot) => [slot, ...field]);
+}
 
 export interface Tensor {
   id: number;
@@ -43,7 +67,7 @@ export interface TfliteModel {
   operators: { name: OperatorName; inputs: Tensor[]; outputs: Tensor[]; options: Field[] }[];
   /** The format keeps the first one empty. */
   buffers: (ArrayBufferView | null)[];
-  input: Tensor;
+  inputs: Tensor[];
   output: Tensor;
 }
 
@@ -78,7 +102,7 @@ export function serialise(model: TfliteModel): Uint8Array {
       text(3, name),
       [8, 'Int8', 1],
     ]),
-    ints(1, [model.input.id]),
+    ints(1, model.inputs.map(idOf)),
     ints(2, [model.output.id]),
     tables(3, model.operators, ({ name, inputs, outputs, options }) => {
       const fields: Field[] = [
@@ -108,7 +132,7 @@ export function serialise(model: TfliteModel): Uint8Array {
     tables(2, [model], subgraph),
     text(3, model.description),
     tables(7, [model], () => [
-      tables(0, [model.input], port),
+      tables(0, model.inputs, port),
       tables(1, [model.output], port),
       text(2, 'serving_default'),
     ]),

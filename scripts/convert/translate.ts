@@ -1,65 +1,47 @@
+import type { Graph } from './graph';
 import { sizeOf, type GraphNode, type TfjsGraph, type Weight } from './tfjs-graph';
-import { TENSOR_TYPE, type Field, type OperatorName, type Tensor, type TfliteModel } from './tflite-file';
+import {
+  ACTIVATION,
+  convolutionOptions,
+  TENSOR_TYPE,
+  type Field,
+  type OperatorName,
+  type Tensor,
+} from './tflite-file';
 
-const { float32, float16, int32, uint8 } = TENSOR_TYPE;
-const ACTIVATIONS: Record<string, number> = { none: 0, Relu: 1, Relu6: 3 };
+const { float32, float16, int32 } = TENSOR_TYPE;
+const ACTIVATIONS: Record<string, number> = {
+  none: ACTIVATION.none,
+  Relu: ACTIVATION.relu,
+  Relu6: ACTIVATION.relu6,
+};
 
-type Rule = (node: GraphNode) => Tensor[];
+type Rule = (node: GraphNode) => Tensor | Tensor[];
 
-function broadcast(a: number[], b: number[]): number[] {
-  const rank = Math.max(a.length, b.length);
-  return Array.from({ length: rank }, (_, i) =>
-    Math.max(a[i - rank + a.length] ?? 1, b[i - rank + b.length] ?? 1),
-  );
-}
+/** Adds a MoveNet SinglePose graph that looks at `image`, in built-in operators. Gives its keypoints. */
+export function addMoveNet(graph: Graph, image: Tensor, { nodes, weights }: TfjsGraph): Tensor {
+  const { tensor, emit, emitMany, reshape, combine } = graph;
+  // Up to its first subtraction the graph only casts its input, and unstacks and restacks a batch of one.
+  const steps = nodes.slice(nodes.findIndex(({ op }) => op === 'Sub')).filter(({ op }) => op !== 'Const');
+  const values = new Map<string, Tensor[]>([[steps[0]!.input[0]!, [image]]]);
 
-/** The graph starts by unstacking and restacking its batch of one, which changes nothing. */
-function withoutRestacking(nodes: GraphNode[]): GraphNode[] {
-  const cast = nodes.findIndex(({ op }) => op === 'Cast');
-  const sub = nodes.findIndex(({ op }) => op === 'Sub');
-  const rewired = { ...nodes[sub]!, input: nodes[sub]!.input.with(0, nodes[cast]!.name) };
-  return [...nodes.slice(0, cast + 1), rewired, ...nodes.slice(sub + 1)].filter(({ op }) => op !== 'Const');
-}
-
-/** Rewrites a MoveNet SinglePose graph in TensorFlow Lite's built-in operators. */
-export function translate({ origin, nodes, weights }: TfjsGraph): TfliteModel {
-  const tensors: Tensor[] = [];
-  const operators: TfliteModel['operators'] = [];
-  const buffers: TfliteModel['buffers'] = [null];
-  const values = new Map<string, Tensor[]>();
-
-  function tensor(shape: number[], type: number, data?: ArrayBufferView): Tensor {
-    const id = tensors.length;
-    tensors.push({ id, name: `t${id}`, shape, type, buffer: data ? buffers.push(data) - 1 : 0 });
-    return tensors[id]!;
-  }
-  function emit(
-    name: OperatorName,
-    inputs: Tensor[],
-    shape: number[],
-    type: number,
-    options: Field[] = [],
-    count = 1,
-  ) {
-    const outputs = Array.from({ length: count }, () => tensor(shape, type));
-    operators.push({ name, inputs, outputs, options });
-    return outputs;
-  }
   const constant = ({ shape, data }: Weight): Tensor =>
     data instanceof Int32Array
       ? tensor(shape, int32, data)
-      : emit('DEQUANTIZE', [tensor(shape, float16, data)], shape, float32)[0]!;
+      : emit('DEQUANTIZE', [tensor(shape, float16, data)], shape, float32);
   function value(reference = ''): Tensor {
     const [name = '', port = 0] = reference.split(':');
     if (!values.has(name)) values.set(name, [constant(weights.get(name)!)]);
     return values.get(name)![Number(port)]!;
   }
+  /** A constant that repeats one value becomes a scalar, over which arithmetic is several times faster. */
+  function operand(reference = ''): Tensor {
+    const data = weights.get(reference)?.data;
+    const isUniform = data && data.length > 1 && data.every((item) => item === data[0]);
+    return isUniform ? constant({ shape: [1], data: data.slice(0, 1) }) : value(reference);
+  }
   const pair = (input: string[]) => [value(input[0]), value(input[1])] as const;
   const ints = (reference = '') => [...weights.get(reference)!.data];
-  const reshape = (x: Tensor, shape: number[]) =>
-    String(x.shape) === String(shape)
-      ? [x]
-      : emit('RESHAPE', [x, tensor([shape.length], int32, Int32Array.from(shape))], shape, x.type);
   const countAndAxis = (count: number, axis: number): Field[] => [
     [0, 'Int32', count],
     [1, 'Int32', axis],
@@ -71,10 +53,8 @@ export function translate({ origin, nodes, weights }: TfjsGraph): TfliteModel {
       emit(name, [value(input[0])], value(input[0]).shape, float32);
   const binary =
     (name: OperatorName): Rule =>
-    ({ input }) => {
-      const [a, b] = pair(input);
-      return emit(name, [a, b], broadcast(a.shape, b.shape), a.type);
-    };
+    ({ input }) =>
+      combine(name, operand(input[0]), operand(input[1]));
   const convolution =
     (name: 'CONV_2D' | 'DEPTHWISE_CONV_2D'): Rule =>
     ({ input, attr }) => {
@@ -99,25 +79,13 @@ export function translate({ origin, nodes, weights }: TfjsGraph): TfliteModel {
         : constant({ shape: [channelsOut], data: new Uint16Array(channelsOut) });
       const extent = (axis: number, span: number) =>
         Math.ceil((x.shape[axis]! - (isPadded ? 0 : span - 1)) / stride);
-      const options: Field[] = [
-        [0, 'Int8', isPadded ? 0 : 1],
-        [1, 'Int32', stride],
-        [2, 'Int32', stride],
-      ];
-      if (isDepthwise) options.push([3, 'Int32', k]);
-      options.push([options.length, 'Int8', activation]);
+      const options = convolutionOptions(name, { isPadded, stride, multiplier: k, activation });
       const outputShape = [1, extent(1, height), extent(2, width), channelsOut];
       return emit(name, [x, constant(filter), bias], outputShape, float32, options);
     };
 
   const rules: Record<string, Rule> = {
-    Placeholder: ({ attr }) => [
-      tensor(
-        attr.shape!.shape!.dim.map(({ size }) => Number(size)),
-        uint8,
-      ),
-    ],
-    Identity: ({ input }) => [value(input[0])],
+    Identity: ({ input }) => value(input[0]),
     // Every cast in this graph is to float32.
     Cast: unary('CAST'),
     Sigmoid: unary('LOGISTIC'),
@@ -153,7 +121,7 @@ export function translate({ origin, nodes, weights }: TfjsGraph): TfliteModel {
     },
     Unpack({ input, attr }) {
       const [x, axis, count] = [value(input[0]), Number(attr.axis?.i), Number(attr.num?.i)];
-      return emit('UNPACK', [x], x.shape.toSpliced(axis, 1), x.type, countAndAxis(count, axis), count);
+      return emitMany(count, 'UNPACK', [x], x.shape.toSpliced(axis, 1), x.type, countAndAxis(count, axis));
     },
     Pack({ input, attr }) {
       const [parts, axis] = [input.map((name) => value(name)), Number(attr.axis?.i)];
@@ -186,17 +154,10 @@ export function translate({ origin, nodes, weights }: TfjsGraph): TfliteModel {
     },
   };
 
-  for (const node of withoutRestacking(nodes)) {
+  for (const node of steps) {
     const rule = rules[node.op];
     if (!rule) throw new Error(`no rule for ${node.op}`);
-    values.set(node.name, rule(node));
+    values.set(node.name, [rule(node)].flat());
   }
-  return {
-    description: `Converted from the TF.js weights of ${origin}`,
-    tensors,
-    operators,
-    buffers,
-    input: Object.assign(value('input'), { name: 'image' }),
-    output: Object.assign(value('Identity'), { name: 'keypoints' }),
-  };
+  return Object.assign(value('Identity'), { name: 'keypoints' });
 }

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { statSync } from 'node:fs';
 import path from 'node:path';
 
-import { FRAME_SIDE_PX, type LetterboxedFrame } from '@/lib/pose';
+import { FRAME_BYTES, FRAME_SIDE_PX, type LetterboxedFrame } from '@/lib/pose';
 
 export interface Sampling {
   fps: number;
@@ -21,12 +21,18 @@ export class MissingFfmpegError extends Error {
 const CONTAINERS =
   'mov,matroska,avi,mpegts,mpeg,flv,ogg,asf,mxf,dv,nut,ivf,gif,yuv4mpegpipe,mjpeg,jpeg_pipe,h264,hevc,m4v';
 
+/** The arguments with which ffmpeg opens a file. */
+export const inputArguments = (file: string): string[] => [
+  ...['-protocol_whitelist', 'file', '-format_whitelist', CONTAINERS],
+  ...['-i', `file:${path.resolve(file)}`],
+];
+
 function ffmpegArguments(file: string, { fps, filter = 'null' }: Sampling): string[] {
   const fit = (share: string) => `'max(1,round(${FRAME_SIDE_PX}*min(1,${share})))'`;
   const filters = `fps=${fps},${filter},scale=${fit('dar')}:${fit('1/dar')}:flags=bilinear`;
   return [
     ...['-nostdin', '-v', 'error', '-threads', '1', '-filter_threads', '1'],
-    ...['-protocol_whitelist', 'file', '-format_whitelist', CONTAINERS, '-i', `file:${path.resolve(file)}`],
+    ...inputArguments(file),
     // PPM carries each picture's size, so rotation tags and non-square pixels need no second look.
     ...['-map', '0:V:0', '-vf', filters, '-pix_fmt', 'rgb24', '-threads', '1'],
     ...['-c:v', 'ppm', '-f', 'image2pipe', 'pipe:1'],
@@ -61,12 +67,12 @@ async function* splitPictures(stream: AsyncIterable<Buffer>): AsyncGenerator<Pic
 }
 
 function letterboxed({ width, height, rgb }: Picture, timeMs: number): LetterboxedFrame {
-  const pixels = new Uint8Array(FRAME_SIDE_PX * FRAME_SIDE_PX * 3);
+  const pixels = new Uint8Array(FRAME_BYTES);
   const [left, top] = [(FRAME_SIDE_PX - width) >> 1, (FRAME_SIDE_PX - height) >> 1];
   for (let row = 0; row < height; row++) {
     rgb.copy(pixels, ((top + row) * FRAME_SIDE_PX + left) * 3, row * width * 3, (row + 1) * width * 3);
   }
-  return { pixels, channels: 3, width, height, timeMs };
+  return { pixels, width, height, timeMs };
 }
 
 /** Plays a video file as a camera would deliver it: upright, letterboxed, at a steady rate. */

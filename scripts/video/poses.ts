@@ -1,17 +1,14 @@
-import { decodeOutput, fillInput, INPUT_BYTES, WHOLE_FRAME } from '@/lib/pose';
+import type { Model } from '@/lib/services/camera/litert-model';
+import { createTracker } from '@/lib/pose';
 import type { Pose } from '@/types/pose';
 
 import { readFrames, type Sampling } from './frames';
-import type { Model } from './model';
 
-/** Follows the body through a video with the app's own crop and decoding. */
+/** Follows the body through a video with the app's own tracker. */
 export async function* readPoses(model: Model, file: string, sampling: Sampling): AsyncGenerator<Pose> {
-  const input = new Uint8Array(INPUT_BYTES);
-  let crop = WHOLE_FRAME;
+  const track = createTracker();
   for await (const frame of readFrames(file, sampling)) {
-    fillInput(input, frame, crop);
-    const decoded = decodeOutput(await model(input), frame, crop);
-    crop = decoded.crop;
-    yield decoded.pose;
+    const { inputs, read } = track(frame);
+    yield read(await model(inputs));
   }
 }

@@ -3,7 +3,7 @@ import type { Frame } from 'react-native-vision-camera';
 import type { Resizer } from 'react-native-vision-camera-resizer';
 import { scheduleOnRN, type Synchronizable } from 'react-native-worklets';
 
-import { decodeOutput, fillInput, FRAME_SIDE_PX, INPUT_BYTES, WHOLE_FRAME } from '@/lib/pose';
+import { createTracker, type Tracker } from '@/lib/pose';
 
 import { failureOf, isDue, type CameraFailure, type PoseListener } from './camera';
 
@@ -16,15 +16,13 @@ interface Parts extends PoseListener {
   tickMs: number;
 }
 
-/** What a phone does with each camera frame, on the camera's own thread. Only keypoints leave it. */
+/**
+ * What a phone does with each camera frame, on the camera's own thread. The frames must arrive upright.
+ * Only keypoints leave it.
+ */
 export function createFrameWorklet({ model, resizer, intervalMs, tickMs, onPose, onFailure }: Parts) {
-  // The camera's thread gets its own copy of this once, and keeps it from frame to frame.
-  const kept = {
-    input: null as Uint8Array<ArrayBuffer> | null,
-    crop: WHOLE_FRAME,
-    orientation: '',
-    lastRunMs: -Infinity,
-  };
+  // The camera's thread gets its own copy of this once. A tracker cannot be copied, so it is made there.
+  const kept = { track: null as Tracker | null, lastRunMs: -Infinity };
 
   return (frame: Frame): void => {
     'worklet';
@@ -32,28 +30,16 @@ export function createFrameWorklet({ model, resizer, intervalMs, tickMs, onPose,
     try {
       const timeMs = frame.timestamp * tickMs;
       if (!isDue(timeMs, kept.lastRunMs, intervalMs.getDirty())) return;
-      const { orientation } = frame;
-      const crop = orientation === kept.orientation ? kept.crop : WHOLE_FRAME;
-      const sideways = orientation === 'left' || orientation === 'right';
-      const width = sideways ? frame.height : frame.width;
-      const height = sideways ? frame.width : frame.height;
       kept.lastRunMs = timeMs;
-      kept.orientation = orientation;
-      kept.input = kept.input ?? new Uint8Array(INPUT_BYTES);
+      kept.track = kept.track ?? createTracker();
 
       const resized = resizer.resize(frame);
       try {
         const pixels = new Uint8Array(resized.getPixelBuffer());
-        if (pixels.length !== FRAME_SIDE_PX * FRAME_SIDE_PX * 3) {
-          throw new Error(`A resized frame has an unexpected ${pixels.length} bytes.`);
-        }
-        const letterboxed = { pixels, channels: 3 as const, width, height, timeMs };
-        fillInput(kept.input, letterboxed, crop);
+        const { inputs, read } = kept.track({ pixels, width: frame.width, height: frame.height, timeMs });
         source = 'model';
-        const output = new Float32Array(model.runSync([kept.input.buffer])[0]!);
-        const found = decodeOutput(output, letterboxed, crop);
-        kept.crop = found.crop;
-        scheduleOnRN(onPose, found.pose);
+        const [output] = model.runSync(inputs.map(({ buffer }) => buffer));
+        scheduleOnRN(onPose, read(new Float32Array(output!)));
       } finally {
         resized.dispose();
       }

@@ -1,12 +1,11 @@
-import { loadAndCompile, loadLiteRt, getGlobalLiteRtPromise, supportsFeature, Tensor } from '@litertjs/core';
+import { loadAndCompile, loadLiteRt, getGlobalLiteRtPromise, supportsFeature } from '@litertjs/core';
 import compatibleWasm from '@litertjs/core/wasm/litert_wasm_compat_internal.wasm';
 import fastWasm from '@litertjs/core/wasm/litert_wasm_internal.wasm';
 import { Asset } from 'expo-asset';
 
 import moveNet from '@/assets/model/movenet-lightning.tflite';
-import { INPUT_SIDE_PX } from '@/lib/pose';
 
-export type BrowserModel = (input: Uint8Array<ArrayBuffer>) => Promise<ArrayLike<number>>;
+import { asModel, type Model } from './litert-model';
 
 async function download(asset: number): Promise<Uint8Array> {
   const response = await fetch(Asset.fromModule(asset).uri);
@@ -30,17 +29,7 @@ async function startRuntime(): Promise<unknown> {
 }
 
 /** MoveNet in the browser, on WebAssembly. */
-export async function loadModel(): Promise<BrowserModel> {
+export async function loadModel(): Promise<Model> {
   await (getGlobalLiteRtPromise() ?? startRuntime());
-  const model = await loadAndCompile(await download(moveNet), { accelerator: 'wasm' });
-  return async (input) => {
-    const tensor = new Tensor(input, [1, INPUT_SIDE_PX, INPUT_SIDE_PX, 3]);
-    let outputs: Tensor[] = [];
-    try {
-      outputs = await model.run([tensor]);
-      return outputs[0]!.toTypedArray();
-    } finally {
-      for (const used of [tensor, ...outputs]) used.delete();
-    }
-  };
+  return asModel(await loadAndCompile(await download(moveNet), { accelerator: 'wasm' }));
 }

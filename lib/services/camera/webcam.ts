@@ -1,7 +1,7 @@
-import { decodeOutput, fillInput, FRAME_SIDE_PX, INPUT_BYTES, letterbox, WHOLE_FRAME } from '@/lib/pose';
+import { createTracker, FRAME_BYTES, FRAME_SIDE_PX, letterbox, type LetterboxedFrame } from '@/lib/pose';
 
 import { failureOf, isDue, type Facing, type PoseListener } from './camera';
-import type { BrowserModel } from './litert';
+import type { Model } from './litert-model';
 
 /** Plays the webcam in `video`. Returns the way to release it. */
 export function openWebcam(
@@ -28,8 +28,30 @@ export function openWebcam(
   };
 }
 
+/** Gives the way to read the picture that `video` shows. Each frame's pixels overwrite the last one's. */
+function frameReader(video: HTMLVideoElement, mirrored: boolean): (timeMs: number) => LetterboxedFrame {
+  const canvas = new OffscreenCanvas(FRAME_SIDE_PX, FRAME_SIDE_PX);
+  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true })!;
+  if (mirrored) context.setTransform(-1, 0, 0, 1, FRAME_SIDE_PX, 0);
+  const pixels = new Uint8Array(FRAME_BYTES);
+
+  return (timeMs) => {
+    const { videoWidth: width, videoHeight: height } = video;
+    const { scale, left, top } = letterbox(width, height);
+    context.clearRect(0, 0, FRAME_SIDE_PX, FRAME_SIDE_PX);
+    context.drawImage(video, left, top, width * scale, height * scale);
+    const rgba = context.getImageData(0, 0, FRAME_SIDE_PX, FRAME_SIDE_PX).data;
+    for (let from = 0, to = 0; to < FRAME_BYTES; from += 4, to += 3) {
+      pixels[to] = rgba[from]!;
+      pixels[to + 1] = rgba[from + 1]!;
+      pixels[to + 2] = rgba[from + 2]!;
+    }
+    return { pixels, width, height, timeMs };
+  };
+}
+
 interface Tracking extends PoseListener {
-  model: BrowserModel;
+  model: Model;
   mirrored: boolean;
   intervalMs: () => number;
 }
@@ -39,37 +61,19 @@ export function trackVideo(
   video: HTMLVideoElement,
   { model, mirrored, intervalMs, onPose, onFailure }: Tracking,
 ): () => void {
-  const canvas = new OffscreenCanvas(FRAME_SIDE_PX, FRAME_SIDE_PX);
-  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true })!;
-  if (mirrored) context.setTransform(-1, 0, 0, 1, FRAME_SIDE_PX, 0);
-  const input = new Uint8Array(INPUT_BYTES);
-  let crop = WHOLE_FRAME;
-  let lastWidth = 0;
+  const readFrame = frameReader(video, mirrored);
+  const track = createTracker();
   let lastRunMs = -Infinity;
   let stopped = false;
-
-  async function track(width: number, height: number, timeMs: number) {
-    if (width !== lastWidth) {
-      context.clearRect(0, 0, FRAME_SIDE_PX, FRAME_SIDE_PX);
-      crop = WHOLE_FRAME;
-    }
-    lastWidth = width;
-    lastRunMs = timeMs;
-    const { scale, left, top } = letterbox(width, height);
-    context.drawImage(video, left, top, width * scale, height * scale);
-    const pixels = context.getImageData(0, 0, FRAME_SIDE_PX, FRAME_SIDE_PX).data;
-    const frame = { pixels, channels: 4 as const, width, height, timeMs };
-    fillInput(input, frame, crop);
-    const found = decodeOutput(await model(input), frame, crop);
-    crop = found.crop;
-    if (!stopped) onPose(found.pose);
-  }
 
   async function onFrame(nowMs: number, { captureTime = nowMs }: VideoFrameCallbackMetadata) {
     if (stopped) return;
     try {
       if (video.videoWidth > 0 && isDue(captureTime, lastRunMs, intervalMs())) {
-        await track(video.videoWidth, video.videoHeight, captureTime);
+        lastRunMs = captureTime;
+        const { inputs, read } = track(readFrame(captureTime));
+        const pose = read(await model(inputs));
+        if (!stopped) onPose(pose);
       }
       awaitFrame();
     } catch (error) {
