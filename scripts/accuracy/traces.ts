@@ -1,14 +1,8 @@
 import { createHash } from 'node:crypto';
-import {
-  existsSync,
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  renameSync,
-  statSync,
-  writeFileSync,
-} from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, renameSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+
+import { buildSync } from 'esbuild';
 
 import type { Pose } from '@/types/pose';
 
@@ -23,15 +17,16 @@ const CACHE_DIR = path.join(ROOT, '.cache/traces');
 const digest = (parts: (string | Buffer)[]) =>
   parts.reduce((hash, part) => hash.update(part), createHash('sha256')).digest('hex');
 
-/** Everything between a video and its poses. A change to any of it retires the cached traces. */
+/** The model, and the code between a video and its poses less its comments. A change retires the traces. */
 function pipelineDigest(): string {
-  const sources = [
-    ...readdirSync(path.join(ROOT, 'lib/pose')).map((name) => `lib/pose/${name}`),
-    ...['frames', 'model', 'poses'].map((name) => `scripts/video/${name}.ts`),
-  ];
-  return digest(
-    [MODEL_FILE, ...sources.map((name) => path.join(ROOT, name))].map((file) => readFileSync(file)),
-  );
+  const { outputFiles } = buildSync({
+    entryPoints: [path.join(ROOT, 'scripts/video/poses.ts')],
+    platform: 'node',
+    bundle: true,
+    minifyWhitespace: true,
+    write: false,
+  });
+  return digest([readFileSync(MODEL_FILE), outputFiles[0]!.text]);
 }
 
 /** Renaming is atomic, so an interrupted run leaves no half trace behind. */
