@@ -6,6 +6,7 @@ import { EXERCISE_IDS, type ExerciseId } from '@/types/exercise';
 
 import { countPoses } from './replay';
 import { complain, numberOption, oneLine, showProgress, typedPath } from './terminal';
+import { endsEarly } from './video/ends-early';
 import { trackVideos } from './video/pool';
 
 const USAGE = 'Usage: npm run -s count -- [--json] [--exercise ID] [--fps N] FILE...';
@@ -60,6 +61,12 @@ async function main(): Promise<void> {
     if ('error' in outcome) {
       complain(`count: ${file}: ${outcome.error}`);
       continue;
+    }
+    if (endsEarly(typedPath('count', file))) {
+      const seconds = (outcome.poses.length / sampling.fps).toFixed(1);
+      console.error(
+        oneLine(`count: ${file}: warning: the file ends early, so only ${seconds} s were counted`),
+      );
     }
     const counts = ids.map((id): [ExerciseId, number] => [id, countPoses(id, outcome.poses)]);
     console.log(

@@ -79,6 +79,23 @@ test('each file that is no video gets one line, and the others are still counted
   assert.equal(status, 1);
 });
 
+test('a file that ends early is counted as far as it goes, with a warning', { skip }, () => {
+  const whole = twoSquats(inDir('whole.mp4'), '-movflags', '+faststart');
+  const cut = ['cut-short.mp4', 'cut-short.mkv'];
+  ffmpeg('-i', whole, '-c', 'copy', inDir('whole.mkv'));
+  for (const name of cut) {
+    const bytes = readFileSync(inDir(`whole${path.extname(name)}`));
+    writeFileSync(inDir(name), bytes.subarray(0, bytes.length * 0.65));
+  }
+
+  const { stdout, stderr, status } = count('--json', '--exercise=squat', ...cut);
+  assert.deepEqual(
+    lines(stderr).map((line) => line.replace(/[23]\.\d s/, 'N s')),
+    cut.map((name) => `count: ${name}: warning: the file ends early, so only N s were counted`),
+  );
+  assert.deepEqual([parsed(stdout).map(({ counts }) => counts.squat), status], [[1, 1], 0]);
+});
+
 test('bad options get one line that says what is allowed', () => {
   const cases: [string[], RegExp][] = [
     [['--exercise', 'burpee', 'a.mp4'], /unknown exercise "burpee"\. Choose from squat, pushup/],
