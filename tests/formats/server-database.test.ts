@@ -59,10 +59,10 @@ for (const { name, options, load } of DATABASES) {
         const { api, signIn, close } = await startBackend({ db: store.db, env, now: () => DUMPED_AT_MS });
         t.after(() => close().then(store.close).then(database.close));
 
-        const { userId, email, refreshToken, passkeyAnswer } = JSON.parse(
+        const { userId, email, refreshToken, passkeyAnswer, deletedUserId } = JSON.parse(
           sample(`server-member-${version}.json`),
         );
-        const { records, cursor } = JSON.parse(sample('sync-payload-1.json'));
+        const { records, cursor, receipt } = JSON.parse(sample(`sync-payload-${version}.json`));
         const member = await signIn(email);
         const signIns = [
           member,
@@ -75,10 +75,18 @@ for (const { name, options, load } of DATABASES) {
         );
         assert.deepEqual(await member.records(), records);
 
+        if (deletedUserId) {
+          assert.deepEqual(await api.call('wasDeleted', { userId: deletedUserId }, member.accessToken), {
+            deleted: true,
+          });
+        }
+
         await member.put([sessionRecord('new')]);
-        assert.deepEqual((await api.call('pull', { since: cursor }, member.accessToken)).records, [
-          sessionRecord('new'),
-        ]);
+        assert.deepEqual(
+          (await api.call('pull', { since: cursor, ...(receipt && { receipt }) }, member.accessToken))
+            .records,
+          [sessionRecord('new')],
+        );
       });
     }
 

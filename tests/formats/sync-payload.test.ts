@@ -23,15 +23,20 @@ async function phoneWithSample(version: number) {
   return { phone, member, sent: JSON.parse(body).records };
 }
 
+const EXPECTED = {
+  1: { kinds: 9, shown: [913, 12, 7, 'spent', '07:30'] },
+  2: { kinds: 10, shown: [446, 5, 5, 'available', '07:30'] },
+};
+
 for (let version = 1; version <= SYNC_VERSION; version++) {
   test(`a sync payload of version ${version} opens whole on the server and the phone`, async () => {
     const { phone, member, sent } = await phoneWithSample(version);
-    assert.equal(new Set(sent.map(({ kind }) => kind)).size, 9);
+    assert.equal(new Set(sent.map(({ kind }) => kind)).size, EXPECTED[version].kinds);
     assert.deepEqual(await member.records(), sent);
     const { progress, badges, joker, profile } = await phone.today();
     assert.deepEqual(
       [progress.totalXp, progress.currentStreak, badges.length, joker, profile.reminderTime],
-      [913, 12, 7, 'spent', '07:30'],
+      EXPECTED[version].shown,
     );
   });
 }

@@ -3,12 +3,14 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { toRecord } from '@/lib/db/account-history';
+import { SYNC_VERSION } from '@/types/api';
 
 import { newAddress, runningClock, startBackend } from '../support/backend';
 import { createFakeBackend } from '../support/fake-backend';
 import { historyBefore } from '../support/history';
 import { sessionProgress, completeMission, PROGRAM_SETTINGS } from '../support/phone';
-import { sorted } from '../support/records';
+import { sessionRecord, sorted } from '../support/records';
+import { dumpOf } from '../support/sqlite';
 import { createSyncedPhone, type SyncedPhone } from '../support/synced-phone';
 
 const MONDAY = '2026-03-02T12:00:00Z';
@@ -195,6 +197,22 @@ describe('the queue', () => {
     assert.deepEqual(await onServer(), stored(phone));
   });
 
+  test('goes on past a record that the server refuses, which is kept and tried again at the next launch', async () => {
+    const { backend, phone, userId, onServer } = await member();
+    await phone.training.saveProgress(sessionProgress('squat', 2_000_000, { forMission: false }));
+    await completeMission(phone.training);
+    await phone.account.sync();
+    await phone.account.sync();
+    const valid = stored(phone).filter(({ body }) => body.count !== 2_000_000);
+    assert.deepEqual([await onServer(), await phone.unsent(userId)], [valid, []]);
+    assert.deepEqual([phone.refused.length, stored(phone).length], [1, valid.length + 1]);
+
+    const restarted = createSyncedPhone(backend, MONDAY, phone);
+    await restarted.account.restore();
+    await restarted.account.sync();
+    assert.match(restarted.refused[0].message, /records\.0\.body\.count/);
+  });
+
   test('a long one goes in one sync, and is not pulled back', async () => {
     const { phone, onServer } = await member();
     for (let day = 0; day < 60; day++) {
@@ -212,6 +230,36 @@ describe('the queue', () => {
     };
     await phone.account.sync();
     assert.deepEqual(pulled, []);
+  });
+});
+
+describe('a pull', () => {
+  const pulling = (phone: SyncedPhone, records: unknown[]) =>
+    (phone.network.through = async (request, send) =>
+      request === 'GET /profile'
+        ? Response.json({ version: SYNC_VERSION, records, cursor: 99, more: false })
+        : send());
+  const session = sessionRecord('pulled');
+
+  for (const [name, unknown] of Object.entries({
+    kind: { kind: 'medal', body: {} },
+    exercise: { ...session, body: { ...session.body, exerciseId: 'burpee' } },
+  })) {
+    test(`with an unknown ${name} asks for an update, and changes nothing`, async () => {
+      const { phone } = await member();
+      const before = dumpOf(phone.sql);
+      pulling(phone, [session, unknown]);
+      await assert.rejects(phone.account.sync(), /Update the app/);
+      assert.deepEqual(dumpOf(phone.sql), before);
+    });
+  }
+
+  test('leaves out a record with an absurd date, which an earlier server may hold', async () => {
+    const { phone } = await member();
+    const [profile] = stored(phone);
+    pulling(phone, [{ ...profile, body: { ...profile.body, appliesFrom: '0001-01-01' } }, session]);
+    await phone.account.sync();
+    assert.deepEqual(stored(phone), [profile, session]);
   });
 });
 
