@@ -22,7 +22,7 @@ export interface WeighedGate<Subject> extends Gate<Subject> {
 export const MAX_DOUBT = 1.5;
 
 /** How far `subject` is beyond the gate's limits, or negative inside them. */
-export function excess<Subject>(gate: Gate<Subject>, subject: Subject): number {
+function excess<Subject>(gate: Gate<Subject>, subject: Subject): number {
   if (gate.unless?.(subject)) return -Infinity;
   const value = gate.measure(subject);
   if (!Number.isFinite(value)) return Infinity;

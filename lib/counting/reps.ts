@@ -5,7 +5,9 @@ import { RepJudge } from './rep-judge';
 import type { Problem, RepRule, Step, Tracker, Verdict } from './rule';
 import { RESTING_DEPTH, Swing, type Sample } from './swing';
 
+/** A rep survives this long with the member unreadable. */
 const UNREAD_GRACE_MS = 2500;
+/** This long after the last rep, the body counts as still. */
 const STILL_MS = 500;
 /** This long without moving, the member has shifted rather than begun a rep, and starts from there. */
 const SETTLED_MS = { afterStrayMovement: 300, shortOfDepth: 1500, atDepth: 5000 };
@@ -26,6 +28,7 @@ type Frame = Omit<Sample, 'depth'>;
 export class RepTracker implements Tracker {
   private readonly judge: RepJudge;
   private swing: Swing | null = null;
+  /** The newest frame, which has not joined the swing yet. */
   private pending: Frame | null = null;
   private inStartAtMs = -Infinity;
   private movedAtMs = -Infinity;
@@ -66,14 +69,16 @@ export class RepTracker implements Tracker {
   private take(frame: Frame): Verdict | null {
     const { swing, pending } = this;
     if (!swing) {
+      this.pending = null;
       this.startAt(frame);
       return null;
     }
     const next = this.sample(swing, frame);
     const waiting = pending && this.sample(swing, pending);
     if (!Number.isFinite(next.depth)) return null;
-    if (waiting && swing.isDropout(waiting.depth < swing.peak.depth ? waiting : swing.latest, next))
-      return null;
+    // A waiting frame that is deeper than the peak may be a spike, and is nothing to fall from.
+    const before = waiting && waiting.depth < swing.peak.depth ? waiting : swing.latest;
+    if (swing.isDropout(before, next)) return null;
     this.pending = frame;
     if (swing.peak.depth >= 1) this.movedAtMs = frame.body.timeMs;
     const maxSpike = this.rule.maxSpike[frame.body.timeMs - this.movedAtMs > STILL_MS ? 'still' : 'moving'];
@@ -107,16 +112,21 @@ export class RepTracker implements Tracker {
     swing.add(sample);
     if (sample.depth < 0 || this.hasSettled(swing, sample)) this.startAt(sample);
     const turn = swing.takeTurn();
-    if (!turn) return null;
+    return turn && this.judgeTurn(swing, peak, turn);
+  }
+
+  /** The member came back from `peak` as far as `turn`, short of the up threshold, and has gone out again. */
+  private judgeTurn(swing: Swing, peak: Sample, turn: Sample): Verdict | null {
+    const { latest } = swing;
     // A start that the model misread cannot be returned to, but a whole rep from the turn needs none.
     const isWhole =
       this.rule.depth(peak.body, turn.body) >= 1 && !firstFailedGate(this.rule.start, turn.body);
     if (isWhole) {
       const verdict = this.finish(swing, turn);
-      this.swing?.add(this.sample(this.swing, sample));
+      this.swing?.add(this.sample(this.swing, latest));
       return verdict;
     }
-    const shortestMs = Math.min(turn.body.timeMs - peak.body.timeMs, sample.body.timeMs - turn.body.timeMs);
+    const shortestMs = Math.min(turn.body.timeMs - peak.body.timeMs, latest.body.timeMs - turn.body.timeMs);
     return swing.isCounted || shortestMs < MIN_HALF_REP_MS
       ? null
       : { refusal: NOT_RETURNED, depth: peak.depth, durationMs: swing.toRep(turn).durationMs };
@@ -129,6 +139,7 @@ export class RepTracker implements Tracker {
     return verdict;
   }
 
+  /** Counts a good rep on the newest frame, without waiting for the next. */
   private countAtOnce(frame: Frame): Verdict | null {
     const { swing } = this;
     if (!swing || swing.isCounted) return null;

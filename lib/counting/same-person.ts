@@ -38,15 +38,15 @@ export class SamePersonCheck {
     const { last, lastSure } = this;
     const isSame = isSameBody(last, body) || isSameBody(lastSure, body);
     const isAbrupt = body.timeMs - this.anyoneAtMs <= MAX_UNSEEN_MS;
-    this.anyoneAtMs = body.timeMs;
+    const mayBeGuess = body.confidence < COUNTING_CONFIDENCE;
+ if (isSame || !mayBeGuess) this.anyoneAtMs = body.timeMs;
     if (last && lastSure && !isSame) {
       const ignoredMs = Math.min(MAX_IGNORED_MS, lastSure.timeMs - this.firstSeenAtMs);
-      const mayBeGuess = body.confidence < COUNTING_CONFIDENCE;
       if ((isAbrupt || mayBeGuess) && body.timeMs - last.timeMs <= ignoredMs) return 'other';
     }
     if (!isSame) [this.firstSeenAtMs, this.lastSure] = [body.timeMs, null];
     this.last = body;
-    if (body.confidence >= COUNTING_CONFIDENCE) this.lastSure = body;
+    if (!mayBeGuess) this.lastSure = body;
     return isSame ? 'same' : 'new';
   }
 }

@@ -10,7 +10,7 @@ export interface Sample {
 }
 
 /** From this depth a movement is an attempt, and the member is told why it did not count. */
-export const ATTEMPT_DEPTH = 0.5;
+const ATTEMPT_DEPTH = 0.5;
 /** Under this depth the member has not left the start pose. */
 export const RESTING_DEPTH = 0.25;
 

@@ -1,12 +1,19 @@
 import { SEEN_SCORE, type Body } from '../body';
 import { above, across, angleDeg, distance, type Point } from '../geometry';
 import type { RepRule } from '../rule';
-import { atPeak, extent, humanPace, kneeAngleDeg, sink, torsoElevationDeg } from './measures';
+import {
+  atPeak,
+  extent,
+  humanPace,
+  kneeAngleDeg,
+  sink,
+  SHOULDERS_TO_KNEES,
+  torsoElevationDeg,
+} from './measures';
 
 /** A crunch lifts the upper body by 15° to 35°, a sit-up by 70° or more. */
 const FULL_CURL_DEG = 11;
 const BACK_PER_SHOULDERS = 1.75;
-const SHOULDERS_TO_KNEES = ['shoulder', 'hip', 'knee'] as const;
 
 /** The back curls, so the head rises further than the shoulders. This point is at the neck. */
 function neck({ ear, shoulder }: Body): Point {

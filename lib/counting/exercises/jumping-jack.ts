@@ -1,6 +1,6 @@
 import { breadth, SEEN_SCORE, type Body, type Side } from '../body';
 import { above, elevationDeg } from '../geometry';
-import { least, mean, median, most, range } from '../maths';
+import { least, mean, most, range } from '../maths';
 import type { Rep, RepRule } from '../rule';
 import { atPeak, hipHeight, humanPace, stance, standing, upright, wholeBody } from './measures';
 
@@ -61,9 +61,9 @@ export const jumpingJack: RepRule = {
     },
     {
       name: 'the body stays tall, unlike a squat or a toe touch',
-      measure: ({ start, peak }) =>
-        median(peak, (body) =>
-          Math.min(hipHeight(body) / hipHeight(start), above(body.shoulder, body.hip) / body.sizePx),
+      measure: (rep) =>
+        atPeak(rep, (body) =>
+          Math.min(hipHeight(body) / hipHeight(rep.start), above(body.shoulder, body.hip) / body.sizePx),
         ),
       min: 0.62,
       margin: 0.1,

@@ -1,11 +1,12 @@
-import { breadth, type Body, type Part, type Side } from '../body';
+import { breadth, SEEN_SCORE, type Body, type Part, type Side } from '../body';
 import type { Gate, WeighedGate } from '../gates';
 import { above, across, angleDeg, elevationDeg } from '../geometry';
-import { median } from '../maths';
+import { median, most } from '../maths';
 import type { Rep } from '../rule';
 
 const DOWN_TO_THE_FEET: Part[] = ['shoulder', 'hip', 'knee', 'ankle'];
 const FROM_THE_HIPS_UP: Part[] = ['shoulder', 'hip'];
+export const SHOULDERS_TO_KNEES: readonly Part[] = ['shoulder', 'hip', 'knee'];
 export const wholeBody = (): readonly Part[] => DOWN_TO_THE_FEET;
 export const upperBody = (): readonly Part[] => FROM_THE_HIPS_UP;
 
@@ -29,8 +30,10 @@ export const isHeadOn = (body: Body): boolean => breadth(body) > 0.8;
  * How far the hands are above the floor that the legs are on, in body sizes. A tilted phone or a view from
  * behind lowers the legs in the picture, the more the further they are from the hands.
  */
-export const handsOverFloor = ({ wrist, hip, knee, ankle, sizePx }: Body): number =>
-  Math.max(...[hip, knee, ankle].map((joint) => above(wrist, joint) - 0.3 * across(wrist, joint))) / sizePx;
+export function handsOverFloor({ wrist, hip, knee, ankle, sizePx }: Body): number {
+  const legs = [hip, ...[knee, ankle].filter(({ score }) => score >= SEEN_SCORE)];
+  return most(legs, (joint) => above(wrist, joint) - 0.3 * across(wrist, joint)) / sizePx;
+}
 
 /** The typical value at a rep's far end. One bad frame does not decide it. */
 export const atPeak = (rep: Rep, measure: (body: Body) => number): number => median(rep.peak, measure);

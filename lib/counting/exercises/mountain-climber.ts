@@ -2,12 +2,11 @@ import type { Body, Side } from '../body';
 import { above, across, angleDeg, distance } from '../geometry';
 import { least, most, range } from '../maths';
 import type { RepRule } from '../rule';
-import { atPeak, handsOverFloor, isHeadOn, torsoElevationDeg } from './measures';
+import { atPeak, handsOverFloor, isHeadOn, SHOULDERS_TO_KNEES, torsoElevationDeg } from './measures';
 
 /** Between the torso and the driving thigh. */
 const DRIVE_DEG = 103;
 const MIN_SWEEP_DEG = 22;
-const SHOULDERS_TO_KNEES = ['shoulder', 'hip', 'knee'] as const;
 
 /** From an angle the two hips are apart in the picture, so each thigh is measured from its own. */
 const thighDeg =

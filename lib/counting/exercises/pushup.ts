@@ -1,12 +1,14 @@
 import { SEEN_SCORE, seenSides, type Body, type Part } from '../body';
-import { above, aboveLine, across, angleDeg, distance, elevationDeg, type Point } from '../geometry';
+import { aboveLine, angleDeg, distance, elevationDeg, type Point } from '../geometry';
 import { least, mean, most } from '../maths';
 import type { Rep, RepRule } from '../rule';
 import { atPeak, elbowAngleDeg, handsOverFloor, hipAngleDeg, humanPace, isHeadOn } from './measures';
 
 /** The share of their distance from the hands that the shoulders give up: an elbow angle of about 100°. */
 const FULL_DROP = 0.28;
+/** How far the elbows close at the same depth. */
 const FULL_BEND_DEG = 65;
+/** The elbows are placed less surely than the shoulders, so they may only add to a drop that is there. */
 const MAX_ELBOW_BOOST = 1.4;
 const ARMS: Part[] = ['shoulder', 'wrist'];
 const ARMS_AND_HIPS: Part[] = ['shoulder', 'wrist', 'hip'];
@@ -101,6 +103,7 @@ export const pushup: RepRule = {
     {
       name: 'the body is stretched out, not crouching or on all fours',
       unless: ({ start }) => isHeadOn(start) || start.knee.score < SEEN_SCORE,
+      // Off the floor it must be straighter, or a squat with the arms forward would pass.
       measure: (rep) => atPeak(rep, hipAngleDeg) - (isOnTheFloor(rep.start) ? 0 : 25),
       min: 105,
       margin: 15,

@@ -203,6 +203,12 @@ describe('another person', () => {
     ).toBe(0);
   });
 
+  test('is not mistaken for the member, who is found in a new place after bad frames', () => {
+    const guesses = film(still(bodies.STANDING, 800), { aimRightM: -0.7, score: 0.4 });
+    const elsewhere = film(SETS.squat.of(2), { aimRightM: -0.7 });
+    expect(countPoses('squat', splice(member, guesses, elsewhere))).toBe(8);
+  });
+
   test('does not stop the member from carrying on in a new place', () => {
     const elsewhere = film(padded(SETS.squat.of(2), 3000), { aimRightM: -0.7 });
     expect(countPoses('squat', splice(member, elsewhere))).toBe(8);
