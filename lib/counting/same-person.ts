@@ -39,7 +39,7 @@ export class SamePersonCheck {
     const isSame = isSameBody(last, body) || isSameBody(lastSure, body);
     const isAbrupt = body.timeMs - this.anyoneAtMs <= MAX_UNSEEN_MS;
     const mayBeGuess = body.confidence < COUNTING_CONFIDENCE;
- if (isSame || !mayBeGuess) this.anyoneAtMs = body.timeMs;
+    if (isSame || !mayBeGuess) this.anyoneAtMs = body.timeMs;
     if (last && lastSure && !isSame) {
       const ignoredMs = Math.min(MAX_IGNORED_MS, lastSure.timeMs - this.firstSeenAtMs);
       if ((isAbrupt || mayBeGuess) && body.timeMs - last.timeMs <= ignoredMs) return 'other';

@@ -1,5 +1,6 @@
 import type { Body, Side } from '../body';
 import { above, across, distance } from '../geometry';
+import { most } from '../maths';
 import type { Rep, RepRule } from '../rule';
 import {
   atPeak,
@@ -15,16 +16,20 @@ import {
 } from './measures';
 
 /** At the down threshold: the shares of their height that the hips and the shoulders lose, and the knee's bend. */
-const FULL = { hipDrop: 0.18, shoulderDrop: 0.16, kneeDeg: 56, thighDrop: 0.36 };
+const FULL = { hipDrop: 0.175, shoulderDrop: 0.155, kneeDeg: 54, thighDrop: 0.35 };
 
 const shoulderHeight = ({ shoulder, ankle }: Side) => above(shoulder, ankle);
 const thighHeight = ({ hip, knee }: Side) => above(hip, knee);
-const shinPx = ({ knee, ankle }: Side) => distance(knee, ankle);
+const LENGTHS: ((body: Body) => number)[] = [
+  ({ sizePx }) => sizePx,
+  ({ hip, knee }) => distance(hip, knee),
+  ({ knee, ankle }) => distance(knee, ankle),
+];
 
 /** The share of a height that has been lost, other than by stepping away from the phone. */
 function drop(height: (body: Body) => number, body: Body, start: Body): number {
-  // Bending shortens the trunk or the shins in the picture. Only distance shortens both.
-  const scale = Math.max(body.sizePx / start.sizePx, shinPx(body) / shinPx(start));
+  // Bending shortens some of these in the picture. Only distance shortens them all.
+  const scale = most(LENGTHS, (length) => length(body) / length(start));
   return 1 - height(body) / (Math.min(1, 1.07 * scale) * height(start));
 }
 
@@ -64,7 +69,7 @@ export const squat: RepRule = {
     {
       name: 'the hips go down, rather than the feet up',
       measure: (rep) => sink(rep, 'hip') / hipHeight(rep.start) / extent(rep),
-      min: 0.09,
+      min: 0.105,
       margin: 0.04,
       hint: 'steady_phone',
     },

@@ -13,9 +13,10 @@ const YAWS = [0, 30, 60, 90, 135, 180];
 const COUNTED = `
 0°    30°   60°   90°   135°  180°
 ..... ..... 1.... ..... ..... .....  walking up as pushup
-...1. ...1. ..... ..... ..... .....  walking up and back as squat
-3333. 33.3. 33333 33333 .33.3 .33.3  picking something up as squat
-33333 33332 33333 33333 33333 333.3  deadlifts as squat
+...1. ...1. ..... ..... ..... ....1  walking up and back as squat
+..... ..... ..... ..... ..... ....1  walking up and back as pushup
+3333. 33.3. 33333 33333 333.3 .33.3  picking something up as squat
+33333 33332 33333 33333 33333 33323  deadlifts as squat
 33333 33333 33333 33333 33333 33333  lunges as squat
 33333 33333 33333 33333 33333 33333  split squats as squat
 33333 33333 33333 33333 33333 33333  side lunges as squat
@@ -41,9 +42,9 @@ const COUNTED = `
 ..... ..... ..... ..... ..... ....4  sitting on the floor as plank
 ..4.4 ....4 ..... ..... ..... .....  sitting on the floor as wall_sit
 11111 11111 11111 ..... ..... 1111.  lying down and getting up as squat
-11.1. 1111. 11.11 ..... ..... 1111.  lying down and getting up as pushup
+1111. 1111. 11.11 ..... ..... 1111.  lying down and getting up as pushup
 ..... 11111 11111 11111 111.1 .....  lying down and getting up as crunch
-79983 43374 56555 55554 66676 77687  burpees as squat
+79983 33373 45353 55554 66686 77687  burpees as squat
 ..... ..... 331.. 33333 ....3 .....  burpees as jumping_jack
 `.split('\n');
 
