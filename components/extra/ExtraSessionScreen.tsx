@@ -27,6 +27,7 @@ export function ExtraSessionScreen() {
             <LinkRow
               key={id}
               icon={EXERCISE_ICONS[id]}
+              iconSize={28}
               label={EXERCISES[id].name}
               detail={
                 challenge &&
