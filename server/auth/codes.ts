@@ -14,7 +14,7 @@ export const CODE_LIFE_SEC = 10 * 60;
 export const CODE_TRIES = 5;
 
 /** Below the app's 8 s, so that the member hears why. */
-export const MAIL_WAIT_MS = 5000;
+const MAIL_WAIT_MS = 5000;
 
 /** A code is stored only once the mail server has taken it, so failed mail costs the address nothing. */
 async function deliverCode(context: Context, email: string): Promise<void> {

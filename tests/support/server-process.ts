@@ -7,8 +7,6 @@ import { createApi } from '@/lib/services/api/client';
 
 import { membersOf } from './backend';
 
-export { startMailbox } from './mailbox';
-
 /** Polls until `read` gives something. */
 export async function until<T>(read: () => T | Promise<T>, timeoutMs = 120_000): Promise<NonNullable<T>> {
   for (const startedMs = Date.now(); Date.now() - startedMs < timeoutMs; await sleep(10)) {
@@ -65,8 +63,6 @@ export async function startServer(env: Record<string, string>, launch?: Launch) 
   const api = createApi(url, fetch);
   return Object.assign(server, { url, api, codeFor, signIn: membersOf(api, codeFor) });
 }
-
-export type ServerProcess = Awaited<ReturnType<typeof startServer>>;
 
 /** The same, for the length of one test. */
 export async function serverFor(t: TestContext, env: Record<string, string>, launch?: Launch) {
