@@ -57,6 +57,7 @@ test('Camera counting, on real video and through a whole mission', needsClips, a
     await press(page, 'Resume');
     await page.getByRole('heading', { name: next }).waitFor({ timeout: 120_000 });
   }
+  await page.getByText('+44 XP').filter({ visible: true }).first().waitFor();
   await press(page, 'Done');
   await page.reload();
   await page.getByText('Done for today', { exact: true }).waitFor();
