@@ -20,8 +20,8 @@ export function WelcomeScreen() {
 
   if (sent) return <CodeScreen email={email} onBack={() => setStep({ email, sent: false })} />;
   return (
-    <Screen>
-      {!typing && <Pitch />}
+    <Screen title={today ? 'Welcome back' : undefined}>
+      {!today && !typing && <Pitch />}
       {reason === 'expired' && (
         <Notice tone="warning" message="You were signed out. Your progress is still on this phone." />
       )}

@@ -42,7 +42,7 @@ export function OpenFailure({ error, onRetry }: { error: Error; onRetry: () => v
   );
   return (
     <Screen title={TITLE} footer={footer}>
-      <Notice tone="destructive" title="The data on this phone may be damaged" message={error.message} />
+      <Notice tone="destructive" message="The data on this phone can't be read. It may be damaged." />
       <Text tone="muted">
         If trying again does not help, set the data aside and sign in. Everything that has synced comes back.
       </Text>

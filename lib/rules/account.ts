@@ -2,7 +2,6 @@ import type { ExerciseId } from '@/types/exercise';
 import {
   isInThisCentury,
   type AccountRecord,
-  type IsoDate,
   type Mission,
   type ProgramSettings,
   type Target,
@@ -13,8 +12,7 @@ import {
 import type { AccountHistory } from './account-history';
 import { challengeFor, challengesOfWeek } from './challenges';
 import { datesOfWeek, mondayOf, toInstant } from './dates';
-import { followMission, missionOf, remakeDay, resumeDay, sendSkips, turnDays, type Day } from './day';
-import { isWork } from './merge';
+import { missionOf, remakeDay, resumeDay, sendSkips, turnDays, type Day } from './day';
 import { isOpen, recordJoker, recordMission, revise, settleRewards, withWork, type Context } from './mission';
 import { newestProfile, recordProgramEdit, recordReminder, type ProfileEdit } from './profile';
 import { difficultyAtLevel } from './program';
@@ -25,6 +23,7 @@ import {
   stampOf,
   type ProvisionalDay,
 } from './provisional';
+import { mergeIntoDay, mergeRecords } from './pull';
 import { RANKS, starsOf } from './ranks';
 import type { Stats } from './stats';
 import { lastWorkedMission, undoWrongTime } from './wrong-time';
@@ -254,35 +253,10 @@ export class Account {
   /** Merges records from the server, and settles what only the merged history shows. */
   mergeRemote(records: readonly AccountRecord[]): void {
     const { history, local, context } = this;
-    const work = records.filter(isWork);
-    const { day } = local;
-    const before = day && this.remade(day).mission;
-    for (const record of work) history.merge(record, 'remote');
-    if (day && before) local.day = this.dayAfterPull(day, before, work);
+    if (local.day) local.day = mergeIntoDay(history, local.day, records, context);
+    else mergeRecords(history, records);
     this.catchUp();
     if (this.onboarded && context.now.confirmed) settleRewards(history, history.today, context.now.trustedMs);
-  }
-
-  /** Makes the untouched mission again, for the plan that it was first made for. */
-  private remade(day: Day): Day {
-    return remakeDay(this.history, day, { ...this.context, isPro: day.isPro ?? this.context.isPro });
-  }
-
-  /** `before` is what remaking the mission gave before the pull. If that has not changed, the mission stays. */
-  private dayAfterPull(day: Day, before: Mission, pulled: readonly AccountRecord[]): Day {
-    const { history, local, context } = this;
-    const wasPulled = (kind: 'skip' | 'mission', date: IsoDate) =>
-      pulled.some((record) => record.kind === kind && record.body.date === date);
-    const remade = this.remade(day);
-    const merged = {
-      ...(JSON.stringify(remade.mission) === JSON.stringify(before) ? day : remade),
-      heldSkips: day.heldSkips.filter((date) => !wasPulled('skip', date)),
-    };
-    const worked = history.startedMissions().findLast(({ date }) => date < day.mission.date);
-    if (!worked || !wasPulled('mission', worked.date) || local.provisional.length > 0) return merged;
-    const followed = followMission(history, merged, worked, context);
-    // A skip that came or went can change Monday's adjustment.
-    return followed.heldSkips.join() === merged.heldSkips.join() ? followed : this.remade(followed);
   }
 
   private get day(): Day {

@@ -35,7 +35,8 @@ export function challengesOfWeek(history: AccountHistory, date: IsoDate): Challe
   const weekNumber = daysBetween(FIRST_MONDAY, weekStart) / 7;
   const { difficulty, ageYears } = history.through(date).monday;
   return TIERS.map(({ timesDailyTarget, rewardXp }, tier) => {
-    // Four steps a week and three a tier take every exercise through every tier in nine weeks.
+    // Moving four places along the list each week, and three for each tier, puts every exercise in every
+    // tier once in nine weeks.
     const exerciseId = EXERCISE_IDS[(weekNumber * 4 + tier * 3) % EXERCISE_IDS.length] ?? EXERCISE_IDS[0];
     const id = `${weekStart}:${exerciseId}`;
     const joined = history.get('challenge', id);

@@ -6,7 +6,7 @@ interface KindRule<Body> {
   key(body: Body): string;
   /** The day that the record belongs to, or null for the few that belong to the account as a whole. */
   date(body: Body): IsoDate | null;
-  /** Of two copies with one key, the one whose list is greater wins. */
+  /** Of two copies with one key, the one with the greater list wins, compared item by item. */
   order(body: Body): Order;
 }
 

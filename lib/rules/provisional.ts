@@ -104,8 +104,7 @@ function carriedOver({ mission: shown, sessions }: ProvisionalDay, onto: Mission
   // The mission that was worked on stands, though the true date may have set other targets.
   const stands = isFinished || (isSameDate && isStarted(shown) && !isStarted(onto));
   const { targets, difficulty, activeSec } = shown;
-  const carried = stands ? withStatus({ ...onto, targets, difficulty, activeSec }, atMs) : addWork(onto);
-  return shown.status === 'joker' && isOpen(carried) ? revise(carried, { status: 'joker' }) : carried;
+  return stands ? withStatus({ ...onto, targets, difficulty, activeSec }, atMs) : addWork(onto);
 }
 
 /** Enters a provisional day on its true date. If that is already earned, only the reps count and the joker is lost. */
@@ -116,7 +115,9 @@ export function settleProvisional(
   context: Context,
 ): Day {
   const { sessions, edit, stamp, mission: shown } = provisional;
-  if (sessions.length === 0 && !edit && shown.status !== 'joker') return from;
+  // A day that only continues a confirmed joker day has spent none.
+  const spentJoker = shown.status === 'joker' && !history.isJokerSpentOn(shown.date);
+  if (sessions.length === 0 && !edit && !spentJoker) return from;
 
   const atMs = trueTime(stamp, context.now);
   const then = { ...context, now: { ...context.now, timeZone: shown.timeZone } };
@@ -130,8 +131,9 @@ export function settleProvisional(
     history.put({ kind: 'session', body: { ...session, date, startedAt, missionId, challengeId } });
   }
   if (edit) recordProgramEdit(history, edit, atMs, then);
-  if (shown.status === 'joker') recordJoker(history, date);
-  const carried = isOpen(mission) ? carriedOver(provisional, mission, atMs) : mission;
+  if (spentJoker) recordJoker(history, date);
+  const worked = isOpen(mission) ? carriedOver(provisional, mission, atMs) : mission;
+  const carried = spentJoker && isOpen(worked) ? revise(worked, { status: 'joker' }) : worked;
   if (carried !== mission && isStarted(carried)) recordMission(history, carried, atMs);
   settleRewards(history, date, atMs);
   return sendSkips(history, day);

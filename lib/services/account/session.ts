@@ -24,7 +24,7 @@ export function createSession(api: Api, tokenStore: TokenStore, initial: Credent
   let closed = false;
   let refreshing: Promise<void> | undefined;
 
-  /** Stores before use: using new tokens is what ends the old ones. */
+  /** New tokens are stored before they are used, because their first use makes the server refuse the old ones. */
   async function save(next = saved): Promise<void> {
     if (!closed) await tokenStore.write(JSON.stringify(next));
     saved = next;

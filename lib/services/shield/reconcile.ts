@@ -16,7 +16,7 @@ export interface ShieldStatus {
   voided: boolean;
   /** iOS confirms that the selection is shielded. */
   blocking: boolean;
-  /** What iOS would not do. */
+  /** The step that iOS failed to carry out. */
   failure: 'block' | 'unblock' | 'schedule' | null;
 }
 

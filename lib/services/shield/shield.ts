@@ -16,13 +16,13 @@ export interface ShieldDependencies {
 const LOCKED = "Your apps are locked, so the list cannot change. Finish today's mission first.";
 
 const RETRY_MS = 5000;
-/** A deadline that moved by less is jitter between two clocks. */
+/** The deadline is read anew from two clocks each time, so a smaller change of it means nothing. */
 const DRIFT_MS = 5000;
 
 const differ = (a: OpenUntil, b: OpenUntil): boolean =>
   a === null || b === null ? a !== b : Math.abs(a - b) > DRIFT_MS;
 
-/** The system shield. Every change to it waits its turn and ends in `reconcile`. */
+/** The system shield. Changes to it run one at a time, and each ends in `reconcile`. */
 export function createShield({ screenTime, training, canNotify }: ShieldDependencies) {
   const available = screenTime.isAvailable();
   const listeners = new Set<() => void>();
@@ -30,19 +30,19 @@ export function createShield({ screenTime, training, canNotify }: ShieldDependen
   const enqueue = createSerialQueue();
   let waiting: Promise<void> | null = null;
   let lastOpenUntil: OpenUntil = null;
-  let unsure = false;
+  let couldNotReadLock = false;
 
   async function readOpenUntil(): Promise<OpenUntil> {
     try {
       return (await training.readLock()).openUntilDeviceMs;
     } catch {
-      unsure = true;
+      couldNotReadLock = true;
       return null;
     }
   }
 
-  async function align(): Promise<void> {
-    unsure = false;
+  async function reconcileNow(): Promise<void> {
+    couldNotReadLock = false;
     status = await reconcile(screenTime, readOpenUntil, canNotify).catch((): ShieldStatus => ({
       ...(status ?? { ...IDLE, permission: 'granted' }),
       blocking: false,
@@ -51,19 +51,19 @@ export function createShield({ screenTime, training, canNotify }: ShieldDependen
     for (const listener of listeners) listener();
   }
 
-  function inTurn(change?: () => void | Promise<void>): Promise<void> {
+  function changeAndReconcile(change?: () => void | Promise<void>): Promise<void> {
     if (!available) return Promise.resolve();
     return enqueue(async () => {
       try {
         await change?.();
       } finally {
-        await align();
+        await reconcileNow();
       }
     });
   }
 
-  /** Calls made while one is still waiting share it. */
-  const sync = (): Promise<void> => (waiting ??= inTurn(() => void (waiting = null)));
+  /** Calls made before a queued reconcile has started share that one. */
+  const reconcileSoon = (): Promise<void> => (waiting ??= changeAndReconcile(() => void (waiting = null)));
 
   function forget(): void {
     screenTime.stopMonitoring();
@@ -80,7 +80,7 @@ export function createShield({ screenTime, training, canNotify }: ShieldDependen
       return () => listeners.delete(listener);
     },
 
-    reconcile: sync,
+    reconcile: reconcileSoon,
 
     /** Whether there is a list of apps that iOS would block. */
     hasApps: (): boolean => available && readSelection(screenTime)?.voided === false,
@@ -88,18 +88,21 @@ export function createShield({ screenTime, training, canNotify }: ShieldDependen
     /** Follows the day and the system until the returned function is called. */
     watch(): () => void {
       if (!available) return () => undefined;
-      const retry = setInterval(() => void ((unsure || status?.failure) && sync()), RETRY_MS);
+      const retry = setInterval(
+        () => void ((couldNotReadLock || status?.failure) && reconcileSoon()),
+        RETRY_MS,
+      );
       const subscriptions = [
-        screenTime.onAuthorizationStatusChange(() => void sync()),
-        screenTime.onDeviceActivityMonitorEvent(() => void sync()),
+        screenTime.onAuthorizationStatusChange(() => void reconcileSoon()),
+        screenTime.onDeviceActivityMonitorEvent(() => void reconcileSoon()),
       ];
       // A workout commits several times a second, and none of those concerns the shield but the last.
       const unsubscribe = training.subscribe((_today, _wrote, { openUntilDeviceMs }) => {
         if (!differ(openUntilDeviceMs, lastOpenUntil)) return;
         lastOpenUntil = openUntilDeviceMs;
-        void sync();
+        void reconcileSoon();
       });
-      void sync();
+      void reconcileSoon();
       return () => {
         clearInterval(retry);
         unsubscribe();
@@ -113,10 +116,10 @@ export function createShield({ screenTime, training, canNotify }: ShieldDependen
       try {
         await screenTime.requestAuthorization('individual');
       } catch (cause) {
-        await sync();
+        await reconcileSoon();
         throw new Refusal('Screen Time access was not given.', { cause });
       }
-      await inTurn(async () => {
+      await changeAndReconcile(async () => {
         await screenTime.pollAuthorizationStatus();
         const stored = readSelection(screenTime);
         if (stored && !wasApproved) writeSelection(screenTime, { ...stored, voided: true });
@@ -125,7 +128,7 @@ export function createShield({ screenTime, training, canNotify }: ShieldDependen
 
     /** Replaces the selection; null empties it. The lock is checked now, not when the picker opened. */
     select: (selection: Selection | null): Promise<void> =>
-      inTurn(async () => {
+      changeAndReconcile(async () => {
         const excess = selection && excessOf(selection);
         if (excess) throw new Refusal(excess);
         const { editable, openUntilMs } = await training.readLock();
@@ -146,7 +149,7 @@ export function createShield({ screenTime, training, canNotify }: ShieldDependen
       }),
 
     /** Lifts the shield and forgets the selection and the schedules. For a deleted account. */
-    erase: (): Promise<void> => inTurn(forget),
+    erase: (): Promise<void> => changeAndReconcile(forget),
   };
 }
 

@@ -166,6 +166,19 @@ describe('a moved clock gains nothing', () => {
     expect(earned(phone)).toEqual([`${TUE} completed`]);
   });
 
+  test.each(['joker', 'mission'])("extra reps on yesterday's %s day do not open today", async (way) => {
+    const { world, phone } = await trainedOn(TUE);
+    await phone.app.shield.select(null);
+    world.pass(DAY);
+    await (way === 'joker' ? phone.spendJoker() : phone.train());
+    world.pass(DAY);
+    phone.device.skewMs = -DAY;
+    phone.restartOffline();
+    await phone.open();
+    await phone.app.training.saveProgress(sessionProgress('squat', 1, { forMission: false }));
+    expect(await phone.goOnline()).toMatchObject({ unlocked: false, mission: { date: THU } });
+  });
+
   test('three missions done on dates set ahead pay nothing and open no later day', async () => {
     const { world, phone, firstXp } = await trainedOn(WED);
     phone.restartOffline();
