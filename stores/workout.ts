@@ -40,6 +40,7 @@ export function createWorkout({ plan, training, createCounter, newId, reportErro
   let session = newSession(state.exerciseId);
   const earlierReports: SessionReport[] = [];
   const store = createStore<WorkoutDisplay>(() => displayOf(state));
+  const frameIntervalMs = createStore<number>(() => 0);
 
   function saveEvents(): WorkoutEvent[] {
     const events: WorkoutEvent[] = [{ type: 'saveErrorChanged', saveError: saves.error() }];
@@ -78,6 +79,7 @@ export function createWorkout({ plan, training, createCounter, newId, reportErro
     if (!isRunning(state)) return;
     const countBefore = session.totals.count;
     const reading = session.push(pose, state.stage === 'rest');
+    frameIntervalMs.setState(reading.frameIntervalMs);
     for (const listener of frameListeners) listener(pose, reading);
 
     const frame: WorkoutEvent = { type: 'frame', reading, width: pose.width, height: pose.height };
@@ -88,6 +90,7 @@ export function createWorkout({ plan, training, createCounter, newId, reportErro
 
   return {
     store,
+    frameIntervalMs,
     onPose,
     onFailure: (failure: CameraFailure) => dispatch({ type: 'cameraFailed', failure }),
     restartCamera: () => dispatch({ type: 'cameraRestarted' }),

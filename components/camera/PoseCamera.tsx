@@ -23,7 +23,10 @@ export const PoseCamera = memo(function PoseCamera({
 }: PoseCameraProps) {
   const model = usePoseModel(loadModel, onFailure);
   const [frames] = useState(createPhoneFrames);
-  useEffect(() => frames.setIntervalMs(intervalMs), [frames, intervalMs]);
+  useEffect(() => {
+    frames.setIntervalMs(intervalMs.getState());
+    return intervalMs.subscribe(frames.setIntervalMs);
+  }, [frames, intervalMs]);
   // On Android a resizer keeps every buffer that it has seen, and each start of the camera brings new ones.
   useEffect(() => {
     if (active && model) return frames.track(model, { onPose, onFailure });

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { usePoseModel } from '@/lib/hooks/use-pose-model';
 import { loadModel } from '@/lib/services/camera/litert';
@@ -10,16 +10,15 @@ export function PoseCamera({ facing, active, fit, intervalMs, onPose, onFailure 
   const video = useRef<HTMLVideoElement>(null);
   const model = usePoseModel(loadModel, onFailure);
   const mirrored = facing === 'front';
-  const readInterval = useEffectEvent(() => intervalMs);
 
   useEffect(() => {
     if (!active || !model || !video.current) return;
     const stops = [
       openWebcam(video.current, facing, onFailure),
-      trackVideo(video.current, { model, mirrored, intervalMs: () => readInterval(), onPose, onFailure }),
+      trackVideo(video.current, { model, mirrored, intervalMs: intervalMs.getState, onPose, onFailure }),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [active, model, facing, mirrored, onPose, onFailure]);
+  }, [active, model, facing, mirrored, intervalMs, onPose, onFailure]);
 
   return (
     <video

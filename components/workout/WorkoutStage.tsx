@@ -123,7 +123,7 @@ export function WorkoutStage({ workout, metal, withGentleForms }: Props) {
               facing={facing}
               active={!paused}
               fit={projection?.fit ?? 'cover'}
-              intervalMs={state.frameIntervalMs}
+              intervalMs={workout.frameIntervalMs}
               onPose={workout.onPose}
               onFailure={workout.onFailure}
               onRotation={setRotation}

@@ -74,7 +74,6 @@ function blankState(kind: Plan['kind'], exerciseId: ExerciseId): WorkoutState {
     phase: 'waiting',
     paused: false,
     camera: 'starting',
-    frameIntervalMs: 0,
     picture: null,
     failure: null,
     saveError: null,
@@ -150,8 +149,7 @@ function onReading(state: WorkoutState, reading: CounterReading): WorkoutState {
 
 function onFrame(state: WorkoutState, { reading, width, height }: WorkoutEvent & { type: 'frame' }) {
   const picture = keepIfEqual(state.picture, { width, height });
-  const { frameIntervalMs } = reading;
-  const live = change(state, { camera: 'live', picture, frameIntervalMs }, { sinceFrameMs: 0 });
+  const live = change(state, { camera: 'live', picture }, { sinceFrameMs: 0 });
   return isTargetMet(state) ? live : onReading(live, reading);
 }
 

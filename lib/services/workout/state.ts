@@ -38,7 +38,6 @@ export interface WorkoutDisplay {
   breath: 'in' | 'out' | null;
   paused: boolean;
   camera: 'starting' | 'live' | 'stalled';
-  frameIntervalMs: number;
   /** The camera's picture, from its first frame on. */
   picture: { width: number; height: number } | null;
   failure: CameraFailure | null;

@@ -2,6 +2,7 @@ import { phoneCamera } from '@/tests/support/phone-camera';
 
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, render, waitFor } from '@testing-library/react-native';
+import { createStore } from 'zustand';
 
 import { PoseCamera } from '@/components/camera/PoseCamera';
 import { project, turn } from '@/components/camera/projection';
@@ -35,9 +36,18 @@ async function mount(platform: 'ios' | 'android', props = {}, refuses: any = nul
   phone.state.refuses = refuses;
   const client = new QueryClient({ defaultOptions: { queries: { retry: false } } });
   const listeners = { onPose: jest.fn(), onFailure: jest.fn(), onRotation: jest.fn() };
+  const intervalMs = createStore(() => 0);
   const tree = (changes = {}) => (
     <QueryClientProvider client={client}>
-      <PoseCamera facing="front" fit="cover" active intervalMs={0} {...listeners} {...props} {...changes} />
+      <PoseCamera
+        facing="front"
+        fit="cover"
+        active
+        intervalMs={intervalMs}
+        {...listeners}
+        {...props}
+        {...changes}
+      />
     </QueryClientProvider>
   );
   const { rerender, unmount } = render(tree());
@@ -146,9 +156,10 @@ describe.each(PLATFORMS)('on %s', (platform) => {
   });
 
   test('poses are timed in milliseconds, and the model rests for as long as it is told', async () => {
-    const { phone, onPose, change } = await mount(platform);
+    const intervalMs = createStore(() => 0);
+    const { phone, onPose } = await mount(platform, { intervalMs });
     await phone.film(scene, 1000);
-    await change({ intervalMs: 330 });
+    intervalMs.setState(330);
     for (const timeMs of [1100, 1200, 1400]) await phone.film(scene, timeMs);
     expect(onPose.mock.calls.map(([{ timeMs }]) => Math.round(timeMs))).toEqual([1000, 1400]);
   });

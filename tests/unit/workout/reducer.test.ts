@@ -27,7 +27,6 @@ const reading = fc.record({
   outOfView: fc.constantFrom(null, 'feet'),
   isInStartPose: fc.boolean(),
   cueMs: fc.constantFrom(null, 0),
-  frameIntervalMs: fc.constant(60),
 });
 
 const event = fc.oneof(

@@ -100,12 +100,14 @@ test('frames and passing time change nothing that React sees', async () => {
   for (let frame = 0; frame < 100; frame++) {
     await watch(100, {
       depth: frame / 100,
+      frameIntervalMs: frame % 20 < 15 ? 60 : 0,
       meanConfidence: 0.7 + frame / 1000,
       isInStartPose: frame % 9 < 4,
       outOfView: frame % 2 ? 'feet' : null,
     });
   }
   expect(onFrame).toHaveBeenCalledTimes(100);
+  expect(workout.frameIntervalMs.getState()).toBe(0);
   expect(onChange).not.toHaveBeenCalled();
 });
 
