@@ -32,7 +32,7 @@ export function ReminderOffer({ today: { profile, stats } }: { today: Today }) {
       {reminderTime === null ? (
         <>
           <Text variant="small" tone="muted">
-            A streak is easier to keep at a set hour. Profile takes any other time.
+            A streak is easier to keep at a set hour. You can change it in Profile.
           </Text>
           <View className="flex-row flex-wrap gap-2">
             {TIMES.map((time) => (

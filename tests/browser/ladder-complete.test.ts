@@ -7,6 +7,7 @@ import { figureCamera } from '../support/figure-camera';
 import { historyBefore } from '../support/history';
 import { exactly, openTab, press, shownXp, squatChallenge, withSquatsLeft } from '../support/ladder';
 import { buyPro } from '../support/pro';
+import { installProbes } from '../support/workout-probes';
 
 const DAY_MS = 86_400_000;
 
@@ -47,6 +48,28 @@ describe('Mission complete', needsChromium, () => {
     await exactly(page, "That was Wednesday's. A new day has begun since.").waitFor();
     await press(page, 'Done');
     await press(page, 'Start');
+  });
+
+  test('opens after a kill during the last "Done", though midnight has passed', async (t) => {
+    const history = withSquatsLeft(historyBefore(DEFAULT_DATE, ''), DEFAULT_DATE, 1);
+    const app = await openApp({ history, camera: figureCamera('squat'), reducedMotion: true });
+    t.after(app.close);
+    await installProbes(app.context);
+    await app.relaunch();
+    // The workout says this once the mission is saved. Its ticks then stop, so that the kill can't come too late.
+    const isWon = "probes.spoken.some((words) => words.includes('Mission complete'))";
+    await app.page.evaluate(`{
+      const repeat = setInterval;
+      window.setInterval = (tick, ms) => repeat(() => ${isWon} || tick(), ms);
+    }`);
+    await press(app.page, 'Resume');
+    await app.page.waitForFunction(isWon);
+    assert.match(app.page.url(), /workout$/);
+
+    const page = await app.relaunch(() => app.passTime(DAY_MS / 2));
+    for (const text of ['Mission complete', '+44 XP', 'First mission']) await exactly(page, text).waitFor();
+    await press(page, 'Done');
+    await exactly(page, 'Mission to do').waitFor();
   });
 
   test('works signed out, and leaves while the mission is open', async (t) => {

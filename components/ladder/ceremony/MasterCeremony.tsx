@@ -68,7 +68,7 @@ export function MasterCeremony({ stats, onClose }: CeremonyProps) {
         {effort && (
           <View className="my-2 w-full max-w-sm flex-row flex-wrap gap-x-4 gap-y-2 border-y border-border py-3">
             <Figure name="Days" value={formatNumber(effort.days)} />
-            <Figure name="Missions" value={formatNumber(stats.missions)} />
+            <Figure name="XP" value={formatNumber(RANKS[MASTER_INDEX].xp)} />
             <Figure name="Reps" value={formatNumber(effort.reps)} />
           </View>
         )}
