@@ -23,7 +23,7 @@ function scoreOf(keypoints: Keypoint[]): number {
   return best.reduce((sum, score) => sum + score) / best.length;
 }
 
-/** `next`, with `share` of the room by which `last` reached further. */
+/** Moves each side of `next` out by `share` of the way to that of `last`, where `last` reached further. */
 function widened(next: Box, last: Box, share: number): Box {
   'worklet';
   return {
@@ -54,6 +54,7 @@ export interface Follower {
  */
 export function createFollower(isWide: boolean): Follower {
   'worklet';
+  // The second place is the picture's middle only until the member has been clearly seen.
   const places = [WHOLE_FRAME, partAt(0.5, isWide), partAt(1, isWide), partAt(0, isWide)];
   let searches = 0;
   let body: { box: Box; score: number } | null = null;
@@ -75,6 +76,7 @@ export function createFollower(isWide: boolean): Follower {
       places[1] = crop();
       searches = 0;
     }
+    // A glimpse is followed for as long as each closer look scores better than the last.
     const isGettingClearer = score >= BODY_SCORE && score > body.score;
     const isKept = isGettingClearer || (unseenMs < WAIT_MS && unsureMs < DOUBT_MS);
     const memory = Math.exp(-elapsedMs / BOX_MEMORY_MS);

@@ -1,7 +1,7 @@
 import type { Crop } from './crop';
 import { FRAME_SIDE_PX, letterbox, type LetterboxedFrame } from './frame';
 
-// The phone's engine has no JIT, so the light is read from a few hundred pixels.
+// The phone's engine has no JIT, so the light is read from a sparse grid of pixels.
 
 const BRIGHTNESS_GRID = 12;
 
