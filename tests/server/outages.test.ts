@@ -69,7 +69,7 @@ describe('when PostgreSQL', { ...needsPostgres, concurrency: true }, () => {
     }
     await Promise.all(writers);
 
-    await database.lock('records');
+    await database.lock('users');
     const readers = members.map(({ records }) => until(() => records().catch(() => null)));
     await until(async () => (await database.waiting()) === POOL_SIZE, 30_000);
     await database.unlock();
@@ -110,7 +110,7 @@ describe('when PostgreSQL', { ...needsPostgres, concurrency: true }, () => {
     const server = await serverFor(t, database.env);
     const { records } = await server.signIn();
     async function fillPool() {
-      await database.lock('records');
+      await database.lock('users');
       const readers = Promise.all(Array.from({ length: POOL_SIZE }, records));
       await until(async () => (await database.waiting()) === POOL_SIZE);
       await database.unlock();
