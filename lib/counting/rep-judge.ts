@@ -7,7 +7,9 @@ import type { Swing } from './swing';
 
 /** What a rep must meet by itself. */
 const STRICT = { minDepth: 1, maxDoubt: 1 };
-/** What it must meet when it looks like the member's last good one. No one gate can refuse it. */
+/** What the first of a set must meet to vouch for others. One that barely counted may itself be a mistake. */
+const CLEAR = { minDepth: 1.2, maxDoubt: 0.5 };
+/** What a rep must meet when it looks like the member's last good one. No one gate can refuse it. */
 const FAMILIAR = { minDepth: 0.75, maxDoubt: MAX_DOUBT + 0.6 };
 /** So that one good rep does not pay for a whole set of something else. */
 const MAX_FORGIVEN_IN_A_ROW = 4;
@@ -36,7 +38,8 @@ export class RepJudge {
   /** Counts a rep that needs no benefit of the doubt. Null for any other. */
   countIfGood(swing: Swing, rep: Rep): Verdict | null {
     if (this.refusalOf(swing, rep, STRICT)) return null;
-    this.lastGood = swing;
+    const isClear = rep.depth >= CLEAR.minDepth && this.weigh(rep).doubt < CLEAR.maxDoubt;
+    this.lastGood = isClear || this.isInSet(rep.start.timeMs) ? swing : null;
     this.forgiven = 0;
     return this.count(rep);
   }

@@ -49,7 +49,7 @@ export class RepTracker implements Tracker {
     if (body && !offStart) this.inStartAtMs = timeMs;
     const verdict = body && this.take({ body, isFramed });
     const { swing, pending } = this;
-    const depth = swing && pending ? clamp01(this.sample(swing, pending).depth) : 0;
+    const depth = clamp01(this.sample(swing, pending)?.depth ?? 0);
     const hasLeftStart = timeMs - this.inStartAtMs > LEFT_START_MS && !this.judge.isInSet(timeMs);
     return {
       earned: Number(!!verdict && !verdict.refusal),
@@ -62,8 +62,11 @@ export class RepTracker implements Tracker {
     };
   }
 
-  private sample(swing: Swing, { body, isFramed }: Frame): Sample {
-    return { body, isFramed, depth: this.rule.depth(body, swing.start) };
+  /** Null when the rule has no reading of the frame. */
+  private sample(swing: Swing | null, frame: Frame | null): Sample | null {
+    if (!swing || !frame) return null;
+    const depth = this.rule.depth(frame.body, swing.start);
+    return Number.isFinite(depth) ? { body: frame.body, isFramed: frame.isFramed, depth } : null;
   }
 
   private take(frame: Frame): Verdict | null {
@@ -74,8 +77,8 @@ export class RepTracker implements Tracker {
       return null;
     }
     const next = this.sample(swing, frame);
-    const waiting = pending && this.sample(swing, pending);
-    if (!Number.isFinite(next.depth)) return null;
+    const waiting = this.sample(swing, pending);
+    if (!next) return null;
     // A waiting frame that is deeper than the peak may be a spike, and is nothing to fall from.
     const before = waiting && waiting.depth < swing.peak.depth ? waiting : swing.latest;
     if (swing.isDropout(before, next)) return null;
@@ -123,7 +126,8 @@ export class RepTracker implements Tracker {
       this.rule.depth(peak.body, turn.body) >= 1 && !firstFailedGate(this.rule.start, turn.body);
     if (isWhole) {
       const verdict = this.finish(swing, turn);
-      this.swing?.add(this.sample(this.swing, latest));
+      const resumed = this.sample(this.swing, latest);
+      if (resumed) this.swing?.add(resumed);
       return verdict;
     }
     const shortestMs = Math.min(turn.body.timeMs - peak.body.timeMs, latest.body.timeMs - turn.body.timeMs);
@@ -142,8 +146,8 @@ export class RepTracker implements Tracker {
   /** Counts a good rep on the newest frame, without waiting for the next. */
   private countAtOnce(frame: Frame): Verdict | null {
     const { swing } = this;
-    if (!swing || swing.isCounted) return null;
     const sample = this.sample(swing, frame);
+    if (!swing || !sample || swing.isCounted) return null;
     const hasArrived =
       this.rule.countsOnArrival && sample.depth >= 1 && this.judge.isInSet(frame.body.timeMs);
     if (!hasArrived && !this.hasReturned(swing, sample)) return null;

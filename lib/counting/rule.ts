@@ -29,7 +29,7 @@ export interface RepRule extends Seeing {
   kind: 'reps';
   /** The pose that a set starts from. One frame in it is enough. */
   start: readonly Gate<Body>[];
-  /** How far `body` has moved from the member's own `start`: 1 at the down threshold. */
+  /** How far `body` has moved from the member's own `start`: 1 at the down threshold, or NaN for no reading. */
   depth(body: Body, start: Body): number;
   /** The up threshold, as a share of the depth that the rep reached. */
   returnShare: number;

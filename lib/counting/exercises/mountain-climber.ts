@@ -16,6 +16,16 @@ const thighDeg =
 const frontThighDeg = (body: Body) => least(body.sides, thighDeg(body));
 const shoulderHeight = ({ shoulder, wrist }: Body) => above(shoulder, wrist);
 
+const worseKneeScore = ({ sides }: Body) => least(sides, ({ knee }) => knee.score);
+
+function depth(body: Body, start: Body): number {
+  const sweepDeg = Math.max(frontThighDeg(start) - DRIVE_DEG, MIN_SWEEP_DEG);
+  const reading = (frontThighDeg(start) - frontThighDeg(body)) / sweepDeg;
+  // A knee that the model loses under the chest is drawn back at rest, which is no return.
+  const isKneeLost = worseKneeScore(body) < Math.min(0.4, 0.55 * worseKneeScore(start));
+  return isKneeLost && reading < 1 ? NaN : reading;
+}
+
 /** Follows whichever knee is further forward, which holds when the model swaps the legs or draws both as one. */
 export const mountainClimber: RepRule = {
   kind: 'reps',
@@ -34,8 +44,7 @@ export const mountainClimber: RepRule = {
     { name: 'the arms hold it up', measure: (body) => shoulderHeight(body) / body.torsoPx, min: 0.4 },
     { name: 'the hands are on the floor', measure: handsOverFloor, max: 0.3 },
   ],
-  depth: (body, start) =>
-    (frontThighDeg(start) - frontThighDeg(body)) / Math.max(frontThighDeg(start) - DRIVE_DEG, MIN_SWEEP_DEG),
+  depth,
   returnShare: 0.55,
   maxSpike: { still: 10, moving: Infinity },
   countsOnArrival: true,

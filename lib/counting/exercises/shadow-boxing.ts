@@ -5,8 +5,8 @@ import type { RepRule } from '../rule';
 import { atPeak, elbowAngleDeg, upperBody, upright } from './measures';
 
 /** In torsos from the shoulders. A straight arm reaches about 1.1. */
-const FULL_REACH = 0.75;
-const MIN_TRAVEL = 0.2;
+const FULL_REACH = 0.78;
+const MIN_TRAVEL = 0.23;
 
 /** From an angle one shoulder is ahead of the other, so the arm gets the better of two starting points. */
 const reach = (body: Body, { wrist, shoulder }: Side) =>

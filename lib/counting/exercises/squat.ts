@@ -16,7 +16,7 @@ import {
 } from './measures';
 
 /** At the down threshold: the shares of their height that the hips and the shoulders lose, and the knee's bend. */
-const FULL = { hipDrop: 0.175, shoulderDrop: 0.155, kneeDeg: 54, thighDrop: 0.35 };
+const FULL = { hipDrop: 0.17, shoulderDrop: 0.15, kneeDeg: 52, thighDrop: 0.34 };
 
 const shoulderHeight = ({ shoulder, ankle }: Side) => above(shoulder, ankle);
 const thighHeight = ({ hip, knee }: Side) => above(hip, knee);

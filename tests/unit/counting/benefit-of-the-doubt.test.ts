@@ -1,8 +1,10 @@
 import { JOINT } from '@/lib/pose/joints';
 import { countPoses } from '@/scripts/replay';
 import {
+  alternating,
   film,
   GETTING_INTO_POSITION,
+  kneeDrive,
   NEAR_MISSES,
   padded,
   posture,
@@ -48,6 +50,16 @@ test('hands that the model loses at the bottom of a push-up stay planted', () =>
     for (const wrist of [JOINT.leftWrist, JOINT.rightWrist]) points.splice(wrist * 3, 3, 30, 120, 0.3);
   });
   expect(countPoses('pushup', lost)).toBe(3);
+});
+
+test('a driving knee that the model loses for a moment makes no second drive', () => {
+  const slow = film(padded(alternating(kneeDrive, 4, 1200)), SIDE_ON);
+  const lost = edited(slow, (points, frame) => {
+    if (frame < 9 || ![8, 9, 10].includes((frame - 9) % 18)) return;
+    for (const knee of [JOINT.leftKnee * 3, JOINT.rightKnee * 3])
+      points.splice(knee, 3, slow[0]!.points[knee]!, slow[0]!.points[knee + 1]!, 0.28);
+  });
+  expect(countPoses('mountain_climber', lost)).toBe(4);
 });
 
 test('getting down to the floor does not cost the first push-up', () => {
