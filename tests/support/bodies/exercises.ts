@@ -79,7 +79,7 @@ export const sitUp = towards(
   posture({ torso: -12, neck: 10, upperArm: both(50), forearm: both(170) }, ON_THE_BACK),
 );
 
-export const CLIMBER_BASE = posture({
+const CLIMBER_BASE = posture({
   torso: 82,
   thigh: both(-60),
   shin: both(-64),
