@@ -7,7 +7,7 @@ import type { WorkoutDisplay } from '@/lib/services/workout/state';
 import type { Workout } from '@/stores/workout';
 
 import { BreathingCircle } from './BreathingCircle';
-import { amountText, OTHER_VIEWS } from './coaching';
+import { amountText, otherView } from './coaching';
 import { Caption, CAPTION_HEIGHT, Count } from './Count';
 import { DepthGauge } from './DepthGauge';
 import { MovementFigure } from './figure/MovementFigure';
@@ -66,14 +66,7 @@ export function Readout({ workout, state, layout, countColor, withGentleForms }:
           </FarText>
         </View>
       )}
-      {hasCard && (
-        <SetupCard
-          forms={forms}
-          shown={form}
-          onShow={setPicked}
-          alternatives={help && OTHER_VIEWS[exerciseId]}
-        />
-      )}
+      {hasCard && <SetupCard forms={forms} shown={form} onShow={setPicked} otherView={otherView(state)} />}
     </>
   );
 }

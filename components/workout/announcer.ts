@@ -7,7 +7,6 @@ import type { Workout } from '@/stores/workout';
 import type { ExerciseId } from '@/types/exercise';
 
 import {
-  alternativesText,
   amountText,
   BREATH_CUES,
   diagnose,
@@ -16,6 +15,7 @@ import {
   isNewBest,
   midnightWarning,
   NEW_DAY,
+  otherView,
 } from './coaching';
 import { formsOf, FORMS, offerOf } from './forms';
 
@@ -27,6 +27,8 @@ const ADVICE_REPEAT_MS = 8000;
 
 /** Someone who has left the room is not nagged for ever. */
 const MAX_TIMES = { hint: 3, help: 1, tip: 1 };
+
+type AdviceKind = keyof typeof MAX_TIMES;
 
 export interface Senses {
   voice: Voice;
@@ -71,13 +73,17 @@ function alertsFor(state: WorkoutDisplay, before: WorkoutDisplay | null): string
 
 const isUnderWay = ({ stage, camera }: WorkoutDisplay) => stage === 'counting' && camera === 'live';
 
-function adviceFor({ exerciseId, help, hint, tip }: WorkoutDisplay) {
+/** What is worth saying now, the most pressing first. */
+function adviceFor(state: WorkoutDisplay): { kind: AdviceKind; text: string }[] {
+  const { exerciseId, help, hint, tip } = state;
   if (help) {
     const { problem, remedy } = diagnose(exerciseId, help);
-    return { kind: 'help', text: `${problem}. ${remedy}.` } as const;
+    const view = otherView(state);
+    const offers = view ? [`${view} ${offerOf(FORMS[exerciseId])}`.trim()] : [];
+    return [`${problem}. ${remedy}.`, ...offers].map((text) => ({ kind: 'help', text }));
   }
-  if (hint) return { kind: 'hint', text: hintText(exerciseId, hint) } as const;
-  return tip && ({ kind: 'tip', text: hintText(exerciseId, tip) } as const);
+  if (hint) return [{ kind: 'hint', text: hintText(exerciseId, hint) }];
+  return tip ? [{ kind: 'tip', text: hintText(exerciseId, tip) }] : [];
 }
 
 /** Tells a member who cannot see the screen what it shows. Returns the way to stop. */
@@ -87,7 +93,7 @@ export function announce(
   withGentleForms: boolean,
 ): () => void {
   /** The advice given so far: how often, and how long ago. A count clears all but the tips. */
-  const said = new Map<string, { kind: keyof typeof MAX_TIMES; times: number; agoMs: number }>();
+  const said = new Map<string, { kind: AdviceKind; times: number; agoMs: number }>();
   /** The breathing cue starts as soon as the member sits, and must not talk over the introduction. */
   let introducing = false;
 
@@ -137,21 +143,23 @@ export function announce(
     }
   }
 
+  function dueAdvice() {
+    return adviceFor(store.getState()).find(({ kind, text }) => {
+      const record = said.get(text);
+      return !record || (record.times < MAX_TIMES[kind] && record.agoMs >= ADVICE_REPEAT_MS);
+    });
+  }
+
   /** Advice waits for silence, and is dropped if it has been followed by then. */
   async function advise() {
     for (const record of said.values()) record.agoMs += ADVICE_CHECK_MS;
-    if (!(introducing || adviceFor(store.getState())) || (await voice.isSpeaking())) return;
+    if (!(introducing || dueAdvice()) || (await voice.isSpeaking())) return;
     introducing = false;
-    const state = store.getState();
-    const advice = adviceFor(state);
+    const advice = dueAdvice();
     if (!advice) return;
     const { kind, text } = advice;
-    const { times, agoMs } = said.get(text) ?? { times: 0, agoMs: Infinity };
-    if (times >= MAX_TIMES[kind] || agoMs < ADVICE_REPEAT_MS) return;
-    const isFirstHelp = kind === 'help' && ![...said.values()].some((record) => record.kind === 'help');
-    said.set(text, { kind, times: times + 1, agoMs: 0 });
+    said.set(text, { kind, times: (said.get(text)?.times ?? 0) + 1, agoMs: 0 });
     voice.sayNext(text);
-    if (isFirstHelp) voice.sayNext(alternativesText(state.exerciseId, formsOf(state.exerciseId, true)));
   }
 
   onChange(store.getState(), null);

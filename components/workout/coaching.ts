@@ -5,8 +5,6 @@ import { pluralize } from '@/lib/utils/format';
 import type { BodyArea, Hint } from '@/types/counting';
 import type { ExerciseId } from '@/types/exercise';
 
-import { offerOf, type Form } from './forms';
-
 const HINTS: Record<Exclude<Hint, 'start_pose'>, string> = {
   step_in: 'Step into view',
   move_back: 'Move back, full body not visible',
@@ -100,7 +98,7 @@ export function diagnose(exerciseId: ExerciseId, { hint, outOfView }: Help): Dia
 
 const HALF_TURN = 'Try it half-turned toward the phone.';
 
-export const OTHER_VIEWS: Record<ExerciseId, string> = {
+const OTHER_VIEWS: Record<ExerciseId, string> = {
   squat: 'Try it side-on, or facing the phone.',
   pushup: HALF_TURN,
   jumping_jack: 'Try it square to the phone, with room above your head.',
@@ -112,9 +110,9 @@ export const OTHER_VIEWS: Record<ExerciseId, string> = {
   shadow_boxing: 'Try it with your other side to the phone.',
 };
 
-/** Another view, and the other forms, for when the usual ones are not counting. */
-export const alternativesText = (exerciseId: ExerciseId, forms: readonly Form[]): string =>
-  `${OTHER_VIEWS[exerciseId]} ${offerOf(forms)}`.trim();
+/** Another view for a member who needs help. One who is not in the picture at all has no use for it. */
+export const otherView = ({ exerciseId, help }: WorkoutDisplay): string | null =>
+  help && help.hint !== 'step_in' ? OTHER_VIEWS[exerciseId] : null;
 
 /** "20 reps", "3 to go", or nothing without a target. */
 export function amountText({ exerciseId, count, target }: WorkoutDisplay): string {
