@@ -1,7 +1,7 @@
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { unitOf } from '@/lib/rules/exercises';
-import type { Attempt } from '@/types/counting';
+import type { TimedAttempt } from '@/lib/services/workout/session-tracker';
 import type { ExerciseId } from '@/types/exercise';
 
 import { hintText } from './coaching';
@@ -11,7 +11,7 @@ import { reviewAttempts } from './rep-review';
 interface Props {
   title: string;
   exerciseId: ExerciseId;
-  attempts: readonly Attempt[];
+  attempts: readonly TimedAttempt[];
 }
 
 /** What the camera saw besides the count: each rep's depth, the pace, and why any was refused. Holds have none. */

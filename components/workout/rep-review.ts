@@ -1,3 +1,4 @@
+import type { TimedAttempt } from '@/lib/services/workout/session-tracker';
 import type { Attempt, Hint } from '@/types/counting';
 
 /** Each hint with the number of attempts that got it, the commonest first. */
@@ -7,15 +8,23 @@ function tally(attempts: readonly Attempt[]): { hint: Hint; times: number }[] {
   return [...times].map(([hint, times]) => ({ hint, times })).sort((a, b) => b.times - a.times);
 }
 
-/** The pace is the median rep, so that a breather in the set does not slow it. It is null without a rep. */
-export function reviewAttempts(attempts: readonly Attempt[]) {
+/** The median time from one attempt to the next, so that a breather in the set does not slow it. */
+function paceSecOf(attempts: readonly TimedAttempt[]): number | null {
+  const gaps = attempts
+    .slice(1)
+    .map(({ atSec }, index) => atSec - attempts[index]!.atSec)
+    // An exercise that is taken up again after a skip starts from zero.
+    .filter((gap) => gap > 0)
+    .sort((a, b) => a - b);
+  return gaps[Math.floor((gaps.length - 1) / 2)] ?? null;
+}
+
+export function reviewAttempts(attempts: readonly TimedAttempt[]) {
   const counted = attempts.filter(({ isCounted }) => isCounted);
-  const durations = counted.map(({ durationMs }) => durationMs).sort((a, b) => a - b);
-  const medianMs = durations[Math.floor(durations.length / 2)];
   return {
     counted: counted.length,
     refused: attempts.length - counted.length,
-    paceSec: medianMs === undefined ? null : medianMs / 1000,
+    paceSec: paceSecOf(attempts),
     refusals: tally(attempts.filter(({ isCounted }) => !isCounted)),
     tips: tally(counted),
   };

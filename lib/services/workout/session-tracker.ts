@@ -5,9 +5,14 @@ import type { Pose } from '@/types/pose';
 /** A longer wait between frames is a pause or a camera restart, not exercise. */
 const MAX_FRAME_GAP_MS = 2000;
 
+export interface TimedAttempt extends Attempt {
+  /** How much of the session's duration had passed when it ended. */
+  atSec: number;
+}
+
 /** What the camera saw of one exercise. The attempts are shown in the summary, and never stored. */
 export interface SessionReport extends Pick<SessionProgress, 'exerciseId' | 'count' | 'durationSec'> {
-  attempts: Attempt[];
+  attempts: TimedAttempt[];
 }
 
 /** One go at one exercise: its counter, its attempts, and the running totals that are saved. */
@@ -16,7 +21,7 @@ export function trackSession(
   counter: Counter,
 ) {
   const totals: SessionProgress = { ...identity, count: 0, durationSec: 0, avgConfidence: 0 };
-  const attempts: Attempt[] = [];
+  const attempts: TimedAttempt[] = [];
   let lastMs = NaN;
 
   return {
@@ -33,8 +38,9 @@ export function trackSession(
       totals.count = reading.count;
       totals.avgConfidence = reading.meanConfidence;
       // The counter answers a repeated frame with its last reading.
-      const isNew = attempt !== null && attempt !== attempts.at(-1);
-      if (isNew && (attempt.isCounted || !isResting)) attempts.push(attempt);
+      if (attempt && gapMs !== 0 && (attempt.isCounted || !isResting)) {
+        attempts.push({ ...attempt, atSec: totals.durationSec });
+      }
       return reading;
     },
 

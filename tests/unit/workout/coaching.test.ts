@@ -9,26 +9,32 @@ test.each([
   expect(formsOf('pushup', needsGentleForms({ level, ageYears })).map(({ label }) => label)).toEqual(labels);
 });
 
-test('a review gives the median pace of the counted reps, and the commonest refusal first', () => {
-  const rep = (durationMs: number, hint = null) => ({ isCounted: true, depth: 2, durationMs, hint });
-  const refused = (hint) => ({ isCounted: false, depth: 0.5, durationMs: 100, hint });
+test('a review gives the median pace, through a breather, and the commonest refusal first', () => {
+  const rep = (atSec: number, hint: any = null) => ({
+    isCounted: true,
+    depth: 2,
+    durationMs: 1000,
+    hint,
+    atSec,
+  });
+  const refused = (atSec: number, hint) => ({ ...rep(atSec, hint), isCounted: false });
   const attempts = [
-    refused('come_up'),
-    rep(2000),
-    refused('go_lower'),
-    rep(9000, 'chest_up' as never),
-    refused('go_lower'),
-    rep(2400),
+    refused(3, 'come_up'),
+    rep(5),
+    refused(7.5, 'go_lower'),
+    rep(30, 'chest_up'),
+    refused(33, 'go_lower'),
+    rep(35),
   ];
   expect(reviewAttempts(attempts)).toEqual({
     counted: 3,
     refused: 3,
-    paceSec: 2.4,
+    paceSec: 2.5,
     refusals: [
       { hint: 'go_lower', times: 2 },
       { hint: 'come_up', times: 1 },
     ],
     tips: [{ hint: 'chest_up', times: 1 }],
   });
-  expect(reviewAttempts([refused('go_lower')]).paceSec).toBeNull();
+  expect(reviewAttempts([rep(3)]).paceSec).toBeNull();
 });
