@@ -93,7 +93,7 @@ test('on Android no screen, dialog or spoken line says that apps lock', async ()
   await press('Sign out');
   await read(/Sign out\?/);
   await confirm('Sign out');
-  await read(/The camera counts your reps/);
+  await read('Welcome back');
 
   expect([...untrue]).toEqual([]);
   // Even a request that shows nothing sends an Android app to the background, which pauses a workout.
