@@ -11,6 +11,8 @@ const MIN_RISE = 0.015;
 /** The rise that fills the gauge. */
 const FULL_RISE = 0.025;
 const GAUGE_SMOOTHING_MS = 350;
+/** The first frames place the shoulders roughly, and would pass for the bottom of a breath. */
+const GAUGE_SETTLING_MS = 1200;
 const GAUGE_FADE_MS = 15_000;
 
 interface Cycle extends BreathFit {
@@ -63,7 +65,7 @@ export class BreathTracker implements Tracker {
   private cueStartMs: number | null = null;
   /** This cycle's frames, by half second. */
   private bins: Body[][] = [];
-  private gauge: { timeMs: number; y: number; lowestY: number; depth: number } | null = null;
+  private gauge: { fromMs: number; timeMs: number; y: number; lowestY: number; depth: number } | null = null;
 
   constructor(private readonly rule: BreathRule) {}
 
@@ -101,14 +103,19 @@ export class BreathTracker implements Tracker {
 
   private moveGauge(body: Body): void {
     const measured = midShoulder(body, 'y');
-    const gauge = (this.gauge ??= { timeMs: body.timeMs, y: measured, lowestY: measured, depth: 0 });
+    const gauge = (this.gauge ??= {
+      fromMs: body.timeMs,
+      timeMs: body.timeMs,
+      y: measured,
+      lowestY: measured,
+      depth: 0,
+    });
     const elapsedMs = body.timeMs - gauge.timeMs;
     gauge.timeMs = body.timeMs;
     gauge.y += (measured - gauge.y) * easing(elapsedMs, GAUGE_SMOOTHING_MS);
-    gauge.lowestY = Math.max(
-      gauge.y,
-      gauge.lowestY + (gauge.y - gauge.lowestY) * easing(elapsedMs, GAUGE_FADE_MS),
-    );
+    const fadedY = gauge.lowestY + (gauge.y - gauge.lowestY) * easing(elapsedMs, GAUGE_FADE_MS);
+    const isSettling = body.timeMs - gauge.fromMs < GAUGE_SETTLING_MS;
+    gauge.lowestY = isSettling ? gauge.y : Math.max(gauge.y, fadedY);
     gauge.depth = clamp01((gauge.lowestY - gauge.y) / body.shouldersPx / FULL_RISE);
   }
 

@@ -1,4 +1,5 @@
 import { CUE_MS, cueLevel } from '@/lib/counting';
+import { JOINT } from '@/lib/pose/joints';
 import { countPoses } from '@/scripts/replay';
 import {
   breaths,
@@ -11,7 +12,7 @@ import {
   type Motion,
 } from '@/tests/support/bodies';
 
-import { hintsOf, readings } from './readings';
+import { edited, hintsOf, readings } from './readings';
 
 /** Each joint jitters by 0.5% of the shoulders' width. */
 const seated = (motion: Motion, filming = {}) =>
@@ -65,6 +66,14 @@ test.each([
 test('a phone tipped in time with the cue counts nothing', () => {
   const poses = seated(still(SEATED, 30_400), { moving: (ms: number) => ({ aimUpM: -0.04 * cueLevel(ms) }) });
   expect([countPoses('breathing', poses), hintsOf('breathing', poses)[0]]).toEqual([0, 'steady_phone']);
+});
+
+test('a first frame that places the shoulders low does not fill the gauge', () => {
+  const poses = edited(seated(still(SEATED, 4000)), (points, frame) => {
+    if (frame === 0)
+      for (const joint of [JOINT.leftShoulder, JOINT.rightShoulder]) points[joint * 3 + 1]! += 8;
+  });
+  expect(Math.max(...readings('breathing', poses).map(({ depth }) => depth))).toBeLessThan(0.5);
 });
 
 test('the cue starts when the member is in place, and again after time away', () => {
