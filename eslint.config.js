@@ -2,7 +2,7 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescript = require('typescript-eslint');
 
-/** A room may import from its own layer and from those below it. */
+/** A folder may import from its own layer and from those below it. */
 const LAYERS = [
   ['app'],
   ['components'],
@@ -12,12 +12,12 @@ const LAYERS = [
   ['lib/rules', 'lib/counting', 'lib/pose', 'lib/utils'],
   ['types'],
 ];
-const PURE_ROOMS = LAYERS.slice(-2).flat();
-const paths = (rooms) => rooms.map((room) => `./${room}`);
+const PURE_FOLDERS = LAYERS.slice(-2).flat();
+const paths = (folders) => folders.map((folder) => `./${folder}`);
 
 const zones = [
-  ...LAYERS.map((rooms, index) => ({
-    target: paths(rooms),
+  ...LAYERS.map((folders, index) => ({
+    target: paths(folders),
     from: paths([...LAYERS.slice(0, index).flat(), 'server', 'scripts', 'tests', 'bench']),
   })),
   { target: paths(['app', 'components']), from: './lib/db', message: 'Screens call hooks, never SQL.' },
@@ -26,7 +26,7 @@ const zones = [
 ];
 
 const DEVICE_DATE = 'The device date can be set by the member. Read the trusted clock in lib/services/clock.';
-const APP = LAYERS.flat().map((room) => `${room}/**`);
+const APP = LAYERS.flat().map((folder) => `${folder}/**`);
 
 module.exports = defineConfig([
   globalIgnores(['dist', '.cache', '.data', '.expo', 'ios', 'android', 'targets', 'public/litert']),
@@ -68,7 +68,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: PURE_ROOMS.map((room) => `${room}/**`),
+    files: PURE_FOLDERS.map((folder) => `${folder}/**`),
     rules: {
       'no-restricted-imports': [
         'error',
@@ -76,7 +76,7 @@ module.exports = defineConfig([
           patterns: [
             {
               regex: '^(?!\\.|@/|zod$|punycode\\.js$|date-fns|@date-fns/)',
-              message: 'This room is pure: no React, Expo or I/O.',
+              message: 'This folder is pure: no React, Expo or I/O.',
             },
           ],
         },

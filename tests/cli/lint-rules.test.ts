@@ -5,7 +5,7 @@ import { ESLint } from 'eslint';
 
 const eslint = new ESLint();
 
-/** Each source is linted as if it were the content of a real file in that room. */
+/** Each source is linted as if it were the content of a real file in that folder. */
 const FAULTS = [
   [
     'a rule that imports a service',
@@ -19,7 +19,7 @@ const FAULTS = [
     "export { database } from '@/lib/db';",
     'import/no-restricted-paths',
   ],
-  ['React in a pure room', 'lib/rules/xp.ts', "export { useState } from 'react';", 'no-restricted-imports'],
+  ['React in a pure folder', 'lib/rules/xp.ts', "export { useState } from 'react';", 'no-restricted-imports'],
   [
     'the device date outside the clock',
     'lib/hooks/queries.ts',
