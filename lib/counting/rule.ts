@@ -18,7 +18,7 @@ export interface Rep {
   start: Body;
   /** The frames nearest its far end. */
   peak: readonly Body[];
-  /** At the up threshold, so only part of the way back. */
+  /** At the up threshold, so only part of the way back, or wherever the member has paused. */
   end: Body;
   frames: readonly Body[];
   depth: number;

@@ -4,6 +4,7 @@ import type { RepRule } from '../rule';
 import {
   atPeak,
   extent,
+  helpedBy,
   humanPace,
   kneeAngleDeg,
   sink,
@@ -13,6 +14,7 @@ import {
 
 /** A crunch lifts the upper body by 15° to 35°, a sit-up by 70° or more. */
 const FULL_CURL_DEG = 11;
+const FULL_FOLD_DEG = 12.5;
 const BACK_PER_SHOULDERS = 1.75;
 
 /** The back curls, so the head rises further than the shoulders. This point is at the neck. */
@@ -29,6 +31,14 @@ function curlDeg(body: Body, start: Body): number {
 }
 
 const foldDeg = (body: Body) => angleDeg(neck(body), body.hip, body.knee);
+
+/** From above the curl looks small, and the angle at the hips makes up for it. */
+const depth = (body: Body, start: Body) =>
+  helpedBy(
+    (curlDeg(body, start) - curlDeg(start, start)) / FULL_CURL_DEG,
+    (foldDeg(start) - foldDeg(body)) / FULL_FOLD_DEG,
+  );
+
 const hasKneesUp = (body: Body) => above(body.knee, body.hip) > 0.1 * body.sizePx && kneeAngleDeg(body) < 140;
 
 /** How far the nose is from the spine's line toward the ceiling or, once sitting, the feet. Negative face down. */
@@ -52,7 +62,7 @@ export const crunch: RepRule = {
       hint: 'turn_sideways',
     },
   ],
-  depth: (body, start) => (curlDeg(body, start) - curlDeg(start, start)) / FULL_CURL_DEG,
+  depth,
   returnShare: 0.45,
   maxSpike: { still: 2, moving: 6 },
   movement: [

@@ -35,6 +35,10 @@ export function handsOverFloor({ wrist, hip, knee, ankle, sizePx }: Body): numbe
   return most(legs, (joint) => above(wrist, joint) - 0.3 * across(wrist, joint)) / sizePx;
 }
 
+/** A depth read from heights, which a joint's angle may add to. The angle is the less sure, so it cannot act alone. */
+export const helpedBy = (byHeight: number, byAngle: number): number =>
+  byHeight > 0 ? Math.min(Math.max(byHeight, (byHeight + byAngle) / 2), 1.4 * byHeight) : byHeight;
+
 /** The typical value at a rep's far end. One bad frame does not decide it. */
 export const atPeak = (rep: Rep, measure: (body: Body) => number): number => median(rep.peak, measure);
 

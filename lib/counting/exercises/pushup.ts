@@ -2,14 +2,21 @@ import { SEEN_SCORE, seenSides, type Body, type Part } from '../body';
 import { aboveLine, angleDeg, distance, elevationDeg, type Point } from '../geometry';
 import { least, mean, most } from '../maths';
 import type { Rep, RepRule } from '../rule';
-import { atPeak, elbowAngleDeg, handsOverFloor, hipAngleDeg, humanPace, isHeadOn } from './measures';
+import {
+  atPeak,
+  elbowAngleDeg,
+  handsOverFloor,
+  helpedBy,
+  hipAngleDeg,
+  humanPace,
+  isHeadOn,
+} from './measures';
 
 /** The share of their distance from the hands that the shoulders give up: an elbow angle of about 100°. */
 const FULL_DROP = 0.28;
 /** How far the elbows close at the same depth. */
 const FULL_BEND_DEG = 65;
-/** The elbows are placed less surely than the shoulders, so they may only add to a drop that is there. */
-const MAX_ELBOW_BOOST = 1.4;
+
 const ARMS: Part[] = ['shoulder', 'wrist'];
 const ARMS_AND_HIPS: Part[] = ['shoulder', 'wrist', 'hip'];
 
@@ -35,11 +42,8 @@ function drop(body: Body, start: Body): number {
 const elbowsDeg = (body: Body) => mean(seenSides(body, 'elbow', 'wrist'), elbowAngleDeg);
 
 /** From above the drop looks small, and the elbows' angle makes up for it. Side-on they may hide their bend. */
-function depth(body: Body, start: Body): number {
-  const dropped = drop(body, start) / FULL_DROP;
-  const bent = (elbowsDeg(start) - elbowsDeg(body)) / FULL_BEND_DEG;
-  return dropped > 0 ? Math.min(Math.max(dropped, (dropped + bent) / 2), MAX_ELBOW_BOOST * dropped) : dropped;
-}
+const depth = (body: Body, start: Body) =>
+  helpedBy(drop(body, start) / FULL_DROP, (elbowsDeg(start) - elbowsDeg(body)) / FULL_BEND_DEG);
 
 /** How far a joint goes toward the floor or the wall, as a share of what the arms give. */
 const travel = (rep: Rep, part: Part) =>
@@ -95,6 +99,7 @@ export const pushup: RepRule = {
     },
     {
       name: 'the arms shorten, rather than the picture turns',
+      unless: (rep) => elbowsDeg(rep.start) - atPeak(rep, elbowsDeg) > FULL_BEND_DEG / 2,
       measure: (rep) => atPeak(rep, spanPx) / spanPx(rep.start),
       max: 0.97,
       margin: 0.05,

@@ -1,6 +1,6 @@
 import type { Body, Side } from '../body';
 import { above, across, distance } from '../geometry';
-import { most } from '../maths';
+import { least, most } from '../maths';
 import type { Rep, RepRule } from '../rule';
 import {
   atPeak,
@@ -76,9 +76,24 @@ export const squat: RepRule = {
     {
       name: 'the knees bend',
       measure: (rep) => atPeak(rep, (body) => kneeDepth(body, rep.start)) / extent(rep),
-      min: 0.4,
+      min: 0.45,
       margin: 0.2,
       hint: 'go_lower',
+    },
+    {
+      name: 'the member stands up, rather than walks toward the phone',
+      measure: (rep) => least(LENGTHS, (length) => length(rep.end) / atPeak(rep, length)),
+      max: 1.3,
+      margin: 0.15,
+    },
+    {
+      name: 'the shoulders come back up, unlike a stride',
+      // A member who pauses at the bottom has not tried to yet.
+      unless: ({ peak, end }) => peak.includes(end),
+      measure: (rep) =>
+        (atPeak(rep, ({ shoulder }) => shoulder.y) - rep.end.shoulder.y) / hipHeight(rep.start) / extent(rep),
+      min: 0.1,
+      margin: 0.04,
     },
     {
       name: 'the member stays on their feet',

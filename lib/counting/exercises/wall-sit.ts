@@ -1,6 +1,6 @@
-import { seenSides, type Body } from '../body';
+import { seenSides, type Body, type Side } from '../body';
 import { above, elevationDeg } from '../geometry';
-import { least, most } from '../maths';
+import { least, mean, most } from '../maths';
 import type { HoldRule } from '../rule';
 import { kneeAngleDeg, thighRise, wholeBody } from './measures';
 
@@ -10,11 +10,12 @@ const legs = (body: Body) => seenSides(body, 'knee', 'ankle');
  * About 1 for the straighter leg standing and 0 for a level thigh. A high phone shortens the shins and a low one
  * the torso, so the thigh's height is held against both.
  */
-const thighSlope = (body: Body) =>
-  most(
-    legs(body),
-    ({ hip, knee, ankle }) => (2 * above(hip, knee)) / (above(knee, ankle) + 0.8 * body.torsoPx),
-  );
+function thighSlope(body: Body): number {
+  const slope = ({ hip, knee, ankle }: Side) =>
+    (2 * above(hip, knee)) / (above(knee, ankle) + 0.8 * body.torsoPx);
+  // A tilted phone steepens one thigh a little and flattens the other. Standing on one leg does so a lot.
+  return Math.max(mean(legs(body), slope), most(legs(body), slope) - 0.1);
+}
 
 export const wallSit: HoldRule = {
   kind: 'hold',

@@ -13,8 +13,8 @@ import { padded, repeat, sequence, still, swings, through, towards, type Motion 
 import { both, LENGTH_M, posture, radians, STANDING, type Posture } from './skeleton';
 
 const REPS = 3;
-const reps = (rest: Posture, far: Partial<Posture>, periodMs = 2000) =>
-  padded(swings(towards(rest, posture(far, rest)), REPS, periodMs));
+const reps = (rest: Posture, far: Partial<Posture>, periodMs = 1600) =>
+  padded(swings(towards(rest, posture(far, rest)), REPS, periodMs), 300);
 
 const arms = (upperArm: number, forearm: number) => ({ upperArm: both(upperArm), forearm: both(forearm) });
 const legs = (thigh: number, shin: number) => ({ thigh: both(thigh), shin: both(shin) });
@@ -104,14 +104,14 @@ export const NEAR_MISSES: Record<string, Motion> = {
   'bird dogs': padded(
     alternating(
       (side) => towards(ALL_FOURS, posture({ thigh: side ? [0, -90] : [-90, 0] }, ALL_FOURS)),
-      6,
-      2500,
+      4,
+      2000,
     ),
   ),
   'bending the arms on all fours': reps(ALL_FOURS, { torso: 108, ...arms(-65, 45) }),
   'lying face down': still(PRONE, 4000),
-  sphinx: padded(through(1500, PRONE, SPHINX), 4000),
-  cobras: padded(swings(cobra, REPS, 3000)),
+  sphinx: padded(through(1500, PRONE, SPHINX), 2500),
+  cobras: padded(swings(cobra, REPS, 2200)),
   'a reverse plank': still(posture({ torso: -67, ...legs(67, 67), ...arms(0, 0) }), 6000),
   'downward dog': still(posture({ torso: 132, ...legs(-35, -35), ...arms(45, 45) }), 6000),
   'glute bridges': reps(LYING, { torso: -120, ...legs(112, 15) }),
