@@ -292,7 +292,7 @@ test('an extra session ends on a summary, and the next one can pass its best', n
   await countShows(page, '1 rep');
   await page.getByRole('button', { name: 'Finish' }).dblclick({ delay: 50 });
   await headingShows(page, 'Session complete');
-  await page.getByRole('img', { name: 'Depth of each rep: 1 counted, 1 not counted' }).waitFor();
+  assert.equal(await page.getByRole('img', { name: /^Depth/ }).getAttribute('aria-label'), 'Depth of each rep: 1 counted, 1 not counted');
   await page.getByText('1 rep not counted. Go lower.').waitFor();
   await page.getByText(/^\d\.\d s a rep$/).waitFor();
   await member.held(false);
