@@ -25,7 +25,7 @@ test('Camera counting', needsChromium, async (t) => {
   await member.pose('squat');
   await countingStarts(page);
 
-  await member.perform('squat', 19, { periodMs: 1800 });
+  await member.perform('squat', 19);
   await member.pose('squat');
   await countShows(page, '19 of 20 reps');
   await member.perform('squat', 1);

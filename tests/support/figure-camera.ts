@@ -90,6 +90,8 @@ const PUPPET_CAMERA = `(picture, scene) => {
 }`;
 
 const PUPPET_FPS = 30;
+/** Brisk, since tests wait in real time, yet slow enough for a busy machine to see the bottom of each rep. */
+const REP_MS = 1600;
 
 /** Replaces the page's webcam with a figure that does what the test says. It starts in an empty room. */
 export async function puppetCamera(page: Page, startPicture: Picture = UPRIGHT) {
@@ -120,7 +122,7 @@ export async function puppetCamera(page: Page, startPicture: Picture = UPRIGHT) 
     perform(
       exerciseId: ExerciseId,
       times: number,
-      { periodMs = MOVEMENTS[exerciseId].periodMs, depth = 1 } = {},
+      { periodMs = exerciseId === 'breathing' ? MOVEMENTS.breathing.periodMs : REP_MS, depth = 1 } = {},
     ) {
       const length = Math.round((periodMs * PUPPET_FPS) / 1000);
       const shares = Array.from({ length: length + 1 }, (_, frame) => frame / length);
