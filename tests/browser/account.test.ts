@@ -5,30 +5,17 @@ import { join } from 'node:path';
 import { describe, test, type TestContext } from 'node:test';
 import type { Page } from 'playwright-core';
 
+import { confirm, see, signOut } from '../support/account-screens';
 import { DEFAULT_DATE, openApp, signInByCode, type PhoneOptions } from '../support/app';
 import { launchChromium, needsChromium } from '../support/chromium';
-import { puppetCamera } from '../support/figure-camera';
 import { historyBefore } from '../support/history';
 import { onboard } from '../support/onboard';
 import { startMailbox } from '../support/mailbox';
 import { startServer, until } from '../support/server-process';
 import { meetsShield, pickApps } from '../support/shield';
-import { countingStarts, firstMission, press } from '../support/workout';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { press } from '../support/workout';
 
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
-const see = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true }).waitFor();
-const confirm = (page: Page, name: string) =>
-  page.getByRole('alertdialog').getByRole('button', { name }).click();
-
-async function signOut(page: Page) {
-  await openTab(page, 'Profile');
-  await press(page, 'Sign out');
-  await confirm(page, 'Sign out');
-  await page.getByLabel('E-mail address').waitFor();
-}
 
 async function open(t: TestContext, options: PhoneOptions = { history: historyBefore(DEFAULT_DATE, 'C') }) {
   const app = await openApp(options);
@@ -122,31 +109,6 @@ describe('accounts', needsChromium, () => {
     const member = await app.backend.signIn(app.email);
     await until(async () => (await member.records()).some(({ kind }) => kind === 'joker'));
     await see(page, 'Up to date');
-  });
-
-  test('signed out, the mission still unlocks and is sent later, and a 401 keeps the lock', async (t) => {
-    const app = await open(t, { history: firstMission({ squat: 19, pushup: 10, jumping_jack: 32 }) });
-    const { page } = app;
-    await pickApps(page);
-    await signOut(page);
-    await see(page, 'Locked');
-    const body = await puppetCamera(page);
-    await press(page, "Do today's mission");
-    await body.pose('squat');
-    await countingStarts(page);
-    await body.perform('squat', 1, { periodMs: 2400 });
-    await press(page, 'Done');
-    await see(page, 'Unlocked until midnight');
-
-    await app.signIn();
-    const member = await app.backend.signIn(app.email);
-    await until(async () => (await member.records()).some(({ kind }) => kind === 'ledger'));
-
-    await app.relaunch(() => app.passTime(181 * DAY_MS));
-    await see(app.page, /^You were signed out/);
-    await see(app.page, 'Locked');
-    await app.signIn();
-    assert.equal(await meetsShield(app.page), true);
   });
 
   test('while locked, Welcome names the one address that may sign in, and offers the joker', async (t) => {

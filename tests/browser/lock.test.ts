@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import type { Page } from 'playwright-core';
-
+import { see } from '@/tests/support/account-screens';
 import { DEFAULT_DATE, openApp } from '@/tests/support/app';
 import { needsChromium } from '@/tests/support/chromium';
 import { historyBefore } from '@/tests/support/history';
@@ -15,11 +14,9 @@ import {
   openExampleApp,
   pickApps,
 } from '@/tests/support/shield';
+import { press } from '@/tests/support/workout';
 
 const DAY_MS = 86_400_000;
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
-const see = (page: Page, text: string) =>
-  page.getByText(text, { exact: true }).filter({ visible: true }).waitFor();
 
 describe('the lock', needsChromium, () => {
   test('a second phone asks for the apps, and again after Screen Time is turned off', async (t) => {

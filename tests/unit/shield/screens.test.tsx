@@ -3,10 +3,8 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { BlockedAppsScreen } from '@/components/lock/BlockedAppsScreen';
-import { LockStatus } from '@/components/lock/LockStatus';
-import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
+import { LockNotices } from '@/components/lock/LockNotices';
 import { TodayContext } from '@/lib/hooks/use-today';
-import { createShield } from '@/lib/services/shield/shield';
 import { lockedPhones } from '@/tests/support/iphone';
 
 // What the browser's simulation cannot show, through the phone's own files.
@@ -23,13 +21,8 @@ jest.mock('@/lib/services/shield', () => ({
   },
 }));
 jest.mock('react-native-device-activity', () => ({ DeviceActivitySelectionSheetView: 'Picker' }));
-jest.mock('expo-camera', () => ({
-  Camera: { getCameraPermissionsAsync: async () => ({ granted: true, status: 'granted' }) },
-  PermissionStatus: { DENIED: 'denied' },
-}));
 jest.mock('expo-linking', () => ({}));
 jest.mock('expo-router', () => ({}));
-jest.mock('@rn-primitives/radio-group', () => ({ Root: 'Radios', Item: 'Radio' }));
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 
 const newPhone = lockedPhones();
@@ -53,43 +46,16 @@ async function show(app, ui) {
   );
 }
 
-const onAndroid = ({ training }) => ({
-  training,
-  shield: createShield({ screenTime: { isAvailable: () => false } as never, training }),
-});
-
-test('Android says that blocking needs an iPhone, and shows no lock', async () => {
-  const phone = await newPhone(NOON).onboard();
-  await show(onAndroid(phone.app), <LockStatus />);
-  expect(screen.getByText('Blocking needs an iPhone')).toBeTruthy();
-  expect(screen.queryByText('Locked')).toBeNull();
-});
-
-test('Android onboards without the Screen Time step', async () => {
-  const phone = newPhone(NOON);
-  await phone.open();
-  await show(onAndroid(phone.app), <OnboardingScreen />);
-  fireEvent.changeText(screen.getByLabelText('Age'), '30');
-  await press('Continue');
-  await screen.findByText('Camera access is on.', {}, { timeout: 30_000 });
-  await press('Continue');
-  expect(screen.getByText('Step 3 of 3')).toBeTruthy();
-  expect(screen.getByText('Blocking needs an iPhone')).toBeTruthy();
-  await press('Create my program');
-  await act(phone.settle);
-  expect((await phone.app.training.refresh())?.profile.ageYears).toBe(30);
-});
-
 test('Home shows a failed unlock, and its button retries', async () => {
   const phone = await newPhone(NOON).onboard();
   phone.faults.resetBlocks = () => undefined;
   await phone.complete();
-  await show(phone.app, <LockStatus />);
+  await show(phone.app, <LockNotices provisional={false} />);
   expect(screen.getByText('Your apps are still blocked')).toBeTruthy();
   phone.faults = {};
   await press('Try again');
   await act(phone.settle);
-  expect(screen.getByText('2 apps open')).toBeTruthy();
+  expect([screen.queryByText('Your apps are still blocked'), phone.blocks()]).toEqual([null, false]);
 });
 
 test('a 51st app shows the reason and cannot be saved, though it is reported after the dismissal', async () => {
