@@ -32,7 +32,7 @@ export interface Attempt {
   isCounted: boolean;
   /** How far it went: 1 is the least that counts, and a full rep is about 2. */
   depth: number;
-  durationMs: number;
+
   /** Why it was refused. On one that counted, a tip on form or null. */
   hint: Hint | null;
 }

@@ -123,7 +123,6 @@ export class BreathTracker implements Tracker {
     const verdict = (refusal: Problem | null, rise = 0) => ({
       refusal,
       depth: Math.max(0, rise / MIN_RISE) || 0,
-      durationMs: CUE_MS,
     });
     const bodies = this.bins.flat();
     if (bodies.length === 0) return verdict(SAT_THROUGH);

@@ -105,7 +105,7 @@ class ExerciseCounter implements Counter {
         ? {
             isCounted: !verdict.refusal,
             depth: verdict.depth,
-            durationMs: verdict.durationMs,
+
             hint: verdict.refusal ? hintOf(verdict.refusal, body, pose) : (verdict.tip ?? null),
           }
         : null,

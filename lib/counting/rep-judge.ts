@@ -55,7 +55,7 @@ export class RepJudge {
       return this.count(rep);
     }
     if (rep.depth < standard.minDepth && this.isStray(rep)) return null;
-    return { refusal, depth: rep.depth, durationMs: rep.durationMs };
+    return { refusal, depth: rep.depth };
   }
 
   /** It is some other movement, such as getting into place. */
@@ -66,7 +66,7 @@ export class RepJudge {
   private count(rep: Rep): Verdict {
     this.countedAtMs = rep.end.timeMs;
     const tip = firstFailedGate(this.rule.form ?? [], rep)?.hint;
-    return { refusal: null, tip, depth: Math.max(1, rep.depth), durationMs: rep.durationMs };
+    return { refusal: null, tip, depth: Math.max(1, rep.depth) };
   }
 
   private weigh(rep: Rep) {

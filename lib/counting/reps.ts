@@ -133,7 +133,7 @@ export class RepTracker implements Tracker {
     const shortestMs = Math.min(turn.body.timeMs - peak.body.timeMs, latest.body.timeMs - turn.body.timeMs);
     return swing.isCounted || shortestMs < MIN_HALF_REP_MS
       ? null
-      : { refusal: NOT_RETURNED, depth: peak.depth, durationMs: swing.toRep(turn).durationMs };
+      : { refusal: NOT_RETURNED, depth: peak.depth };
   }
 
   private finish(swing: Swing, end: Sample): Verdict | null {

@@ -72,7 +72,6 @@ export interface Verdict {
   refusal: Problem | null;
   tip?: Hint;
   depth: number;
-  durationMs: number;
 }
 
 /** What a tracker makes of one frame. */

@@ -128,7 +128,7 @@ test.each([
   expect(lastReading(id, poses).outOfView).toBe(area);
 });
 
-test('each attempt is reported once, with its depth, its time and its reason or tip', () => {
+test('each attempt is reported once, with its depth and its reason or tip', () => {
   const leaning = swings(bodies.towards(bodies.STANDING, posture({ torso: 80 }, bodies.squat(1))), 1, 3000);
   const motion = sequence(SETS.squat.of(1), SETS.squat.of(1, 0.42), padded(leaning));
   const [good, shallow, tipped, ...others] = readings('squat', film(motion, SIDE_ON)).flatMap(
@@ -140,11 +140,7 @@ test('each attempt is reported once, with its depth, its time and its reason or 
     { isCounted: true, hint: 'chest_up' },
     [],
   ]);
-  expect([good!.depth > 2, shallow!.depth < 1, tipped!.durationMs > good!.durationMs]).toEqual([
-    true,
-    true,
-    true,
-  ]);
+  expect([good!.depth > 2, shallow!.depth < 1]).toEqual([true, true]);
 });
 
 test('counting starts in the start pose, pauses after 3 s out of frame, and resumes', () => {
