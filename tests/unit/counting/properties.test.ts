@@ -95,3 +95,12 @@ test.each(EXERCISE_IDS)('degenerate keypoints count no %s', (id) => {
   const empty = frames.map((pose) => ({ ...pose, points: [] }));
   expect([...spoiled, empty].map((poses) => countPoses(id, poses))).toEqual([0, 0, 0, 0, 0, 0, 0, 0]);
 });
+
+test('random keypoints with high scores, which the model does not give, count only these in 14 s', () => {
+  const random = seededRandom(5);
+  const poses = edited(film(SETS.squat.of(6)), (points) =>
+    points.forEach((_, i) => (points[i] = i % 3 === 2 ? 0.9 : 480 * random())),
+  );
+  const counts = EXERCISE_IDS.map((id) => [id, countPoses(id, poses)]).filter(([, count]) => count);
+  expect(Object.fromEntries(counts)).toEqual({ pushup: 2, crunch: 1 });
+});

@@ -15,6 +15,11 @@ const THIRDS_THAT_COUNT: Partial<Record<ExerciseId, string[]>> = {
   jumping_jack: ['90° close floor'],
 };
 
+/** Seen from above, straight arms shorten in the picture as they do in a push-up. */
+const WAVED_PHONES_THAT_COUNT: Partial<Record<ExerciseId, string[]>> = {
+  pushup: [...Object.keys(bodies.PLACES).map((place) => `0° ${place}`), '90° close floor', '90° close shelf'],
+};
+
 describe.each(REP_IDS)('%s', (id) => {
   const { of, yaws } = SETS[id];
   const set = film(of(6), SIDE_ON);
@@ -105,6 +110,12 @@ describe.each(REP_IDS)('%s', (id) => {
     const motion = still(of(1).at(0), 3200);
     const views = movements.flatMap((moving) => fromAround(motion, [yaws[0]!, 90], { moving }));
     expect(miscounts(id, views, 0)).toEqual([]);
+  });
+
+  test('counts from a phone waved between the floor and head height only in the known views', () => {
+    const moving = (timeMs: number) => ({ heightM: 1 + 0.9 * Math.sin(timeMs / 250) });
+    const views = fromAround(still(of(1).at(0), 6000), [yaws[0]!, 90], { moving });
+    expect(viewsThatCount(id, views)).toEqual(WAVED_PHONES_THAT_COUNT[id] ?? []);
   });
 
   test('counts nothing under a confidence of 0.6', () => {
