@@ -20,7 +20,13 @@ export function TopTabs({ pages }: { pages: Record<string, ReactNode> }) {
     <Tabs.Root value={selected} onValueChange={setSelected} className="flex-1">
       <Tabs.List className="flex-row border-b border-border px-2">
         {names.map((name) => (
-          <Tabs.Trigger key={name} value={name} className={tabVariants({ selected: name === selected })}>
+          <Tabs.Trigger
+            key={name}
+            value={name}
+            // In a browser the primitive hears only mouse and focus, not the bare click of a screen reader.
+            onPress={() => setSelected(name)}
+            className={tabVariants({ selected: name === selected })}
+          >
             <Text
               maxFontSizeMultiplier={1.2}
               tone={name === selected ? 'accent' : 'muted'}

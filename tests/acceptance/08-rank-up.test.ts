@@ -16,7 +16,7 @@ const RECORD_RANK_CARDS = `window.rankCards = [];
   )).observe(document, { subtree: true, attributeFilter: ['aria-valuenow'] });`;
 
 test('Rank up', needsChromium, async (t) => {
-  const history = withSquatsLeft(historyBefore(TODAY, 'JCCC', { level: 'intermediate' }), TODAY, 2);
+  const history = withSquatsLeft(historyBefore(TODAY, 'JCCC', { level: 'intermediate' }), TODAY, 1);
   const { page, close } = await openApp({ at: `${TODAY}T09:00:00Z`, history, camera: figureCamera('squat') });
   t.after(close);
   await page.getByRole('heading', { name: 'Recruit' }).waitFor();

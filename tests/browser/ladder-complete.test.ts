@@ -5,7 +5,16 @@ import { DEFAULT_DATE, openApp } from '../support/app';
 import { needsChromium } from '../support/chromium';
 import { figureCamera } from '../support/figure-camera';
 import { historyBefore } from '../support/history';
-import { exactly, openTab, press, shownXp, squatChallenge, withSquatsLeft } from '../support/ladder';
+import {
+  ceremony,
+  exactly,
+  openTab,
+  press,
+  promotedTo,
+  shownXp,
+  squatChallenge,
+  withSquatsLeft,
+} from '../support/ladder';
 import { buyPro } from '../support/pro';
 import { installProbes } from '../support/workout-probes';
 
@@ -89,3 +98,28 @@ describe('Mission complete', needsChromium, () => {
     await page.getByLabel('E-mail address').waitFor();
   });
 });
+
+test(
+  'a ceremony waits for the end of the workout in which a challenge earned it, and is still under reduced motion',
+  needsChromium,
+  async (t) => {
+    const history = [...historyBefore(DEFAULT_DATE, 'JCCC'), squatChallenge(DEFAULT_DATE, 1, 50)];
+    const { page, close } = await openApp({ history, camera: figureCamera('squat'), reducedMotion: true });
+    t.after(close);
+    await buyPro(page);
+    await page.evaluate('window.buzzes = []; navigator.vibrate = (pattern) => buzzes.push(pattern); 0');
+    await page.getByRole('button', { name: /^Extra session/ }).click();
+    await page.getByRole('button', { name: /^Squats/ }).click();
+    await page.waitForFunction('buzzes.length >= 3');
+    assert.equal(await ceremony(page).count(), 0);
+
+    await press(page, 'Finish');
+    await exactly(page, 'Challenge complete').waitFor();
+    await press(page, 'Done');
+    await promotedTo(page, 'Trainee').waitFor();
+    await page.evaluate('buzzes.length = 0');
+    await page.waitForFunction('buzzes.length > 0');
+    const picture = await page.screenshot();
+    assert.ok(picture.equals(await page.screenshot()), 'Nothing moves');
+  },
+);
