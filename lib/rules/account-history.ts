@@ -1,4 +1,4 @@
-import type { AccountRecord, Bodies, IsoDate, Mission, RecordKind } from '@/types/records';
+import type { AccountRecord, Bodies, IsoDate, Mission, RecordKind, WorkoutSession } from '@/types/records';
 
 import { daysBetween, isMonday, mondayOf, shiftDate } from './dates';
 import { isStarted, mergeRecord, recordDate, recordKey } from './merge';
@@ -25,6 +25,8 @@ export class AccountHistory {
   readonly removedSkips = new Set<IsoDate>();
   private readonly records = new Map<string, AccountRecord>();
   private readonly byDate = new Map<IsoDate | null, Map<string, AccountRecord>>();
+  /** By the part before the last dot, which names the go at an exercise. */
+  private readonly sessionIds = new Map<string, Set<string>>();
   private readonly changed = new Map<string, Change>();
   /** The stats through each date from `firstDate` on, as far as one has been asked for. */
   private readonly evenings: Stats[] = [];
@@ -54,9 +56,9 @@ export class AccountHistory {
     return this.records.get(slotOf(kind, key))?.body as Bodies[K] | undefined;
   }
 
-  /** Every loaded record of a kind. */
-  all<K extends RecordKind>(kind: K): Bodies[K][] {
-    return bodiesOf(this.records.values(), kind);
+  /** The sessions that one go at an exercise has been saved as. */
+  sessionsOf(progressId: string): WorkoutSession[] {
+    return [...(this.sessionIds.get(progressId) ?? [])].flatMap((id) => this.get('session', id) ?? []);
   }
 
   /** The records of a kind on one date, or with `null` those that have no date. */
@@ -75,8 +77,8 @@ export class AccountHistory {
   }
 
   /** Oldest first. */
-  startedMissions(): Mission[] {
-    return this.all('mission')
+  startedMissions(after: IsoDate = ''): Mission[] {
+    return this.after(after, 'mission')
       .filter(isStarted)
       .sort((a, b) => (a.date < b.date ? -1 : 1));
   }
@@ -170,6 +172,11 @@ export class AccountHistory {
     this.touch(date).set(slot, record);
 
     if (date && date > this.lastDate) this.lastDate = date;
+    if (record.kind === 'session') {
+      const { id } = record.body;
+      const progressId = id.slice(0, id.lastIndexOf('.'));
+      this.sessionIds.set(progressId, (this.sessionIds.get(progressId) ?? new Set<string>()).add(id));
+    }
     if (record.kind === 'profile' && !this.past) {
       const { appliesFrom } = record.body;
       if (!this.firstDate || appliesFrom < this.firstDate) this.firstDate = appliesFrom;

@@ -166,7 +166,7 @@ export class Account {
     const { assumedMs } = context.now;
     const { exerciseId } = progress;
     const isPart = ({ id }: WorkoutSession) => id.startsWith(`${progress.id}.`);
-    const confirmed = history.all('session').filter(isPart);
+    const confirmed = history.sessionsOf(progress.id);
     const saved = [...confirmed, ...local.provisional.flatMap(({ sessions }) => sessions.filter(isPart))];
     const count = saved.reduce((left, session) => left - session.count, progress.count);
     const durationSec = saved.reduce(

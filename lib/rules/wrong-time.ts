@@ -80,11 +80,8 @@ export function undoWrongTime(history: AccountHistory, stored: Day | null, conte
     : 0;
   const trueMs = (mission: Mission) => Math.min(workedMs(mission) - aheadMs, now.trustedMs);
   const misdated = history
-    .startedMissions()
-    .filter(
-      (mission) =>
-        isInFuture(workedMs(mission), now) && mission.date > localDate(now.trustedMs, now.timeZone),
-    );
+    .startedMissions(localDate(now.trustedMs, now.timeZone))
+    .filter((mission) => isInFuture(workedMs(mission), now));
 
   let day = stored;
   if (!day || goesBack) {
