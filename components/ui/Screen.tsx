@@ -62,7 +62,11 @@ export function Screen({ title, back, aside, footer, inTabs = false, scroll = tr
         ) : (
           <View className={`${COLUMN} flex-1`}>{children}</View>
         )}
-        {footer && <View className={`${COLUMN} gap-2 px-4 pb-4 pt-2`}>{footer}</View>}
+        {footer && (
+          <View className="border-t border-border">
+            <View className={`${COLUMN} gap-2 px-4 pb-4 pt-3`}>{footer}</View>
+          </View>
+        )}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
