@@ -213,6 +213,23 @@ describe('the queue', () => {
     assert.match(restarted.refused[0].message, /records\.0\.body\.count/);
   });
 
+  test("is sent at launch without reading through the account's whole history", async (t) => {
+    const { backend, phone } = await member();
+    await completeMission(phone.training);
+    const restarted = createSyncedPhone(backend, MONDAY, phone);
+    await restarted.account.restore();
+    const { sql } = restarted;
+    const spies = ['runAsync', 'getAllAsync', 'getFirstAsync'].map((name) => t.mock.method(sql, name));
+    await restarted.account.sync();
+    const steps = spies
+      .flatMap(({ mock }) => mock.calls)
+      .flatMap(({ arguments: [query, params] }) => sql.raw.all(`EXPLAIN QUERY PLAN ${query}`, params))
+      .map(({ detail }) => String(detail))
+      .filter((step) => /^(SCAN|SEARCH) records/.test(step));
+    assert.ok(steps.length > 0);
+    for (const step of steps) assert.match(step, /\(owner=\? AND /);
+  });
+
   test('a long one goes in one sync, and is not pulled back', async () => {
     const { phone, onServer } = await member();
     for (let day = 0; day < 60; day++) {
