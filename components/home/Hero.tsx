@@ -58,7 +58,7 @@ function LockSummary({ today }: { today: Today }) {
   return (
     <Pressable
       role="button"
-      aria-label={[title, detail, effort, 'Blocked apps'].filter(Boolean).join('. ')}
+      aria-label={[title, effort, detail, 'Blocked apps'].filter(Boolean).join('. ')}
       onPress={() => router.push('/blocked-apps')}
       className={`${ROW} active:opacity-70`}
     >

@@ -24,7 +24,7 @@ export function Tomorrow({ targets, onExercise }: Props) {
           <Pressable
             key={exerciseId}
             role="button"
-            aria-label={`Tomorrow: ${EXERCISES[exerciseId].name}, ${amountOf(exerciseId, target)}`}
+            aria-label={`Tomorrow: ${amountOf(exerciseId, target)}, ${EXERCISES[exerciseId].name}`}
             onPress={() => onExercise(exerciseId)}
             className="grow basis-[4.5rem] rounded-xl bg-card active:opacity-60"
           >

@@ -46,23 +46,26 @@ export function BadgeGrid({ today }: { today: Today }) {
         {BADGES.map((badge) => {
           const earned = awardOf(today, badge) !== undefined;
           return (
-            <Pressable
-              key={badge.id}
-              role="button"
-              aria-label={`${badge.name}${badge.proOnly ? ', Pro' : ''}, ${earned ? 'earned' : 'locked'}`}
-              onPress={() => setOpen(badge)}
-              className="min-w-[24.9%] items-center gap-1 active:opacity-60"
-            >
-              <BadgeMedal badge={badge} earned={earned} />
-              <Text variant="caption" tone={earned ? 'plain' : 'muted'} className="px-0.5 text-center">
-                {twoLines(badge.name)}
-                {badge.proOnly && (
-                  <Text variant="caption" tone="accent">
-                    {'\nPro'}
-                  </Text>
-                )}
-              </Text>
-            </Pressable>
+            <View key={badge.id} className="min-w-[24.9%]">
+              <View aria-hidden className="items-center gap-1">
+                <BadgeMedal badge={badge} earned={earned} />
+                <Text variant="caption" tone={earned ? 'plain' : 'muted'} className="px-0.5 text-center">
+                  {twoLines(badge.name)}
+                  {badge.proOnly && (
+                    <Text variant="caption" tone="accent">
+                      {'\nPro'}
+                    </Text>
+                  )}
+                </Text>
+              </View>
+              {/* It lies over the medal, whose number is decoration and no part of the button's name. */}
+              <Pressable
+                role="button"
+                aria-label={`${badge.name}${badge.proOnly ? ', Pro' : ''}, ${earned ? 'earned' : 'locked'}`}
+                onPress={() => setOpen(badge)}
+                className="absolute inset-0 rounded-lg active:bg-card/40"
+              />
+            </View>
           );
         })}
       </View>

@@ -2,7 +2,7 @@ import type { TimedAttempt } from '@/lib/services/workout/session-tracker';
 import type { Attempt, Hint } from '@/types/counting';
 
 /** Each hint with the number of attempts that got it, the commonest first. */
-function tally(attempts: readonly Attempt[]): { hint: Hint; times: number }[] {
+function countHints(attempts: readonly Attempt[]): { hint: Hint; times: number }[] {
   const times = new Map<Hint, number>();
   for (const { hint } of attempts) if (hint) times.set(hint, (times.get(hint) ?? 0) + 1);
   return [...times].map(([hint, times]) => ({ hint, times })).sort((a, b) => b.times - a.times);
@@ -25,7 +25,7 @@ export function reviewAttempts(attempts: readonly TimedAttempt[]) {
     counted: counted.length,
     refused: attempts.length - counted.length,
     paceSec: paceSecOf(attempts),
-    refusals: tally(attempts.filter(({ isCounted }) => !isCounted)),
-    tips: tally(counted),
+    refusals: countHints(attempts.filter(({ isCounted }) => !isCounted)),
+    tips: countHints(counted),
   };
 }
