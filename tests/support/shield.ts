@@ -49,7 +49,8 @@ export async function openExampleApp(page: Page, app: string): Promise<string> {
 /** From Home and back: opens an example app, and says whether the shield stood in its way. */
 export async function meetsShield(page: Page, app = TWO_APPS[0]): Promise<boolean> {
   // The shield follows the day's state by a moment. Home's card says when the two agree.
-  const agreed = /^(Locked\. \d.* blocked|Unlocked until midnight\. \d.* open|.* Nothing is being blocked)\./;
+  const agreed =
+    /^(Locked\..* \d.* blocked|Unlocked until midnight\..* \d.* open|.* Nothing is being blocked)\./;
   await page.getByRole('button', { name: agreed }).waitFor();
   await openBlockedApps(page);
   const shown = await openExampleApp(page, app);
