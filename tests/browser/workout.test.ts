@@ -83,6 +83,19 @@ async function assertReadoutIsClear(page: Page) {
   }
 }
 
+/** Does a third of a squat. One so slight that the counter takes it for no attempt at all is done again. */
+async function squatUntilRefused(page, member) {
+  const hint = page.getByRole('alert').filter({ hasText: 'Go lower' });
+  for (let triesLeft = 3; ; triesLeft--) {
+    await member.perform('squat', 1, { depth: 1 / 3 });
+    try {
+      return await hint.waitFor({ timeout: 5000 });
+    } catch (error) {
+      if (triesLeft === 0) throw error;
+    }
+  }
+}
+
 test(
   'a workout teaches, counts, speaks and pauses, and asks nothing of other hosts',
   needsChromium,
@@ -104,8 +117,7 @@ test(
     await member.pose('squat');
     await countShows(page, '0 of 20 reps');
 
-    await member.perform('squat', 1, { depth: 1 / 3 });
-    await bannerShows(page, 'Go lower');
+    await squatUntilRefused(page, member);
     assert.equal(await readCount(page), 0);
 
     await member.perform('squat', 1);
@@ -287,8 +299,7 @@ test('an extra session ends on a summary, and the next one can pass its best', n
   await open('squat');
   await member.pose('squat');
   await countingStarts(page);
-  await member.perform('squat', 1, { depth: 1 / 3 });
-  await bannerShows(page, 'Go lower');
+  await squatUntilRefused(page, member);
   await member.perform('squat', 1);
   await countShows(page, '1 rep');
   await page.getByRole('button', { name: 'Finish' }).dblclick({ delay: 50 });
