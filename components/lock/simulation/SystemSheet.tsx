@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { Overlay } from '@/components/ui/Sheet';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 
@@ -13,7 +14,7 @@ interface Props {
 /** Stands in for something that iOS draws, and says so. */
 export function SystemSheet({ title, onClose, children }: Props) {
   return (
-    <Modal transparent aria-label={title} onRequestClose={onClose}>
+    <Overlay title={title} onClose={onClose}>
       <View className="flex-1 justify-end bg-black/70">
         <View className="max-h-[92%] w-full max-w-xl self-center rounded-t-2xl border border-border bg-card">
           <ScrollView contentContainerClassName="gap-3 p-4">
@@ -27,6 +28,6 @@ export function SystemSheet({ title, onClose, children }: Props) {
           </ScrollView>
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
