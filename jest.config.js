@@ -15,8 +15,8 @@ module.exports = {
       transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       transformIgnorePatterns: ['/node_modules/(?!jose/)'],
       moduleNameMapper: alias,
-      // Looking up a global is slow in Jest's sandbox, and the counter's tests do little else.
-      sandboxInjectedGlobals: ['Math'],
+      // Looking up a global is slow in Jest's sandbox, and the rules and the counter do little else.
+      sandboxInjectedGlobals: ['Math', 'Number', 'String', 'Object', 'Array', 'JSON', 'Map', 'Promise'],
     },
     {
       displayName: 'react-native',

@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { ESLint } from 'eslint';
+import typescript from 'typescript-eslint';
 
-const eslint = new ESLint();
+// These rules need no types, which take most of a run to load.
+const eslint = new ESLint({ overrideConfig: typescript.configs.disableTypeChecked });
 
 /** Each source is linted as if it were the content of a real file in that folder. */
 const FAULTS = [

@@ -2,11 +2,12 @@ import fc from 'fast-check';
 
 import { countPoses } from '@/scripts/replay';
 import { film, seededRandom, SETS } from '@/tests/support/bodies';
+import { runs } from '@/tests/support/runs';
 import { EXERCISE_IDS } from '@/types/exercise';
 
 import { edited, lastReading, readings } from './readings';
 
-const SEEDED = { seed: 20_270_106, numRuns: process.env.TEST_ALL ? 200 : 30 };
+const SEEDED = { seed: 20_270_106, numRuns: runs({ quick: 30, all: 200 }) };
 const anyId = fc.constantFrom(...EXERCISE_IDS);
 const oddNumber = fc.oneof(fc.constantFrom(NaN, Infinity, -Infinity, 0, -1, 1e308), fc.double());
 const between = (min: number, max: number) =>

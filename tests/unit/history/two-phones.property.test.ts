@@ -4,9 +4,10 @@ import { Refusal } from '@/lib/rules/account';
 import { DAY, HOUR, MINUTE } from '@/tests/support/device';
 import { bestStandingOf, dayOf, enter, newDeed, standingOf, weekOf, type Deed } from '@/tests/support/model';
 import { PROGRAM_SETTINGS, sessionProgress } from '@/tests/support/phone';
+import { runs } from '@/tests/support/runs';
 import { createWorld, type WorldPhone } from '@/tests/support/world';
 
-const RUNS = Number(process.env.RUNS ?? (process.env.TEST_ALL ? 100 : 10));
+const RUNS = runs({ quick: 10, all: 100 });
 const START = '2027-01-06T12:00:00Z';
 const EMAILS = ['one@example.com', 'two@example.com'];
 const AGES = [30, 45];

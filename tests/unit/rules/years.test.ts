@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { mondayOf } from '@/lib/rules/dates';
 import { rankIndexOf } from '@/lib/rules/ranks';
 import { sessionProgress, completeMission, HOUR_MS, onboardedPhone, stored } from '@/tests/support/phone';
+import { runs } from '@/tests/support/runs';
 import { LEVELS, recordSchema } from '@/types/records';
 
 /** Daylight saving in both hemispheres, changes at midnight, odd offsets and both sides of the date line. */
@@ -116,6 +117,6 @@ test('over random years, catching up through kills equals living each day, and t
       phone.sql.raw.exec('DELETE FROM weeks');
       expect(await phone.today()).toEqual(today);
     }),
-    { seed: 2027, numRuns: 12, endOnFailure: true },
+    { seed: 2027, numRuns: runs({ quick: 4, all: 12 }), endOnFailure: true },
   );
 }, 300_000);

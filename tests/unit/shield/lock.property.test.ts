@@ -4,6 +4,7 @@ import { Refusal } from '@/lib/rules/account';
 import { localDate } from '@/lib/rules/zones';
 import { DAY, HOUR } from '@/tests/support/device';
 import { createLockedPhone, type LockedPhone } from '@/tests/support/iphone';
+import { runs } from '@/tests/support/runs';
 
 const APPS = ['Clips', 'Feed', 'Puzzles'];
 const ZONES = ['UTC', 'America/New_York', 'Asia/Kathmandu', 'Pacific/Kiritimati', 'Pacific/Pago_Pago'];
@@ -150,6 +151,6 @@ test("once the app is opened, apps are open exactly when today's mission is comp
         }
       },
     ),
-    { seed: 5, numRuns: Number(process.env.RUNS ?? 100) },
+    { seed: 5, numRuns: runs({ quick: 30, all: 100 }) },
   );
 }, 600_000);
