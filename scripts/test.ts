@@ -15,10 +15,10 @@ const testsIn = (...folders: string[]): string[] =>
       .map((name) => `tests/${folder}/${name}`),
   );
 
-const usesCamera = (file: string): boolean => /support\/(\w+-camera|tour)'/.test(readFileSync(file, 'utf8'));
+const usesCamera = (file: string): boolean => readFileSync(file, 'utf8').includes('takeCameraTurn');
 
-const nodeTest = (files: string[], concurrency: number): string =>
-  `tsx --test --test-reporter=spec --test-concurrency=${concurrency} ${files.join(' ')}`;
+const sideBySide = (files: string[]): string =>
+  `node --test-reporter=spec --require tsx/cjs tests/support/side-by-side.ts ${halfTheCores} ${files.join(' ')}`;
 
 /** Prints a command's output in one piece when it ends, so that the lanes do not mix. */
 async function run(name: string, command: string): Promise<boolean> {
@@ -34,20 +34,24 @@ async function run(name: string, command: string): Promise<boolean> {
   return passed;
 }
 
-/** Camera tests play in real time, so they run one at a time, and every other lane yields to them. */
+/** Camera tests play in real time, so they take turns, and every other lane yields to them. */
 async function runInBrowser(files: string[]): Promise<void> {
   if (files.length === 0 || !(await run('The web build', 'npm run -s build:web'))) return;
   const others = files.filter((file) => !usesCamera(file));
   await Promise.all([
-    run('Browser tests with the camera', nodeTest(files.filter(usesCamera), 1)),
-    run('Browser tests', `nice ${nodeTest(others, halfTheCores)}`),
+    run('Browser tests with the camera', sideBySide(files.filter(usesCamera))),
+    run('Browser tests', `nice ${sideBySide(others)}`),
   ]);
 }
 
 async function runWithoutBrowser(): Promise<void> {
   if (asked.includes('unit')) await run('Jest', `nice jest --maxWorkers ${halfTheCores}`);
   if (asked.includes('node')) {
-    await run('Node tests', `nice ${nodeTest(testsIn('server', 'formats', 'cli'), halfTheCores)}`);
+    const files = testsIn('cli', 'server', 'formats').join(' ');
+    await run(
+      'Node tests',
+      `nice tsx --test --test-reporter=spec --test-concurrency=${halfTheCores} ${files}`,
+    );
   }
 }
 

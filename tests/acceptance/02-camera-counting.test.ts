@@ -3,10 +3,12 @@ import { test } from 'node:test';
 
 import type { Page } from 'playwright-core';
 
+import { takeCameraTurn } from '@/tests/support/camera-turn';
 import { needsChromium } from '@/tests/support/chromium';
 import { clipCamera, loadClip, needsClips } from '@/tests/support/clip-camera';
 import { puppetCamera } from '@/tests/support/figure-camera';
-import { countingStarts, countShows, openMission, press, startWorkout, watch } from '@/tests/support/workout';
+import { press } from '@/tests/support/page';
+import { countingStarts, countShows, openMission, startWorkout, watch } from '@/tests/support/workout';
 
 const ONE_TO_TWENTY = Array.from({ length: 20 }, (_, index) => `${index + 1} of 20 reps`);
 
@@ -19,13 +21,14 @@ async function assertBarIsFull(page: Page) {
 
 test('Camera counting', needsChromium, async (t) => {
   const { page } = await openMission(t);
+  await takeCameraTurn(t);
   const member = await puppetCamera(page);
   const counts = await watch(page, '[role=status][aria-label$=reps]', 'aria-label');
   await startWorkout(page);
   await member.pose('squat');
   await countingStarts(page);
 
-  await member.perform('squat', 19);
+  await member.perform('squat', 19, { periodMs: 1200 });
   await member.pose('squat');
   await countShows(page, '19 of 20 reps');
   await member.perform('squat', 1);
@@ -38,6 +41,7 @@ test('Camera counting, on real video and through a whole mission', needsClips, a
   // 19 squats in 41 seconds, played in a loop.
   const camera = clipCamera(t, 'squat-01');
   const { page } = await openMission(t, { camera });
+  await takeCameraTurn(t);
   const counts = await watch(page, '[role=status][aria-label$=reps]', 'aria-label');
   await startWorkout(page);
   await countShows(page, /^[1-9]\d* of/);

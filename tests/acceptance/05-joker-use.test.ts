@@ -4,7 +4,8 @@ import { test } from 'node:test';
 import { openApp } from '../support/app';
 import { needsChromium } from '../support/chromium';
 import { historyBefore } from '../support/history';
-import { calendarDay, exactly, openProgress, press, shownXp } from '../support/ladder';
+import { calendarDay, openProgress, shownXp } from '../support/ladder';
+import { exactly, press } from '../support/page';
 import { meetsShield, pickApps } from '../support/shield';
 
 const MONDAY = '2026-03-09';

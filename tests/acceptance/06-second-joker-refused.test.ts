@@ -4,7 +4,8 @@ import { test } from 'node:test';
 import { openApp } from '../support/app';
 import { needsChromium } from '../support/chromium';
 import { historyBefore } from '../support/history';
-import { exactly, spendJoker } from '../support/ladder';
+import { spendJoker } from '../support/ladder';
+import { exactly } from '../support/page';
 
 const TUESDAY = '2026-03-03';
 const DAY_MS = 86_400_000;

@@ -4,7 +4,8 @@ import { test } from 'node:test';
 import { openApp } from '../support/app';
 import { needsChromium } from '../support/chromium';
 import { historyBefore } from '../support/history';
-import { calendarDay, exactly, openProgress, shownXp } from '../support/ladder';
+import { calendarDay, openProgress, shownXp } from '../support/ladder';
+import { exactly } from '../support/page';
 
 const TODAY = '2026-03-11';
 

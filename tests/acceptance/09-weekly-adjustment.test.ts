@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { openApp } from '../support/app';
 import { needsChromium } from '../support/chromium';
 import { historyBefore } from '../support/history';
-import { exactly } from '../support/ladder';
+import { exactly } from '../support/page';
 
 const SUNDAY = '2026-03-08';
 const MONDAY = '2026-03-09';

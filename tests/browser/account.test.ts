@@ -3,19 +3,16 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, test, type TestContext } from 'node:test';
-import type { Page } from 'playwright-core';
 
-import { confirm, see, signOut } from '../support/account-screens';
+import { signOut } from '../support/account-screens';
 import { DEFAULT_DATE, openApp, signInByCode, type PhoneOptions } from '../support/app';
 import { launchChromium, needsChromium } from '../support/chromium';
 import { historyBefore } from '../support/history';
 import { onboard } from '../support/onboard';
 import { startMailbox } from '../support/mailbox';
+import { confirm, openTab, press, see } from '../support/page';
 import { startServer, until } from '../support/server-process';
 import { meetsShield, pickApps } from '../support/shield';
-import { press } from '../support/workout';
-
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 async function open(t: TestContext, options: PhoneOptions = { history: historyBefore(DEFAULT_DATE, 'C') }) {
   const app = await openApp(options);

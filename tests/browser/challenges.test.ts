@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { DEFAULT_DATE, openApp } from '../support/app';
+import { takeCameraTurn } from '../support/camera-turn';
 import { needsChromium } from '../support/chromium';
 import { figureCamera } from '../support/figure-camera';
 import { historyBefore } from '../support/history';
@@ -42,6 +43,7 @@ test(
 
     await app.relaunch();
     await openTab();
+    await takeCameraTurn(t);
     await button('Train now: Jumping jacks').click();
     await app.page.getByRole('status', { name: /^([2-9]|\d\d) reps$/ }).waitFor();
     await button('Finish').click();

@@ -6,6 +6,7 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { after, before, describe, test } from 'node:test';
 
+import { version } from '../../package.json';
 import { launchChromium, needsChromium } from '../support/chromium';
 
 // A DSN is fixed when the app is built, so the reporter is bundled alone here, with the real SDK.
@@ -87,7 +88,7 @@ describe('crash reports', needsChromium, () => {
     assert.deepEqual(rest, {
       level: 'error',
       platform: 'javascript',
-      release: 'screen-time-workout-blocker@' + (await import('../../package.json')).version,
+      release: `screen-time-workout-blocker@${version}`,
       environment: 'production',
       tags: { os: 'web' },
       user: { id: 'member-1' },

@@ -2,21 +2,14 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { DEFAULT_DATE, openApp } from '../support/app';
+import { takeCameraTurn } from '../support/camera-turn';
 import { needsChromium } from '../support/chromium';
 import { figureCamera } from '../support/figure-camera';
 import { historyBefore } from '../support/history';
-import {
-  ceremony,
-  exactly,
-  openTab,
-  press,
-  promotedTo,
-  shownXp,
-  squatChallenge,
-  withSquatsLeft,
-} from '../support/ladder';
+import { ceremony, promotedTo, shownXp, squatChallenge, withSquatsLeft } from '../support/ladder';
+import { exactly, openTab, press } from '../support/page';
 import { buyPro } from '../support/pro';
-import { installProbes } from '../support/workout-probes';
+import { PROBES } from '../support/workout-probes';
 
 const DAY_MS = 86_400_000;
 
@@ -33,6 +26,7 @@ describe('Mission complete', needsChromium, () => {
     await buyPro(page);
     const xpBefore = await shownXp(page);
 
+    await takeCameraTurn(t);
     await press(page, 'Resume');
     await heading(page, 'Mission complete').waitFor();
     await heading(page, 'Mission complete').click();
@@ -61,16 +55,20 @@ describe('Mission complete', needsChromium, () => {
 
   test('opens after a kill during the last "Done", though midnight has passed', async (t) => {
     const history = withSquatsLeft(historyBefore(DEFAULT_DATE, ''), DEFAULT_DATE, 1);
-    const app = await openApp({ history, camera: figureCamera('squat'), reducedMotion: true });
+    const app = await openApp({
+      history,
+      camera: figureCamera('squat'),
+      reducedMotion: true,
+      initScript: PROBES,
+    });
     t.after(app.close);
-    await installProbes(app.context);
-    await app.relaunch();
     // The workout says this once the mission is saved. Its ticks then stop, so that the kill can't come too late.
     const isWon = "probes.spoken.some((words) => words.includes('Mission complete'))";
     await app.page.evaluate(`{
       const repeat = setInterval;
       window.setInterval = (tick, ms) => repeat(() => ${isWon} || tick(), ms);
     }`);
+    await takeCameraTurn(t);
     await press(app.page, 'Resume');
     await app.page.waitForFunction(isWon);
     assert.match(app.page.url(), /workout$/);
@@ -92,6 +90,7 @@ describe('Mission complete', needsChromium, () => {
     await openTab(page, 'Profile');
     await press(page, 'Sign out');
     await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+    await takeCameraTurn(t);
     await page.getByRole('button', { name: /mission/ }).click();
     await heading(page, 'Mission complete').waitFor();
     await press(page, 'Done');
@@ -109,6 +108,7 @@ test(
     await buyPro(page);
     await page.evaluate('window.buzzes = []; navigator.vibrate = (pattern) => buzzes.push(pattern); 0');
     await page.getByRole('button', { name: /^Extra session/ }).click();
+    await takeCameraTurn(t);
     await page.getByRole('button', { name: /^Squats/ }).click();
     await page.waitForFunction('buzzes.length >= 3');
     assert.equal(await ceremony(page).count(), 0);

@@ -4,7 +4,8 @@ import { test } from 'node:test';
 import { openApp } from '../support/app';
 import { needsChromium } from '../support/chromium';
 import { historyBefore } from '../support/history';
-import { exactly, press, spendJoker } from '../support/ladder';
+import { spendJoker } from '../support/ladder';
+import { exactly, press } from '../support/page';
 
 const MONDAY = '2026-03-09';
 const MINUTE_MS = 60_000;

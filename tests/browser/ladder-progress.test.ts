@@ -4,7 +4,8 @@ import { describe, test } from 'node:test';
 import { openApp } from '../support/app';
 import { needsChromium } from '../support/chromium';
 import { historyBefore } from '../support/history';
-import { calendarDay, exactly, openProgress, openTab, press, spendJoker } from '../support/ladder';
+import { calendarDay, openProgress, spendJoker } from '../support/ladder';
+import { exactly, openTab, press } from '../support/page';
 
 const TODAY = '2026-03-12';
 

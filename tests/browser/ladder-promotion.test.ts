@@ -4,7 +4,8 @@ import { describe, test } from 'node:test';
 import { DEFAULT_DATE, openApp } from '../support/app';
 import { needsChromium } from '../support/chromium';
 import { historyBefore } from '../support/history';
-import { ceremony, exactly, press, promotedTo } from '../support/ladder';
+import { ceremony, promotedTo } from '../support/ladder';
+import { exactly, press } from '../support/page';
 
 describe('The promotion ceremony', needsChromium, () => {
   test('is held once for each of two ranks, though the app is killed during both', async (t) => {

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { see } from '@/tests/support/account-screens';
 import { DEFAULT_DATE, openApp } from '@/tests/support/app';
 import { needsChromium } from '@/tests/support/chromium';
 import { historyBefore } from '@/tests/support/history';
+import { press, see } from '@/tests/support/page';
 import {
   allowScreenTime,
   chooseInPicker,
@@ -14,7 +14,6 @@ import {
   openExampleApp,
   pickApps,
 } from '@/tests/support/shield';
-import { press } from '@/tests/support/workout';
 
 const DAY_MS = 86_400_000;
 

@@ -5,9 +5,9 @@ import type { Page } from 'playwright-core';
 
 import { openApp } from '@/tests/support/app';
 import { needsChromium } from '@/tests/support/chromium';
+import { button } from '@/tests/support/page';
 import { allowScreenTime, chooseInPicker } from '@/tests/support/shield';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const atStep = (page: Page, step: number) => page.getByText(`Step ${step} of 4`).waitFor();
 
 describe('onboarding', needsChromium, () => {

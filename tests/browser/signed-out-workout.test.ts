@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { see, signOut } from '../support/account-screens';
+import { signOut } from '../support/account-screens';
 import { openApp } from '../support/app';
+import { takeCameraTurn } from '../support/camera-turn';
 import { needsChromium } from '../support/chromium';
 import { puppetCamera } from '../support/figure-camera';
+import { press, see } from '../support/page';
 import { until } from '../support/server-process';
 import { meetsShield, pickApps } from '../support/shield';
-import { countingStarts, firstMission, press } from '../support/workout';
+import { readyShows, firstMission } from '../support/workout';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -19,11 +21,12 @@ describe('the workout from Welcome', needsChromium, () => {
     await pickApps(page);
     await signOut(page);
     await see(page, 'Locked');
+    await takeCameraTurn(t);
     const body = await puppetCamera(page);
     await press(page, "Do today's mission");
     await body.pose('squat');
-    await countingStarts(page);
-    await body.perform('squat', 1, { periodMs: 2400 });
+    await readyShows(page);
+    await body.perform('squat', 1);
     await press(page, 'Done');
     await see(page, 'Unlocked until midnight');
 

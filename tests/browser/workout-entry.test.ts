@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { needsChromium } from '@/tests/support/chromium';
-import { headingShows, openMission, press, startWorkout } from '@/tests/support/workout';
+import { headingShows, press } from '@/tests/support/page';
+import { openMission, startWorkout } from '@/tests/support/workout';
 
 test('without the camera there is a way to Settings and no way to count', needsChromium, async (t) => {
   const { page } = await openMission(t, { camera: null });

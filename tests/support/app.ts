@@ -22,6 +22,8 @@ export interface PhoneOptions {
   history?: readonly AccountRecord[];
   /** False stays on Welcome. */
   signedIn?: boolean;
+  /** Runs in each page before the app does. */
+  initScript?: string;
 }
 
 /** Signs in from the Welcome screen, and waits until it has gone. */
@@ -52,6 +54,7 @@ export async function openApp({
   reducedMotion,
   history = [],
   signedIn = true,
+  initScript,
 }: PhoneOptions = {}) {
   const clock = runningClock(at);
   let jumping: Promise<unknown> | undefined;
@@ -63,6 +66,7 @@ export async function openApp({
     viewport: { width, height },
     colorScheme,
     timezoneId: timeZone,
+    permissions: camera === null ? [] : ['camera'],
     reducedMotion: reducedMotion === true ? 'reduce' : reducedMotion || undefined,
   });
   context.setDefaultTimeout(60_000);
@@ -105,6 +109,7 @@ export async function openApp({
     // Starting the browser takes a varying time, which a test near midnight can't spare.
     clock.pass(new Date(at).getTime() - clock.now());
     await context.clock.install({ time: clock.now() });
+    if (initScript) await context.addInitScript(initScript);
     await app.relaunch();
     if (signedIn) await app.signIn();
   } catch (error) {

@@ -3,12 +3,7 @@ import type { Page } from 'playwright-core';
 import { mondayOf } from '@/lib/rules/dates';
 import type { AccountRecord } from '@/types/records';
 
-export const exactly = (page: Page, text: string) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
-
-export const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
-
-export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+import { confirm, openTab, press } from './page';
 
 export async function openProgress(page: Page, part: 'Ranks' | 'Badges' | 'History' | 'Exercises') {
   await openTab(page, 'Progress');
@@ -17,7 +12,7 @@ export async function openProgress(page: Page, part: 'Ranks' | 'Badges' | 'Histo
 
 export async function spendJoker(page: Page) {
   await press(page, 'Use joker');
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Use joker' }).click();
+  await confirm(page, 'Use joker');
   await page.getByRole('alertdialog').waitFor({ state: 'hidden' });
 }
 

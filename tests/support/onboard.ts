@@ -1,8 +1,7 @@
 import type { Page } from 'playwright-core';
 
+import { button } from './page';
 import { allowScreenTime, chooseInPicker, TWO_APPS } from './shield';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 /** Goes through onboarding and ends on Home, with two example apps blocked. The camera is left unasked. */
 export async function onboard(

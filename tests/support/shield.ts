@@ -5,10 +5,9 @@ import { createIphone } from '@/lib/services/shield/simulator/iphone';
 
 import type { App } from './app';
 import { historyBefore } from './history';
+import { button } from './page';
 
 export const TWO_APPS = ['Clips', 'Feed'];
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 export async function allowScreenTime(page: Page) {
   await button(page, 'Allow Screen Time').click();

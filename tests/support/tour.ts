@@ -3,12 +3,11 @@ import type { Page } from 'playwright-core';
 import { DEFAULT_DATE, openApp, type PhoneOptions } from './app';
 import { puppetCamera } from './figure-camera';
 import { historyBefore } from './history';
-import { ceremony, openProgress, openTab, press, withSquatsLeft } from './ladder';
+import { ceremony, openProgress, withSquatsLeft } from './ladder';
+import { headingShows, openTab, press } from './page';
 import { allowScreenTime, chooseInPicker, openBlockedApps, pickApps, TWO_APPS } from './shield';
 
 export type Visit = (screen: string, page: Page) => Promise<unknown>;
-
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true }).waitFor();
 
 /** A new member, from Welcome to the first look at each tab. */
 export async function tourAsNewcomer(visit: Visit, options: PhoneOptions = {}) {
@@ -40,7 +39,7 @@ export async function tourAsNewcomer(visit: Visit, options: PhoneOptions = {}) {
     await see('onboarding-apps');
     await press(page, 'Create my program');
 
-    await heading(page, "Today's mission");
+    await headingShows(page, "Today's mission");
     await see('home-new');
     await openTab(page, 'Progress');
     await page.getByText('Your first mission is waiting').first().waitFor();
@@ -57,7 +56,7 @@ export async function tourAsMember(visit: Visit, options: PhoneOptions = {}) {
   const see = (screen: string) => visit(screen, page);
   const open = async (screen: string, button: string | RegExp, title: string) => {
     await page.getByRole('button', { name: button }).click();
-    await heading(page, title);
+    await headingShows(page, title);
     await see(screen);
     await press(page, 'Back');
   };
@@ -126,7 +125,7 @@ export async function tourAsMember(visit: Visit, options: PhoneOptions = {}) {
     await ceremony(page).waitFor({ state: 'hidden' });
     await see('complete');
     await press(page, 'Done');
-    await heading(page, "Today's mission");
+    await headingShows(page, "Today's mission");
     await see('home-unlocked');
   } finally {
     await close();

@@ -2,9 +2,9 @@ import type { Page } from 'playwright-core';
 
 /**
  * Watches a page from outside, through the browser's own interfaces: the frames read for the model, React's
- * commits, speech, tones, vibration and wake locks. It takes effect at the next page load.
+ * commits, speech, tones, vibration and wake locks. It must run before the app does.
  */
-const PROBES = `
+export const PROBES = `{
   const probes = (window.probes = { frames: 0, commits: 0, spoken: [], tones: [], taps: 0, wakeLocks: 0 });
   const { getImageData } = OffscreenCanvasRenderingContext2D.prototype;
   OffscreenCanvasRenderingContext2D.prototype.getImageData = function (...area) {
@@ -23,7 +23,7 @@ const PROBES = `
   };
   navigator.vibrate = () => ++probes.taps;
   navigator.wakeLock.request = async () => (probes.wakeLocks++, { release: () => probes.wakeLocks-- });
-`;
+}`;
 
 export interface Probes {
   frames: number;
@@ -33,8 +33,6 @@ export interface Probes {
   taps: number;
   wakeLocks: number;
 }
-
-export const installProbes = (target: Pick<Page, 'addInitScript'>) => target.addInitScript(`{${PROBES}}`);
 
 export const readProbes = (page: Page): Promise<Probes> => page.evaluate('window.probes');
 

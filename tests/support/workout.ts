@@ -7,6 +7,7 @@ import type { AccountRecord } from '@/types/records';
 
 import { DEFAULT_DATE, openApp, type PhoneOptions } from './app';
 import { historyBefore } from './history';
+import { press } from './page';
 
 /** A beginner's first mission (20 squats, 32 jumping jacks, 10 push-ups), with some of it done. */
 export function firstMission(done: Partial<Record<ExerciseId, number>> = {}): AccountRecord[] {
@@ -25,9 +26,6 @@ export async function openMission(t: TestContext, options: PhoneOptions = {}) {
   return app;
 }
 
-export const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
-
 export const startWorkout = (page: Page) => press(page, /^(Start|Resume)\b/);
 
 const counter = (page: Page) => page.getByRole('status', { name: /^\d+ (of \d+ )?(rep|second|breath)s?$/ });
@@ -38,14 +36,15 @@ export const readCount = async (page: Page) => parseInt((await counter(page).get
 export const countShows = (page: Page, name: string | RegExp, timeout?: number) =>
   page.getByRole('status', { name, exact: true }).waitFor({ timeout });
 
-export const headingShows = (page: Page, name: string) =>
-  page.getByRole('heading', { name, exact: true }).waitFor();
-
 export const bannerShows = (page: Page, text: string) =>
   page.getByRole('alert').filter({ hasText: text }).waitFor();
 
 /** Waits until the camera sees the start pose and the demonstration has made way for the count. */
 export const countingStarts = (page: Page) => counter(page).waitFor();
+
+/** Waits until the camera sees the start pose. A rep counts from then on, while the demonstration is still up. */
+export const readyShows = (page: Page) =>
+  page.getByText('Ready', { exact: true }).or(counter(page)).waitFor();
 
 /** Records every value that an attribute of the matching element takes, however briefly. */
 export async function watch(
