@@ -5,7 +5,9 @@ import { name, version } from '@/package.json';
 
 import { redactEvent } from './redact';
 
-/** Without a DSN the SDK is never started, and the other calls here do nothing. */
+let isStarted = false;
+
+/** Without a DSN the build leaves the SDK out, and the calls here do nothing. */
 export function startCrashReports(dsn: string | undefined): void {
   if (!dsn) return;
   Sentry.init({
@@ -28,8 +30,13 @@ export function startCrashReports(dsn: string | undefined): void {
     ],
     beforeSend: redactEvent,
   });
+  isStarted = true;
 }
 
-export const setCrashUser = (id: string | null): void => Sentry.setUser(id === null ? null : { id });
+export function setCrashUser(id: string | null): void {
+  if (isStarted) Sentry.setUser(id === null ? null : { id });
+}
 
-export const reportError = (error: unknown): void => void Sentry.captureException(error);
+export function reportError(error: unknown): void {
+  if (isStarted) Sentry.captureException(error);
+}
