@@ -24,6 +24,27 @@ function toYuv420(rgb: Uint8Array, { width, height }: Picture): Uint8Array {
   return planes;
 }
 
+/** A file that Chromium plays as a camera, in a loop. */
+export function cameraFile(scenes: Stroke[][], picture: Picture, fps: number): string {
+  const header = `YUV4MPEG2 W${picture.width} H${picture.height} F${fps}:1 Ip A1:1 C420jpeg\n`;
+  const hash = createHash('sha1')
+    .update(header + JSON.stringify(scenes))
+    .digest('hex')
+    .slice(0, 8);
+  const file = path.resolve(`.cache/camera/${hash}.y4m`);
+  if (existsSync(file)) return file;
+
+  const frames = scenes.flatMap((scene) => [
+    Buffer.from('FRAME\n'),
+    toYuv420(paint(scene, picture), picture),
+  ]);
+  mkdirSync(path.dirname(file), { recursive: true });
+  // Test files run side by side, so the file appears whole or not at all.
+  writeFileSync(`${file}.${process.pid}`, Buffer.concat([Buffer.from(header), ...frames]));
+  renameSync(`${file}.${process.pid}`, file);
+  return file;
+}
+
 /** A file for `openApp({ camera })`, in which the figure does one exercise slowly and for ever. */
 export function figureCamera(
   exerciseId: ExerciseId = 'squat',
@@ -34,20 +55,7 @@ export function figureCamera(
   const scenes = Array.from({ length: resting + moving }, (_, frame) =>
     drawFigure(exerciseId, Math.max(0, frame - resting) / moving, picture),
   );
-  const hash = createHash('sha1').update(JSON.stringify(scenes)).digest('hex').slice(0, 8);
-  const file = path.resolve(`.cache/camera/${exerciseId}-${hash}.y4m`);
-  if (existsSync(file)) return file;
-
-  const header = `YUV4MPEG2 W${picture.width} H${picture.height} F${FILE_FPS}:1 Ip A1:1 C420jpeg\n`;
-  const frames = scenes.flatMap((scene) => [
-    Buffer.from('FRAME\n'),
-    toYuv420(paint(scene, picture), picture),
-  ]);
-  mkdirSync(path.dirname(file), { recursive: true });
-  // Test files run side by side, so the file appears whole or not at all.
-  writeFileSync(`${file}.${process.pid}`, Buffer.concat([Buffer.from(header), ...frames]));
-  renameSync(`${file}.${process.pid}`, file);
-  return file;
+  return cameraFile(scenes, picture, FILE_FPS);
 }
 
 /**
