@@ -17,8 +17,8 @@ const testsIn = (...folders: string[]): string[] =>
 
 const usesCamera = (file: string): boolean => readFileSync(file, 'utf8').includes('takeCameraTurn');
 
-const sideBySide = (files: string[]): string =>
-  `node --test-reporter=spec --require tsx/cjs tests/support/side-by-side.ts ${halfTheCores} ${files.join(' ')}`;
+const inOneProcess = (files: string[], atOnce = halfTheCores): string =>
+  `node --test-reporter=spec --require tsx/cjs tests/support/side-by-side.ts ${atOnce} ${files.join(' ')}`;
 
 /** Prints a command's output in one piece when it ends, so that the lanes do not mix. */
 async function run(name: string, command: string): Promise<boolean> {
@@ -39,20 +39,23 @@ async function runInBrowser(files: string[]): Promise<void> {
   if (files.length === 0 || !(await run('The web build', 'npm run -s build:web'))) return;
   const others = files.filter((file) => !usesCamera(file));
   await Promise.all([
-    run('Browser tests with the camera', sideBySide(files.filter(usesCamera))),
-    run('Browser tests', `nice ${sideBySide(others)}`),
+    run('Browser tests with the camera', inOneProcess(files.filter(usesCamera))),
+    run('Browser tests', `nice ${inOneProcess(others)}`),
   ]);
 }
 
-async function runWithoutBrowser(): Promise<void> {
-  if (asked.includes('unit')) await run('Jest', `nice jest --maxWorkers ${halfTheCores}`);
-  if (asked.includes('node')) {
-    const files = testsIn('cli', 'server', 'formats').join(' ');
-    await run(
-      'Node tests',
-      `nice tsx --test --test-reporter=spec --test-concurrency=${halfTheCores} ${files}`,
-    );
-  }
+/** One process for each project: two would both compile React Native. */
+const jest = (project: string): string => `nice jest --runInBand --selectProjects ${project}`;
+
+async function runRulesAndServer(): Promise<void> {
+  if (asked.includes('unit')) await run('Jest on plain Node', jest('plain'));
+  if (asked.includes('node'))
+    await run('Server and format tests', `nice ${inOneProcess(testsIn('server', 'formats'), 1)}`);
+}
+
+async function runScreensAndTools(): Promise<void> {
+  if (asked.includes('unit')) await run('Jest on React Native', jest('react-native'));
+  if (asked.includes('node')) await run('Command-line tests', `nice ${inOneProcess(testsIn('cli'), 1)}`);
 }
 
 if (asked.some((suite) => !SUITES.includes(suite))) {
@@ -61,5 +64,6 @@ if (asked.some((suite) => !SUITES.includes(suite))) {
 } else {
   console.log(`Running ${asked.join(', ')}. Each lane prints its results when it ends.`);
   void runInBrowser(testsIn(...['browser', 'acceptance'].filter((suite) => asked.includes(suite))));
-  void runWithoutBrowser();
+  void runRulesAndServer();
+  void runScreensAndTools();
 }

@@ -1,6 +1,6 @@
 import { eq, getTableName, sql } from 'drizzle-orm';
 import assert from 'node:assert/strict';
-import { after, before, describe, test, type TestContext } from 'node:test';
+import { after, before, beforeEach, describe, test, type TestContext } from 'node:test';
 
 import { RECORDS_PER_ACCOUNT } from '@/server/account';
 import { RATE_LIMITS } from '@/server/auth/rate-limits';
@@ -18,7 +18,9 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 for (const { name, options, open } of STORES) {
   describe(`what the server keeps in ${name}`, options, () => {
     let store: Store;
+    const empty = () => store.db.execute(sql`TRUNCATE ${sql.join(Object.values(schema), sql`, `)}`);
     before(async () => void (store = await open()));
+    beforeEach(empty);
     after(() => store.close());
 
     const start = (t: TestContext, env = {}) => backendFor(t, { db: store.db, env });
@@ -30,7 +32,6 @@ for (const { name, options, open } of STORES) {
       ]);
       return Object.fromEntries(await Promise.all(tables));
     }
-    const empty = () => store.db.execute(sql`TRUNCATE ${sql.join(Object.values(schema), sql`, `)}`);
 
     test('no code or token is stored, nor the address of someone who only asked for a code', async (t) => {
       const backend = await start(t);
@@ -45,7 +46,6 @@ for (const { name, options, open } of STORES) {
     });
 
     test('of a deleted account, only a hash of its id remains', async (t) => {
-      await empty();
       const { api, signIn } = await start(t);
       const { accessToken, userId, email, put } = await signIn();
       await put([sessionRecord('a')]);
@@ -90,7 +90,6 @@ for (const { name, options, open } of STORES) {
     });
 
     test('one network is limited over all addresses, and apart from others behind a proxy', async (t) => {
-      await empty();
       const backend = await start(t, { PROXY_HOPS: '1' });
       const from = async (network: string, path: string) => {
         const body = JSON.stringify({ email: newAddress(), code: '000000' });
@@ -127,7 +126,6 @@ for (const { name, options, open } of STORES) {
     });
 
     test("upkeep removes what has expired, and no member's data", async (t) => {
-      await empty();
       const { api, signIn } = await start(t);
       await (await signIn()).put([sessionRecord('a')]);
       await api.call('startCode', { email: newAddress() });

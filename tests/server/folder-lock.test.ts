@@ -6,7 +6,9 @@ import { lockFolder } from '@/server/db/folder-lock';
 
 import { tempFolder } from '../support/temp-folder';
 
-test('of servers that start at the same moment, exactly one gets the folder', async () => {
+test('of servers that start at the same moment, exactly one gets the folder', async (t) => {
+  const project = process.cwd();
+  t.after(() => process.chdir(project));
   const folder = tempFolder();
   const attempts = await Promise.allSettled([1, 2, 3, 4].map(() => lockFolder(folder)));
   const unlocks = attempts.flatMap((attempt) => (attempt.status === 'fulfilled' ? [attempt.value] : []));

@@ -8,6 +8,6 @@ import { describe } from 'node:test';
 const [concurrency, ...files] = process.argv.slice(2);
 const load = createRequire(`${process.cwd()}/`);
 
-describe('in Chromium', { concurrency: Number(concurrency) }, () => {
+describe('in one process', { concurrency: Number(concurrency) }, () => {
   for (const file of files) describe(file, { concurrency: 1 }, () => void load(`./${file}`));
 });
