@@ -54,7 +54,11 @@ export class RepJudge {
       this.forgiven++;
       return this.count(rep);
     }
-    if (rep.depth < standard.minDepth && this.isStray(rep)) return null;
+    if (rep.depth < standard.minDepth) {
+      // A gate that only asks for more depth is no sign that a shallow rep was some other movement.
+      const gates = this.rule.movement.filter(({ hint }) => hint !== this.rule.tooShallow(rep.start));
+      if (this.weigh(rep, gates).doubt >= standard.maxDoubt) return null;
+    }
     return { refusal, depth: rep.depth };
   }
 
@@ -69,8 +73,8 @@ export class RepJudge {
     return { refusal: null, tip, depth: Math.max(1, rep.depth) };
   }
 
-  private weigh(rep: Rep) {
-    return weigh(this.rule.movement, (gate) => doubtOf(gate, rep));
+  private weigh(rep: Rep, gates = this.rule.movement) {
+    return weigh(gates, (gate) => doubtOf(gate, rep));
   }
 
   private refusalOf(swing: Swing, rep: Rep, { minDepth, maxDoubt }: typeof STRICT): Problem | null {

@@ -289,7 +289,8 @@ test('an extra session ends on a summary, and the next one can pass its best', n
 
   await open('squat');
   await member.pose('squat');
-  await readyShows(page);
+  // The first look at a figure that appears all at once can misread its start pose, which takes 1.5 s to mend.
+  await countingStarts(page);
   await member.perform('squat', 1, SHALLOW);
   await bannerShows(page, 'Go lower');
   await member.perform('squat', 1);

@@ -67,6 +67,19 @@ test.each(Object.entries(SETS))('says nothing during good reps of %s', (id, { of
   expect(yaws.flatMap((yawDeg) => hintsOf(id as ExerciseId, film(of(8), { yawDeg })))).toEqual([]);
 });
 
+test('a shallow squat is told to go lower though its knees hardly seem to bend', () => {
+  const poses = film(SETS.squat.of(1, 0.42));
+  const [hips, knees] = [
+    [JOINT.leftHip, JOINT.rightHip],
+    [JOINT.leftKnee, JOINT.rightKnee],
+  ].map((joints) => joints.map((joint) => 3 * joint + 1));
+  const thighPx = poses[0].points[knees[0]] - poses[0].points[hips[0]];
+  const stiff = edited(poses, (points) =>
+    knees.forEach((y, side) => (points[y] = points[hips[side]] + thighPx)),
+  );
+  expect([hintsOf('squat', stiff), lastReading('squat', stiff).count]).toEqual([['go_lower'], 0]);
+});
+
 test('a good rep clears the hint', () => {
   const poses = film(sequence(SETS.squat.of(1, 0.42), SETS.squat.of(1)), SIDE_ON);
   expect(hintsOf('squat', poses)).toEqual(['go_lower']);
