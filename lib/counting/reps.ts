@@ -104,9 +104,8 @@ export class RepTracker implements Tracker {
     if (swing.steadyMs < SETTLED_MS.afterStrayMovement || firstFailedGate(this.rule.start, sample.body))
       return false;
     if (swing.peak.depth < 1) return swing.steadyMs > SETTLED_MS.shortOfDepth;
-    return (
-      swing.steadyMs > SETTLED_MS.atDepth || (!swing.isCounted && this.judge.isStray(swing.toRep(sample)))
-    );
+    if (swing.steadyMs > SETTLED_MS.atDepth) return true;
+    return !swing.isCounted && this.judge.isStray({ ...swing.toRep(sample), isPaused: true });
   }
 
   private follow(swing: Swing, sample: Sample): Verdict | null {

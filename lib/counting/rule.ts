@@ -20,6 +20,8 @@ export interface Rep {
   peak: readonly Body[];
   /** At the up threshold, so only part of the way back, or wherever the member has paused. */
   end: Body;
+  /** The member has paused at `end`, and may yet come back. */
+  isPaused?: boolean;
   frames: readonly Body[];
   depth: number;
   durationMs: number;

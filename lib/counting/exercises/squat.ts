@@ -50,6 +50,9 @@ function depth(body: Body, start: Body): number {
 /** 1 upright and 0 level, from any side. */
 const chestLift = (rep: Rep) => atPeak(rep, ({ shoulder, hip }) => above(shoulder, hip)) / rep.start.torsoPx;
 
+const shoulderRise = (rep: Rep) =>
+  (atPeak(rep, ({ shoulder }) => shoulder.y) - rep.end.shoulder.y) / hipHeight(rep.start);
+
 export const squat: RepRule = {
   kind: 'reps',
   tracked: ['shoulder', 'hip', 'knee', 'ankle'],
@@ -88,10 +91,9 @@ export const squat: RepRule = {
     },
     {
       name: 'the shoulders come back up, unlike a stride',
-      // A member who pauses at the bottom has not tried to yet.
-      unless: ({ peak, end }) => peak.includes(end),
-      measure: (rep) =>
-        (atPeak(rep, ({ shoulder }) => shoulder.y) - rep.end.shoulder.y) / hipHeight(rep.start) / extent(rep),
+      // A member who stalls has yet to. Only in a stride do the shoulders sink further as the depth eases.
+      unless: (rep) => !!rep.isPaused && (rep.peak.includes(rep.end) || shoulderRise(rep) > -0.01),
+      measure: (rep) => shoulderRise(rep) / extent(rep),
       min: 0.1,
       margin: 0.04,
     },

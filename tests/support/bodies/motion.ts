@@ -48,6 +48,12 @@ export const swings = (shape: Shape, times: number, periodMs: number, far = 1, n
   at: (timeMs) => shape(near + (far - near) * ease((2 * timeMs) / periodMs)),
 });
 
+/** Stops at `atMs`, and then goes on. */
+export const pausing = (motion: Motion, atMs: number, pauseMs: number): Motion => ({
+  durationMs: motion.durationMs + pauseMs,
+  at: (timeMs) => motion.at(timeMs < atMs ? timeMs : Math.max(atMs, timeMs - pauseMs)),
+});
+
 /** With a pause in its first and its last posture. */
 export const padded = (motion: Motion, pauseMs = 600): Motion =>
   sequence(still(motion.at(0), pauseMs), motion, still(motion.at(motion.durationMs), pauseMs));

@@ -20,6 +20,11 @@ const WAVED_PHONES_THAT_COUNT: Partial<Record<ExerciseId, string[]>> = {
   pushup: [...Object.keys(bodies.PLACES).map((place) => `0° ${place}`), '90° close floor', '90° close shelf'],
 };
 
+/** From these views a knee drive only just reaches the down threshold, and a stall lowers its depth. */
+const STALLS_THAT_ARE_LOST: Partial<Record<ExerciseId, string[]>> = {
+  mountain_climber: ['55° close floor', '120° close shelf', '55° floor'],
+};
+
 describe.each(REP_IDS)('%s', (id) => {
   const { of, yaws } = SETS[id];
   const set = film(of(6), SIDE_ON);
@@ -30,6 +35,17 @@ describe.each(REP_IDS)('%s', (id) => {
 
   test('counts four fifths of the usual range', () => {
     expect(miscounts(id, fromAround(of(3, 0.8), yaws), 3)).toEqual([]);
+  });
+
+  test('counts a first rep that stalls on its way back', () => {
+    const rep = of(1, 0.8);
+    const returnMs = rep.durationMs / 2 - 600;
+    const views = [0.2, 0.3, 0.4, 0.5].flatMap((share) =>
+      fromAround(bodies.pausing(rep, rep.durationMs / 2 + share * returnMs, 700), yaws),
+    );
+    expect([...new Set(miscounts(id, views, 1))]).toEqual(
+      (STALLS_THAT_ARE_LOST[id] ?? []).map((view) => `${id}, ${view}: 0 (it crosses the down threshold)`),
+    );
   });
 
   test('does not count a third of the usual range', () => {
