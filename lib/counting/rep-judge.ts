@@ -56,15 +56,16 @@ export class RepJudge {
     }
     if (rep.depth < standard.minDepth) {
       // A gate that only asks for more depth is no sign that a shallow rep was some other movement.
-      const gates = this.rule.movement.filter(({ hint }) => hint !== this.rule.tooShallow(rep.start));
-      if (this.weigh(rep, gates).doubt >= standard.maxDoubt) return null;
+      const tooShallow = this.rule.tooShallow(rep.start);
+      const gates = this.rule.movement.filter(({ hint }) => hint !== tooShallow);
+      if (this.isStray(rep, gates)) return null;
     }
     return { refusal, depth: rep.depth };
   }
 
   /** It is some other movement, such as getting into place. */
-  isStray(rep: Rep): boolean {
-    return this.weigh(rep).doubt >= (this.isFamiliar(rep) ? FAMILIAR : STRICT).maxDoubt;
+  isStray(rep: Rep, gates = this.rule.movement): boolean {
+    return this.weigh(rep, gates).doubt >= (this.isFamiliar(rep) ? FAMILIAR : STRICT).maxDoubt;
   }
 
   private count(rep: Rep): Verdict {

@@ -20,9 +20,15 @@ const WAVED_PHONES_THAT_COUNT: Partial<Record<ExerciseId, string[]>> = {
   pushup: [...Object.keys(bodies.PLACES).map((place) => `0° ${place}`), '90° close floor', '90° close shelf'],
 };
 
-/** From these views a knee drive only just reaches the down threshold, and a stall lowers its depth. */
+/** One view for each lost rep. A knee drive only just reaches the down threshold there, and a stall lowers its depth. */
 const STALLS_THAT_ARE_LOST: Partial<Record<ExerciseId, string[]>> = {
-  mountain_climber: ['55° close floor', '120° close shelf', '55° floor'],
+  mountain_climber: [
+    '55° close floor',
+    '120° close shelf',
+    '55° floor',
+    '55° close floor',
+    '120° close shelf',
+  ],
 };
 
 describe.each(REP_IDS)('%s', (id) => {
@@ -43,7 +49,7 @@ describe.each(REP_IDS)('%s', (id) => {
     const views = [0.2, 0.3, 0.4, 0.5].flatMap((share) =>
       fromAround(bodies.pausing(rep, rep.durationMs / 2 + share * returnMs, 700), yaws),
     );
-    expect([...new Set(miscounts(id, views, 1))]).toEqual(
+    expect(miscounts(id, views, 1)).toEqual(
       (STALLS_THAT_ARE_LOST[id] ?? []).map((view) => `${id}, ${view}: 0 (it crosses the down threshold)`),
     );
   });
