@@ -14,7 +14,8 @@ export function watchDay(training: Training, clock: Clock) {
   const refresh = (): void => void training.refresh().catch(() => refreshIn(RETRY_MS));
 
   const stops = [
-    training.subscribe((today) => today && refreshIn(today.remainingMs)),
+    // `remainingMs` was read before the transaction, and any time may have passed since.
+    training.subscribe((today) => today && refreshIn(today.deadlineDeviceMs - Date.now())),
     clock.onConfirmed(refresh),
     () => clearTimeout(timer),
   ];
