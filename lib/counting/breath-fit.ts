@@ -1,4 +1,4 @@
-import { cueLevel } from './cue';
+import { cueLevel, EXHALE_MS, INHALE_MS } from './cue';
 import { mean } from './maths';
 
 /** Where the body was over half a second of the cue, in shoulder widths. Heights grow upward. */
@@ -19,9 +19,22 @@ export interface BreathFit {
 /** A member may run a little ahead of the cue, or up to a second behind it. */
 const LAGS_MS = [-300, 0, 300, 600, 900, 1200];
 
+/** How long the shoulders take to lift and to drop. Lungs may be full or empty well before the cue turns. */
+const PACES_MS = [
+  [INHALE_MS, EXHALE_MS],
+  [INHALE_MS / 2, EXHALE_MS / 2],
+];
+const CURVES = LAGS_MS.flatMap((lagMs) =>
+  PACES_MS.map(
+    ([liftMs, dropMs]) =>
+      ({ cueMs }: BreathSample) =>
+        cueLevel(cueMs - lagMs, liftMs, dropMs),
+  ),
+);
+
 const dot = (a: number[], b: number[]) => a.reduce((sum, value, i) => sum + value * b[i]!, 0);
 
-/** Matches one cycle's shoulder heights to the cue's curve, at the lag that suits them best. */
+/** Matches one cycle's shoulder heights to the cue's curve, at the lag and the pace that suit them best. */
 export function fitBreath(samples: readonly BreathSample[]): BreathFit {
   const centred = (measure: (sample: BreathSample) => number) => {
     const average = mean(samples, measure);
@@ -37,8 +50,8 @@ export function fitBreath(samples: readonly BreathSample[]): BreathFit {
   const shoulders = steadied(({ shoulderHeight }) => shoulderHeight);
   const hips = steadied(({ hipHeight }) => hipHeight);
 
-  return LAGS_MS.map((lagMs) => {
-    const cue = steadied(({ cueMs }) => cueLevel(cueMs - lagMs));
+  return CURVES.map((curve) => {
+    const cue = steadied(curve);
     const [match, power] = [dot(shoulders, cue), dot(cue, cue)];
     const correlation = match / Math.sqrt(power * dot(shoulders, shoulders));
     return { rise: match / power, hipRise: dot(hips, cue) / power, correlation };

@@ -6,6 +6,8 @@ import { clamp01, easing, mean, median, range } from './maths';
 import { UNSURE, type BreathRule, type Problem, type Step, type Tracker, type Verdict } from './rule';
 
 const SAMPLE_MS = 500;
+/** With the member in place for less of the cue than this, there was no breath to judge. */
+const MIN_SEEN_MS = 0.75 * CUE_MS;
 /** The least rise that counts, in shoulder widths. */
 const MIN_RISE = 0.015;
 /** The rise that fills the gauge. */
@@ -19,14 +21,7 @@ interface Cycle extends BreathFit {
   samples: BreathSample[];
 }
 
-const SAT_THROUGH: Gate<Cycle> = {
-  name: 'the member sat through most of the cue',
-  measure: ({ samples }) => (samples.length * SAMPLE_MS) / CUE_MS,
-  min: 0.75,
-};
-
 const BREATH: Gate<Cycle>[] = [
-  SAT_THROUGH,
   {
     name: 'the body stays where it is',
     measure: ({ samples }) => range(samples, ({ sideways }) => sideways),
@@ -60,7 +55,10 @@ const BREATH: Gate<Cycle>[] = [
 const midShoulder = ({ sides }: Body, axis: 'x' | 'y') =>
   (sides[0].shoulder[axis] + sides[1].shoulder[axis]) / 2;
 
-/** Starts the cue when the member is in place, and counts each cycle in which the shoulders followed it. */
+/**
+ * Starts the cue when the member is first in place, and counts each cycle in which the shoulders followed it.
+ * The cue then never stops, so that a member who has lost step or been away can join it again.
+ */
 export class BreathTracker implements Tracker {
   private cueStartMs: number | null = null;
   /** This cycle's frames, by half second. */
@@ -70,7 +68,7 @@ export class BreathTracker implements Tracker {
   constructor(private readonly rule: BreathRule) {}
 
   interrupt(): void {
-    this.cueStartMs = this.gauge = null;
+    this.gauge = null;
     this.bins = [];
   }
 
@@ -119,13 +117,13 @@ export class BreathTracker implements Tracker {
     gauge.depth = clamp01((gauge.lowestY - gauge.y) / body.shouldersPx / FULL_RISE);
   }
 
-  private judge(cueStartMs: number): Verdict {
+  private judge(cueStartMs: number): Verdict | null {
     const verdict = (refusal: Problem | null, rise = 0) => ({
       refusal,
       depth: Math.max(0, rise / MIN_RISE) || 0,
     });
+    if (this.bins.filter(Boolean).length * SAMPLE_MS < MIN_SEEN_MS) return null;
     const bodies = this.bins.flat();
-    if (bodies.length === 0) return verdict(SAT_THROUGH);
     if (mean(bodies, ({ confidence }) => confidence) < COUNTING_CONFIDENCE) return verdict(UNSURE);
     const widthPx = median(bodies, ({ shouldersPx }) => shouldersPx);
     const samples = this.bins.flatMap((bin) => ({
