@@ -1,9 +1,10 @@
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 
-import { EXERCISES, unitOf } from '@/lib/rules/exercises';
+import { unitOf } from '@/lib/rules/exercises';
 import { EXERCISE_IDS, type ExerciseId } from '@/types/exercise';
 
+import { exerciseNamed } from './names';
 import { countPoses } from './replay';
 import { complain, numberOption, oneLine, showProgress, typedPath } from './terminal';
 import { endsEarly } from './video/ends-early';
@@ -19,9 +20,8 @@ Counts the exercise in video files with the app's own model and counter.
   --json         one line of JSON per file`;
 
 /** Takes an id or a name, in any case and with any spacing. */
-function exerciseNamed(typed: string): ExerciseId {
-  const bare = (text: string) => text.toLowerCase().replace(/[\s_-]/g, '');
-  const id = EXERCISE_IDS.find((id) => [id, EXERCISES[id].name].map(bare).includes(bare(typed)));
+function exerciseOption(typed: string): ExerciseId {
+  const id = exerciseNamed(typed);
   if (!id) throw new Error(`unknown exercise "${typed}". Choose from ${EXERCISE_IDS.join(', ')}`);
   return id;
 }
@@ -44,7 +44,7 @@ async function main(): Promise<void> {
     },
   });
   if (values.help) return console.log(HELP);
-  const ids = values.exercise === undefined ? EXERCISE_IDS : [exerciseNamed(values.exercise)];
+  const ids = values.exercise === undefined ? EXERCISE_IDS : [exerciseOption(values.exercise)];
   const sampling = { fps: numberOption('fps', values.fps, 2, 60) };
   if (files.length === 0) throw new Error(`no file given. ${USAGE}`);
 

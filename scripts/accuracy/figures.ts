@@ -14,6 +14,7 @@ export interface Share {
 
 export const REP_IDS = EXERCISE_IDS.filter((id) => EXERCISES[id].kind === 'reps');
 export const HOLD_IDS = EXERCISE_IDS.filter((id) => EXERCISES[id].kind === 'hold');
+export const MOVING_IDS = EXERCISE_IDS.filter((id) => EXERCISES[id].kind !== 'hold');
 
 /** A still top of a push-up or climber is a plank, and a still squat at depth is a wall sit. */
 export const OVERLAPS: Partial<Record<ExerciseId, ExerciseId>> = {
@@ -55,6 +56,17 @@ export function withinOne(ids: readonly ExerciseId[], clips: CountedClip[]): Sha
 /** The most that any idle clip earns as one of `ids`. */
 export const mostIdle = (ids: readonly ExerciseId[], clips: CountedClip[]): number =>
   Math.max(0, ...clips.flatMap((clip) => ids.filter((id) => isIdle(clip, id)).map((id) => clip.counts[id])));
+
+/** Of the clips of rest, those that earn `least` reps or seconds, or more, as any exercise. */
+export function restThatEarns(clips: CountedClip[], least: number): Share {
+  const resting = clips.filter((clip) => EXERCISE_IDS.every((id) => isIdle(clip, id)));
+  const earning = resting.filter(({ counts }) => Math.max(...Object.values(counts)) >= least);
+  return { part: earning.length, whole: resting.length };
+}
+
+/** The most reps or breaths from any body that does not move. */
+export const mostFromStillness = (clips: CountedClip[]): number =>
+  Math.max(0, ...clips.flatMap(({ still, counts }) => (still ? MOVING_IDS.map((id) => counts[id]) : [])));
 
 /** What clips of other exercises earn as one of `ids`, of the sum of all labels. */
 export function crossCounts(ids: readonly ExerciseId[], clips: CountedClip[]): Share {

@@ -1,39 +1,54 @@
-import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { z } from 'zod';
 
 import { EXERCISE_IDS } from '@/types/exercise';
 
-const labelSchema = z.object({
-  file: z.string().min(1),
-  exercise: z.enum([...EXERCISE_IDS, 'none']),
+import { bareName, exerciseNamed } from '../names';
+import { readJson } from './json';
+
+/** People write `Wall sit`, `WALL_SIT` and `wall-sit` for the same thing. */
+const word = z.string().transform(bareName);
+const flag = z.union([z.boolean(), z.string().trim().pipe(z.stringbool())]);
+
+const FIELDS = {
+  file: z.string().trim().min(1),
+  exercise: word
+    .transform((name): string => exerciseNamed(name) ?? name)
+    .pipe(z.enum([...EXERCISE_IDS, 'none'])),
   /** Reps, or seconds for a hold. */
   count: z.number().nonnegative(),
-  view: z.string().default('side'),
-  form: z.string().default('good'),
-  fullBody: z.boolean().default(true),
-  setting: z.string().optional(),
+  view: word.default('side'),
+  form: word.default('good'),
+  fullBody: flag.default(true),
+  setting: word.nullish(),
   /** A `none` clip that shows real exercise of another kind. */
-  effort: z.boolean().default(false),
-  /** A `none` clip of someone sitting, which 17 points cannot tell from a wall sit. */
-  seated: z.boolean().default(false),
-});
+  effort: flag.default(false),
+  /** A `none` clip of someone sitting upright, which 17 points cannot tell from a wall sit. */
+  seated: flag.default(false),
+  /** The clip shows one picture throughout. */
+  still: flag.optional(),
+};
 
-export type Label = z.infer<typeof labelSchema>;
+const fieldNamed = (key: string) => Object.keys(FIELDS).find((field) => bareName(field) === bareName(key));
+
+const labelSchema = z
+  .record(z.string(), z.unknown())
+  .transform((label): unknown =>
+    Object.fromEntries(Object.entries(label).map(([key, value]) => [fieldNamed(key) ?? key, value])),
+  )
+  .pipe(z.object(FIELDS));
+
+export type Label = z.infer<typeof labelSchema> & { path: string };
 
 export function readLabels(dir: string): Label[] {
-  const file = path.join(dir, 'labels.json');
-  if (!existsSync(file)) throw new Error(`${file}: no such file`);
-  try {
-    // Unlike `readFileSync`'s own decoding, this drops the byte-order mark that Windows editors add.
-    const text = new TextDecoder().decode(readFileSync(file));
-    return z.array(labelSchema).min(1).parse(JSON.parse(text));
-  } catch (error) {
-    const issue = error instanceof z.ZodError ? error.issues[0] : undefined;
-    throw new Error(`${file}: ${issue ? `${issue.message} at [${issue.path.join('.')}]` : 'not JSON'}`);
-  }
+  const still = bareName(path.basename(dir)) === 'stills';
+  const labels = readJson(path.join(dir, 'labels.json'), z.array(labelSchema).min(1));
+  return labels.map((label) => ({ still, ...label, path: path.join(dir, label.file) }));
 }
+
+/** Joints in three dimensions, rather than a video. */
+export const isRecording = ({ file }: Label): boolean => /\.json$/i.test(file);
 
 /** Good form, wholly in view, from an angle that the model can follow. Breaths in a video follow no cue. */
 export function isScored({ exercise, form, fullBody, view }: Label): boolean {

@@ -6,7 +6,8 @@ import type { Pose } from '@/types/pose';
 import { countPoses } from '../replay';
 import { countLikeAiGym } from './aigym';
 import type { CountedClip } from './figures';
-import { readLabels, type Label } from './labels';
+import { isRecording, readLabels, type Label } from './labels';
+import { countFilms, type CountedFilm } from './recordings';
 import { loadTraces } from './traces';
 import { VARIANTS, type Variant } from './variants';
 
@@ -21,6 +22,7 @@ export interface Measurement {
   /** Each with what was refused of its own exercise, attempts first and the commonest first. */
   ours: (CountedClip & { refusals: Refusal[] })[];
   baseline: CountedClip[];
+  films: CountedFilm[];
 }
 
 function refusalsIn({ exercise }: Label, poses: Pose[]): Refusal[] {
@@ -36,9 +38,9 @@ function refusalsIn({ exercise }: Label, poses: Pose[]): Refusal[] {
 
 /** Runs every labelled clip in `dirs` as every exercise, through the app's counter and the baseline. */
 export async function measure(dirs: string[], variant: Variant, jobs: number): Promise<Measurement> {
-  const labels = [...new Set(dirs.map((dir) => path.resolve(dir)))].flatMap((dir) =>
-    readLabels(dir).map((label) => ({ ...label, path: path.join(dir, label.file) })),
-  );
+  const all = [...new Set(dirs.map((dir) => path.resolve(dir)))].flatMap(readLabels);
+  const labels = all.filter((label) => !isRecording(label));
+  const films = all.filter(isRecording).flatMap(countFilms);
   const traces = await loadTraces(
     labels.map((label) => label.path),
     VARIANTS[variant],
@@ -52,5 +54,6 @@ export async function measure(dirs: string[], variant: Variant, jobs: number): P
   return {
     ours: countedBy(countPoses).map((clip, i) => ({ ...clip, refusals: refusalsIn(clip, traces[i]!) })),
     baseline: countedBy(countLikeAiGym),
+    films,
   };
 }

@@ -37,7 +37,7 @@ export const PLACES = {
   'close shelf': { heightM: 1.5, distanceM: 2.1, isUpright: true },
 } satisfies Record<string, Filming>;
 
-const [WIDTH_PX, HEIGHT_PX, FOCAL_PX] = [640, 480, 520];
+export const [WIDTH_PX, HEIGHT_PX, FOCAL_PX] = [640, 480, 520];
 const DEFAULT_VIEW: View = { yawDeg: 0, heightM: 0.6, distanceM: 3, rollDeg: 0, aimUpM: 0, aimRightM: 0 };
 
 /** Uniform in [0, 1), the same for the same seed. */
@@ -46,8 +46,15 @@ export function seededRandom(seed: number): () => number {
   return () => ((state = (state * 48271) % 2147483647) - 1) / 2147483646;
 }
 
+/** Bell-shaped around 0, with a standard deviation of 1. */
+export function seededNoise(seed: number): () => number {
+  const random = seededRandom(seed);
+  return () => (random() + random() + random() - 1.5) * 2;
+}
+
 /** A pinhole camera aimed at `centre`. It gives pixels from the middle of the picture. */
-function lens(centre: Vector, view: View) {
+export function lens(centre: Vector, placed: Partial<View>) {
+  const view = { ...DEFAULT_VIEW, ...placed };
   const turn = (angle: number) => [Math.cos(angle), Math.sin(angle)] as const;
   const [cosYaw, sinYaw] = turn(radians(view.yawDeg));
   const [cosRoll, sinRoll] = turn(radians(view.rollDeg));
@@ -81,20 +88,18 @@ function jointsAt(motion: Motion, timeMs: number): Vector[] {
 export function film(motion: Motion, filming: Filming = {}): Pose[] {
   const { fps = 15, jitterM = 0.008, score = 0.8, brightness = 0.5, seed = 1, isUpright, moving } = filming;
   const [width, height] = isUpright ? [HEIGHT_PX, WIDTH_PX] : [WIDTH_PX, HEIGHT_PX];
-  const random = seededRandom(seed);
-  const noise = () => (random() + random() + random() - 1.5) * 2;
+  const noise = seededNoise(seed);
   const within = (value: number, size: number) => (value < 0 ? 0 : value > size ? size : value);
   const last = jointsAt(motion, motion.durationMs);
   const centre = [0, 1, 2].map((axis) => {
     const values = last.map((joint) => joint[axis]!);
     return (Math.min(...values) + Math.max(...values)) / 2;
   }) as Vector;
-  const view = { ...DEFAULT_VIEW, ...filming };
-  const fixed = lens(centre, view);
+  const fixed = lens(centre, filming);
 
   return Array.from({ length: Math.floor((motion.durationMs * fps) / 1000) + 1 }, (_, frame) => {
     const timeMs = (frame * 1000) / fps;
-    const project = moving ? lens(centre, { ...view, ...moving(timeMs) }) : fixed;
+    const project = moving ? lens(centre, { ...filming, ...moving(timeMs) }) : fixed;
     const points: number[] = [];
     for (const seen of jointsAt(motion, timeMs).map(project)) {
       // Like the model, this is less sure of the far side, and guesses at the edge what lies beyond it.
