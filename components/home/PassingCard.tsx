@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 interface Props {
   icon: LucideIcon;
   title: string;
-  onDismiss: () => void;
+  onDismiss?: () => void;
   children: ReactNode;
 }
 
@@ -24,13 +24,15 @@ export function PassingCard({ icon, title, onDismiss, children }: Props) {
         <Text variant="heading" className="flex-1">
           {title}
         </Text>
-        <IconButton
-          label={`Dismiss: ${title}`}
-          icon={X}
-          color="muted-foreground"
-          className="-m-3 ml-0"
-          onPress={onDismiss}
-        />
+        {onDismiss && (
+          <IconButton
+            label={`Dismiss: ${title}`}
+            icon={X}
+            color="muted-foreground"
+            className="-m-3 ml-0"
+            onPress={onDismiss}
+          />
+        )}
       </View>
       {children}
     </Card>

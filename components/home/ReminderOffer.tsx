@@ -1,11 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ReminderStatus } from '@/components/profile/ReminderStatus';
 import { Button } from '@/components/ui/Button';
 import { Failure } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useAllowNotifications } from '@/lib/hooks/use-reminder';
+import { useAllowNotifications, useReminderSchedule } from '@/lib/hooks/use-reminder';
 import { useEditProfile } from '@/lib/hooks/use-today';
 import { daysBetween } from '@/lib/rules/dates';
 import type { Today } from '@/lib/rules/today';
@@ -21,11 +22,29 @@ export function ReminderOffer({ today: { profile, stats } }: { today: Today }) {
   const { dismissed, dismiss } = useDismissal('reminder', profile.id);
   const edit = useEditProfile();
   const allow = useAllowNotifications();
+  const mustAsk = useReminderSchedule().data === 'askable';
+  const [timeToAskFor, setTimeToAskFor] = useState<string | null>(null);
   const isNew = daysBetween(stats.startedOn, stats.date) < OFFERED_DAYS;
   const { reminderTime } = profile;
   if (dismissed || !isNew || (reminderTime !== null && !edit.isSuccess)) return null;
 
-  const choose = (time: string) => edit.mutate({ reminderTime: time }, { onSuccess: () => allow.mutate() });
+  const save = (time: string) =>
+    edit.mutate({ reminderTime: time }, { onSettled: () => setTimeToAskFor(null) });
+  if (timeToAskFor !== null) {
+    return (
+      <PassingCard icon={Bell} title={`A reminder at ${timeToAskFor}`}>
+        <Text variant="small" tone="muted">
+          It comes as a notification, which your phone asks you about next.
+        </Text>
+        <Button
+          label="Continue"
+          variant="outline"
+          busy={allow.isPending || edit.isPending}
+          onPress={() => allow.mutate(undefined, { onSettled: () => save(timeToAskFor) })}
+        />
+      </PassingCard>
+    );
+  }
   return (
     <PassingCard icon={Bell} title="A daily reminder?" onDismiss={dismiss}>
       <Failure error={edit.error ?? allow.error} />
@@ -43,7 +62,7 @@ export function ReminderOffer({ today: { profile, stats } }: { today: Today }) {
                 variant="outline"
                 className="grow px-2"
                 disabled={edit.isPending}
-                onPress={() => choose(time)}
+                onPress={() => (mustAsk ? setTimeToAskFor(time) : save(time))}
               />
             ))}
           </View>

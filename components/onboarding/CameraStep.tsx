@@ -14,7 +14,6 @@ import { useCameraAccess } from '@/lib/hooks/use-camera-access';
 import { openSettings } from '@/lib/services/settings';
 
 import { Explanation } from './Explanation';
-import { PermissionButtons } from './PermissionButtons';
 import { Step, type Place } from './Step';
 
 const POINTS = [
@@ -44,10 +43,12 @@ const TRIAL_NOTICES = {
 } as const;
 
 export function CameraStep({ place }: { place: Place }) {
-  const { granted, refused, canAsk, request } = useCameraAccess();
+  const { known, granted, refused, request } = useCameraAccess();
   const [trial, setTrial] = useState<keyof typeof TRIAL_NOTICES | 'running'>('untried');
   if (trial === 'running') return <Trial onEnd={setTrial} />;
 
+  // A prompt that was dismissed, or that failed, must not hold the member here either.
+  const isOff = !granted && (refused || request.isSuccess || request.isError);
   const buttons =
     granted && (trial === 'untried' || trial === 'abandoned') ? (
       <>
@@ -55,18 +56,16 @@ export function CameraStep({ place }: { place: Place }) {
         <Button label="Continue" variant="ghost" onPress={place.onNext} />
       </>
     ) : (
-      <PermissionButtons
-        label="Allow camera"
-        settled={!canAsk}
-        busy={request.isPending}
-        onAsk={() => request.mutate()}
-        onNext={place.onNext}
+      <Button
+        label="Continue"
+        busy={!known || request.isPending}
+        onPress={granted || isOff ? place.onNext : () => request.mutate()}
       />
     );
   return (
     <View className="flex-1">
       <Step place={place} title="Camera" footer={buttons}>
-        {refused && (
+        {isOff && (
           <Notice
             tone="warning"
             title="Camera access is off"

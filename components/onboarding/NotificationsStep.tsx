@@ -2,8 +2,9 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Hand from 'lucide-react-native/icons/hand';
 
+import { Button } from '@/components/ui/Button';
+
 import { Explanation } from './Explanation';
-import { PermissionButtons } from './PermissionButtons';
 import { Step, type Place } from './Step';
 
 const POINTS = [
@@ -19,17 +20,12 @@ interface Props {
 
 /** The second half of the Screen Time step, since a notification is the shield's only way into the app. */
 export function NotificationsStep({ place, busy, onAsk }: Props) {
-  const buttons = (
-    <PermissionButtons
-      label="Allow notifications"
-      settled={false}
-      busy={busy}
-      onAsk={onAsk}
-      onNext={place.onNext}
-    />
-  );
   return (
-    <Step place={place} title="Notifications" footer={buttons}>
+    <Step
+      place={place}
+      title="Notifications"
+      footer={<Button label="Continue" busy={busy} onPress={onAsk} />}
+    >
       <Explanation icon={Bell} headline="From a locked app to your mission" points={POINTS} />
     </Step>
   );

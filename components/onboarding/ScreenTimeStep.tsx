@@ -5,13 +5,13 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 
 import { ScreenTimeHelp } from '@/components/lock/ScreenTimeHelp';
 import { SimulatedPrompt } from '@/components/lock/Simulation';
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useAllowNotifications, useReminderSchedule } from '@/lib/hooks/use-reminder';
 import { useRequestScreenTime, useShieldStatus } from '@/lib/hooks/use-shield';
 
 import { Explanation } from './Explanation';
 import { NotificationsStep } from './NotificationsStep';
-import { PermissionButtons } from './PermissionButtons';
 import { Step, type Place } from './Step';
 
 const POINTS = [
@@ -38,14 +38,12 @@ export function ScreenTimeStep({ place }: { place: Place }) {
     );
   }
 
+  const ask = () => request.mutate(undefined, { onSuccess: () => mayAskToNotify || place.onNext() });
   const buttons = (
-    <PermissionButtons
-      label="Allow Screen Time"
-      settled={granted}
-      busy={request.isPending}
-      onAsk={() => request.mutate(undefined, { onSuccess: () => mayAskToNotify || place.onNext() })}
-      onNext={place.onNext}
-    />
+    <>
+      {refused && <Button label="Try again" variant="outline" disabled={request.isPending} onPress={ask} />}
+      <Button label="Continue" busy={request.isPending} onPress={granted || refused ? place.onNext : ask} />
+    </>
   );
   return (
     <Step place={place} title="Screen Time" footer={buttons}>

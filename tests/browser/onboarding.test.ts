@@ -9,6 +9,7 @@ import { button } from '@/tests/support/page';
 import { allowScreenTime, chooseInPicker } from '@/tests/support/shield';
 
 const atStep = (page: Page, step: number) => page.getByText(`Step ${step} of 4`).waitFor();
+const choices = async (page: Page) => (await page.getByRole('button').allInnerTexts()).filter(Boolean);
 
 describe('onboarding', needsChromium, () => {
   test('a wrong age stops it, and going back keeps every answer', async (t) => {
@@ -44,21 +45,25 @@ describe('onboarding', needsChromium, () => {
     await page.getByText('0 / 21 reps').waitFor();
   });
 
-  test('refused permissions show the way to Settings, and blocking stays off', async (t) => {
+  test('Continue alone opens each prompt; a refusal shows the way to Settings, and blocking stays off', async (t) => {
     const { page, close } = await openApp({ camera: null });
     t.after(close);
     await page.getByLabel('Age', { exact: true }).fill('30');
     await button(page, 'Continue').click();
-    await button(page, 'Allow camera').click();
+    await atStep(page, 2);
+    assert.deepEqual(await choices(page), ['Continue']);
+    await button(page, 'Continue').click();
     await page.getByText('Camera access is off').waitFor();
     await button(page, 'Open Settings').waitFor();
-    await button(page, 'Not now').click();
+    await button(page, 'Continue').click();
 
-    await button(page, 'Allow Screen Time').click();
+    await atStep(page, 3);
+    assert.deepEqual(await choices(page), ['Continue']);
+    await button(page, 'Continue').click();
     await button(page, "Don't allow").click();
     await page.getByText('Screen Time access is off').waitFor();
     await button(page, 'Open Settings').waitFor();
-    await button(page, 'Not now').click();
+    await button(page, 'Continue').click();
 
     await page.getByText('Blocking stays off for now').waitFor();
     assert.equal(await button(page, 'Pick apps').count(), 0);

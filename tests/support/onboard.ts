@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import { button } from './page';
 import { allowScreenTime, chooseInPicker, TWO_APPS } from './shield';
 
-/** Goes through onboarding and ends on Home, with two example apps blocked. The camera is left unasked. */
+/** Goes through onboarding and ends on Home, with two example apps blocked. */
 export async function onboard(
   page: Page,
   { age = 30, level = 'Beginner', goal = 'General', apps = TWO_APPS } = {},
@@ -14,11 +14,15 @@ export async function onboard(
   await button(page, 'Continue').click();
 
   await page.getByText('Step 2 of 4').waitFor();
-  await button(page, /^(Not now|Continue)$/).click();
+  await button(page, 'Continue').click({ trial: true });
+  const cameraAnswer = page.getByText(/^Camera access is o/);
+  if (!(await cameraAnswer.isVisible())) await button(page, 'Continue').click();
+  await cameraAnswer.waitFor();
+  await button(page, 'Continue').click();
 
   await page.getByText('Step 3 of 4').waitFor();
   // Another account on this phone may have allowed it, and picked the apps.
-  if (await button(page, 'Continue').isVisible()) await button(page, 'Continue').click();
+  if (await page.getByText('Screen Time access is on.').isVisible()) await button(page, 'Continue').click();
   else await allowScreenTime(page);
 
   await page.getByRole('heading', { name: 'Your list' }).waitFor();

@@ -10,7 +10,7 @@ import { button } from './page';
 export const TWO_APPS = ['Clips', 'Feed'];
 
 export async function allowScreenTime(page: Page) {
-  await button(page, 'Allow Screen Time').click();
+  await button(page, 'Continue').click();
   await button(page, 'Allow').click();
 }
 
