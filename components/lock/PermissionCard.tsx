@@ -13,7 +13,7 @@ export function PermissionCard({ refused }: { refused: boolean }) {
         iOS does the blocking, and asks for your permission first. Then you pick the apps.
       </Text>
       {(refused || request.isError) && <ScreenTimeHelp />}
-      <Button label="Allow Screen Time" busy={request.isPending} onPress={() => request.mutate()} />
+      <Button label="Continue" busy={request.isPending} onPress={() => request.mutate()} />
     </Card>
   );
 }
