@@ -1,4 +1,5 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -7,11 +8,16 @@ import { Text } from '@/components/ui/Text';
 import type { Today } from '@/lib/rules/today';
 import { formatMinutes } from '@/lib/utils/format';
 
-import { JokerRow } from './JokerRow';
 import { stakeSentence } from './wording';
 
+interface Props {
+  today: Today;
+  minutesLeft: number;
+  children: ReactNode;
+}
+
 /** An open mission late in the day: the time left, what is at stake, and the joker if there is one. */
-export function EveningCard({ today, minutesLeft }: { today: Today; minutesLeft: number }) {
+export function EveningCard({ today, minutesLeft, children }: Props) {
   return (
     <Card className="border-warning bg-warning-soft">
       <View className="flex-row items-center gap-3">
@@ -23,7 +29,7 @@ export function EveningCard({ today, minutesLeft }: { today: Today; minutesLeft:
       <Text variant="small" className="-mt-2">
         {stakeSentence(today)}
       </Text>
-      {today.joker === 'available' && <JokerRow today={today} />}
+      {children}
     </Card>
   );
 }

@@ -18,11 +18,12 @@ import type { ExerciseId } from '@/types/exercise';
 
 import { EveningCard } from './EveningCard';
 import { Hero } from './Hero';
-import { JokerRow } from './JokerRow';
+import { JokerStatus } from './JokerRow';
 import { LostStreakCard } from './LostStreakCard';
 import { MissionCard } from './MissionCard';
 import { ReminderOffer } from './ReminderOffer';
 import { Streak } from './Streak';
+import { useJokerQuestion } from './use-joker-question';
 import { WeekReviewCard } from './WeekReviewCard';
 
 /** From 20:00. */
@@ -30,11 +31,17 @@ const EVENING_MIN = 4 * 60;
 
 const Home = memo(function Home({ today, minutesLeft }: { today: Today; minutesLeft: number | null }) {
   const [shown, setShown] = useState<ExerciseId | null>(null);
+  const jokerQuestion = useJokerQuestion(today);
+  const joker = <JokerStatus joker={today.joker} onUse={jokerQuestion.ask} />;
   const eveningHasJoker = minutesLeft !== null && today.joker === 'available';
   return (
     <Screen inTabs title="Today" aside={<Streak today={today} />}>
       <Hero today={today} onExercise={setShown} />
-      {minutesLeft !== null && <EveningCard today={today} minutesLeft={minutesLeft} />}
+      {minutesLeft !== null && (
+        <EveningCard today={today} minutesLeft={minutesLeft}>
+          {eveningHasJoker && joker}
+        </EveningCard>
+      )}
       <LockNotices provisional={today.provisional} />
       <LostStreakCard today={today} />
       <MissionCard today={today} onExercise={setShown} />
@@ -42,11 +49,7 @@ const Home = memo(function Home({ today, minutesLeft }: { today: Today; minutesL
       <WeekReviewCard today={today} />
       <RankSummary />
       <Card>
-        {!eveningHasJoker && (
-          <View className="border-b border-border pb-3">
-            <JokerRow today={today} />
-          </View>
-        )}
+        {!eveningHasJoker && <View className="border-b border-border pb-3">{joker}</View>}
         <LinkRow
           icon={Dumbbell}
           label="Extra session"
@@ -54,6 +57,7 @@ const Home = memo(function Home({ today, minutesLeft }: { today: Today; minutesL
           onPress={() => router.push('/extra')}
         />
       </Card>
+      {jokerQuestion.dialog}
       {shown && (
         <Sheet title={EXERCISES[shown].name} onClose={() => setShown(null)}>
           <Demonstration exerciseId={shown} />

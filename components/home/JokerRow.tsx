@@ -1,19 +1,13 @@
 import Ticket from 'lucide-react-native/icons/ticket';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useLocksApps } from '@/lib/hooks/use-locks-apps';
-import { useSpendJoker } from '@/lib/hooks/use-today';
 import type { JokerState } from '@/lib/rules/account';
-import { isOpen } from '@/lib/rules/mission';
 import type { Today } from '@/lib/rules/today';
-import type { IsoDate } from '@/types/records';
 
-import { jokerWarning } from './wording';
+import { useJokerQuestion } from './use-joker-question';
 
 const STATES: Record<JokerState, { title: string; detail: string; action: string }> = {
   available: { title: 'Joker available', detail: 'One day off a week', action: 'Use joker' },
@@ -21,20 +15,10 @@ const STATES: Record<JokerState, { title: string; detail: string; action: string
   waiting: { title: 'New joker waiting', detail: 'Go online once to get it', action: 'Use joker' },
 };
 
-export function JokerRow({ today }: { today: Today }) {
-  const { joker, mission } = today;
+/** `onUse` is absent while the joker can't be used. */
+export function JokerStatus({ joker, onUse }: { joker: JokerState; onUse?: () => void }) {
   const { title, detail, action } = STATES[joker];
-  const usable = joker === 'available' && isOpen(mission);
-  const locksApps = useLocksApps();
-  const spend = useSpendJoker();
-  // Midnight withdraws the question, so that an answer about one day never spends the joker on the next.
-  const [askedOn, setAskedOn] = useState<IsoDate | null>(null);
-
-  function ask() {
-    spend.reset();
-    setAskedOn(mission.date);
-  }
-
+  const usable = onUse !== undefined;
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
       <View accessible className="shrink grow-[9] basis-40 flex-row items-center gap-3">
@@ -46,17 +30,18 @@ export function JokerRow({ today }: { today: Today }) {
           </Text>
         </View>
       </View>
-      <Button label={action} variant="outline" className="shrink grow" disabled={!usable} onPress={ask} />
-      <ConfirmDialog
-        open={usable && askedOn === mission.date}
-        title="Use this week's joker?"
-        message={jokerWarning(today, locksApps)}
-        confirmLabel="Use joker"
-        busy={spend.isPending}
-        error={spend.error}
-        onConfirm={() => spend.mutate()}
-        onCancel={() => setAskedOn(null)}
-      />
+      <Button label={action} variant="outline" className="shrink grow" disabled={!usable} onPress={onUse} />
     </View>
+  );
+}
+
+/** The joker with its question, for a screen on which it has one place. */
+export function JokerRow({ today }: { today: Today }) {
+  const { ask, dialog } = useJokerQuestion(today);
+  return (
+    <>
+      <JokerStatus joker={today.joker} onUse={ask} />
+      {dialog}
+    </>
   );
 }
