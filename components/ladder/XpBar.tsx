@@ -6,7 +6,7 @@ import { rankSpanOf } from '@/lib/rules/ranks';
 import { usePalette } from '@/lib/theme/use-palette';
 import { formatNumber, formatXp } from '@/lib/utils/format';
 
-import { NUMERALS, spanGoal } from './wording';
+import { spanGoal, stretchName } from './wording';
 
 /** The way to the next rank or star, in one piece for each stretch. */
 export function XpBar({ totalXp }: { totalXp: number }) {
@@ -25,8 +25,8 @@ export function XpBar({ totalXp }: { totalXp: number }) {
       aria-valuetext={`${formatNumber(totalXp)} of ${formatXp(toXp)}`}
       className="flex-row gap-[3px]"
     >
-      {NUMERALS.slice(0, stretches).map((numeral, index) => (
-        <View key={numeral} className="flex-1 gap-1">
+      {Array.from({ length: stretches }, (_, index) => (
+        <View key={index} className="flex-1 gap-1">
           <View className="h-2.5 overflow-hidden rounded-full bg-border/70">
             <View
               className="h-full overflow-hidden rounded-full"
@@ -46,7 +46,7 @@ export function XpBar({ totalXp }: { totalXp: number }) {
               tone={index + 1 === stretch ? 'accent' : 'muted'}
               className="text-center text-[11px] font-semibold leading-[14px]"
             >
-              {numeral}
+              {stretchName(span, index + 1)}
             </Text>
           )}
         </View>

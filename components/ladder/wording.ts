@@ -1,6 +1,6 @@
 import { BADGES, type Badge } from '@/lib/rules/badges';
 import { exerciseOfEntry } from '@/lib/rules/challenges';
-import { daysBetween } from '@/lib/rules/dates';
+import { daysBetween, mondayOf } from '@/lib/rules/dates';
 import { EXERCISES, unitOf } from '@/lib/rules/exercises';
 import { MASTER_INDEX, RANKS, rankSpanOf, starsOf, xpOfStar, type RankSpan } from '@/lib/rules/ranks';
 import type { Stats } from '@/lib/rules/stats';
@@ -27,12 +27,16 @@ export function entryName({ id, cause }: LedgerEntry): string {
   return exerciseId ? `${EXERCISES[exerciseId].name} challenge` : 'Challenge';
 }
 
-export const NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI'];
+const NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI'];
 
-/** "Corporal II", or just "Cadet" for a rank of one stretch. */
+/** A Master's stretches count on through the stars without end, so they are in figures. */
+export const stretchName = ({ next, stars, stretches }: RankSpan, stretch: number): string =>
+  String(next ? NUMERALS[stretch - 1] : stars * stretches + stretch);
+
+/** "Corporal II", "Master 14", or just "Cadet" for a rank of one stretch. */
 export function titleAt(totalXp: number): string {
-  const { rank, stretches, stretch } = rankSpanOf(totalXp);
-  return stretches > 1 ? `${rank.name} ${NUMERALS[stretch - 1]}` : rank.name;
+  const span = rankSpanOf(totalXp);
+  return span.stretches > 1 ? `${span.rank.name} ${stretchName(span, span.stretch)}` : span.rank.name;
 }
 
 /** What ends a span: the next rank, or a Master's next star. */
@@ -68,14 +72,16 @@ export function giftsOf(rankIndex: number): string[] {
     `Its ${metal} insignia on Home`,
     isNewMetal && `Home, your count and your skeleton in ${metal}`,
     BADGES.some(({ family, goal }) => family === 'rank' && goal === xp) && `The ${name} badge`,
-    rankIndex === MASTER_INDEX
-      ? `A star for each further ${formatXp(xpOfStar(1) - xp)}`
-      : stretches > 1 && `The titles ${name} I to ${NUMERALS[stretches - 1]}`,
+    ...(rankIndex === MASTER_INDEX
+      ? [`The titles ${name} 1, 2, 3 and on`, `A star for each further ${formatXp(xpOfStar(1) - xp)}`]
+      : [stretches > 1 && `The titles ${name} I to ${NUMERALS[stretches - 1]}`]),
   ].filter((gift) => gift !== false);
 }
 
 /** "2 of 7 days", from where the member stands now. */
-export function badgeCount({ now, goal, unit }: Badge, stats: Stats): string {
+export function badgeCount({ now, goal, unit, waitsForMonday }: Badge, stats: Stats): string {
+  if (waitsForMonday?.(stats))
+    return stats.startedOn > mondayOf(stats.date) ? 'It starts on Monday' : 'It starts again on Monday';
   const whole = unit === 'XP' ? formatXp(goal) : pluralize(goal, unit);
   return `${formatNumber(Math.min(now(stats), goal))} of ${whole}`;
 }

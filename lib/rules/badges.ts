@@ -1,7 +1,7 @@
 import { EXERCISE_IDS } from '@/types/exercise';
 import type { IsoDate } from '@/types/records';
 
-import { toInstant } from './dates';
+import { daysBetween, mondayOf, toInstant } from './dates';
 import type { AccountHistory } from './account-history';
 import { MAX_DIFFICULTY } from './program';
 import { RANKS } from './ranks';
@@ -15,6 +15,14 @@ interface Measure {
   now: (stats: Stats) => number;
   /** The most it has been, for a count that can fall again. */
   best?: (stats: Stats) => number;
+  /** Nothing that is done in the rest of this week can count. */
+  waitsForMonday?: (stats: Stats) => boolean;
+}
+
+/** Whether a day of this week has gone to a miss, the joker or a flight, or lay before sign-up. */
+function isWeekBroken({ date, week, lastCountedDate }: Stats): boolean {
+  const daysSettled = daysBetween(mondayOf(date), date) + Number(lastCountedDate === date);
+  return week.completed < daysSettled;
 }
 
 const MEASURES = {
@@ -26,7 +34,12 @@ const MEASURES = {
   breaths: { unit: 'breath', now: (s) => s.totals.breathing },
   plank: { unit: 'minute', now: (s) => Math.floor(s.totals.plank / 60) },
   rank: { unit: 'XP', now: (s) => s.totalXp },
-  week: { unit: 'day', now: (s) => s.week.completed, best: (s) => s.bestWeek },
+  week: {
+    unit: 'day',
+    now: (s) => (isWeekBroken(s) ? 0 : s.week.completed),
+    best: (s) => s.bestWeek,
+    waitsForMonday: isWeekBroken,
+  },
   comebacks: { unit: 'comeback', now: (s) => s.comebacks },
   difficulty: { unit: 'step', now: (s) => s.difficulty, best: (s) => s.bestDifficulty },
   exercises: { unit: 'exercise', now: (s) => EXERCISE_IDS.filter((id) => s.totals[id] > 0).length },
