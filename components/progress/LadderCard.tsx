@@ -23,7 +23,7 @@ function footnote({ stats, progress }: Today, dates: (IsoDate | null)[]): string
 export function LadderCard({ today }: { today: Today }) {
   const dates = useRankDates(today);
   const [open, setOpen] = useState<Rank | null>(null);
-  const propsOf = (rank: Rank) => ({ rank, stats: today.stats, date: dates[RANKS.indexOf(rank)] ?? null });
+  const propsOf = (rank: Rank) => ({ rank, today, date: dates[RANKS.indexOf(rank)] ?? null });
   return (
     <Card>
       <View role="list" aria-label="Ranks" className="-m-2 mb-0">

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 
-import { RankSummary } from '@/components/ladder/RankSummary';
 import { Screen } from '@/components/ui/Screen';
 import { TopTabs } from '@/components/ui/TopTabs';
 import { useTodayInView } from '@/lib/hooks/use-forecast';
@@ -22,7 +21,6 @@ const Pages = memo(function Pages({ today }: { today: Today }) {
         Ranks: (
           <>
             {stats.totalXp === 0 && <NoHistory status={mission.status} />}
-            <RankSummary />
             <LadderCard today={today} />
           </>
         ),

@@ -7,7 +7,7 @@ import { effortTo } from '@/components/ladder/wording';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { MASTER_INDEX, rankIndexOf, starsOf, type Rank } from '@/lib/rules/ranks';
-import type { Stats } from '@/lib/rules/stats';
+import type { Today } from '@/lib/rules/today';
 import { formatDay, formatNumber, formatXp } from '@/lib/utils/format';
 import type { IsoDate } from '@/types/records';
 
@@ -15,13 +15,13 @@ import { distanceTo } from './RankRow';
 
 interface Props {
   rank: Rank;
-  stats: Stats;
+  today: Today;
   date: IsoDate | null;
   onClose: () => void;
 }
 
 /** A rank in colour, with what it brings, and what it took or still takes. */
-export function RankSheet({ rank, stats, date, onClose }: Props) {
+export function RankSheet({ rank, today: { stats }, date, onClose }: Props) {
   const rankIndex = rankIndexOf(rank.xp);
   const effort = effortTo(stats, rankIndex);
   return (

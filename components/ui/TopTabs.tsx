@@ -1,8 +1,8 @@
 import * as Tabs from '@rn-primitives/tabs';
 import { cva } from 'class-variance-authority';
 import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
+import { ScrollColumn } from './ScrollColumn';
 import { Text } from './Text';
 
 const tabVariants = cva(
@@ -38,9 +38,7 @@ export function TopTabs({ pages }: { pages: Record<string, ReactNode> }) {
         ))}
       </Tabs.List>
       <Tabs.Content key={selected} value={selected} className="flex-1">
-        <ScrollView tabIndex={0} contentContainerClassName="gap-4 p-4">
-          {pages[selected]}
-        </ScrollView>
+        <ScrollColumn>{pages[selected]}</ScrollColumn>
       </Tabs.Content>
     </Tabs.Root>
   );
