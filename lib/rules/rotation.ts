@@ -1,7 +1,8 @@
 import type { ExerciseId } from '@/types/exercise';
-import type { Goal, UserProfile } from '@/types/records';
+import type { Goal, Target, UserProfile } from '@/types/records';
 
 import { availableExercises, EXERCISES } from './exercises';
+import { targetOf } from './program';
 
 const PER_MISSION = 3;
 const FROM_FOCUS = 2;
@@ -86,3 +87,19 @@ export function exercisesOfDay(
   cycles.set(key, cycle);
   return [...cycle.at(dayNumber % cycle.length)!].sort(byPosition);
 }
+
+/** What a mission is made from, apart from its difficulty and the plan. */
+export type Tailoring = Pick<UserProfile, 'ageYears' | 'goal' | 'excludedExercises'>;
+
+/** The untouched mission of a day. Sign-up is day 0. */
+export const missionTargets = (
+  profile: Tailoring,
+  difficulty: number,
+  isPro: boolean,
+  dayNumber: number,
+): Target[] =>
+  exercisesOfDay(profile, isPro, dayNumber).map((exerciseId) => ({
+    exerciseId,
+    target: targetOf(exerciseId, difficulty, profile.ageYears),
+    done: 0,
+  }));
