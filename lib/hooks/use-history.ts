@@ -9,6 +9,7 @@ import type { IsoDate } from '@/types/records';
 
 import { queryKeys } from './queries';
 
+export type { WeekDifficulty } from '@/lib/db/difficulty';
 export type { XpPoint } from '@/lib/db/history';
 
 /**
@@ -39,6 +40,9 @@ export function useDayStatuses(today: Today, { from, to }: DateRange) {
 
 export const useActivity = ({ from, to }: DateRange) =>
   usePast(['activity', from, to], () => history.activity({ from, to }));
+
+export const usePastDifficulty = (date: IsoDate) =>
+  usePast(['difficulty', date], () => history.pastDifficulty(date));
 
 export const useLedger = () =>
   useInfiniteQuery({

@@ -1,5 +1,6 @@
 import { readOwner } from '@/lib/db/accounts';
 import type { Database, Sql } from '@/lib/db/database';
+import { readPastDifficulty } from '@/lib/db/difficulty';
 import { readActivity, readDayMarks, readLedgerPage, readXpCurve } from '@/lib/db/history';
 
 /** The past of the account that the phone shows. */
@@ -13,6 +14,7 @@ export function createHistory(database: Database) {
     xpCurve: reader(readXpCurve),
     dayMarks: reader(readDayMarks),
     activity: reader(readActivity),
+    pastDifficulty: reader(readPastDifficulty),
     ledgerPage: reader(readLedgerPage),
   };
 }
