@@ -3,6 +3,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { Announcements } from '@/components/ladder/Announcements';
+import { OverlayHost } from '@/components/ui/overlay/Overlay';
 import { useStartup } from '@/lib/hooks/use-startup';
 import { TodayContext, useTodayQuery } from '@/lib/hooks/use-today';
 import { useSession } from '@/stores/session';
@@ -29,22 +30,24 @@ export function Routes() {
   const onboarded = today !== null;
   return (
     <TodayContext value={lastToday}>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={signedIn && onboarded}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="(details)" />
-        </Stack.Protected>
-        <Stack.Protected guard={signedIn && !onboarded}>
-          <Stack.Screen name="(onboarding)/onboarding" />
-        </Stack.Protected>
-        <Stack.Protected guard={!signedIn}>
-          <Stack.Screen name="(auth)/welcome" />
-        </Stack.Protected>
-        {/* Signing out keeps the lock, so it must also keep the way to unlock. */}
-        <Stack.Protected guard={onboarded}>
-          <Stack.Screen name="(workout)" options={{ gestureEnabled: false }} />
-        </Stack.Protected>
-      </Stack>
+      <OverlayHost>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={signedIn && onboarded}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="(details)" />
+          </Stack.Protected>
+          <Stack.Protected guard={signedIn && !onboarded}>
+            <Stack.Screen name="(onboarding)/onboarding" />
+          </Stack.Protected>
+          <Stack.Protected guard={!signedIn}>
+            <Stack.Screen name="(auth)/welcome" />
+          </Stack.Protected>
+          {/* Signing out keeps the lock, so it must also keep the way to unlock. */}
+          <Stack.Protected guard={onboarded}>
+            <Stack.Screen name="(workout)" options={{ gestureEnabled: false }} />
+          </Stack.Protected>
+        </Stack>
+      </OverlayHost>
       {onboarded && <Announcements />}
     </TodayContext>
   );

@@ -108,6 +108,7 @@ export async function startApp(platform: 'ios' | 'android', time = '2027-01-06T1
   await screen.findByLabelText('E-mail address');
 
   return {
+    backend,
     async signIn(address = 'member@example.com') {
       fireEvent.changeText(screen.getByLabelText('E-mail address'), address);
       await press('Send me a code');

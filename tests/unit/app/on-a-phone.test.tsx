@@ -20,13 +20,13 @@ test('a new member signs in, blocks an app, does the mission and sees every tab 
   const app = await startApp('ios');
   await app.signIn();
   await passAboutAndCamera();
-  await press('Allow Screen Time');
+  await press('Continue');
 
   // Notifications are asked for after their reason, and refused.
   await screen.findByText(/a notification takes you to today's mission/);
   expect(phone.notifications).toBe('undetermined');
   phone.notificationsAnswer = 'denied';
-  await press('Allow notifications');
+  await press('Continue');
 
   await pickApps(['Clips']);
   await press('Create my program');
