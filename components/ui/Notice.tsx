@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useSpoken } from './use-spoken';
 
 const noticeVariants = cva('gap-3 rounded-xl p-3', {
   variants: {
@@ -31,8 +32,10 @@ interface Props {
 }
 
 export function Notice({ tone = 'accent', title, message, children }: Props) {
+  const isAlert = tone === 'destructive';
+  useSpoken(title === undefined ? message : `${title}. ${message}`, isAlert);
   return (
-    <View role={tone === 'destructive' ? 'alert' : 'status'} className={noticeVariants({ tone })}>
+    <View role={isAlert ? 'alert' : 'status'} className={noticeVariants({ tone })}>
       <View className="flex-row gap-3">
         <Icon of={ICONS[tone]} color={`${tone}-ink`} />
         <View className="flex-1 gap-0.5">

@@ -1,7 +1,10 @@
 import { cva, type VariantProps } from 'class-variance-authority';
+import { Children } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import { classes } from '@/lib/theme/classes';
+
+import { useSpoken } from './use-spoken';
 
 const textVariants = cva('', {
   variants: {
@@ -28,10 +31,17 @@ const textVariants = cva('', {
 
 const HEADING_LEVELS: Record<string, number> = { title: 1, heading: 2 };
 
+function SpokenText(props: TextProps) {
+  const words = Children.toArray(props.children).filter((child) => typeof child !== 'object');
+  useSpoken(words.join(''), props.role === 'alert');
+  return <NativeText {...props} />;
+}
+
 export function Text({ variant, tone, className, ...props }: TextProps & VariantProps<typeof textVariants>) {
   const level = variant ? HEADING_LEVELS[variant] : undefined;
+  const Element = props.role === 'alert' || props.role === 'status' ? SpokenText : NativeText;
   return (
-    <NativeText
+    <Element
       {...(level && { role: 'heading', 'aria-level': level })}
       className={classes(textVariants({ variant, tone }), className)}
       {...props}

@@ -7,7 +7,8 @@ import { usePalette } from '@/lib/theme/use-palette';
 
 import { Text } from './Text';
 
-const inputVariants = cva('min-h-12 rounded-lg border bg-background px-3 text-base text-foreground', {
+/** A named size such as `text-base` also sets a line height, which pushes the text off centre on iOS. */
+const inputVariants = cva('min-h-12 rounded-lg border bg-background px-3 text-[1rem] text-foreground', {
   variants: { invalid: { true: 'border-destructive', false: 'border-outline' } },
 });
 
