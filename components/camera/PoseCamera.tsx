@@ -1,13 +1,14 @@
 import { memo, useEffect, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { Camera } from 'react-native-vision-camera';
+import { Camera, getUIRotation } from 'react-native-vision-camera';
 
 import { usePoseModel } from '@/lib/hooks/use-pose-model';
 import { failureOf } from '@/lib/services/camera/camera';
-import { createPhoneFrames } from '@/lib/services/camera/phone-frames';
+import { sparePhoneFrames } from '@/lib/services/camera/phone-frames';
 import { loadModel } from '@/lib/services/camera/tflite';
 
 import type { PoseCameraProps } from './pose-camera';
+import { useOrientations } from './use-orientations';
 
 /** VisionCamera names the two sideways orientations oppositely on Android, which flips the rotation's sign. */
 const clockwise = (uiRotation: number) => (Platform.OS === 'android' ? -uiRotation : uiRotation);
@@ -22,7 +23,8 @@ export const PoseCamera = memo(function PoseCamera({
   onRotation,
 }: PoseCameraProps) {
   const model = usePoseModel(loadModel, onFailure);
-  const [frames] = useState(createPhoneFrames);
+  const [frames] = useState(sparePhoneFrames);
+  useEffect(() => frames.reserve(), [frames]);
   useEffect(() => {
     frames.setIntervalMs(intervalMs.getState());
     return intervalMs.subscribe(frames.setIntervalMs);
@@ -31,6 +33,11 @@ export const PoseCamera = memo(function PoseCamera({
   useEffect(() => {
     if (active && model) return frames.track(model, { onPose, onFailure });
   }, [frames, active, model, onPose, onFailure]);
+
+  // The model needs a body that is upright by gravity, whichever way the interface is turned.
+  const { device, screen } = useOrientations();
+  useEffect(() => frames.setOrientation(device), [frames, device]);
+  useEffect(() => onRotation(clockwise(getUIRotation(device, screen))), [device, screen, onRotation]);
 
   return (
     <Camera
@@ -43,9 +50,7 @@ export const PoseCamera = memo(function PoseCamera({
       resizeMode={fit}
       // 'auto' would mirror the front camera's preview and not its frames.
       mirrorMode={facing === 'front' ? 'on' : 'off'}
-      // The model needs a body that is upright by gravity, whichever way the interface is turned.
-      orientationSource="device"
-      onUIRotationChanged={(degrees) => onRotation(clockwise(degrees))}
+      orientationSource="custom"
       allowHapticsAndSystemSoundsPlayback
       allowBackgroundAudioPlayback
       onError={(cause) => onFailure(failureOf('camera', cause))}

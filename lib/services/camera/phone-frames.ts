@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import type { TfliteModel } from 'react-native-fast-tflite';
-import { CommonResolutions, VisionCamera } from 'react-native-vision-camera';
+import { CommonResolutions, VisionCamera, type CameraOrientation } from 'react-native-vision-camera';
 import { createResizer, type Resizer, type ResizerOptions } from 'react-native-vision-camera-resizer';
 import { createWorkletRuntimeForThread } from 'react-native-vision-camera-worklets';
 import { createSynchronizable, scheduleOnRuntime } from 'react-native-worklets';
@@ -20,14 +20,17 @@ const LETTERBOX: ResizerOptions = {
   scaleMode: 'contain',
 };
 
-/** Some GPUs refuse the resizer at once, others at its first frame. After one success, a failure may pass. */
+/** A frame can fail alone, as when its buffer is gone or the GPU drops a command. */
+const MAX_FAILED_FRAMES = 10;
+
+/** Some Android GPUs refuse the resizer at once, others at every frame. After one success, a failure may pass. */
 let hasResizerWorked = false;
 
 /**
  * A camera's frames and the thread that they arrive on. VisionCamera's `useFrameOutput` and `useResizer`
  * never release their callback and their GPU memory, so both are held here.
  */
-export function createPhoneFrames() {
+function createPhoneFrames() {
   const output = VisionCamera.createFrameOutput({
     targetResolution: CommonResolutions.VGA_4_3,
     // The resizer turns a sideways frame the wrong way round, so it must get only upright ones.
@@ -41,6 +44,7 @@ export function createPhoneFrames() {
   });
   const runtime = createWorkletRuntimeForThread(output.thread);
   const intervalMs = createSynchronizable(0);
+  let isReserved = false;
 
   /** Returns the way to stop, which also disposes of the resizer. */
   function attach(model: TfliteModel, resizer: Resizer, listener: PoseListener): () => void {
@@ -66,21 +70,35 @@ export function createPhoneFrames() {
   return {
     output,
 
+    /** Keeps these frames from any other camera. Returns the way to give them back. */
+    reserve(): () => void {
+      isReserved = true;
+      return () => void (isReserved = false);
+    },
+    isReserved: () => isReserved,
+
+    setOrientation: (orientation: CameraOrientation) => void (output.outputOrientation = orientation),
+
     /** How long the model rests between frames. */
     setIntervalMs: (value: number) => intervalMs.setBlocking(value),
 
     /** Runs the model on the frames. Returns the way to stop. */
     track(model: TfliteModel, listener: PoseListener): () => void {
       let stopped = false;
+      let failedFrames = 0;
       let detach: (() => void) | undefined;
 
       const onPose = (pose: Pose) => {
         hasResizerWorked = true;
+        failedFrames = 0;
         if (!stopped) listener.onPose(pose);
       };
-      const onFailure = (failure: CameraFailure) => {
-        const isRefused = failure.source === 'camera' && !hasResizerWorked;
+      const fail = (failure: CameraFailure) => {
+        const isRefused = Platform.OS === 'android' && failure.source === 'camera' && !hasResizerWorked;
         if (!stopped) listener.onFailure(isRefused ? { ...failure, source: 'unsupported' } : failure);
+      };
+      const onFailure = (failure: CameraFailure) => {
+        if (++failedFrames === MAX_FAILED_FRAMES) fail(failure);
       };
 
       createResizer(LETTERBOX).then(
@@ -88,7 +106,7 @@ export function createPhoneFrames() {
           if (stopped) resizer.dispose();
           else detach = attach(model, resizer, { onPose, onFailure });
         },
-        (error) => onFailure(failureOf('camera', error)),
+        (error) => fail(failureOf('camera', error)),
       );
       return () => {
         stopped = true;
@@ -96,4 +114,12 @@ export function createPhoneFrames() {
       };
     },
   };
+}
+
+const made: ReturnType<typeof createPhoneFrames>[] = [];
+
+/** Frames that no camera is using. Their worklet runtime cannot be released, so each serves one camera after another. */
+export function sparePhoneFrames() {
+  if (made.every((frames) => frames.isReserved())) made.push(createPhoneFrames());
+  return made.find((frames) => !frames.isReserved())!;
 }

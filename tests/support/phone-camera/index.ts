@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { freshState, native } from './native';
 import { fitted, type Scene } from './picture';
@@ -21,6 +21,8 @@ jest.mock('expo-asset', () => ({
 
 afterAll(() => native.model?.close());
 
+const notify = (listeners: Set<() => void>) => listeners.forEach((report) => report());
+
 export function phoneCamera(platform: 'ios' | 'android') {
   jest.replaceProperty(Platform, 'OS', platform);
   const state = (native.state = freshState(platform));
@@ -31,7 +33,21 @@ export function phoneCamera(platform: 'ios' | 'android') {
     hold(degrees: number, rotation: 'locked' | 'free') {
       state.degrees.device = degrees;
       if (rotation === 'free' && degrees !== 180) state.degrees.interface = degrees;
-      act(() => state.orientationListeners.forEach((report) => report()));
+      act(() => Object.values(state.orientationListeners).forEach(notify));
+    },
+
+    /**
+     * Comes back to the app with the phone turned. HybridInterfaceOrientationManager.swift listens only for the
+     * phone to turn, and that happened while the app was away.
+     */
+    returnTurned(degrees: number) {
+      state.degrees = { device: degrees, interface: degrees };
+      const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+      const listening = calls.filter((_, at) => results[at].value.remove.mock.calls.length === 0);
+      act(() => {
+        notify(state.orientationListeners.device);
+        for (const [, listener] of listening) listener('active');
+      });
     },
 
     /** Delivers one frame, if the camera is running. */
@@ -46,7 +62,7 @@ export function phoneCamera(platform: 'ios' | 'android') {
     /** What is still alive in native memory. */
     leftovers: () => [
       ...[...state.held].map((object) => object.constructor.name),
-      ...state.outputs.filter((output) => output.onFrame).map(() => 'frame callback'),
+      ...native.outputs.filter((output) => output.onFrame).map(() => 'frame callback'),
     ],
   };
 }

@@ -19,15 +19,19 @@ export const freshState = (platform: keyof typeof PLATFORMS) => ({
   degrees: { device: 0, interface: 0 },
   /** What the phone refuses, if anything. */
   refuses: null as 'the resizer' | 'frames' | 'the model' | null,
-  orientationListeners: new Set<() => void>(),
+  orientationListeners: { device: new Set<() => void>(), interface: new Set<() => void>() },
   session: null as Session | null,
   resizeMode: 'cover',
-  outputs: [] as FrameOutput[],
   /** Resizers, frames and resized frames that were made and not disposed of. */
   held: new Set<HostObject>(),
 });
 
-export const native = { state: freshState('ios'), model: null as TfliteModel | null };
+/** The model and the frame outputs last as long as the app, and so outlive a test. */
+export const native = {
+  state: freshState('ios'),
+  model: null as TfliteModel | null,
+  outputs: [] as FrameOutput[],
+};
 
 const platform = () => PLATFORMS[native.state.platform];
 
@@ -79,7 +83,7 @@ class Resizer extends Held {
     const { held, refuses } = native.state;
     if (!held.has(this)) throw new Error('This Resizer has already been disposed!');
     if (this.last && held.has(this.last)) throw new Error('Previous GPUFrame is still active.');
-    if (refuses === 'frames') throw new Error('Failed to allocate Vulkan memory. (VkResult -13)');
+    if (refuses === 'frames') throw new Error(platform().frameError);
     if (native.state.platform === 'ios' && pixelFormat !== 'yuv') {
       throw new Error('Unsupported input pixel format.');
     }
@@ -93,10 +97,11 @@ class FrameOutput extends HostObject {
   thread = new Thread();
   outputOrientation: Orientation = 'up';
   onFrame?: (frame: Frame) => boolean;
+  session?: Session;
 
   constructor(readonly options) {
     super();
-    native.state.outputs.push(this);
+    native.outputs.push(this);
   }
 
   setOnFrameCallback(onFrame?: FrameOutput['onFrame']) {
@@ -126,10 +131,15 @@ class Session {
   wiring?: { facing: Facing; mirrorMode: MirrorMode; output: FrameOutput; size: Omit<Picture, 'shows'> };
 
   async configure([connection]: Connection[]) {
+    delete this.wiring?.output.session;
     this.wiring = undefined;
     if (!connection) return [];
     const frames = connection.outputs.find(({ output }) => output instanceof FrameOutput)!;
     const output = frames.output as FrameOutput;
+    // AVCaptureSession+addOutputWithNoConnections.swift
+    if (output.session)
+      throw new Error('The given Output is already connected to a different Camera Session!');
+    output.session = this;
     const size = platform().resolve(output, connection.constraints);
     this.wiring = { facing: connection.input, mirrorMode: frames.mirrorMode, output, size };
     return [{ dispose() {} }];
@@ -171,17 +181,20 @@ class Session {
   }
 }
 
+// HybridInterfaceOrientationManager.swift and .kt: a start replaces the listener, and reports at once.
 function createOrientationManager(source: 'device' | 'interface') {
+  const listeners = native.state.orientationListeners[source];
   const read = () => platform().orientationOf(native.state.degrees[source]);
   let report = () => {};
   const manager = {
     currentOrientation: undefined as Orientation | undefined,
     startOrientationUpdates(onChanged: (orientation: Orientation) => void) {
+      listeners.delete(report);
       report = () => onChanged((manager.currentOrientation = read()));
-      native.state.orientationListeners.add(report);
+      listeners.add(report);
       report();
     },
-    stopOrientationUpdates: () => native.state.orientationListeners.delete(report),
+    stopOrientationUpdates: () => listeners.delete(report),
   };
   return manager;
 }

@@ -35,6 +35,8 @@ export interface NativePlatform {
   resolve(output: FrameOutput, constraints: Constraint[]): Size;
   frame(capture: Capture): { buffer: Picture; orientation: Orientation; isMirrored: boolean };
   ticksPerMs: number;
+  /** What the resizer throws when the GPU fails a frame. */
+  frameError: string;
 }
 
 /** A front camera faces the other way, so it sees each turn of the phone reversed. */
@@ -89,6 +91,9 @@ const ios: NativePlatform = {
 
   // HybridFrame.swift
   ticksPerMs: 1e-3,
+
+  // MetalResizerPipeline.swift
+  frameError: 'Metal resize pipeline failed (status 5)',
 };
 
 // CameraOrientation+degrees.kt's `fromDegrees`, which runs against the `degrees` beside it.
@@ -126,6 +131,8 @@ const android: NativePlatform = {
 
   // HybridFrame.kt
   ticksPerMs: 1e6,
+
+  frameError: 'Failed to allocate Vulkan memory. (VkResult -13)',
 };
 
 export const PLATFORMS = { ios, android };

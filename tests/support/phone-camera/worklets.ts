@@ -58,11 +58,14 @@ export function onThread<T>(worklet: T, realm: Context = createContext({ Error }
   return send(worklet);
 }
 
+/** Every runtime made so far. The library has no call that releases one. */
+export const runtimes: object[] = [];
+
 export const worklets = {
-  createWorkletRuntime: ({ customQueue }: { customQueue: Thread }) => ({
-    thread: customQueue,
-    realm: createContext({ Error }),
-  }),
+  createWorkletRuntime({ customQueue }: { customQueue: Thread }) {
+    runtimes.push({ thread: customQueue, realm: createContext({ Error }) });
+    return runtimes.at(-1);
+  },
   scheduleOnRuntime({ thread, realm }, worklet: () => void) {
     const job = onThread(worklet, realm);
     void Promise.resolve().then(() => thread.run(job));

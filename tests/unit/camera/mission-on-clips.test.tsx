@@ -53,8 +53,8 @@ function scenesOf({ name, degrees, shape }: (typeof FILMS)['squat']) {
     const app = await startApp('ios');
     await app.signIn();
     await passAboutAndCamera();
-    await press('Allow Screen Time');
-    await press('Allow notifications');
+    await press('Continue');
+    await press('Continue');
     await pickApps(['Clips']);
     await press('Create my program');
     expect(phone.ios.isBlocked({ name: 'Clips' })).toBe(true);

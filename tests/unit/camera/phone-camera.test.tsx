@@ -9,6 +9,7 @@ import { project, turn } from '@/components/camera/projection';
 import { JOINT } from '@/lib/pose';
 import { bodyAt, drawFigure, paint, placement, SIDEWAYS, UPRIGHT } from '@/tests/support/figure';
 import { turned } from '@/tests/support/phone-camera/picture';
+import { runtimes } from '@/tests/support/phone-camera/worklets';
 
 /** A standing figure, with the arm on the right of the scene raised. Its joints are given in pixels. */
 function oneArmRaised(size: typeof UPRIGHT) {
@@ -67,19 +68,37 @@ async function mount(platform: 'ios' | 'android', props = {}, refuses: any = nul
 
 // These come first, since the app remembers that its resizer has once worked.
 describe('a GPU that refuses', () => {
-  test.each(['the resizer', 'frames'])('%s is reported as unsupported', async (refused) => {
+  async function filmASecond(phone) {
+    for (let frame = 1; frame <= 30; frame++) await phone.film(scene, frame * 33);
+  }
+
+  test.each(['the resizer', 'frames'])('%s on Android is reported as unsupported', async (refused) => {
     const { phone, onFailure } = await mount('android', {}, refused);
-    await phone.film(scene, 0);
+    await filmASecond(phone);
     expect(onFailure.mock.calls).toEqual([
       [{ source: 'unsupported', cause: expect.stringMatching(/Vulkan/) }],
     ]);
   });
 
-  test('a frame after others have worked is a failure to try again', async () => {
+  test('every frame on an iPhone is a failure to try again', async () => {
+    const { phone, onFailure } = await mount('ios', {}, 'frames');
+    await filmASecond(phone);
+    expect(onFailure.mock.calls).toEqual([[{ source: 'camera', cause: expect.stringMatching(/Metal/) }]]);
+  });
+
+  test.each(['android', 'ios'] as const)('only the first frame on %s loses only that', async (platform) => {
+    const { phone, onFailure, onPose } = await mount(platform, {}, 'frames');
+    await phone.film(scene, 0);
+    phone.state.refuses = null;
+    await phone.film(scene, 33);
+    expect([onFailure.mock.calls.length, onPose.mock.calls.length]).toEqual([0, 1]);
+  });
+
+  test('frames after others have worked is a failure to try again', async () => {
     const { phone, onFailure } = await mount('android');
     await phone.film(scene, 0);
     phone.state.refuses = 'frames';
-    await phone.film(scene, 100);
+    await filmASecond(phone);
     expect(onFailure.mock.calls).toEqual([[{ source: 'camera', cause: expect.stringMatching(/Vulkan/) }]]);
   });
 });
@@ -194,4 +213,33 @@ test('a model that cannot be loaded is reported, and the camera stays off', asyn
   const { phone, onFailure } = await mount('ios', {}, 'the model');
   expect(onFailure.mock.calls).toEqual([[{ source: 'model', cause: expect.stringMatching(/TFLite/) }]]);
   expect(phone.state.session!.isRunning).toBe(false);
+});
+
+test.each([
+  [0, 90],
+  [90, 0],
+  [90, 270],
+])('an iPhone that leaves the app at %i° and returns at %i° has an upright readout', async (from, to) => {
+  const { phone, onRotation } = await mount('ios');
+  phone.hold(from, 'free');
+  phone.returnTurned(to);
+  expect(onRotation.mock.lastCall).toEqual([0]);
+});
+
+test('one camera after another uses the same worklet runtime, and starts upright', async () => {
+  const first = await mount('ios');
+  first.phone.hold(90, 'locked');
+  await first.unmount();
+  const { phone, onPose, onFailure } = await mount('ios');
+  await phone.film(scene, 0);
+  expect(onFailure.mock.calls).toEqual([]);
+  expect(onPose.mock.lastCall[0]).toMatchObject({ width: 480, height: 640 });
+  expect(runtimes).toHaveLength(1);
+});
+
+test('a workout opened over a paused one has a camera of its own', async () => {
+  await (await mount('ios')).change({ active: false });
+  const { phone, onPose, onFailure } = await mount('ios');
+  await phone.film(scene, 0);
+  expect([onFailure.mock.calls, onPose.mock.calls.length]).toEqual([[], 1]);
 });
