@@ -16,11 +16,22 @@ export const CODE_TRIES = 5;
 /** Below the app's 8 s, so that the member hears why. */
 const MAIL_WAIT_MS = 5000;
 
+export const wrongCode = () =>
+  new ApiError('wrong_code', 'That code is wrong or has expired. Check it, or send a new one.');
+
+/** Where an address's mail lands. Mail servers ignore what follows a plus sign, and Gmail ignores dots. */
+export function inboxOf(email: string): string {
+  const [mailbox = '', domain = ''] = email.replace(/\+.*@/, '@').split('@');
+  return ['gmail.com', 'googlemail.com'].includes(domain)
+    ? `${mailbox.replaceAll('.', '')}@gmail.com`
+    : `${mailbox}@${domain}`;
+}
+
 /** A code is stored only once the mail server has taken it, so failed mail costs the address nothing. */
 async function deliverCode(context: Context, email: string): Promise<void> {
   const refunds = [
-    await limit(context, 'codesToAddress', email),
-    await limit(context, 'dailyCodesToAddress', email),
+    await limit(context, 'codesToAddress', inboxOf(email)),
+    await limit(context, 'dailyCodesToAddress', inboxOf(email)),
   ];
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const fresh = {
@@ -67,7 +78,6 @@ export const codeHandlers = (
   async verifyCode({ email, code }, { network }) {
     const { db } = context;
     await limit(context, 'guessesFromNetwork', network);
-    await limit(context, 'guessesAtAddress', email);
 
     // The try is counted before it is judged, so that guesses sent together get no more than their share.
     const ofAddress = eq(codes.addressDigest, digest(context, email));
@@ -76,10 +86,11 @@ export const codeHandlers = (
       .set({ tries: sql`${codes.tries} + 1` })
       .where(and(ofAddress, lt(codes.tries, CODE_TRIES), gt(codes.expiresAt, new Date(context.now()))))
       .returning();
+    if (tried.length === 0) throw wrongCode();
+    // Only a guess that could be right costs the address anything.
+    await limit(context, 'guessesAtAddress', email);
     const matches = and(ofAddress, eq(codes.codeDigest, digest(context, `${email} ${code}`)));
-    if (tried.length === 0 || (await db.delete(codes).where(matches).returning()).length === 0) {
-      throw new ApiError('wrong_code', 'That code is wrong or has expired. Check it, or send a new one.');
-    }
+    if ((await db.delete(codes).where(matches).returning()).length === 0) throw wrongCode();
 
     const [user] = await db
       .insert(users)

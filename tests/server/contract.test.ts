@@ -132,10 +132,38 @@ for (const { name, options, start } of BACKENDS) {
         assert.equal((await startCode(email)).status, 200);
       });
 
-      test('an address gets fifteen guesses in 15 minutes', async () => {
+      test('one inbox has one limit, and an account for each of its addresses', async () => {
+        for (const spell of [
+          (n: number) => `inbox+${n}@example.com`,
+          (n: number) =>
+            `${'dotted'.slice(0, n)}.${'dotted'.slice(n)}x@${n % 2 ? 'gmail' : 'googlemail'}.com`,
+        ]) {
+          const ids = new Set();
+          for (let n = 1; n <= 5; n++) ids.add((await backend.signIn(spell(n))).userId);
+          assert.equal(ids.size, 5);
+          assert.equal((await startCode(spell(6))).status, 429);
+        }
+        assert.equal((await startCode('inbox@example.com')).status, 429);
+        assert.equal((await startCode('in.box@example.com')).status, 200);
+      });
+
+      test("an address's codes get fifteen guesses in 15 minutes", async () => {
         const email = newAddress();
-        for (let guess = 0; guess < 15; guess++) assert.equal((await verify(email, '000000')).status, 400);
-        assert.equal((await verify(email, '000000')).status, 429);
+        for (let guess = 0; guess < 15; guess++) {
+          if (guess % 5 === 0) await startCode(email);
+          assert.equal((await verify(email, wrongCodeFor(email))).status, 400);
+        }
+        await startCode(email);
+        assert.equal((await verify(email, backend.codeFor(email))).status, 429);
+      });
+
+      test('guesses with no live code cost an address nothing', async () => {
+        const email = newAddress();
+        for (let guess = 0; guess < 20; guess++) assert.equal((await verify(email, '000000')).status, 400);
+        await startCode(email);
+        for (let guess = 0; guess < 20; guess++)
+          assert.equal((await verify(email, wrongCodeFor(email))).status, 400);
+        assert.equal((await backend.signIn(email)).email, email);
       });
 
       test('replies are the same for an address with an account and one without', async () => {

@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import { createApi } from '@/lib/services/api/client';
 import { keyOf, winners } from '@/server/account';
-import { CODE_LIFE_SEC, CODE_TRIES } from '@/server/auth/codes';
+import { CODE_LIFE_SEC, CODE_TRIES, inboxOf, wrongCode } from '@/server/auth/codes';
 import { refusePasskey, registrationOptions } from '@/server/auth/passkeys';
 import { RATE_LIMITS, tooManyTries } from '@/server/auth/rate-limits';
 import { accountDeleted, signInAgain, TOKEN_LIFE_SEC } from '@/server/auth/sessions';
@@ -91,19 +91,18 @@ export function createFakeBackend({ now = Date.now } = {}) {
       time: async () => ({ now: new Date(now()).toISOString() }),
 
       async startCode({ email }) {
-        limit('codesToAddress', email);
-        limit('dailyCodesToAddress', email);
+        limit('codesToAddress', inboxOf(email));
+        limit('dailyCodesToAddress', inboxOf(email));
         const code = String(randomInt(100_000, 1_000_000));
         codes.set(email, { code, tries: 0, endsMs: now() + CODE_LIFE_SEC * 1000 });
         mailbox.set(email, code);
         return {};
       },
       async verifyCode({ email, code }) {
-        limit('guessesAtAddress', email);
         const sent = codes.get(email);
-        if (!sent || ++sent.tries > CODE_TRIES || sent.endsMs <= now() || sent.code !== code) {
-          throw new ApiError('wrong_code', 'That code is wrong or has expired.');
-        }
+        if (!sent || ++sent.tries > CODE_TRIES || sent.endsMs <= now()) throw wrongCode();
+        limit('guessesAtAddress', email);
+        if (sent.code !== code) throw wrongCode();
         codes.delete(email);
         if (!accounts.has(email)) {
           accounts.set(email, {
