@@ -9,6 +9,17 @@ import type { Settings } from './settings';
 /** For a whole delivery. Short enough that tries at a silent mail server can't add up to the address's limit. */
 const DELIVERY_TIMEOUT_MS = 20_000;
 
+type MailError = Error & { command?: string; response?: string };
+
+const BEFORE_THE_RECIPIENT = /^(EHLO|HELO|STARTTLS|AUTH|MAIL FROM)/;
+const STATUS = /^\d{3}([ -]\d\.\d{1,3}\.\d{1,3})?\b/;
+
+/** Once a mail server has seen the address and the code, it may quote them in any spelling. */
+function reasonOf({ message, command = '', response }: MailError): string {
+  if (!response || BEFORE_THE_RECIPIENT.test(command)) return message;
+  return `the mail server answered ${command} with ${STATUS.exec(response)?.[0] ?? 'no status'}`;
+}
+
 /** Mails each code, or prints it where there is no mail server. Production always has one. */
 export function codeSender({ smtpUrl, mailFrom }: Settings): Context['sendCode'] {
   if (!smtpUrl) return async (email, code) => console.log(`code ${email} ${code}`);
@@ -31,8 +42,7 @@ export function codeSender({ smtpUrl, mailFrom }: Settings): Context['sendCode']
         ].join('\n\n'),
       });
     } catch (error) {
-      // A mail server's refusal can quote the subject.
-      console.error(`Mail failed: ${String(error).replaceAll(code, '******')}`);
+      console.error(`Mail failed: ${reasonOf(error as MailError)}`);
       throw new ApiError('unavailable', "The code couldn't be sent. Check the address and try again.");
     }
   };

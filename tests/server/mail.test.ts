@@ -96,6 +96,17 @@ test('unusual addresses get their mail, and nobody else does', async (t) => {
   );
 });
 
+test('a refused recipient is logged by its status, with no part of the address', async (t) => {
+  const { api, mailbox, logged } = await start(t);
+  mailbox.knowsNobody = true;
+  for (const email of ['private@example.com', 'josé@münchen.de'])
+    await assert.rejects(api.call('startCode', { email }), NOT_SENT);
+  assert.deepEqual(
+    logged().split('\n'),
+    Array(2).fill('Mail failed: the mail server answered RCPT TO with 550 5.1.1'),
+  );
+});
+
 test("failed mail leaves the delivered code and the address's limits as they were", async (t) => {
   const { mailbox, ask, verify, newestCode, logged } = await start(t);
   await ask();
@@ -104,7 +115,7 @@ test("failed mail leaves the delivered code and the address's limits as they wer
     await assert.rejects(ask, NOT_SENT);
   }
   await verify(newestCode());
-  assert.match(logged(), /^Mail failed: .*Subject/);
+  assert.match(logged(), /^Mail failed: the mail server answered DATA with 450$/m);
   assert.doesNotMatch(logged(), /\d{6}/);
 
   // Some of these are refused by the limit while the others are still under way.

@@ -31,6 +31,10 @@ export async function startMailbox({ login = false, certificate, smtps = false }
       const matches = username === LOGIN.username && password === LOGIN.password;
       done(matches ? null : new Error('Wrong login'), { user: username });
     },
+    onRcptTo({ address }, _, done) {
+      const refusal = new Error(`5.1.1 <${address.toUpperCase()}>: no user ${address.split('@')[0]} here`);
+      done(mailbox.knowsNobody ? Object.assign(refusal, { responseCode: 550 }) : null);
+    },
     async onData(stream, { envelope }, done) {
       const text = Buffer.concat(await stream.toArray()).toString();
       await mailbox.beforeAccepting();
@@ -50,6 +54,7 @@ export async function startMailbox({ login = false, certificate, smtps = false }
     messages,
     logins,
     refusing: false,
+    knowsNobody: false,
     /** Replace it to make the server slow. */
     beforeAccepting: (): unknown => undefined,
     /** The newest code that this address got. */
