@@ -1,47 +1,25 @@
-import { BlockList, isIP, isIPv6 } from 'node:net';
+import ipaddr from 'ipaddr.js';
 
 import type { Settings } from './settings';
 
-const PRIVATE = new BlockList();
-for (const range of [
-  '10.0.0.0/8',
-  '127.0.0.0/8',
-  '172.16.0.0/12',
-  '192.168.0.0/16',
-  '169.254.0.0/16',
-  '100.64.0.0/10',
-  '::1/128',
-  'fc00::/7',
-  'fe80::/10',
-]) {
-  const [start = '', bits] = range.split('/');
-  PRIVATE.addSubnet(start, Number(bits), isIPv6(start) ? 'ipv6' : 'ipv4');
+type Address = ipaddr.IPv4 | ipaddr.IPv6;
+
+const PRIVATE_RANGES = ['private', 'loopback', 'linkLocal', 'carrierGradeNat', 'uniqueLocal'];
+
+const isPrivate = (address?: Address): boolean => PRIVATE_RANGES.includes(address?.range() ?? '');
+
+/** Some proxies add a port, and then put an IPv6 address in brackets. */
+function addressIn(entry: string): Address | undefined {
+  const text = entry.trim().replace(/^(?:\[(.*)\]|([\d.]+))(?::\d+)?$/, '$1$2');
+  return ipaddr.isValid(text) ? ipaddr.process(text) : undefined;
 }
-
-const isPrivate = (address: string): boolean => PRIVATE.check(address, isIPv6(address) ? 'ipv6' : 'ipv4');
-
-/** Drops the port, brackets, zone and IPv4 prefix that proxies and sockets put around an address. */
-const bareAddress = (entry: string): string =>
-  entry
-    .trim()
-    .replace(/^\[(.*)\](:\d+)?$/, '$1')
-    .replace(/^::ffff:(?=\d+\.)/i, '')
-    .replace(/^([\d.]+):\d+$/, '$1')
-    .replace(/%.*/, '');
 
 /** One IPv6 subscriber has a whole /64 to choose addresses from. */
-function subscriberOf(address: string): string {
-  if (!isIPv6(address)) return address;
-  const [head = [], tail = []] = address.split('::').map((side) => side.split(':').filter(Boolean));
-  const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail];
-  return groups
-    .slice(0, 4)
-    .map((group) => parseInt(group, 16).toString(16))
-    .join(':');
-}
+const subscriberOf = (address: Address): Address =>
+  address.kind() === 'ipv6' ? ipaddr.IPv6.networkAddressFromCIDR(`${address.toString()}/64`) : address;
 
 /** The peer is a proxy, and so is each private address that follows it. */
-function countProxies(nearestFirst: string[]): number {
+function countProxies(nearestFirst: (Address | undefined)[]): number {
   const firstPublic = nearestFirst.findIndex((address, index) => index > 0 && !isPrivate(address));
   return firstPublic === -1 ? Math.max(1, nearestFirst.length - 1) : firstPublic;
 }
@@ -66,12 +44,13 @@ export function networkReader({ proxyHops }: Pick<Settings, 'proxyHops'>, warn: 
   }
 
   return (peer: string, forwardedFor: string | undefined): string => {
-    const nearestFirst = [...(forwardedFor?.split(',') ?? []), peer].reverse().map(bareAddress);
+    const nearestFirst = [...(forwardedFor?.split(',') ?? []), peer].reverse().map(addressIn);
     const proxies = proxyHops === 'auto' ? countProxies(nearestFirst) : proxyHops;
-    const caller = nearestFirst[proxies] ?? '';
+    const caller = nearestFirst[proxies];
 
     if (nearestFirst.length > proxies + 1) warnOnce(MORE_PROXIES);
-    else if (proxies > 0 && (!isIP(caller) || isPrivate(caller))) warnOnce(NO_ADDRESS);
-    return subscriberOf(isIP(caller) ? caller : bareAddress(peer));
+    else if (proxies > 0 && (!caller || isPrivate(caller))) warnOnce(NO_ADDRESS);
+    const address = caller ?? nearestFirst[0];
+    return address ? subscriberOf(address).toString() : peer;
   };
 }
