@@ -104,8 +104,8 @@ export function accountHandlers(
         return { previousCursor: user.sequence, cursor, receipt: receipt ?? undefined };
       }),
 
-    deleteAccount: (_, { user }) =>
-      db.transaction(async (tx) => {
+    async deleteAccount(_, { user }) {
+      await db.transaction(async (tx) => {
         const address = digest(context, user.email);
         await tx.delete(users).where(eq(users.id, user.userId));
         await tx
@@ -114,8 +114,11 @@ export function accountHandlers(
           .onConflictDoNothing();
         await tx.delete(codes).where(eq(codes.addressDigest, address));
         await tx.delete(rateLimits).where(eq(rateLimits.subjectDigest, address));
-        return {};
-      }),
+      });
+      // The account is gone either way, and the next deletion clears what this one could not.
+      await context.scrub?.().catch(console.error);
+      return {};
+    },
 
     wasDeleted: async ({ userId }) => ({ deleted: await wasDeleted(context, userId) }),
   };

@@ -1,11 +1,10 @@
 import { createHmac } from 'node:crypto';
 
-import type { Db } from './db/open';
+import type { Store } from './db/open';
 import type { Settings } from './settings';
 
 /** All that the handlers reach outside themselves. */
-export interface Context {
-  db: Db;
+export interface Context extends Pick<Store, 'db' | 'scrub'> {
   settings: Settings;
   secret: string;
   /** Epoch milliseconds. */

@@ -45,9 +45,9 @@ async function main(): Promise<void> {
     return console.log(USAGE);
   const settings = readSettings(process.env);
   const store = await openStore(settings);
-  const { db } = store;
+  const { db, scrub } = store;
   const secret = settings.secret ?? (await generatedSecret(db));
-  const context = { db, settings, secret, now: Date.now, sendCode: codeSender(settings) };
+  const context = { db, scrub, settings, secret, now: Date.now, sendCode: codeSender(settings) };
   // In a browser, a video file can pose as the camera, so production never serves that build.
   const webRoot = !settings.production && existsSync(WEB_BUILD) ? WEB_BUILD : undefined;
   const server = await listen(createApp(context, webRoot).fetch, settings.host, settings.port);

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
-import { mkdirSync, readdirSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, before, describe, test, type TestContext } from 'node:test';
+import { Client } from 'pg';
 
 import { SYNC_VERSION } from '@/types/api';
 
@@ -75,6 +76,28 @@ describe('the server as a process', () => {
   test('killed mid-write on PGlite, it loses and doubles nothing', (t) =>
     assertSurvivesKill(t, { DATA_DIR }));
 
+  test("a deleted account is in none of the embedded database's files, and the others are whole", async (t) => {
+    const filesWith = (text: string) =>
+      readdirSync(DATA_DIR, { recursive: true, withFileTypes: true })
+        .filter((entry) => entry.isFile())
+        .map((entry) => join(entry.parentPath, entry.name))
+        .filter((file) => readFileSync(file).includes(text));
+    const first = await serverFor(t, { DATA_DIR });
+    const [leaving, staying] = [await first.signIn(), await first.signIn()];
+    await leaving.put([sessionRecord('of-the-one-who-left')]);
+    await staying.put([sessionRecord('kept')]);
+    await first.stop();
+    assert.notDeepEqual(filesWith(leaving.email), []);
+
+    const second = await serverFor(t, { DATA_DIR });
+    await second.api.call('deleteAccount', {}, leaving.accessToken);
+    await second.stop('SIGKILL');
+    assert.deepEqual([leaving.email, 'of-the-one-who-left'].flatMap(filesWith), []);
+
+    const third = await serverFor(t, { DATA_DIR });
+    assert.deepEqual(await (await third.signIn(staying.email)).records(), [sessionRecord('kept')]);
+  });
+
   test('in production it refuses to start without mail and a secret', async () => {
     const server = spawnServer({ DATA_DIR, NODE_ENV: 'production' });
     assert.equal(await server.exited, 1);
@@ -98,6 +121,21 @@ describe('the server as processes on PostgreSQL', needsPostgres, () => {
     const { accessToken, put } = await one.signIn();
     await put([sessionRecord('a')]);
     assert.deepEqual((await two.api.call('pull', { since: 0 }, accessToken)).records, [sessionRecord('a')]);
+  });
+
+  test('a migration that waits for a lock gives up and says why', async (t) => {
+    const env = { DATABASE_URL: database.url };
+    await serverFor(t, env);
+    const backup = new Client(database.url);
+    await backup.connect();
+    t.after(() => backup.end());
+    await backup.query('BEGIN; LOCK drizzle.__drizzle_migrations');
+    const waiting = spawnServer(env);
+    assert.equal(await waiting.exited, 1);
+    assert.match(
+      waiting.output,
+      /^The server stopped\. The database could not be migrated: it stayed locked/,
+    );
   });
 
   test('killed mid-write, it loses and doubles nothing', (t) =>
