@@ -8,11 +8,19 @@ interface SessionState {
   email: string | null;
   /** Why the member is signed out, unless they asked to be. */
   reason?: 'expired' | 'deleted';
+  /** The address whose sign-in waits for the member to keep or erase its old history. */
+  oldHistoryOf?: string;
   sync: SyncState;
-  /** Runs while someone is signed in. */
+  /** Runs once it is known who is signed in. */
   scheduler?: Scheduler;
 }
 
-export const NOBODY = { userId: null, email: null, reason: undefined, sync: { phase: 'waiting' } } as const;
+export const NOBODY = {
+  userId: null,
+  email: null,
+  reason: undefined,
+  oldHistoryOf: undefined,
+  sync: { phase: 'waiting' },
+} as const;
 
 export const useSession = create<SessionState>(() => ({ status: 'loading', ...NOBODY }));

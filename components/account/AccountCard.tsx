@@ -10,6 +10,7 @@ import { Failure, Notice } from '@/components/ui/Notice';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { passkeysAvailable, useAddPasskey, useDeleteAccount, useSignOut } from '@/lib/hooks/use-account';
+import { useCanBlock } from '@/lib/hooks/use-can-block';
 import { useLocksApps } from '@/lib/hooks/use-locks-apps';
 import { useSession } from '@/stores/session';
 import { readableAddress } from '@/types/input';
@@ -24,6 +25,7 @@ const SYNC_TAGS = {
 export function AccountCard() {
   const { email, sync, scheduler } = useSession();
   const locksApps = useLocksApps();
+  const canBlock = useCanBlock();
   const addPasskey = useAddPasskey();
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
@@ -78,7 +80,7 @@ export function AccountCard() {
         open={asking === 'delete'}
         destructive
         title="Delete your account?"
-        message={`Your rank, XP, streak, badges and history are erased from the server and your phones${locksApps ? ', and your apps are unblocked' : ''}. This can't be undone.`}
+        message={`Your rank, XP, streak, badges and history are erased from the server and this phone${locksApps ? ', and your apps are unblocked' : ''}. Any other phone follows at its next sync. One that is signed out keeps its copy${canBlock ? ' and its lock' : ''} until you sign in on it. This can't be undone.`}
         confirmLabel="Delete everything"
         busy={deleteAccount.isPending}
         error={deleteAccount.error}

@@ -58,7 +58,7 @@ export function AddressForm({ email, onSent }: Props) {
       {passkey.data === false && (
         <Notice
           title="No passkey was used"
-          message="If this phone has none, sign in with a code. You can then add one on the Profile tab."
+          message="If this phone has none, sign in with a code. You can then add one under Profile, Account."
         />
       )}
       <Button label="Send me a code" busy={send.isPending} onPress={() => void submit()} />

@@ -50,7 +50,7 @@ export function CodeScreen({ email, onBack }: { email: string; onBack: () => voi
             inputMode="numeric"
             autoComplete="one-time-code"
             onSubmitEditing={() => void submit()}
-            className="min-h-14 text-center text-2xl font-semibold tracking-widest"
+            className="min-h-14 text-center text-[1.5rem] font-semibold tracking-widest"
           />
         )}
       />

@@ -1,6 +1,7 @@
 import { Screen } from '@/components/ui/Screen';
 import { useShieldStatus } from '@/lib/hooks/use-shield';
 
+import { LockTimes } from './LockTimes';
 import { NeedsIphone } from './NeedsIphone';
 import { PermissionCard } from './PermissionCard';
 import { SelectionEditor } from './SelectionEditor';
@@ -12,6 +13,7 @@ export function BlockedAppsScreen() {
   return (
     <Screen title="Blocked apps" back>
       {status && <ShieldFailure failure={status.failure} />}
+      {status?.selection && <LockTimes />}
       {status?.permission === 'unavailable' ? (
         <NeedsIphone />
       ) : status?.permission === 'granted' ? (

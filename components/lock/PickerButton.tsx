@@ -1,11 +1,12 @@
 import { useEffect, useRef, useState, type ComponentProps } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { useIsListFrozen } from '@/lib/hooks/use-shield';
 import { selectionOf, type Selection } from '@/lib/services/shield/selection';
 
 import { PickerSheet } from './PickerSheet';
 
-interface Props extends Pick<ComponentProps<typeof Button>, 'label' | 'variant' | 'disabled'> {
+interface Props extends Pick<ComponentProps<typeof Button>, 'label' | 'variant'> {
   selection: Selection | null;
   onPick: (selection: Selection | null) => void;
 }
@@ -16,13 +17,19 @@ const LAST_CHANGE_MS = 400;
 const ANCHOR = { position: 'absolute', width: 1, height: 1 } as const;
 
 /** Opens the system's app picker. Each press mounts a new one, which is also the way out of a crashed picker. */
-export function PickerButton({ selection, onPick, ...button }: Props) {
+export function PickerButton({ label, variant, selection, onPick }: Props) {
+  const frozen = useIsListFrozen();
   const [sheet, setSheet] = useState<{ key: number; token?: string } | null>(null);
   const closing = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(closing.current), [sheet]);
   return (
     <>
-      <Button {...button} onPress={() => setSheet({ key: (sheet?.key ?? 0) + 1, token: selection?.token })} />
+      <Button
+        label={label}
+        variant={frozen ? 'outline' : variant}
+        disabled={frozen}
+        onPress={() => setSheet({ key: (sheet?.key ?? 0) + 1, token: selection?.token })}
+      />
       {sheet && (
         <PickerSheet
           key={sheet.key}

@@ -9,9 +9,16 @@ import { Icon } from '@/components/ui/Icon';
 import { Failure, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { SelectionDraft } from '@/lib/hooks/use-selection-draft';
+import { useIsListFrozen, useShieldStatus } from '@/lib/hooks/use-shield';
 import { describeKind, KINDS } from '@/lib/services/shield/selection';
 
 const ICONS = { apps: LayoutGrid, categories: Layers, websites: Globe };
+
+const HINTS = {
+  editable: 'Edit shows which they are. iOS keeps their names from this app.',
+  locked: "You can edit this list once today's mission is done.",
+  unconfirmed: "You can edit this list once the server has confirmed today's date.",
+};
 
 interface Props {
   draft: SelectionDraft;
@@ -20,6 +27,8 @@ interface Props {
 }
 
 export function SelectionCard({ draft: { selection, excess, save }, aside, children }: Props) {
+  const frozen = useIsListFrozen();
+  const blocking = useShieldStatus()?.blocking;
   return (
     <Card title="Your list" aside={aside}>
       {selection ? (
@@ -33,7 +42,7 @@ export function SelectionCard({ draft: { selection, excess, save }, aside, child
             </View>
           ))}
           <Text variant="small" tone="muted">
-            iOS keeps their names private. Only its picker shows which they are.
+            {frozen ? HINTS[blocking ? 'locked' : 'unconfirmed'] : HINTS.editable}
           </Text>
         </>
       ) : (

@@ -14,9 +14,8 @@ export function SelectionEditor({
 }: {
   status: ShieldStatus;
 }) {
-  const { unlocked, canEditApps } = useToday();
+  const { unlocked } = useToday();
   const draft = useSelectionDraft();
-  const frozen = saved !== null && !canEditApps;
   const tag = draft.changed ? (
     <Tag label="Not saved" tone="warning" />
   ) : (
@@ -42,19 +41,11 @@ export function SelectionEditor({
         )}
         <PickerButton
           label={(saved ?? draft.selection) ? 'Edit' : 'Pick apps'}
-          variant={draft.changed || frozen ? 'outline' : 'primary'}
-          disabled={frozen}
+          variant={draft.changed ? 'outline' : 'primary'}
           selection={draft.selection}
           onPick={draft.pick}
         />
         {draft.changed && <Button label="Discard changes" variant="ghost" onPress={draft.discard} />}
-        {frozen && (
-          <Text variant="small" tone="muted">
-            {unlocked
-              ? 'You can edit this list once you have been online, so that the date is confirmed.'
-              : "You can edit this list once today's mission is done."}
-          </Text>
-        )}
       </SelectionCard>
     </>
   );

@@ -6,13 +6,14 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useCanBlock } from '@/lib/hooks/use-can-block';
-import { causeOfOpenFailure, useSetDataAside } from '@/lib/hooks/use-open-failure';
+import { causeOfOpenFailure, useOpenAgain, useSetDataAside } from '@/lib/hooks/use-open-failure';
 
 const TITLE = "Can't open your data";
 
-export function OpenFailure({ error, onRetry }: { error: Error; onRetry: () => void }) {
+export function OpenFailure({ error }: { error: Error }) {
   const cause = causeOfOpenFailure(error);
   const canBlock = useCanBlock();
+  const openAgain = useOpenAgain();
   const setAside = useSetDataAside();
   const [asking, setAsking] = useState(false);
 
@@ -26,7 +27,7 @@ export function OpenFailure({ error, onRetry }: { error: Error; onRetry: () => v
       </Screen>
     );
   }
-  const retry = <Button label="Try again" onPress={onRetry} />;
+  const retry = <Button label="Try again" onPress={openAgain} />;
   if (cause === 'explained') {
     return (
       <Screen title={TITLE} footer={retry}>
@@ -53,7 +54,7 @@ export function OpenFailure({ error, onRetry }: { error: Error; onRetry: () => v
         confirmLabel="Set aside"
         busy={setAside.isPending}
         error={setAside.error}
-        onConfirm={() => setAside.mutate(undefined, { onSuccess: onRetry })}
+        onConfirm={() => setAside.mutate()}
         onCancel={() => setAsking(false)}
       />
     </Screen>

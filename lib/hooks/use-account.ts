@@ -15,12 +15,14 @@ export const useAddressForm = (email: string) =>
 export const useCodeForm = (email: string) =>
   useForm({ resolver: zodResolver(ENDPOINTS.verifyCode.input), defaultValues: { email, code: '' } });
 
+/** Keyed as history, so that it is read again when the phone goes back to another account. */
 export const useOwnerAddress = () =>
-  useQuery({ queryKey: queryKeys.device('address'), queryFn: account.ownerAddress, gcTime: 0 }).data;
+  useQuery({ queryKey: queryKeys.history('address'), queryFn: account.ownerAddress, gcTime: 0 }).data;
 
 export const useSendCode = () => useMutation({ mutationFn: account.sendCode });
 export const useCodeSignIn = () => useMutation({ mutationFn: account.signInWithCode });
 export const usePasskeySignIn = () => useMutation({ mutationFn: account.signInWithPasskey });
+export const useChooseOldHistory = () => useMutation({ mutationFn: account.chooseOldHistory });
 export const useAddPasskey = () => useMutation({ mutationFn: account.addPasskey });
 export const useSignOut = () => useMutation({ mutationFn: account.signOut });
 export const useDeleteAccount = () => useMutation({ mutationFn: account.deleteAccount });

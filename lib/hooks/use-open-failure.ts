@@ -1,8 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
 import { database } from '@/lib/db';
 import { StorageFull } from '@/lib/db/database';
 import { NewerDatabase } from '@/lib/db/migrations';
+import { account } from '@/lib/services/account';
+
+import { useTodayQuery } from './use-today';
 
 /** A browser lets one tab at a time hold the database's files. */
 const HELD_BY_ANOTHER_TAB = /NoModificationAllowedError|Access Handle|Invalid VFS state/i;
@@ -13,4 +17,18 @@ export function causeOfOpenFailure(error: Error): 'another_tab' | 'explained' | 
   return error instanceof StorageFull || error instanceof NewerDatabase ? 'explained' : 'damaged';
 }
 
-export const useSetDataAside = () => useMutation({ mutationFn: () => database.setAside() });
+/** Why the app cannot go on: its data did not open, or damage has been met since. */
+export function useOpenFailure(): Error | null {
+  const { data, error } = useTodayQuery();
+  return useStore(database.damage, (damage) => damage.error) ?? (data === undefined ? error : null);
+}
+
+export function useOpenAgain(): () => void {
+  const { refetch } = useTodayQuery();
+  return () => {
+    database.damage.setState({ error: null });
+    void refetch();
+  };
+}
+
+export const useSetDataAside = () => useMutation({ mutationFn: account.setDataAside });

@@ -7,13 +7,12 @@ import { account } from '@/lib/services/account';
 import { subscription } from '@/lib/services/billing';
 import { watchPro } from '@/lib/services/billing/pro-watch';
 import { clock } from '@/lib/services/clock';
-import { watchClock } from '@/lib/services/clock/clock-watch';
+import { watchDay } from '@/lib/services/clock/day-watch';
 import { reportError } from '@/lib/services/crash';
 import { shield } from '@/lib/services/shield';
 import { keepInSync } from '@/lib/services/sync';
 import type { SyncState } from '@/lib/services/sync/scheduler';
 import { training } from '@/lib/services/training';
-import { watchDay } from '@/lib/services/training/day-watch';
 import { NOBODY, useSession } from '@/stores/session';
 import { ApiError } from '@/types/api';
 
@@ -36,14 +35,12 @@ export function useStartup(): void {
 function startServices(): () => void {
   const stopMirroring = mirrorTraining();
   const dayWatch = watchDay(training, clock);
-  const clockWatch = watchClock(clock);
 
   function onAppStateChange(state: AppStateStatus) {
     // By itself, the query client notices a return to the foreground only in a browser.
     focusManager.setFocused(state === 'active');
     if (state === 'active') {
       dayWatch.refresh();
-      clockWatch.confirm();
       void shield.reconcile();
     }
     if (state !== 'inactive') useSession.getState().scheduler?.now();
@@ -53,7 +50,6 @@ function startServices(): () => void {
   const stops = [
     stopMirroring,
     dayWatch.stop,
-    clockWatch.stop,
     shield.watch(),
     watchPro(subscription, clock, training),
     account.subscribe((state) => useSession.setState({ ...NOBODY, ...state })),
@@ -69,19 +65,20 @@ function useRestoredSignIn(): void {
   }, [isDatabaseOpen]);
 }
 
-/** Syncs for as long as someone is signed in. */
+/** A sync is also what asks for the time, so that nothing is settled ahead of a pull. */
 function useSync(): void {
   const userId = useSession((session) => session.userId);
+  const isKnown = useSession((session) => session.status !== 'loading');
   useEffect(() => {
-    if (userId === null) return;
+    if (!isKnown) return;
     const scheduler = keepInSync(account.sync, showSync);
     useSession.setState({ scheduler });
     return scheduler.stop;
-  }, [userId]);
+  }, [isKnown, userId]);
 
   // Reps are saved several times a second, and counting makes no request.
   const isCounting = usePathname() === '/workout';
-  useEffect(() => useSession.getState().scheduler?.hold(isCounting), [isCounting, userId]);
+  useEffect(() => useSession.getState().scheduler?.hold(isCounting), [isCounting, isKnown, userId]);
 }
 
 function showSync(sync: SyncState): void {

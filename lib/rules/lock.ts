@@ -10,7 +10,7 @@ export interface Lock {
   openUntilMs: number | null;
   /** The same moment as the device's own clock will show it. */
   openUntilDeviceMs: number | null;
-  /** Whether the list of apps, or the account that it follows, may be changed. */
+  /** Whether a list of apps, or the account that it follows, may be changed. */
   editable: boolean;
 }
 
@@ -25,7 +25,7 @@ export function lockOf(mission: Mission | null, leftOpenUntilMs: number | null, 
   return {
     openUntilMs: isOpen ? untilMs : null,
     openUntilDeviceMs: isOpen ? now.deviceMs + untilMs - now.assumedMs : null,
-    editable: mission === null || (isOpen && now.confirmed),
+    editable: isOpen && now.confirmed,
   };
 }
 

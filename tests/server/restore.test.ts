@@ -5,17 +5,15 @@ import { describe, test, type TestContext } from 'node:test';
 import { receipts, records, sessions, users } from '@/server/db/schema';
 
 import { backendFor, newAddress } from '../support/backend';
-import { completeMission, DAY_MS, PROGRAM_SETTINGS } from '../support/phone';
 import { sharedPglite } from '../support/stores';
-import { createSyncedPhone, type SyncedPhone } from '../support/synced-phone';
+import { createWorld, DAY, type Phone } from '../support/services-rig';
 
 const MONDAY = '2026-03-02T12:00:00Z';
 
-async function trainFor(phone: SyncedPhone, days: number) {
+async function trainFor(phone: Phone, days: number) {
   for (let day = 0; day < days; day++) {
-    await completeMission(phone.training);
-    await phone.account.sync();
-    phone.pass(DAY_MS);
+    await phone.train();
+    phone.world.pass(DAY);
   }
   return (await phone.today()).progress;
 }
@@ -24,7 +22,7 @@ async function trainFor(phone: SyncedPhone, days: number) {
 async function member(t: TestContext) {
   const { db, close } = await sharedPglite();
   t.after(close);
-  const backend = await backendFor(t, { db });
+  const world = createWorld(MONDAY, await backendFor(t, { db }));
   const email = newAddress();
 
   async function backUp() {
@@ -40,15 +38,8 @@ async function member(t: TestContext) {
     };
   }
 
-  async function newPhone(at = MONDAY) {
-    const phone = createSyncedPhone(backend, at);
-    await phone.signIn(email);
-    await phone.training.begin(PROGRAM_SETTINGS);
-    return phone;
-  }
-
-  const onNewPhone = async ({ now }: SyncedPhone) =>
-    (await (await newPhone(new Date(now.trustedMs).toISOString())).today()).progress;
+  const newPhone = () => world.newPhone().setUp(email);
+  const onNewPhone = async () => (await (await newPhone()).today()).progress;
   return { email, backUp, newPhone, onNewPhone };
 }
 
@@ -60,8 +51,8 @@ describe('after the server is restored from a backup', () => {
     const restore = await backUp();
     const progress = await trainFor(phone, 5);
     await restore();
-    await phone.account.sync();
-    assert.deepEqual(await onNewPhone(phone), progress);
+    await phone.app.account.sync();
+    assert.deepEqual(await onNewPhone(), progress);
   });
 
   test("it notices also once another phone's writes have passed its cursor, and gets those", async (t) => {
@@ -72,23 +63,22 @@ describe('after the server is restored from a backup', () => {
     const restore = await backUp();
     await trainFor(phone, 2);
     await restore();
-    other.pass(3 * DAY_MS);
     await trainFor(other, 4);
-    phone.pass(4 * DAY_MS);
-    await phone.account.sync();
+    await phone.app.account.sync();
     const { progress } = await phone.today();
-    assert.deepEqual([progress.currentStreak, await onNewPhone(phone)], [7, progress]);
+    assert.deepEqual([progress.currentStreak, await onNewPhone()], [7, progress]);
   });
 
-  test('an account younger than the backup is not erased, and comes back whole under its new id', async (t) => {
+  test('an account younger than the backup comes back whole under its new id, if the member keeps it', async (t) => {
     const { email, backUp, newPhone, onNewPhone } = await member(t);
     const restore = await backUp();
     const phone = await newPhone();
     const progress = await trainFor(phone, 3);
     await restore();
-    await assert.rejects(phone.account.sync(), { code: 'unauthorized' });
+    await assert.rejects(phone.app.account.sync(), { code: 'unauthorized' });
     await phone.signIn(email);
-    await phone.account.sync();
-    assert.deepEqual([phone.shieldLifted, await onNewPhone(phone)], [false, progress]);
+    await phone.app.account.chooseOldHistory('keep');
+    await phone.sync();
+    assert.deepEqual([phone.blocks(), await onNewPhone()], [true, progress]);
   });
 });

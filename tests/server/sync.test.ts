@@ -5,60 +5,54 @@ import { describe, test } from 'node:test';
 import { toRecord } from '@/lib/db/account-history';
 import { SYNC_VERSION } from '@/types/api';
 
-import { newAddress, runningClock, startBackend } from '../support/backend';
-import { createFakeBackend } from '../support/fake-backend';
+import { newAddress, startBackend } from '../support/backend';
 import { historyBefore } from '../support/history';
 import { sessionProgress, completeMission, PROGRAM_SETTINGS } from '../support/phone';
 import { sessionRecord, sorted } from '../support/records';
 import { dumpOf } from '../support/sqlite';
-import { createSyncedPhone, type SyncedPhone } from '../support/synced-phone';
+import { createWorld, DAY, type Phone } from '../support/services-rig';
 
 const MONDAY = '2026-03-02T12:00:00Z';
-const DAY_MS = 24 * 60 * 60 * 1000;
 
-const stored = (phone: SyncedPhone) =>
-  sorted(phone.sql.raw.all('SELECT kind, body FROM records').map(toRecord));
+const stored = (phone: Phone) =>
+  sorted(phone.device.sql.raw.all('SELECT kind, body FROM records').map(toRecord));
 
 /** Badges are in the order of their arrival. News, and the id of an untouched mission, are each phone's own. */
-const shown = async (phone: SyncedPhone) => {
+const shown = async (phone: Phone) => {
   const { news, mission, ...today } = await phone.today();
   return { ...today, mission: { ...mission, id: '' }, badges: new Set(today.badges) };
 };
 
 /** A phone that has signed in, onboarded and synced. */
-async function member(backend = createFakeBackend()) {
+async function member(realBackend?) {
+  const { backend, newPhone } = createWorld(MONDAY, realBackend);
   const email = newAddress();
-  const phone = createSyncedPhone(backend, MONDAY);
-  await phone.signIn(email);
-  await phone.training.begin(PROGRAM_SETTINGS);
-  await phone.account.sync();
+  const phone = await newPhone().setUp(email);
   const onServer = async () => sorted(await (await backend.signIn(email)).records());
-  return { backend, email, phone, userId: phone.state!.userId, onServer };
+  return { backend, email, phone, userId: phone.session!.userId, onServer };
 }
 
 const MOVES = {
-  C: (phone) => completeMission(phone.training),
-  J: (phone) => phone.training.spendJoker().catch(() => undefined),
+  C: (phone) => completeMission(phone.app.training),
+  J: (phone) => phone.app.training.spendJoker().catch(() => undefined),
   P: async (phone) =>
-    phone.training.saveProgress(sessionProgress((await phone.today()).mission.targets[0].exerciseId, 3)),
-  E: (phone) => phone.training.editProfile({ ageYears: 45 }),
-  S: (phone) => phone.account.sync(),
+    phone.app.training.saveProgress(sessionProgress((await phone.today()).mission.targets[0].exerciseId, 3)),
+  E: (phone) => phone.app.training.editProfile({ ageYears: 45 }),
+  S: (phone) => phone.app.account.sync(),
   '-': (phone) => phone.today(),
 };
 
 /** Two phones of one member each make a move a day, then sync. */
-async function playApart(backend, days: string[][]) {
+async function playApart(days: string[][], backend?) {
   const { phone: one, email, onServer } = await member(backend);
-  const two = createSyncedPhone(backend, MONDAY);
+  const two = one.world.newPhone();
   await two.signIn(email);
   for (const moves of days) {
-    for (const [index, phone] of [one, two].entries()) {
-      await MOVES[moves[index]](phone);
-      phone.pass(DAY_MS);
-    }
+    for (const [index, phone] of [one, two].entries()) await MOVES[moves[index]](phone);
+    one.world.pass(DAY);
   }
   const apart = [await one.today(), await two.today()];
-  for (const phone of [one, two, one, two]) await phone.account.sync();
+  for (const phone of [one, two, one, two]) await phone.app.account.sync();
   assert.deepEqual(stored(one), stored(two));
   assert.deepEqual(stored(one), await onServer());
   assert.deepEqual(await shown(one), await shown(two));
@@ -70,8 +64,8 @@ describe('two phones', () => {
     const backend = await startBackend();
     t.after(backend.close);
     const { apart, together } = await playApart(
-      backend,
       ['C-', '-C', 'CC', 'J-', 'PC', '-J', 'CP'].map((day) => [...day]),
+      backend,
     );
     assert.deepEqual(
       apart.map(({ progress }) => progress.currentStreak),
@@ -86,7 +80,7 @@ describe('two phones', () => {
     const property = fc.asyncProperty(
       fc.array(fc.tuple(move, move), { minLength: 7, maxLength: 16 }),
       async (days) => {
-        const { apart, together } = await playApart(createFakeBackend(), days);
+        const { apart, together } = await playApart(days);
         for (const { progress, badges } of apart) {
           assert.ok(together.progress.totalXp >= progress.totalXp);
           assert.ok(badges.every(({ badgeId }) => together.badges.some((kept) => kept.badgeId === badgeId)));
@@ -97,17 +91,17 @@ describe('two phones', () => {
   });
 
   test("a write that lands between one phone's pull and its push is not skipped", async () => {
-    const { backend, email, phone: one } = await member();
-    const two = createSyncedPhone(backend, MONDAY);
+    const { email, phone: one } = await member();
+    const two = one.world.newPhone();
     await two.signIn(email);
-    await one.training.editProfile({ ageYears: 45 });
-    await two.training.spendJoker();
+    await one.app.training.editProfile({ ageYears: 45 });
+    await two.app.training.spendJoker();
     one.network.through = async (request, send) => {
-      if (request === 'PUT /profile') await two.account.sync();
+      if (request === 'PUT /profile') await two.app.account.sync();
       return send();
     };
-    await one.account.sync();
-    await one.account.sync();
+    await one.app.account.sync();
+    await one.app.account.sync();
     assert.equal((await one.today()).mission.status, 'joker');
   });
 });
@@ -119,16 +113,14 @@ describe('a reinstall', () => {
     const { phone, email } = await member(backend);
     for (const move of 'CCCCC-CCJC') {
       await MOVES[move](phone);
-      phone.pass(DAY_MS);
+      phone.world.pass(DAY);
     }
     const before = await shown(phone);
-    await phone.account.sync();
+    await phone.app.account.sync();
 
-    const reinstalled = createSyncedPhone(backend, new Date(phone.now.trustedMs).toISOString(), {
-      keychain: phone.keychain,
-    });
-    await reinstalled.account.restore();
-    assert.deepEqual([reinstalled.state, phone.keychain.text], [{ status: 'signed_out' }, null]);
+    const reinstalled = Object.assign(phone.world.newPhone(), { keychain: phone.keychain });
+    await reinstalled.open();
+    assert.deepEqual([reinstalled.session, reinstalled.keychain], [{ status: 'signed_out' }, null]);
     await reinstalled.signIn(email);
     assert.deepEqual(await shown(reinstalled), before);
     assert.deepEqual(stored(reinstalled), stored(phone));
@@ -140,46 +132,48 @@ describe('a reinstall', () => {
   });
 
   test('shows nothing of a history until every page has come, and needs no second code', async () => {
-    const backend = createFakeBackend();
+    const { backend, newPhone } = createWorld(MONDAY);
     const { email, put } = await backend.signIn();
     await put(historyBefore('2026-03-02', 'C'.repeat(250)));
-    const phone = createSyncedPhone(backend, MONDAY);
+    const phone = newPhone();
     let pages = 0;
     phone.network.through = (request, send) =>
       request === 'GET /profile' && ++pages === 2 ? Promise.reject(new TypeError('offline')) : send();
     await assert.rejects(phone.signIn(email), { code: 'unavailable' });
-    assert.deepEqual([phone.state, stored(phone)], [undefined, []]);
+    assert.deepEqual([phone.session, stored(phone)], [{ status: 'signed_out' }, []]);
 
-    await phone.account.signInWithCode({ email, code: backend.codeFor(email) });
+    await phone.app.account.signInWithCode({ email, code: backend.codeFor(email) });
     assert.equal((await phone.today()).progress.currentStreak, 250);
   });
 });
 
 describe('the queue', () => {
   test('survives a restart, and a failure never signs out', async () => {
-    const { backend, phone, userId, onServer } = await member();
-    await completeMission(phone.training);
-    phone.network.cut();
-    await assert.rejects(phone.account.sync(), { code: 'unavailable' });
+    const { phone, userId, onServer } = await member();
+    await completeMission(phone.app.training);
+    phone.link = 'offline';
+    await assert.rejects(phone.app.account.sync(), { code: 'unavailable' });
+    phone.link = 'online';
     phone.network.through = async () => new Response('Bad gateway', { status: 502 });
-    await assert.rejects(phone.account.sync(), { code: 'unavailable' });
+    await assert.rejects(phone.app.account.sync(), { code: 'unavailable' });
 
-    const restarted = createSyncedPhone(backend, MONDAY, phone);
-    await restarted.account.restore();
-    assert.deepEqual([restarted.state!.status, restarted.network.log], ['signed_in', []]);
-    await restarted.account.sync();
+    phone.network.mend();
+    phone.network.log.length = 0;
+    await phone.launch().account.restore();
+    assert.deepEqual([phone.session!.status, phone.network.log], ['signed_in', []]);
+    await phone.app.account.sync();
     assert.deepEqual(await onServer(), stored(phone));
     assert.deepEqual(await phone.unsent(userId), []);
   });
 
   test('a dropped reply loses and doubles nothing', async () => {
     const { phone, userId, onServer } = await member();
-    const { progress } = await completeMission(phone.training);
+    const { progress } = await completeMission(phone.app.training);
     const written = stored(phone);
     phone.network.dropReplyTo('PUT /profile');
-    await assert.rejects(phone.account.sync());
+    await assert.rejects(phone.app.account.sync());
     assert.notDeepEqual(await phone.unsent(userId), []);
-    await phone.account.sync();
+    await phone.app.account.sync();
     assert.deepEqual([await onServer(), stored(phone), await phone.unsent(userId)], [written, written, []]);
     assert.deepEqual((await phone.today()).progress, progress);
   });
@@ -188,39 +182,37 @@ describe('the queue', () => {
     const { phone, onServer } = await member();
     await MOVES.P(phone);
     phone.network.through = async (request, send) => {
-      if (request === 'PUT /profile') await completeMission(phone.training);
+      if (request === 'PUT /profile') await completeMission(phone.app.training);
       return send();
     };
-    await phone.account.sync();
+    await phone.app.account.sync();
     phone.network.mend();
-    await phone.account.sync();
+    await phone.app.account.sync();
     assert.deepEqual(await onServer(), stored(phone));
   });
 
   test('goes on past a record that the server refuses, which is kept and tried again at the next launch', async () => {
-    const { backend, phone, userId, onServer } = await member();
-    await phone.training.saveProgress(sessionProgress('squat', 2_000_000, { forMission: false }));
-    await completeMission(phone.training);
-    await phone.account.sync();
-    await phone.account.sync();
+    const { phone, userId, onServer } = await member();
+    await phone.app.training.saveProgress(sessionProgress('squat', 2_000_000, { forMission: false }));
+    await completeMission(phone.app.training);
+    await phone.app.account.sync();
+    await phone.app.account.sync();
     const valid = stored(phone).filter(({ body }) => body.count !== 2_000_000);
     assert.deepEqual([await onServer(), await phone.unsent(userId)], [valid, []]);
     assert.deepEqual([phone.refused.length, stored(phone).length], [1, valid.length + 1]);
 
-    const restarted = createSyncedPhone(backend, MONDAY, phone);
-    await restarted.account.restore();
-    await restarted.account.sync();
-    assert.match(restarted.refused[0].message, /records\.0\.body\.count/);
+    await phone.launch().account.restore();
+    await phone.app.account.sync();
+    assert.match(phone.refused[1].message, /records\.0\.body\.count/);
   });
 
   test("is sent at launch without reading through the account's whole history", async (t) => {
-    const { backend, phone } = await member();
-    await completeMission(phone.training);
-    const restarted = createSyncedPhone(backend, MONDAY, phone);
-    await restarted.account.restore();
-    const { sql } = restarted;
+    const { phone } = await member();
+    await completeMission(phone.app.training);
+    await phone.launch().account.restore();
+    const { sql } = phone.device;
     const spies = ['runAsync', 'getAllAsync', 'getFirstAsync'].map((name) => t.mock.method(sql, name));
-    await restarted.account.sync();
+    await phone.app.account.sync();
     const steps = spies
       .flatMap(({ mock }) => mock.calls)
       .flatMap(({ arguments: [query, params] }) => sql.raw.all(`EXPLAIN QUERY PLAN ${query}`, params))
@@ -233,10 +225,10 @@ describe('the queue', () => {
   test('a long one goes in one sync, and is not pulled back', async () => {
     const { phone, onServer } = await member();
     for (let day = 0; day < 60; day++) {
-      await completeMission(phone.training);
-      phone.pass(DAY_MS);
+      await completeMission(phone.app.training);
+      phone.world.pass(DAY);
     }
-    await phone.account.sync();
+    await phone.app.account.sync();
     assert.deepEqual(await onServer(), stored(phone));
 
     const pulled: unknown[] = [];
@@ -245,13 +237,13 @@ describe('the queue', () => {
       pulled.push(...((await response.clone().json()).records ?? []));
       return response;
     };
-    await phone.account.sync();
+    await phone.app.account.sync();
     assert.deepEqual(pulled, []);
   });
 });
 
 describe('a pull', () => {
-  const pulling = (phone: SyncedPhone, records: unknown[]) =>
+  const pulling = (phone: Phone, records: unknown[]) =>
     (phone.network.through = async (request, send) =>
       request === 'GET /profile'
         ? Response.json({ version: SYNC_VERSION, records, cursor: 99, more: false })
@@ -264,10 +256,10 @@ describe('a pull', () => {
   })) {
     test(`with an unknown ${name} asks for an update, and changes nothing`, async () => {
       const { phone } = await member();
-      const before = dumpOf(phone.sql);
+      const before = dumpOf(phone.device.sql);
       pulling(phone, [session, unknown]);
-      await assert.rejects(phone.account.sync(), /Update the app/);
-      assert.deepEqual(dumpOf(phone.sql), before);
+      await assert.rejects(phone.app.account.sync(), /Update the app/);
+      assert.deepEqual(dumpOf(phone.device.sql), before);
     });
   }
 
@@ -275,124 +267,120 @@ describe('a pull', () => {
     const { phone } = await member();
     const [profile] = stored(phone);
     pulling(phone, [{ ...profile, body: { ...profile.body, appliesFrom: '0001-01-01' } }, session]);
-    await phone.account.sync();
+    await phone.app.account.sync();
     assert.deepEqual(stored(phone), [profile, session]);
   });
 });
 
 describe('a sign-in', () => {
-  const clock = runningClock(MONDAY);
-  const authRequests = (phone: SyncedPhone) =>
+  const authRequests = (phone: Phone) =>
     phone.network.log.splice(0).filter((line) => line.includes('/auth/'));
 
   test('is refreshed once when calls meet a 401 together', async () => {
-    const { phone } = await member(createFakeBackend(clock));
+    const { phone } = await member();
     authRequests(phone);
-    clock.pass(DAY_MS);
-    await Promise.all([phone.account.sync(), phone.account.sync()]);
+    phone.world.pass(DAY);
+    await Promise.all([phone.app.account.sync(), phone.app.account.sync()]);
     assert.deepEqual(authRequests(phone), ['POST /auth/refresh']);
   });
 
   test('outlives a lost refresh reply and a restart', async () => {
-    const { backend, phone } = await member(createFakeBackend(clock));
-    clock.pass(DAY_MS);
+    const { phone } = await member();
+    phone.world.pass(DAY);
     phone.network.dropReplyTo('POST /auth/refresh');
-    await assert.rejects(phone.account.sync(), { code: 'unavailable' });
-    await phone.account.sync();
-    clock.pass(DAY_MS);
-    const restarted = createSyncedPhone(backend, MONDAY, phone);
-    await restarted.account.restore();
-    await restarted.account.sync();
-    assert.equal(restarted.state!.status, 'signed_in');
+    await assert.rejects(phone.app.account.sync(), { code: 'unavailable' });
+    await phone.app.account.sync();
+    phone.world.pass(DAY);
+    await phone.launch().account.restore();
+    await phone.app.account.sync();
+    assert.equal(phone.session!.status, 'signed_in');
   });
 
   test('ends after one refused refresh, keeping the data, the queue and the shield', async () => {
-    const { phone, email, onServer } = await member(createFakeBackend(clock));
-    const today = await completeMission(phone.training);
+    const { phone, email, onServer } = await member();
+    const { progress } = await completeMission(phone.app.training);
     authRequests(phone);
-    clock.pass(181 * DAY_MS);
-    await assert.rejects(phone.account.sync(), { code: 'unauthorized' });
+    phone.world.pass(181 * DAY);
+    await assert.rejects(phone.app.account.sync(), { code: 'unauthorized' });
     assert.deepEqual(authRequests(phone), ['POST /auth/refresh']);
-    assert.deepEqual(phone.state, { status: 'signed_out', reason: 'expired' });
-    assert.deepEqual([await phone.today(), phone.shieldLifted, phone.keychain.text], [today, false, null]);
+    assert.deepEqual(phone.session, { status: 'signed_out', reason: 'expired' });
+    assert.deepEqual(
+      [(await phone.open()).progress.totalXp, phone.blocks(), phone.keychain],
+      [progress.totalXp, true, null],
+    );
 
     await phone.signIn(email);
-    await phone.account.sync();
+    await phone.app.account.sync();
     assert.deepEqual(await onServer(), stored(phone));
   });
 
   test('can be ended offline, and a refresh under way does not bring it back', async () => {
-    const { phone } = await member(createFakeBackend(clock));
-    clock.pass(DAY_MS);
+    const { phone } = await member();
+    phone.world.pass(DAY);
     phone.network.through = async (request, send) => {
       if (request === 'POST /auth/signout') throw new TypeError('offline');
-      if (request === 'POST /auth/refresh') await phone.account.signOut();
+      if (request === 'POST /auth/refresh') await phone.app.account.signOut();
       return send();
     };
-    await phone.account.sync();
-    assert.deepEqual([phone.state!.status, phone.keychain.text], ['signed_out', null]);
+    await phone.app.account.sync();
+    assert.deepEqual([phone.session!.status, phone.keychain], ['signed_out', null]);
   });
 
   test("of another account sees none of the first one's history, and sends none of its queue", async () => {
     const { backend, phone, userId } = await member();
-    await completeMission(phone.training);
-    phone.pass(DAY_MS);
-    await phone.training.spendJoker();
+    await completeMission(phone.app.training);
+    phone.world.pass(DAY);
+    await phone.app.training.spendJoker();
     const queued = await phone.unsent(userId);
-    await phone.account.signOut();
+    await phone.app.account.signOut();
 
     const other = await backend.signIn();
     await phone.signIn(other.email);
-    const { progress, joker, unlocked } = (await phone.training.begin(PROGRAM_SETTINGS))!;
-    await phone.account.sync();
-    assert.deepEqual([progress.totalXp, joker, unlocked], [0, 'available', false]);
+    const { progress, joker, mission } = (await phone.app.training.begin(PROGRAM_SETTINGS))!;
+    await phone.app.account.sync();
+    assert.deepEqual([progress.totalXp, joker, mission.status], [0, 'available', 'pending']);
     assert.deepEqual((await other.records()).map(({ kind }) => kind).sort(), ['profile']);
     assert.deepEqual(await phone.unsent(userId), queued);
   });
 });
 
 describe('deleting the account', () => {
-  async function assertWiped(phone: SyncedPhone, userId: string) {
-    assert.deepEqual([stored(phone), phone.shieldLifted, phone.keychain.text], [[], true, null]);
-    assert.ok(!JSON.stringify(phone.sql.raw.all('SELECT * FROM local_state')).includes(userId));
-    assert.equal(phone.state!.status, 'signed_out');
+  async function assertWiped(phone: Phone, userId: string) {
+    assert.deepEqual([stored(phone), phone.status().selection, phone.keychain], [[], null, null]);
+    assert.ok(!JSON.stringify(phone.device.sql.raw.all('SELECT * FROM local_state')).includes(userId));
+    assert.equal(phone.session!.status, 'signed_out');
   }
 
   test('waits for the server, then wipes the phone and lifts the shield', async () => {
     const { phone, userId, onServer } = await member();
-    phone.network.cut();
-    await assert.rejects(phone.account.deleteAccount(), { code: 'unavailable' });
-    phone.network.mend();
-    await phone.account.sync();
-    assert.deepEqual(
-      [phone.state!.status, phone.shieldLifted, stored(phone).length],
-      ['signed_in', false, 1],
-    );
+    phone.link = 'offline';
+    await assert.rejects(phone.app.account.deleteAccount(), { code: 'unavailable' });
+    phone.link = 'online';
+    await phone.app.account.sync();
+    assert.deepEqual([phone.session!.status, phone.blocks(), stored(phone).length], ['signed_in', true, 1]);
 
-    await completeMission(phone.training);
-    await Promise.allSettled([phone.account.sync(), phone.account.deleteAccount()]);
+    await completeMission(phone.app.training);
+    await Promise.allSettled([phone.app.account.sync(), phone.app.account.deleteAccount()]);
     await assertWiped(phone, userId);
     assert.deepEqual(await onServer(), []);
   });
 
   for (const next of ['deleteAccount', 'sync'] as const) {
     test(`whose reply was lost is finished by the next ${next}, after a restart`, async () => {
-      const { backend, phone, userId } = await member();
+      const { phone, userId } = await member();
       phone.network.dropReplyTo('DELETE /account');
-      await assert.rejects(phone.account.deleteAccount());
-      const restarted = createSyncedPhone(backend, MONDAY, phone);
-      await restarted.account.restore();
-      await restarted.account[next]().catch(() => undefined);
-      await assertWiped(restarted, userId);
+      await assert.rejects(phone.app.account.deleteAccount());
+      await phone.launch().account.restore();
+      await phone.app.account[next]().catch(() => undefined);
+      await assertWiped(phone, userId);
     });
   }
 
   test('wipes a second phone at its next sync', async () => {
-    const { backend, email, phone, userId } = await member();
-    const second = createSyncedPhone(backend, MONDAY);
-    await second.signIn(email);
-    await phone.account.deleteAccount();
-    await assert.rejects(second.account.sync());
+    const { email, phone, userId } = await member();
+    const second = await phone.world.newPhone().setUp(email);
+    await phone.app.account.deleteAccount();
+    await assert.rejects(second.app.account.sync());
     await assertWiped(second, userId);
   });
 });

@@ -179,5 +179,7 @@ export function createFakeBackend({ now = Date.now } = {}) {
   const fetch = async (path: string, init?: RequestInit) => router.request(path, init);
   const api = createApi('', fetch);
   const codeFor = (email: string) => mailbox.get(email)!;
-  return { api, fetch, codeFor, signIn: membersOf(api, codeFor), close: async () => {} };
+  /** As a restore from an older backup does: no mark of a deletion is left. */
+  const lose = (email: string) => void accounts.delete(email);
+  return { api, fetch, codeFor, lose, signIn: membersOf(api, codeFor), close: async () => {} };
 }

@@ -29,10 +29,26 @@ export function sqliteFile(first = openSqlite()) {
   return file;
 }
 
+/** The file as one launch of the app holds it. A kill undoes its open transaction, and it runs no further. */
+export function killableFile(file: ReturnType<typeof sqliteFile>) {
+  let isKilled = false;
+  const sql = new Proxy({} as Sql, {
+    get: (_, call) => (isKilled && call in file.sql ? () => new Promise(() => undefined) : file.sql[call]),
+  });
+  return {
+    ...file,
+    open: async () => sql,
+    kill() {
+      isKilled = true;
+      if (file.sql.raw.isOpen && file.sql.raw.inTransaction) file.sql.raw.exec('ROLLBACK');
+    },
+  };
+}
+
 /** The version, the schema and every row, to show that nothing was changed. */
 export const dumpOf = ({ raw }: { raw: Database }) => ({
   version: raw.get('PRAGMA user_version'),
   tables: raw
     .all("SELECT name, sql FROM sqlite_master WHERE type = 'table'")
-    .map(({ name, sql }) => ({ sql, rows: raw.all(`SELECT * FROM ${name}`) })),
+    .map(({ name, sql }) => ({ sql, rows: raw.all(`SELECT * FROM ${name} ORDER BY 1, 2, 3`) })),
 });

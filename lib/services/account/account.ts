@@ -1,14 +1,19 @@
-import { addressState, findOwner, readOwner } from '@/lib/db/accounts';
-import type { Database } from '@/lib/db/database';
-import { Refusal } from '@/lib/rules/account';
+import { createStore } from 'zustand/vanilla';
+
+import {
+  addressState,
+  findEarlierOwner,
+  hasProgram,
+  leaveUnfinishedOwner,
+  readOwner,
+} from '@/lib/db/accounts';
 import type { Api } from '@/lib/services/api/client';
-import type { Clock } from '@/lib/services/clock/clock';
 import type { Shield } from '@/lib/services/shield/shield';
 import type { SyncClient } from '@/lib/services/sync/sync-client';
 import type { Training } from '@/lib/services/training/training';
 import { ApiError, type Credentials, type Input, type Output } from '@/types/api';
-import { readableAddress } from '@/types/input';
 
+import { createLockHolder, type LockHolderDependencies } from './lock-holder';
 import { createSession, isUnauthorized, readSaved, type Session, type TokenStore } from './session';
 
 /** The phone's passkey sheet. Null means that the member dismissed it. */
@@ -17,47 +22,61 @@ export interface Authenticator {
   get(options: Output<'startPasskeySignIn'>): Promise<Input<'verifyPasskeySignIn'> | null>;
 }
 
-export interface AccountDependencies {
+export interface AccountDependencies extends LockHolderDependencies {
   api: Api;
   tokenStore: TokenStore;
-  database: Database;
   syncClient: SyncClient;
   authenticator: Authenticator;
-  clock: Pick<Clock, 'confirm'>;
-  training: Pick<Training, 'readLock' | 'eraseAccount'>;
+  training: Pick<Training, 'refresh' | 'readLock' | 'eraseAccount'>;
   shield: Pick<Shield, 'hasApps' | 'erase'>;
 }
 
 export type AccountState =
+  | { status: 'loading' }
   | { status: 'signed_in'; userId: string; email: string }
-  | { status: 'signed_out'; reason?: 'expired' | 'deleted' };
+  | {
+      status: 'signed_out';
+      reason?: 'expired' | 'deleted';
+      /** This address came back under a new id, and its sign-in waits for `chooseOldHistory`. */
+      oldHistoryOf?: string;
+    };
 
-/** Who is signed in. Only deletion touches the local data, the queue or the shield. */
-export function createAccount({
-  api,
-  tokenStore,
-  database,
-  syncClient,
-  authenticator,
-  clock,
-  training,
-  shield,
-}: AccountDependencies) {
-  const listeners = new Set<(state: AccountState) => void>();
+export type OldHistoryChoice = 'keep' | 'erase';
+
+/** Who is signed in. Only deletion touches the shield. */
+export function createAccount(dependencies: AccountDependencies) {
+  const { api, tokenStore, database, syncClient, authenticator, clock, training, shield } = dependencies;
+  const store = createStore<AccountState>(() => ({ status: 'loading' }));
+  const lockHolder = createLockHolder(dependencies);
   let current: Session | null = null;
   /** A code works once, so its tokens are kept for another try if the first pull fails. */
   let verified: (Input<'verifyCode'> & { credentials: Credentials }) | null = null;
+  let awaitingChoice: Session | null = null;
 
-  const announce = (state: AccountState) => listeners.forEach((listener) => listener(state));
+  const announce = (state: AccountState) => store.setState(state, true);
 
-  function begin(session: Session): void {
+  /** Full storage must not keep the member out, and this is done again at each launch. */
+  const rememberHolder = () => lockHolder.remember().catch(() => undefined);
+
+  async function begin(session: Session): Promise<void> {
     current = session;
     announce({ status: 'signed_in', userId: session.saved.userId, email: session.saved.email });
+    await rememberHolder();
+  }
+
+  /** Leaves Welcome with a mission to offer, if this phone has had one. */
+  async function keepWayToUnlock(): Promise<void> {
+    await database.transact(leaveUnfinishedOwner);
+    await training.refresh();
+    await rememberHolder();
   }
 
   /** The shield goes first and the tokens last, so that a wipe that is cut short is done again. */
   async function wipe(userId: string): Promise<void> {
-    if ((await database.transact(readOwner)) === userId) await shield.erase();
+    if ((await database.transact(readOwner)) === userId) {
+      await shield.erase();
+      await lockHolder.forget();
+    }
     await training.eraseAccount(userId);
   }
 
@@ -68,6 +87,7 @@ export function createAccount({
     announce({ status: 'signed_out', reason });
     if (reason === 'deleted') await wipe(session.saved.userId);
     await tokenStore.write(null);
+    await keepWayToUnlock();
   }
 
   async function whileSignedIn<T>(task: (session: Session) => Promise<T>): Promise<T> {
@@ -81,47 +101,45 @@ export function createAccount({
     }
   }
 
-  /** Of the account that this phone shows, signed in or not. */
-  const ownerAddress = () => database.transact(async (sql) => addressState.read(sql, await readOwner(sql)));
-
-  /** The one address that may sign in while apps are being blocked, or null if anyone may. */
-  async function lockedBy(): Promise<string | null> {
-    if (!shield.hasApps() || (await training.readLock()).editable) return null;
-    return ownerAddress();
-  }
-
-  async function refuseIfLockedByOther(email: string): Promise<void> {
-    if (((await lockedBy()) ?? email) === email) return;
-    // The day may be earned, and only waiting for the server's time.
-    await clock.confirm().catch(() => undefined);
-    const address = await lockedBy();
-    if (address === null) return;
-    throw new Refusal(
-      `Only ${readableAddress(address)} can sign in on this phone until today's mission is done.`,
-    );
-  }
-
-  /** An address that comes back under a new id was either deleted, or lost in a restore from backup. */
-  async function settleEarlierAccount({ userId, email }: Credentials, { call }: Session): Promise<void> {
-    const earlierId = await database.transact((sql) => findOwner(sql, email));
-    if (earlierId === null || earlierId === userId) return;
-    const { deleted } = await call('wasDeleted', { userId: earlierId });
-    await (deleted ? wipe(earlierId) : syncClient.carryOver(earlierId, userId));
-  }
-
   const saveAddress = ({ userId, email }: Credentials) =>
     database.transact((sql) => addressState.write(sql, email, userId));
 
-  async function enter(credentials: Credentials): Promise<void> {
-    const session = createSession(api, tokenStore, credentials);
-    await settleEarlierAccount(credentials, session);
-    await syncClient.open(credentials.userId, session.call, shield.hasApps);
-    await saveAddress(credentials);
-    await session.save();
-    begin(session);
+  /**
+   * An address that comes back under a new id was deleted, or lost in a restore from backup. Returns the earlier
+   * id if this phone holds a history for it and the server knows of no deletion.
+   */
+  async function findOldHistory({ saved, call }: Session): Promise<string | null> {
+    const earlierId = await database.transact((sql) => findEarlierOwner(sql, saved.email, saved.userId));
+    if (earlierId === null) return null;
+    if ((await call('wasDeleted', { userId: earlierId })).deleted) await wipe(earlierId);
+    else if (await database.transact((sql) => hasProgram(sql, earlierId))) return earlierId;
+    else await training.eraseAccount(earlierId);
+    return null;
   }
 
+  async function enter(session: Session, choice?: OldHistoryChoice): Promise<void> {
+    const { userId, email } = session.saved;
+    await lockHolder.refuseOthers(session.saved);
+    const earlierId = await findOldHistory(session);
+    if (earlierId && !choice) {
+      awaitingChoice = session;
+      return announce({ status: 'signed_out', oldHistoryOf: email });
+    }
+    if (earlierId && choice === 'keep') await syncClient.carryOver(earlierId, userId);
+    await syncClient.open(userId, session.call, shield.hasApps);
+    await saveAddress(session.saved);
+    // Only now, so that the lock has passed to the new account, and an earned day with it.
+    if (earlierId && choice === 'erase') await training.eraseAccount(earlierId);
+    await session.save();
+    awaitingChoice = null;
+    await begin(session);
+  }
+
+  const enterWith = (credentials: Credentials) => enter(createSession(api, tokenStore, credentials));
+
   return {
+    subscribe: store.subscribe,
+
     /** Picks up the last sign-in, without the network. */
     async restore(): Promise<void> {
       const [saved, owner] = await Promise.all([readSaved(tokenStore), database.transact(readOwner)]);
@@ -133,30 +151,39 @@ export function createAccount({
       announce({ status: 'signed_out' });
       // Tokens without their data: the keychain outlived an uninstall, or the database was set aside.
       if (saved) await tokenStore.write(null);
+      await keepWayToUnlock();
     },
 
-    ownerAddress,
+    ownerAddress: lockHolder.address,
 
     sendCode: async (email: string): Promise<void> => {
-      await refuseIfLockedByOther(email);
+      await lockHolder.refuseOthers({ email });
       await api.call('startCode', { email });
       verified = null;
     },
 
     signInWithCode: async (answer: Input<'verifyCode'>): Promise<void> => {
-      await refuseIfLockedByOther(answer.email);
+      await lockHolder.refuseOthers(answer);
       if (verified?.email !== answer.email || verified.code !== answer.code) {
         verified = { ...answer, credentials: await api.call('verifyCode', answer) };
       }
-      await enter(verified.credentials);
+      await enterWith(verified.credentials);
       verified = null;
     },
 
     /** Resolves to false if the sheet gave no passkey. */
     signInWithPasskey: async (): Promise<boolean> => {
       const answer = await authenticator.get(await api.call('startPasskeySignIn', {}));
-      if (answer) await enter(await api.call('verifyPasskeySignIn', answer));
+      if (answer) await enterWith(await api.call('verifyPasskeySignIn', answer));
       return answer !== null;
+    },
+
+    /** Finishes the sign-in that was waiting for this. Null gives it up, and changes nothing. */
+    chooseOldHistory: async (choice: OldHistoryChoice | null): Promise<void> => {
+      if (!awaitingChoice) return;
+      if (choice) return enter(awaitingChoice, choice);
+      awaitingChoice = null;
+      announce({ status: 'signed_out' });
     },
 
     /** Resolves to whether one was added. */
@@ -167,7 +194,9 @@ export function createAccount({
         return answer !== null;
       }),
 
-    sync: (): Promise<void> => whileSignedIn(({ saved, call }) => syncClient.sync(saved.userId, call)),
+    /** Signed out, there is only the time to ask for. */
+    sync: (): Promise<void> =>
+      current ? whileSignedIn(({ saved, call }) => syncClient.sync(saved.userId, call)) : clock.confirm(),
 
     /** Works offline. The server is told if it can be; otherwise the discarded tokens run out. */
     signOut: (): Promise<void> =>
@@ -184,9 +213,10 @@ export function createAccount({
         await end(session, 'deleted');
       }),
 
-    subscribe(listener: (state: AccountState) => void): () => void {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+    /** Starts again from an empty database. The shield stays, and only its holder can sign in. */
+    setDataAside: async (): Promise<void> => {
+      await database.setAside();
+      await (current ? end(current) : training.refresh());
     },
   };
 }

@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { database } from '@/lib/db';
 import { api } from '@/lib/services/api';
 import { clock } from '@/lib/services/clock';
@@ -14,6 +16,7 @@ export const account = createAccount({
   api,
   tokenStore,
   database,
+  flags: AsyncStorage,
   authenticator,
   clock,
   training,

@@ -3,8 +3,11 @@ import type { ClockReading } from '@/types/time';
 export interface Clock {
   /** Never waits for the network. */
   read(): Promise<ClockReading>;
-  /** Asks the server for the time. Rejects if it cannot be reached; the last trusted time then stays in use. */
-  confirm(): Promise<void>;
+  /**
+   * Asks the server for the time, and takes its answer once `first` has succeeded or failed. Rejects if there is
+   * no answer to believe; the last trusted time then stays in use.
+   */
+  confirm(first?: Promise<unknown>): Promise<void>;
   /** Calls back after each successful `confirm`. Returns the way to stop. */
   onConfirmed(listener: () => void): () => void;
 }

@@ -1,8 +1,12 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { createStore } from 'zustand/vanilla';
 
 import type { Database } from '@/lib/db/database';
 import { localState } from '@/lib/db/local-state';
+import { toInstant } from '@/lib/rules/dates';
 import { usableZone } from '@/lib/rules/zones';
+import { ApiError } from '@/types/api';
+import { isInThisCentury } from '@/types/records';
 import type { ClockReading } from '@/types/time';
 
 import type { Clock, DeviceTime, Elapsed, SystemSignals } from './clock';
@@ -35,9 +39,14 @@ const STALE_ANSWER_MS = 10_000;
 /** A device's clock that strays further from the elapsed time was set, or the device was off. */
 const STRAY_MS = 5 * millisecondsInMinute;
 
+/** An earlier time than the lower bound corrects a wrong one only if the device's clock agrees. */
+const isBelievable = (serverMs: number, known: Anchor): boolean =>
+  serverMs >= Math.min(known.trustedMs, known.deviceMs) - millisecondsInHour &&
+  isInThisCentury(toInstant(serverMs));
+
 /** The last server time plus the time elapsed since. */
 export function createClock({ database, device, signals, serverTime }: ClockDependencies): Clock {
-  const listeners = new Set<() => void>();
+  const confirmations = createStore(() => 0);
   let anchor: Anchor | undefined;
   let savedUptimeMs = -Infinity;
 
@@ -103,11 +112,14 @@ export function createClock({ database, device, signals, serverTime }: ClockDepe
       return reading;
     },
 
-    async confirm() {
+    async confirm(first) {
       const loaded = anchor ?? (await load());
       const { serverMs, at } = await askServer();
+      await Promise.allSettled([first]);
       const now = advance(anchor ?? loaded);
       const trustedMs = serverMs + now.elapsedMs - at.elapsedMs;
+      if (!isBelievable(trustedMs, now))
+        throw new ApiError('unavailable', "The server's clock is wrong. The app will ask again.");
       anchor = {
         ...now,
         trustedMs,
@@ -116,12 +128,9 @@ export function createClock({ database, device, signals, serverTime }: ClockDepe
         callbackMs: signals.latestCallbackMs(),
       };
       await save(anchor);
-      for (const listener of listeners) listener();
+      confirmations.setState((count) => count + 1);
     },
 
-    onConfirmed(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onConfirmed: confirmations.subscribe,
   };
 }

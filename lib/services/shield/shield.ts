@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import { Refusal, UNCONFIRMED } from '@/lib/rules/account';
 import type { Training } from '@/lib/services/training/training';
 import { createSerialQueue } from '@/lib/utils/serial-queue';
@@ -13,6 +15,13 @@ export interface ShieldDependencies {
   canNotify: () => Promise<boolean>;
 }
 
+interface ShieldState {
+  /** Null until the first reconcile. */
+  status: ShieldStatus | null;
+  /** Whether the day lets a saved list change. */
+  editable: boolean;
+}
+
 const LOCKED = "Your apps are locked, so the list cannot change. Finish today's mission first.";
 
 const RETRY_MS = 5000;
@@ -25,8 +34,10 @@ const differ = (a: OpenUntil, b: OpenUntil): boolean =>
 /** The system shield. Changes to it run one at a time, and each ends in `reconcile`. */
 export function createShield({ screenTime, training, canNotify }: ShieldDependencies) {
   const available = screenTime.isAvailable();
-  const listeners = new Set<() => void>();
-  let status: ShieldStatus | null = available ? null : { ...IDLE, permission: 'unavailable' };
+  const store = createStore<ShieldState>(() => ({
+    status: available ? null : { ...IDLE, permission: 'unavailable' },
+    editable: false,
+  }));
   const enqueue = createSerialQueue();
   let waiting: Promise<void> | null = null;
   let lastOpenUntil: OpenUntil = null;
@@ -43,12 +54,12 @@ export function createShield({ screenTime, training, canNotify }: ShieldDependen
 
   async function reconcileNow(): Promise<void> {
     couldNotReadLock = false;
-    status = await reconcile(screenTime, readOpenUntil, canNotify).catch((): ShieldStatus => ({
-      ...(status ?? { ...IDLE, permission: 'granted' }),
+    const status = await reconcile(screenTime, readOpenUntil, canNotify).catch((): ShieldStatus => ({
+      ...(store.getState().status ?? { ...IDLE, permission: 'granted' }),
       blocking: false,
       failure: 'block',
     }));
-    for (const listener of listeners) listener();
+    store.setState({ status });
   }
 
   function changeAndReconcile(change?: () => void | Promise<void>): Promise<void> {
@@ -72,13 +83,7 @@ export function createShield({ screenTime, training, canNotify }: ShieldDependen
   }
 
   return {
-    /** Null until the first reconcile. */
-    status: (): ShieldStatus | null => status,
-
-    subscribe: (listener: () => void): (() => void) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    store,
 
     reconcile: reconcileSoon,
 
@@ -88,23 +93,27 @@ export function createShield({ screenTime, training, canNotify }: ShieldDependen
     /** Follows the day and the system until the returned function is called. */
     watch(): () => void {
       if (!available) return () => undefined;
-      const retry = setInterval(
-        () => void ((couldNotReadLock || status?.failure) && reconcileSoon()),
-        RETRY_MS,
-      );
+      let retry: ReturnType<typeof setTimeout> | undefined;
+      const stopRetrying = store.subscribe(({ status }, before) => {
+        if (status === before.status) return;
+        clearTimeout(retry);
+        if (couldNotReadLock || status?.failure) retry = setTimeout(() => void reconcileSoon(), RETRY_MS);
+      });
       const subscriptions = [
         screenTime.onAuthorizationStatusChange(() => void reconcileSoon()),
         screenTime.onDeviceActivityMonitorEvent(() => void reconcileSoon()),
       ];
       // A workout commits several times a second, and none of those concerns the shield but the last.
-      const unsubscribe = training.subscribe((_today, _wrote, { openUntilDeviceMs }) => {
+      const unsubscribe = training.subscribe((_today, _wrote, { openUntilDeviceMs, editable }) => {
+        store.setState({ editable });
         if (!differ(openUntilDeviceMs, lastOpenUntil)) return;
         lastOpenUntil = openUntilDeviceMs;
         void reconcileSoon();
       });
       void reconcileSoon();
       return () => {
-        clearInterval(retry);
+        stopRetrying();
+        clearTimeout(retry);
         unsubscribe();
         for (const subscription of subscriptions) subscription.remove();
       };
@@ -134,6 +143,8 @@ export function createShield({ screenTime, training, canNotify }: ShieldDependen
         const { editable, openUntilMs } = await training.readLock();
         const locked = openUntilMs === null;
         const stored = readSelection(screenTime);
+        // The second of two taps on Save asks for what the first has saved.
+        if (stored?.voided === false && stored.token === selection?.token) return;
         if (!editable && stored && !(stored.voided && selection)) {
           throw new Refusal(locked ? LOCKED : UNCONFIRMED);
         }

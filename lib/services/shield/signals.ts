@@ -13,12 +13,15 @@ const lastMidnightStartMs = (screenTime: ScreenTime): number =>
     .find(({ callbackName }) => callbackName === 'intervalDidStart')
     ?.lastCalledAt.getTime() ?? 0;
 
-export const noteRegistering = (screenTime: ScreenTime): void =>
-  screenTime.userDefaultsSet(BEFORE_REGISTERING_KEY, lastMidnightStartMs(screenTime));
-
 export const noteBlocking = (screenTime: ScreenTime): void => screenTime.userDefaultsSet(LIFTED_KEY, false);
 
 /** Registering starts the schedule at once, and the block that this brings is no midnight. */
+export function noteRegistering(screenTime: ScreenTime): void {
+  noteBlocking(screenTime);
+  screenTime.userDefaultsSet(BEFORE_REGISTERING_KEY, lastMidnightStartMs(screenTime));
+}
+
+/** The block that registering brings may still be to come. */
 export function noteLifted(screenTime: ScreenTime): void {
   const awaitsFirstStart =
     screenTime.userDefaultsGet(BEFORE_REGISTERING_KEY) === lastMidnightStartMs(screenTime);

@@ -13,7 +13,13 @@ const LOOK = {
 const SEND_NOTIFICATION: ShieldAction['actions'] = [
   {
     type: 'sendNotification',
-    payload: { identifier: 'shield', title: "Today's mission", body: 'Tap to start and unlock your apps.' },
+    payload: {
+      identifier: 'shield',
+      title: "Today's mission",
+      body: 'Tap to start and unlock your apps.',
+      // @ts-expect-error A Focus holds back any lower level. The library's Shared.swift takes it, though its types omit it.
+      interruptionLevel: 'timeSensitive',
+    },
   },
 ];
 

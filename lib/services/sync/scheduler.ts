@@ -4,10 +4,11 @@ export const RETRY_MS = { first: 2000, longest: 5 * 60 * 1000 };
 
 export type SyncState = { phase: 'waiting' | 'syncing' | 'synced' } | { phase: 'failed'; error: Error };
 
-/** Decides when to sync: one run at a time, never while held, and after a failure with growing waits. */
+/** Decides when to sync: one run at a time, and after a failure with growing waits. A hold stops all but `now`. */
 export function createScheduler(sync: () => Promise<void>, report: (state: SyncState) => void) {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let due = false;
+  let urgent = false;
   let running = false;
   let held = false;
   let stopped = false;
@@ -15,7 +16,7 @@ export function createScheduler(sync: () => Promise<void>, report: (state: SyncS
 
   function runIn(delayMs: number): void {
     clearTimeout(timer);
-    if (due && !running && !held && !stopped) timer = setTimeout(() => void run(), delayMs);
+    if (due && !running && (urgent || !held) && !stopped) timer = setTimeout(() => void run(), delayMs);
   }
 
   /** Spread at random, so that phones don't all return at once after an outage. */
@@ -23,7 +24,7 @@ export function createScheduler(sync: () => Promise<void>, report: (state: SyncS
     Math.min(RETRY_MS.first * 2 ** (failures - 1), RETRY_MS.longest) * (1 - Math.random() / 4);
 
   async function run(): Promise<void> {
-    due = false;
+    due = urgent = false;
     running = true;
     report({ phase: 'syncing' });
     const error = await sync().then(
@@ -41,7 +42,7 @@ export function createScheduler(sync: () => Promise<void>, report: (state: SyncS
   return {
     /** For when there is reason to think that it will work: a launch, a connection, the member's request. */
     now: (): void => {
-      due = true;
+      due = urgent = true;
       failures = 0;
       runIn(0);
     },
@@ -50,7 +51,7 @@ export function createScheduler(sync: () => Promise<void>, report: (state: SyncS
     soon: (): void => {
       if (!due && !running) report({ phase: 'waiting' });
       due = true;
-      if (failures === 0) runIn(QUIET_MS);
+      if (failures === 0 && !urgent) runIn(QUIET_MS);
     },
 
     hold: (next: boolean): void => {

@@ -27,7 +27,7 @@ const positionState = localState<Position>('sync-position');
 
 export interface SyncClientDependencies {
   database: Database;
-  clock: Pick<Clock, 'confirm'>;
+  clock: Pick<Clock, 'confirm' | 'read'>;
   training: Pick<Training, 'mergeRemote' | 'openAccount'>;
   /** Told of each record that the server finds invalid, which is a fault of the app's. */
   onRefused: (error: ApiError) => void;
@@ -71,12 +71,6 @@ export function createSyncClient({ database, clock, training, onRefused }: SyncC
     return pull;
   }
 
-  /** A `/time` that fails alone leaves the last trusted time in use. */
-  async function fetchChanges(userId: string, call: Call): Promise<Pull> {
-    const [pull] = await Promise.all([fetchPages(userId, call), clock.confirm().catch(() => undefined)]);
-    return pull;
-  }
-
   const savePosition = (userId: string, { position, restored }: Pull) =>
     whileShown(userId, async (sql) => {
       if (restored) await queueAll(sql, userId);
@@ -84,6 +78,24 @@ export function createSyncClient({ database, clock, training, onRefused }: SyncC
       retriedOwners.add(userId);
       await positionState.write(sql, position, userId);
     });
+
+  /**
+   * Asks for the changes and the time together, and takes the time last: it settles the work that was waiting,
+   * which must be paid from the whole history. A `/time` that fails alone leaves the last trusted time in use.
+   */
+  async function mergeThenConfirm(
+    userId: string,
+    call: Call,
+    merge: (records: AccountRecord[]) => Promise<unknown>,
+  ): Promise<Position> {
+    const merged = fetchPages(userId, call).then(async (pull) => {
+      await merge(pull.records);
+      await savePosition(userId, pull);
+      return pull.position;
+    });
+    await Promise.allSettled([merged, clock.confirm(merged)]);
+    return merged;
+  }
 
   /** A refused batch is halved until the record at fault is alone. That one is kept, and the rest go on. */
   async function push(userId: string, call: Call, pulled: Position): Promise<void> {
@@ -115,20 +127,28 @@ export function createSyncClient({ database, clock, training, onRefused }: SyncC
   return {
     /** Makes an account the one that this phone shows, with all that the server holds for it. */
     async open(userId: string, call: Call, hasApps: () => boolean): Promise<void> {
-      const pull = await fetchChanges(userId, call);
-      await training.openAccount(userId, pull.records, { hasApps: hasApps() });
-      await savePosition(userId, pull);
+      await mergeThenConfirm(userId, call, (records) =>
+        training.openAccount(userId, records, { hasApps: hasApps() }),
+      );
     },
 
-    /** Pulls, then sends the queue. */
+    /** Pulls, then sends the queue. It has failed while the time is unconfirmed, since work waits for that. */
     async sync(userId: string, call: Call): Promise<void> {
-      const pull = await fetchChanges(userId, call);
-      if (pull.records.length > 0) await training.mergeRemote(userId, pull.records);
-      await savePosition(userId, pull);
-      await push(userId, call, pull.position);
+      const position = await mergeThenConfirm(
+        userId,
+        call,
+        async (records) => records.length > 0 && training.mergeRemote(userId, records),
+      );
+      await push(userId, call, position);
+      if (!(await clock.read()).confirmed) {
+        throw new ApiError(
+          'unavailable',
+          "The server has not confirmed today's date. The app will ask again.",
+        );
+      }
     },
 
-    /** For an account that a restore from backup lost, and that has been made again under a new id. */
+    /** Gives the history of an account that the server has lost to the one made under its address. */
     carryOver: (lostId: string, userId: string): Promise<void> =>
       database.transact(async (sql) => {
         await renameOwner(sql, lostId, userId);

@@ -67,14 +67,23 @@ test('a write during a sync gets another, after it', async () => {
 });
 
 test('nothing is sent during a workout, and everything when it ends', async () => {
-  const { now, soon, hold, runsAtMs } = setUp();
+  const { soon, hold, runsAtMs } = setUp();
   soon();
   hold(true);
-  now();
+  soon();
   await pass(600_000);
   hold(false);
   await pass(0);
   expect(runsAtMs).toEqual([600_000]);
+});
+
+test('a launch straight into a workout still syncs, once', async () => {
+  const { now, soon, hold, runsAtMs } = setUp(fail);
+  now();
+  hold(true);
+  soon();
+  await pass(600_000);
+  expect(runsAtMs).toEqual([0]);
 });
 
 test('once stopped, it neither retries nor reports', async () => {

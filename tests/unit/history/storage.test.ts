@@ -1,12 +1,12 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { StorageFull } from '@/lib/db/database';
-import { DAY, HOUR } from '@/tests/support/device';
+import { DAY, HOUR, worlds } from '@/tests/support/services-rig';
+import { historyBefore } from '@/tests/support/history';
 import { sessionProgress } from '@/tests/support/phone';
 import { openSqlite } from '@/tests/support/sqlite';
-import { worlds } from '@/tests/support/world';
 
 const newWorld = worlds();
 const ME = 'me@example.com';
@@ -42,7 +42,7 @@ test('with storage full the app opens, an earned day stays open, and midnight st
   expect((await phone.train()).progress.currentStreak).toBe(2);
 });
 
-test('a corrupt database is set aside with the shield kept, and signing in brings the account back', async () => {
+test('a corrupt database is set aside with the shield and its holder kept, and signing in brings the account back', async () => {
   const folder = mkdtempSync(join(tmpdir(), 'phone-'));
   const file = join(folder, 'phone.db');
   const { world, phone, today } = await trained({ sql: openSqlite(file) });
@@ -52,15 +52,64 @@ test('a corrupt database is set aside with the shield kept, and signing in bring
   phone.device.file.sql = openSqlite(file);
   await expect(phone.open()).rejects.toThrow('not a database');
 
-  await phone.app.database.setAside();
-  await phone.account().restore();
+  await phone.app.account.setDataAside();
+  await phone.app.account.restore();
   expect([await phone.open(), phone.session?.status, phone.blocks()]).toEqual([null, 'signed_out', true]);
+  await expect(phone.signIn('other@example.com')).rejects.toThrow(`Only ${ME} can sign in`);
   expect((await phone.signIn(ME)).progress.totalXp).toBe(today.progress.totalXp);
   expect([phone.blocks(), phone.device.file.setAsideEarlier.length]).toEqual([true, 1]);
 
-  await phone.account().deleteAccount();
+  await phone.app.account.deleteAccount();
   expect(phone.device.file.setAsideEarlier).toEqual([]);
   rmSync(folder, { recursive: true });
+});
+
+test('whichever page is zeroed, the mission opens the apps, or the data can be set aside', async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'phone-'));
+  const world = newWorld('2027-01-06T12:00:00Z');
+  await (await world.backend.signIn(ME)).put(historyBefore('2027-01-06', 'C'.repeat(30)));
+  const whole = await world.newPhone({ sql: openSqlite(join(folder, 'whole.db')) }).setUp(ME);
+  const pageSize = Number(whole.device.sql.raw.get('PRAGMA page_size')!.page_size);
+  const bytes = readFileSync(join(folder, 'whole.db'));
+
+  const phones = { offered: [], unlocked: [], stuck: [] };
+  for (let start = 0; start < bytes.length; start += pageSize) {
+    const file = join(folder, `${start}.db`);
+    writeFileSync(file, Buffer.from(bytes).fill(0, start, start + pageSize));
+    const phone = Object.assign(world.newPhone({ sql: openSqlite(file) }), {
+      link: 'offline',
+      keychain: whole.keychain,
+    });
+    Object.assign(phone.system, structuredClone(whole.system));
+    await phone.train().catch(phone.settle);
+    phones[
+      phone.app.database.damage.getState().error ? 'offered' : phone.blocks() ? 'stuck' : 'unlocked'
+    ].push(phone);
+  }
+  expect(phones.offered.length + phones.unlocked.length).toBeGreaterThan(30);
+  expect(phones.stuck.length).toBe(0);
+
+  const opened = phones.offered.find(({ session }) => session?.status === 'signed_in');
+  await opened.app.account.setDataAside();
+  expect([await opened.goOnline(), opened.session.status, opened.blocks()]).toEqual([
+    null,
+    'signed_out',
+    true,
+  ]);
+  await opened.signIn(ME);
+  expect([(await opened.train()).progress.currentStreak, opened.blocks()]).toEqual([31, false]);
+  rmSync(folder, { recursive: true });
+});
+
+test('a row that is no longer JSON is damage too, and a refusal is not', async () => {
+  const { phone } = await trained();
+  await phone.open();
+  const { damage } = phone.app.database;
+  await expect(phone.spendJoker()).rejects.toThrow('already done');
+  expect(damage.getState().error).toBeNull();
+  phone.device.sql.raw.exec("UPDATE records SET body = substr(body, 1, 20) WHERE kind = 'mission'");
+  await expect(phone.today()).rejects.toThrow();
+  expect(damage.getState().error).not.toBeNull();
 });
 
 test('a zone that Intl rejects still gives missions that sync', async () => {

@@ -1,11 +1,10 @@
 import fc from 'fast-check';
 
 import { Refusal } from '@/lib/rules/account';
-import { DAY, HOUR, MINUTE } from '@/tests/support/device';
+import { createWorld, DAY, HOUR, MINUTE, type Phone } from '@/tests/support/services-rig';
 import { bestStandingOf, dayOf, enter, newDeed, standingOf, weekOf, type Deed } from '@/tests/support/model';
 import { PROGRAM_SETTINGS, sessionProgress } from '@/tests/support/phone';
 import { runs } from '@/tests/support/runs';
-import { createWorld, type WorldPhone } from '@/tests/support/world';
 
 const RUNS = runs({ quick: 10, all: 100 });
 const START = '2027-01-06T12:00:00Z';
@@ -52,7 +51,7 @@ const lifeOf = (cheats: boolean) =>
 
 /** What the model holds about one phone. It never asks the app. */
 interface Seen {
-  phone: WorldPhone;
+  phone: Phone;
   account: number;
   signedIn: boolean;
   /** By account. */
@@ -191,7 +190,7 @@ async function live({ cheats, travels, hasBootIds, secondAccount, events }): Pro
       seen.restarted = true;
     }
     if (kind === 'signOut' && seen.signedIn && phone.isRunning && phone.link !== 'slow') {
-      await phone.account().signOut();
+      await phone.app.account.signOut();
       seen.signedIn = false;
     }
     // Without a boot id, a launch after the clock was moved looks like a restart.

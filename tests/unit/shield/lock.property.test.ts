@@ -2,8 +2,7 @@ import fc from 'fast-check';
 
 import { Refusal } from '@/lib/rules/account';
 import { localDate } from '@/lib/rules/zones';
-import { DAY, HOUR } from '@/tests/support/device';
-import { createLockedPhone, type LockedPhone } from '@/tests/support/iphone';
+import { createWorld, DAY, HOUR, type Phone } from '@/tests/support/services-rig';
 import { runs } from '@/tests/support/runs';
 
 const APPS = ['Clips', 'Feed', 'Puzzles'];
@@ -32,7 +31,7 @@ const event = fc.oneof(
   of('repeat', fc.constantFrom(...ACTIVITIES)),
   of('skew', fc.oneof(fc.constant(0), span(-3 * DAY, 8 * DAY)), 2),
   of('zone', fc.constantFrom(...ZONES)),
-  of('online', fc.boolean(), 2),
+  of('link', fc.constantFrom('online', 'offline'), 2),
 );
 
 /** What the test knows without asking the app. */
@@ -51,7 +50,7 @@ const refused = (action: Promise<unknown>) =>
     (error) => (error instanceof Refusal ? true : Promise.reject(error)),
   );
 
-async function openAndCheck(phone: LockedPhone, truth: Truth) {
+async function openAndCheck(phone: Phone, truth: Truth) {
   const { mission, provisional } = await phone.open();
   truth.provisional = provisional;
   const earned = mission.status === 'completed' || mission.status === 'joker';
@@ -60,8 +59,8 @@ async function openAndCheck(phone: LockedPhone, truth: Truth) {
   expect(phone.status()).toMatchObject({ blocking: shouldBlock.length > 0, failure: null });
   expect(phone.status().selection?.apps ?? 0).toBe(truth.picked.length);
 
-  const { online, trueMs } = phone.device;
-  if (online) {
+  const { trueMs } = phone.world;
+  if (phone.link === 'online') {
     if (truth.undatable) Object.assign(truth, { earnedAtMs: trueMs, undatable: false });
     expect(Date.parse(mission.deadline)).toBeGreaterThan(trueMs);
     // Travel can skip a date of which under twelve hours are left.
@@ -72,7 +71,7 @@ async function openAndCheck(phone: LockedPhone, truth: Truth) {
 }
 
 /** The app dies in the middle of a reconcile. */
-async function crash(phone: LockedPhone, callsLeft: number) {
+async function crash(phone: Phone, callsLeft: number) {
   phone.beforeCall = () => {
     if (callsLeft-- <= 0) throw new Error('Killed');
   };
@@ -82,12 +81,12 @@ async function crash(phone: LockedPhone, callsLeft: number) {
   phone.beforeCall = undefined;
 }
 
-async function play(phone: LockedPhone, truth: Truth, { kind, value }) {
+async function play(phone: Phone, truth: Truth, { kind, value }) {
   const { device, ios } = phone;
-  if (kind === 'pass') device.pass(value);
+  if (kind === 'pass') phone.world.pass(value);
   if (kind === 'skew') device.skewMs = value;
   if (kind === 'zone') device.timeZone = value;
-  if (kind === 'online') device.online = value;
+  if (kind === 'link') phone.link = value;
   if (kind === 'kill') phone.kill();
   if (kind === 'reboot') {
     phone.reboot(value);
@@ -110,9 +109,9 @@ async function play(phone: LockedPhone, truth: Truth, { kind, value }) {
   const earned = await openAndCheck(phone, truth);
   if (kind === 'complete' && !earned) {
     await phone.complete();
-    truth.earnedAtMs = device.trueMs;
+    truth.earnedAtMs = phone.world.trueMs;
   }
-  if (kind === 'joker' && !(await refused(phone.spendJoker()))) truth.earnedAtMs = device.trueMs;
+  if (kind === 'joker' && !(await refused(phone.spendJoker()))) truth.earnedAtMs = phone.world.trueMs;
   if (kind === 'grant') {
     await phone.app.shield.requestPermission();
     truth.granted = true;
@@ -133,7 +132,7 @@ test("once the app is opened, apps are open exactly when today's mission is comp
       fc.boolean(),
       fc.array(event, { maxLength: 60, size: 'max' }),
       async (hasBootId, events) => {
-        const phone = await createLockedPhone('2026-03-04T12:00:00Z', { hasBootId }).onboard();
+        const phone = await createWorld('2026-03-04T12:00:00Z').newPhone({ hasBootId }).setUp();
         const truth = { picked: ['Clips', 'Feed'], granted: true, earnedAtMs: -Infinity };
         try {
           for (const next of events) {

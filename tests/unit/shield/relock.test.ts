@@ -1,29 +1,28 @@
-import { DAY, HOUR, MINUTE } from '@/tests/support/device';
-import { lockedPhones, type LockedPhone } from '@/tests/support/iphone';
+import { DAY, HOUR, MINUTE, worlds, type Phone } from '@/tests/support/services-rig';
 
-const newPhone = lockedPhones();
+const newWorld = worlds();
 
 async function unlockedAndKilled(at = '2026-03-04T12:00:00Z', timeZone = 'UTC') {
-  const phone = await newPhone(at, { timeZone }).onboard();
+  const phone = await newWorld(at).newPhone({ timeZone }).setUp();
   await phone.complete();
   phone.kill();
   return phone;
 }
 
-async function blockedAt(phone: LockedPhone, instant: string) {
-  phone.device.passTo(instant);
+async function blockedAt(phone: Phone, instant: string) {
+  phone.world.passTo(instant);
   await phone.use();
   return phone.blocks();
 }
 
-function loseCallbacksAt(phone: LockedPhone, instant: string) {
-  phone.device.passTo(instant);
+function loseCallbacksAt(phone: Phone, instant: string) {
+  phone.world.passTo(instant);
   phone.ios.queueCallbacks();
   phone.system.callbacks = [];
 }
 
 /** Those stored, and today's if it is untouched. */
-async function missionsOf({ device, app }: LockedPhone) {
+async function missionsOf({ device, app }: Phone) {
   const { date, status } = (await app.training.refresh())!.mission;
   const stored = device.sql.raw
     .all("SELECT date || ' ' || (body ->> 'status') FROM records WHERE kind = 'mission' ORDER BY date")
@@ -82,7 +81,7 @@ describe('with the app killed', () => {
   test('the night daylight saving ends is one turnover', async () => {
     const phone = await unlockedAndKilled('2026-11-01T04:30:00Z', 'America/New_York');
     for (let hour = 0; hour < 24; hour++) {
-      phone.device.pass(HOUR);
+      phone.world.pass(HOUR);
       await phone.use();
       expect(phone.blocks()).toBe(false);
     }
@@ -102,11 +101,11 @@ test('a foreground after a night without callbacks locks', async () => {
 
 test('flying one zone west closes each date once', async () => {
   const phone = await unlockedAndKilled('2026-03-04T12:00:00Z', 'Europe/Paris');
-  phone.device.passTo('2026-03-04T23:10:00Z');
+  phone.world.passTo('2026-03-04T23:10:00Z');
   await phone.open();
   phone.device.timeZone = 'Europe/London';
   for (let step = 0; step < 4; step++) {
-    phone.device.pass(30 * MINUTE);
+    phone.world.pass(30 * MINUTE);
     await phone.open();
   }
   expect(await missionsOf(phone)).toEqual(['2026-03-04 completed', '2026-03-05 pending']);
@@ -114,18 +113,19 @@ test('flying one zone west closes each date once', async () => {
 });
 
 test('a clock set ahead opens nothing and returns no joker', async () => {
-  const phone = await newPhone('2026-03-03T12:00:00Z').onboard();
+  const phone = await newWorld('2026-03-03T12:00:00Z').newPhone().setUp();
   await phone.spendJoker();
-  phone.device.pass(DAY);
+  phone.world.pass(DAY);
   await phone.open();
   const unchanged = { mission: { date: '2026-03-04' }, joker: 'spent', provisional: false };
-  Object.assign(phone.device, { skewMs: 7 * DAY, online: false });
+  phone.device.skewMs = 7 * DAY;
+  phone.link = 'offline';
   expect(await phone.open()).toMatchObject(unchanged);
 
   phone.kill();
   phone.device.skewMs = 14 * DAY;
   expect(await phone.open()).toMatchObject({ unlocked: false, joker: 'waiting' });
-  phone.device.online = true;
+  phone.link = 'online';
   expect(await phone.open()).toMatchObject(unchanged);
   expect(phone.blocks()).toBe(true);
 });
@@ -133,7 +133,7 @@ test('a clock set ahead opens nothing and returns no joker', async () => {
 describe('after an offline reboot', () => {
   test('an honest member unlocks at once and is paid on reconnecting', async () => {
     const phone = await unlockedAndKilled();
-    phone.device.online = false;
+    phone.link = 'offline';
     phone.reboot(20 * HOUR);
     const morning = await phone.open();
     expect(morning).toMatchObject({ mission: { date: '2026-03-05' }, provisional: true });
@@ -141,7 +141,7 @@ describe('after an offline reboot', () => {
     await phone.complete();
     expect(phone.blocks()).toBe(false);
 
-    phone.device.online = true;
+    phone.link = 'online';
     const { progress } = await phone.open();
     expect(progress.currentStreak).toBe(2);
     expect(progress.totalXp).toBeGreaterThan(morning.progress.totalXp);
@@ -149,15 +149,16 @@ describe('after an offline reboot', () => {
   });
 
   test('a moved clock gains no XP and no joker', async () => {
-    const phone = await newPhone('2026-03-04T12:00:00Z').onboard();
+    const phone = await newWorld('2026-03-04T12:00:00Z').newPhone().setUp();
     await phone.spendJoker();
-    Object.assign(phone.device, { skewMs: 7 * DAY, online: false });
+    phone.device.skewMs = 7 * DAY;
+    phone.link = 'offline';
     phone.reboot();
     expect((await phone.open()).joker).toBe('waiting');
     expect(phone.blocks()).toBe(true);
     await phone.complete();
 
-    phone.device.online = true;
+    phone.link = 'online';
     expect((await phone.open()).progress.totalXp).toBe(0);
     expect(await missionsOf(phone)).toEqual(['2026-03-04 joker']);
   });

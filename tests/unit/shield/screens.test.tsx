@@ -5,7 +5,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BlockedAppsScreen } from '@/components/lock/BlockedAppsScreen';
 import { LockNotices } from '@/components/lock/LockNotices';
 import { TodayContext } from '@/lib/hooks/use-today';
-import { lockedPhones } from '@/tests/support/iphone';
+import { worlds } from '@/tests/support/services-rig';
 
 // What the browser's simulation cannot show, through the phone's own files.
 let mockApp;
@@ -25,7 +25,7 @@ jest.mock('expo-linking', () => ({}));
 jest.mock('expo-router', () => ({}));
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 
-const newPhone = lockedPhones();
+const newWorld = worlds();
 const NOON = '2026-03-04T12:00:00Z';
 const button = (name: string) => screen.findByRole('button', { name }, { timeout: 30_000 });
 const press = async (name: string) => {
@@ -47,10 +47,10 @@ async function show(app, ui) {
 }
 
 test('Home shows a failed unlock, and its button retries', async () => {
-  const phone = await newPhone(NOON).onboard();
+  const phone = await newWorld(NOON).newPhone().setUp();
   phone.faults.resetBlocks = () => undefined;
   await phone.complete();
-  await show(phone.app, <LockNotices provisional={false} />);
+  await show(phone.app, <LockNotices today={await phone.today()} />);
   expect(screen.getByText('Your apps are still blocked')).toBeTruthy();
   phone.faults = {};
   await press('Try again');
@@ -59,7 +59,7 @@ test('Home shows a failed unlock, and its button retries', async () => {
 });
 
 test('a 51st app shows the reason and cannot be saved, though it is reported after the dismissal', async () => {
-  const phone = await newPhone(NOON).onboard();
+  const phone = await newWorld(NOON).newPhone().setUp();
   await phone.complete();
   await show(phone.app, <BlockedAppsScreen />);
   await press('Edit');
