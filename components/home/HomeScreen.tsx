@@ -42,7 +42,7 @@ const Home = memo(function Home({ today, minutesLeft }: { today: Today; minutesL
           {eveningHasJoker && joker}
         </EveningCard>
       )}
-      <LockNotices provisional={today.provisional} />
+      <LockNotices today={today} />
       <LostStreakCard today={today} />
       <MissionCard today={today} onExercise={setShown} />
       <ReminderOffer today={today} />
