@@ -6,7 +6,7 @@ import { recordSchema } from './records';
 /** The contract that the server, the app and the in-memory fake all validate against. */
 
 /** Rises when a record gains a field or a kind that an older release would drop. */
-export const SYNC_VERSION = 2;
+export const SYNC_VERSION = 3;
 export const RECORDS_PER_REQUEST = 1000;
 
 export const ERROR_STATUS = {
@@ -51,7 +51,7 @@ export const isFromNewerVersion = (payload: unknown): boolean =>
   payload.version > SYNC_VERSION;
 
 const nothing = z.object({});
-const refreshRequest = z.object({ refreshToken: z.string() });
+const refreshRequest = z.object({ refreshToken: z.string().max(1000) });
 const cursor = z.int().min(0);
 /** Names one write to an account. A server that does not know it has been restored from an older backup. */
 const receipt = z.uuid().optional();
@@ -65,9 +65,14 @@ export const credentialsSchema = z.object({
 
 export type Credentials = z.infer<typeof credentialsSchema>;
 
-const base64url = z.string().regex(/^[\w-]+={0,2}$/);
+/** The longest is a passkey's attestation, with its certificates. */
+const base64url = z
+  .string()
+  .max(32_000)
+  .regex(/^[\w-]+={0,2}$/);
 const publicKey = z.literal('public-key');
-const passkeyAnswer = z.object({ id: base64url.max(1400), rawId: base64url, type: publicKey });
+const passkeyId = base64url.max(1400);
+const passkeyAnswer = z.object({ id: passkeyId, rawId: passkeyId, type: publicKey });
 const passkeyQuestion = z.object({ challenge: base64url, timeout: z.number() });
 
 const endpoint = <Input extends z.ZodType, Output extends z.ZodType, Access extends 'anyone' | 'member'>(
@@ -153,7 +158,7 @@ export const ENDPOINTS = {
     '/profile',
     'member',
     z.object({
-      version: z.int().min(1).default(1),
+      version: z.literal(SYNC_VERSION, 'Update the app to sync.').default(SYNC_VERSION),
       records: z
         .array(z.unknown())
         .max(RECORDS_PER_REQUEST, `Send at most ${RECORDS_PER_REQUEST} records at a time.`)

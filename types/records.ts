@@ -17,7 +17,8 @@ export const isInThisCentury = (text: string): boolean => text >= '2000' && text
 const CENTURY_RULE = 'Must lie in the years 2000 to 2099.';
 
 const date = z.iso.date().refine(isInThisCentury, CENTURY_RULE);
-const instant = z.iso.datetime().refine(isInThisCentury, CENTURY_RULE);
+/** Up to nine decimals. */
+const instant = z.iso.datetime().max(30).refine(isInThisCentury, CENTURY_RULE);
 const id = z.string().regex(/^[\w.:-]{1,100}$/);
 const amount = z.int().min(0).max(1_000_000);
 const exerciseId = z.enum(EXERCISE_IDS);
@@ -34,11 +35,13 @@ export const programSettingsSchema = z.object({
   goal: z.enum(GOALS),
 });
 
-/** One version of the profile. Old versions stay, because difficulty is derived from the history. */
+const excludedExercises = z.array(exerciseId).max(EXERCISE_IDS.length);
+
+/** The profile as onboarding made it. An account that has several reads each later one as an edit of every field. */
 const profile = programSettingsSchema.extend({
   id,
   /** Left out of the program. Absent means none. */
-  excludedExercises: z.array(exerciseId).max(EXERCISE_IDS.length).optional(),
+  excludedExercises: excludedExercises.optional(),
   appliesFrom: date,
   createdAt: instant,
   timezone: timeZone,
@@ -48,9 +51,25 @@ const profile = programSettingsSchema.extend({
   deviceId: id,
 });
 
+/** An edit of one field. Old ones stay, because difficulty is derived from the history. */
+const edit = z.object({
+  change: z
+    .strictObject({
+      ...programSettingsSchema.shape,
+      excludedExercises,
+      /** Takes difficulty back to the level's start, once. */
+      easier: z.boolean(),
+    })
+    .partial()
+    .refine((change) => Object.keys(change).length === 1, 'Must hold exactly one field.'),
+  appliesFrom: date,
+  editedAt: instant,
+  deviceId: id,
+});
+
 const reminder = z.object({ time: timeOfDay, editedAt: instant, deviceId: id });
 
-/** Only a started mission is a record. Payload 1 also sent untouched and missed ones, which are ignored. */
+/** Only a mission that has been started is a record. */
 const mission = z.object({
   id,
   date,
@@ -84,12 +103,18 @@ const session = z.object({
   id,
   date,
   missionId: id.nullable(),
-  /** The joined challenge that these reps count toward. */
-  challengeId: id.nullable(),
+  /** Done while Pro, so it can count toward a challenge. */
+  asPro: z.boolean().default(false),
   exerciseId,
   startedAt: instant,
   durationSec: amount,
+  /** The part of the duration that came after the mission's target was met. */
+  surplusSec: amount.optional(),
   count: amount,
+  /** A session that runs past midnight has a record on each date. This is what the earlier ones hold. */
+  countBefore: amount.optional(),
+  /** The most counted without a break, in this record or those earlier ones. Absent if it was not measured. */
+  longestSet: amount.optional(),
   avgConfidence: z.number().min(0).max(1),
 });
 
@@ -108,10 +133,12 @@ const joker = z.object({ weekStart: date, usedOn: date });
 /** A date lost to travel. It has no mission. */
 const skip = z.object({ date });
 
-/** A joined challenge. Its progress is the sum of the sessions that name it. */
+/** A joined challenge. Its progress is the sum of its exercise's Pro sessions, from `joinedOn` to Sunday. */
 const challenge = z.object({
+  /** `MONDAY:SIZE`. */
   id,
   weekStart: date,
+  joinedOn: date,
   exerciseId,
   goal: amount.min(1),
   rewardXp: amount,
@@ -129,6 +156,7 @@ const of = <K extends string, B extends z.ZodType>(kind: K, body: B) =>
 
 export const recordSchema = z.discriminatedUnion('kind', [
   of('profile', profile),
+  of('edit', edit),
   of('reminder', reminder),
   of('mission', datedMission),
   of('session', session),
@@ -148,6 +176,7 @@ export type ProgramSettings = z.infer<typeof programSettingsSchema>;
 export type Level = ProgramSettings['level'];
 export type Goal = ProgramSettings['goal'];
 export type UserProfile = Bodies['profile'];
+export type ProgramEdit = Bodies['edit']['change'];
 export type Mission = Bodies['mission'];
 export type MissionStatus = Mission['status'];
 export type Target = Mission['targets'][number];

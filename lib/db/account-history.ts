@@ -1,3 +1,4 @@
+import type { LocalDays } from '@/lib/rules/account';
 import { AccountHistory } from '@/lib/rules/account-history';
 import { mondayOf, shiftDate } from '@/lib/rules/dates';
 import { recordDate, recordKey } from '@/lib/rules/merge';
@@ -5,7 +6,7 @@ import type { Stats } from '@/lib/rules/stats';
 import type { AccountRecord, IsoDate } from '@/types/records';
 
 import type { Sql } from './database';
-import { localState } from './local-state';
+import { localState, type LocalValues } from './local-state';
 
 export interface RecordRow {
   kind: string;
@@ -17,6 +18,15 @@ export const toRecord = ({ kind, body }: RecordRow): AccountRecord =>
 
 export const changeCounter = localState<number>('change');
 
+export const daysState = localState<LocalDays>('days');
+
+export interface LoadedHistory {
+  owner: string;
+  history: AccountHistory;
+  /** Of the newest stats that are stored, or empty. */
+  lastSunday: IsoDate;
+}
+
 /**
  * Loads everything from the week before `from`, which is needed because a challenge's reward can be dated
  * in the week after it. The sessions of the go at an exercise named by `progressId` come too, however old.
@@ -26,34 +36,42 @@ export async function loadHistory(
   owner: string,
   from: IsoDate,
   progressId = '',
-): Promise<AccountHistory> {
-  const week = await sql.getFirstAsync<{ stats: string }>(
-    'SELECT stats FROM weeks WHERE owner = ? AND sunday < ? ORDER BY sunday DESC LIMIT 1',
-    [owner, shiftDate(mondayOf(from), -7)],
-  );
-  const past = week && (JSON.parse(week.stats) as Stats);
+): Promise<LoadedHistory> {
   // `/` is the character after `.`, so the keys between the two are those that start with `ID.`.
-  const rows = await sql.getAllAsync<RecordRow>(
-    `SELECT kind, body FROM records WHERE owner = ? AND date > ?
-     UNION ALL SELECT kind, body FROM records WHERE owner = ? AND date IS NULL
-     UNION ALL SELECT kind, body FROM records WHERE owner = ? AND kind = 'session' AND key BETWEEN ? AND ?`,
-    [owner, past?.date ?? '', owner, owner, `${progressId}.`, `${progressId}/`],
+  const loaded = await sql.getFirstAsync<{ past: string | null; lastSunday: IsoDate | null; rows: string }>(
+    `WITH past AS (SELECT sunday, stats FROM weeks WHERE owner = ?1 AND sunday < ?2 ORDER BY sunday DESC LIMIT 1)
+     SELECT
+       (SELECT stats FROM past) AS past,
+       (SELECT MAX(sunday) FROM weeks WHERE owner = ?1) AS lastSunday,
+       json_group_array(json_array(json_object('kind', kind, 'body', json(body)), change)) AS rows
+     FROM (
+       SELECT * FROM records WHERE owner = ?1 AND date > COALESCE((SELECT sunday FROM past), '')
+       UNION ALL SELECT * FROM records WHERE owner = ?1 AND date IS NULL
+       UNION ALL SELECT * FROM records WHERE owner = ?1 AND kind = 'session' AND key BETWEEN ?3 AND ?4)`,
+    [owner, shiftDate(mondayOf(from), -7), `${progressId}.`, `${progressId}/`],
   );
-  return new AccountHistory(past, rows.map(toRecord));
+  const rows = JSON.parse(loaded?.rows ?? '[]') as [AccountRecord, change: number][];
+  const history = new AccountHistory(
+    JSON.parse(loaded?.past ?? 'null') as Stats | null,
+    rows.map(([record]) => record),
+    rows.flatMap(([record, change]) => (change === 0 ? [] : record)),
+  );
+  return { owner, history, lastSunday: loaded?.lastSunday ?? '' };
 }
 
 /** Returns whether any change is for the server. */
 async function saveRecords(
   sql: Sql,
-  owner: string,
-  { changes, removedSkips }: AccountHistory,
+  values: LocalValues,
+  { owner, history }: LoadedHistory,
 ): Promise<boolean> {
-  for (const date of removedSkips) {
-    await sql.runAsync("DELETE FROM records WHERE owner = ? AND kind = 'skip' AND key = ?", [owner, date]);
+  const { changes, removed } = history;
+  for (const [kind, key] of removed) {
+    await sql.runAsync('DELETE FROM records WHERE owner = ? AND kind = ? AND key = ?', [owner, kind, key]);
   }
   if (changes.length === 0) return false;
 
-  const lastChange = (await changeCounter.read(sql, owner)) ?? 0;
+  const lastChange = values.get(changeCounter, owner) ?? 0;
   let change = lastChange;
   const rows = changes.map(({ record, origin }) => [
     record.kind,
@@ -62,25 +80,19 @@ async function saveRecords(
     JSON.stringify(record.body),
     origin === 'local' ? ++change : 0,
   ]);
-  // One statement for all rows: each call crosses to the database's thread.
   await sql.runAsync(
     `INSERT OR REPLACE INTO records
      SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
     [owner, JSON.stringify(rows)],
   );
-  await changeCounter.write(sql, change, owner);
+  values.set(changeCounter, change, owner);
   return change > lastChange;
 }
 
-async function saveWeeks(sql: Sql, owner: string, history: AccountHistory): Promise<void> {
-  const { closedWeeks, today } = history;
-  const stored = await sql.getFirstAsync<{ sunday: IsoDate | null }>(
-    'SELECT MAX(sunday) AS sunday FROM weeks WHERE owner = ?',
-    [owner],
-  );
-  const lastSunday = stored?.sunday ?? '';
+async function saveWeeks(sql: Sql, { owner, history, lastSunday }: LoadedHistory): Promise<void> {
+  const { closedWeeks, changedDates, today } = history;
   const isCurrent = lastSunday === (closedWeeks.at(-1)?.date ?? '');
-  if (isCurrent && history.changes.length + history.removedSkips.size === 0) return;
+  if (isCurrent && [...changedDates].every((date) => date > lastSunday)) return;
 
   if (lastSunday >= today)
     await sql.runAsync('DELETE FROM weeks WHERE owner = ? AND sunday >= ?', [owner, today]);
@@ -92,7 +104,7 @@ async function saveWeeks(sql: Sql, owner: string, history: AccountHistory): Prom
 }
 
 /** Writes a history's changes and its weekly stats. Returns whether any change is for the server. */
-export async function saveHistory(sql: Sql, owner: string, history: AccountHistory): Promise<boolean> {
-  await saveWeeks(sql, owner, history);
-  return saveRecords(sql, owner, history);
+export async function saveHistory(sql: Sql, values: LocalValues, loaded: LoadedHistory): Promise<boolean> {
+  await saveWeeks(sql, loaded);
+  return saveRecords(sql, values, loaded);
 }

@@ -4,6 +4,7 @@ import type { Sql } from './database';
 export const THIS_PHONE = '';
 
 export interface LocalState<T> {
+  name: string;
   read(sql: Sql, owner?: string): Promise<T | null>;
   /** Null removes the value. */
   write(sql: Sql, value: T | null, owner?: string): Promise<void>;
@@ -12,6 +13,7 @@ export interface LocalState<T> {
 /** A named JSON value that stays on this phone. */
 export function localState<T>(name: string): LocalState<T> {
   return {
+    name,
     async read(sql, owner = THIS_PHONE) {
       const row = await sql.getFirstAsync<{ value: string }>(
         'SELECT value FROM local_state WHERE owner = ? AND name = ?',
@@ -30,3 +32,36 @@ export function localState<T>(name: string): LocalState<T> {
     },
   };
 }
+
+/** Every value in one read, for a transaction that needs several: each call crosses to the database's thread. */
+export async function readLocalValues(sql: Sql) {
+  type Row = [owner: string, name: string, value: string];
+  const all = await sql.getFirstAsync<{ rows: string }>(
+    'SELECT json_group_array(json_array(owner, name, value)) AS rows FROM local_state',
+    [],
+  );
+  const stored = JSON.parse(all?.rows ?? '[]') as Row[];
+  const rows = new Map(stored.map((row) => [`${row[0]}/${row[1]}`, row]));
+  const textOf = (owner: string, name: string) => rows.get(`${owner}/${name}`)?.[2] ?? 'null';
+
+  return {
+    get: <T>({ name }: LocalState<T>, owner = THIS_PHONE) => JSON.parse(textOf(owner, name)) as T | null,
+
+    set<T>({ name }: LocalState<T>, value: T | null, owner = THIS_PHONE): void {
+      const text = JSON.stringify(value);
+      if (text !== textOf(owner, name)) rows.set(`${owner}/${name}`, [owner, name, text]);
+    },
+
+    /** Writes those that `set` has changed. */
+    async save(): Promise<void> {
+      const changed = [...rows.values()].filter((row) => !stored.includes(row));
+      if (changed.length === 0) return;
+      await sql.runAsync(
+        'INSERT OR REPLACE INTO local_state SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)',
+        [JSON.stringify(changed)],
+      );
+    },
+  };
+}
+
+export type LocalValues = Awaited<ReturnType<typeof readLocalValues>>;

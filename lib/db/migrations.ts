@@ -67,6 +67,57 @@ const MIGRATIONS = [
   WHERE name = 'sync-cursor';
   DELETE FROM local_state WHERE name IN ('provisional', 'handover');
   `,
+  `
+  -- Stats gained fields, so they are worked out again from the records.
+  DELETE FROM weeks;
+
+  CREATE INDEX records_refused ON records (owner, change) WHERE change < 0;
+  DELETE FROM local_state WHERE name = 'has-refused';
+
+  -- A timestamp has at most nine decimals. Longer ones are cut to milliseconds.
+  UPDATE records SET body = json_patch(body, (
+    SELECT json_group_object(field.key, substr(field.value, 1, 23) || 'Z')
+    FROM json_each(body) AS field WHERE field.key GLOB '*At' AND length(field.value) > 30
+      OR field.key = 'deadline' AND length(field.value) > 30));
+
+  -- A session no longer names a challenge. Those that did are the ones that count toward it.
+  UPDATE records SET body = json_set(
+    json_remove(body, '$.challengeId'), '$.asPro', json(IIF(body ->> 'challengeId' IS NULL, 'false', 'true'))
+  ) WHERE kind = 'session';
+
+  -- A challenge and its payment are keyed by its size, in place of its exercise.
+  UPDATE records SET
+    key = substr(key, 1, 11) || CASE body ->> 'rewardXp' WHEN 20 THEN 'small' WHEN 30 THEN 'medium' ELSE 'large' END
+  WHERE rowid IN (
+    SELECT MIN(rowid) FROM records WHERE kind = 'challenge' AND body ->> 'rewardXp' IN (20, 30, 50)
+    GROUP BY owner, substr(key, 1, 11), body ->> 'rewardXp');
+  UPDATE records SET body = json_set(body, '$.id', key, '$.joinedOn', body ->> 'weekStart') WHERE kind = 'challenge';
+  UPDATE records SET
+    key = substr(key, 1, 21) || CASE body ->> 'amount' WHEN 20 THEN 'small' WHEN 30 THEN 'medium' ELSE 'large' END,
+    body = json_set(body, '$.parts', json_array(json_object('source', substr(key, 22), 'xp', body -> 'amount')))
+  WHERE rowid IN (
+    SELECT MIN(rowid) FROM records
+    WHERE kind = 'ledger' AND key GLOB 'challenge:????-??-??:*' AND body ->> 'amount' IN (20, 30, 50)
+    GROUP BY owner, substr(key, 1, 21), body ->> 'amount');
+  UPDATE records SET body = json_set(body, '$.id', key) WHERE kind = 'ledger';
+
+  -- Days keep more of the clock, and a provisional day has a list of edits, each with its own stamp.
+  UPDATE local_state SET value = json_set(value,
+    '$.day.ended', json_array(),
+    '$.day.opened.deviceMs', value -> '$.day.opened.trustedMs',
+    '$.provisional', json((
+      SELECT json_group_array(json_set(json_remove(day, '$.edit'),
+        '$.edits', json(IIF(day -> 'edit' IS NULL, '[]', json_array(
+          json_object('change', day -> 'edit', 'atMs', (day ->> '$.stamp.trustedMs') + 1, 'stamp', day -> 'stamp')))),
+        '$.sessions', json((
+          SELECT json_group_array(json_set(json_remove(session.value, '$.challengeId'),
+            '$.asPro', json(IIF(session.value ->> 'challengeId' IS NULL, 'false', 'true'))))
+          FROM json_each(day, '$.sessions') AS session))))
+      FROM (
+        SELECT json_set(waiting.value, '$.stamp.assumedMs', waiting.value -> '$.stamp.deviceMs') AS day
+        FROM json_each(local_state.value, '$.provisional') AS waiting)))
+  ) WHERE name = 'days';
+  `,
 ];
 
 export const DATABASE_VERSION = MIGRATIONS.length;

@@ -2,6 +2,7 @@ import type { AccountRecord, Bodies, IsoDate, Mission, RecordKind, WorkoutSessio
 
 import { daysBetween, isMonday, mondayOf, shiftDate } from './dates';
 import { isStarted, mergeRecord, recordDate, recordKey } from './merge';
+import { firstProfile, withEdits } from './profile';
 import { addDay, firstMorning, nextMorning, type DayRecords, type Stats } from './stats';
 
 export interface Change {
@@ -22,7 +23,9 @@ const bodiesOf = <K extends RecordKind>(records: Iterable<AccountRecord>, kind: 
 export class AccountHistory {
   /** The first date that can be asked about. Null before onboarding. */
   firstDate: IsoDate | null;
-  readonly removedSkips = new Set<IsoDate>();
+  readonly removed: [RecordKind, key: string][] = [];
+  /** The dates whose records have changed. */
+  readonly changedDates = new Set<IsoDate>();
   private readonly records = new Map<string, AccountRecord>();
   private readonly byDate = new Map<IsoDate | null, Map<string, AccountRecord>>();
   /** By the part before the last dot, which names the go at an exercise. */
@@ -36,9 +39,20 @@ export class AccountHistory {
   constructor(
     private readonly past: Stats | null = null,
     records: Iterable<AccountRecord> = [],
+    /** Those of the records that the server does not have yet. */
+    readonly unsent: readonly AccountRecord[] = [],
   ) {
     this.firstDate = past && shiftDate(past.date, 1);
     for (const record of records) this.place(record);
+    this.changedDates.clear();
+  }
+
+  /** A copy for working out what would follow, if `records` were so and it were `today`. */
+  assuming(records: readonly AccountRecord[], today: IsoDate): AccountHistory {
+    const copy = new AccountHistory(this.past, this.records.values());
+    for (const record of records) copy.merge(record, 'held');
+    copy.today = today;
+    return copy;
   }
 
   /** The last date known to be true. An earlier one that was neither earned nor skipped is missed. */
@@ -98,20 +112,22 @@ export class AccountHistory {
     if (mergeRecord(held, record) !== held) this.put(record, origin);
   }
 
-  /** For one that was held, and so never sent. */
-  removeSkip(date: IsoDate): void {
-    const slot = slotOf('skip', date);
-    for (const map of [this.records, this.changed, this.touch(date)]) map.delete(slot);
-    this.removedSkips.add(date);
+  /** Only for a record that was never sent. */
+  remove(record: AccountRecord): void {
+    const key = recordKey(record);
+    const slot = slotOf(record.kind, key);
+    for (const map of [this.records, this.changed, this.touch(recordDate(record))]) map.delete(slot);
+    this.removed.push([record.kind, key]);
   }
 
   /** The stats as `date` began. */
   morning(date: IsoDate): Stats {
-    const edit = this.get('profile', date);
-    if (date !== this.firstDate) return nextMorning(this.through(shiftDate(date, -1)), edit);
-    if (this.past) return nextMorning(this.past, edit);
-    if (!edit) throw new Error('An account begins with its profile.');
-    return firstMorning(edit);
+    const evening = date === this.firstDate ? this.past : this.through(shiftDate(date, -1));
+    const profiles = this.on(date, 'profile');
+    if (evening)
+      return nextMorning(evening, withEdits(evening.profile, [...profiles, ...this.on(date, 'edit')]));
+    if (!profiles[0]) throw new Error('An account begins with its profile.');
+    return firstMorning(firstProfile(profiles[0]));
   }
 
   /** The stats with everything recorded on `date`. */
@@ -186,7 +202,10 @@ export class AccountHistory {
 
   /** A date's records, about to change. */
   private touch(date: IsoDate | null): Map<string, AccountRecord> {
-    if (date) this.forgetStatsFrom(date);
+    if (date) {
+      this.forgetStatsFrom(date);
+      this.changedDates.add(date);
+    }
     const records = this.byDate.get(date) ?? new Map<string, AccountRecord>();
     this.byDate.set(date, records);
     return records;

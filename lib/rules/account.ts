@@ -6,44 +6,51 @@ import {
   type ProgramSettings,
   type Target,
   type UserProfile,
-  type WorkoutSession,
 } from '@/types/records';
+import type { ClockReading } from '@/types/time';
 
 import type { AccountHistory } from './account-history';
-import { challengeFor, challengesOfWeek } from './challenges';
+import { payWhatIsOwed } from './back-pay';
+import { challengesOfWeek } from './challenges';
 import { datesOfWeek, mondayOf, toInstant } from './dates';
-import { missionOf, remakeDay, resumeDay, sendSkips, turnDays, type Day } from './day';
-import { isOpen, recordJoker, recordMission, revise, settleRewards, withWork, type Context } from './mission';
-import { newestProfile, recordProgramEdit, recordReminder, type ProfileEdit } from './profile';
-import { difficultyAtLevel } from './program';
+import { amendPast, missionOf, remakeDay, resumeDay, sendSkips, turnDays, type Day } from './day';
+import { isStarted } from './merge';
 import {
-  assumedStreak,
+  isOpen,
+  recordJoker,
+  recordMission,
+  revise,
+  settleRewards,
+  withStatus,
+  withWork,
+  type Context,
+} from './mission';
+import { difficultyAfterEdit, editOf, editRecords, newestProfile, type ProfileEdit } from './profile';
+import {
+  assumedHistory,
   nextProvisionalDay,
+  provisionalDay,
   settleProvisional,
-  stampOf,
+  withOthersWork,
   type ProvisionalDay,
 } from './provisional';
 import { mergeIntoDay, mergeRecords } from './pull';
 import { RANKS, starsOf } from './ranks';
+import { extendPart, nextPart, unsavedWork, type SessionProgress } from './session';
+import { readingBefore, stampOf } from './stamp';
 import type { Stats } from './stats';
 import { lastWorkedMission, undoWrongTime } from './wrong-time';
 import { localDate } from './zones';
+
+export type { SessionProgress };
 
 /** An action that the rules do not allow. The message is for the member. */
 export class Refusal extends Error {}
 
 export const UNCONFIRMED = 'Connect to the internet once, so that the date can be confirmed.';
 
-/** One go at one exercise. Its figures are running totals, so saving it again adds nothing. */
-export interface SessionProgress {
-  id: string;
-  exerciseId: ExerciseId;
-  /** False in an extra session. */
-  forMission: boolean;
-  count: number;
-  durationSec: number;
-  avgConfidence: number;
-}
+/** What onboarding asks. */
+export type FirstSettings = ProgramSettings & Pick<UserProfile, 'excludedExercises'>;
 
 /** `waiting`: a new week's joker, held back until the server confirms the date. */
 export type JokerState = 'available' | 'spent' | 'waiting';
@@ -58,8 +65,8 @@ export interface LocalDays {
 
 /** What a member can do, at one moment, to one account. */
 export class Account {
-  /** Whether the last rep of the mission was saved just now. */
-  justCompleted = false;
+  /** A mission whose last rep was saved, or came from another phone, just now. */
+  justCompleted: Mission | undefined;
 
   /** `local` is changed in place. */
   constructor(
@@ -84,60 +91,45 @@ export class Account {
     return this.history.through(this.confirmedMission.date);
   }
 
-  /** The newest version, which may not apply until tomorrow. */
-  get profile(): UserProfile {
-    return this.local.provisional.reduce(
-      (sum, { edit }) => ({ ...sum, ...edit }),
-      newestProfile(this.history),
-    );
+  /** Through the date on screen, as if all that waits for the server's time were true. */
+  get assumedHistory(): AccountHistory {
+    return assumedHistory(this.history, this.confirmedMission, this.local.provisional, this.context.deviceId);
   }
 
   get joker(): JokerState {
     const { history } = this;
+    const monday = mondayOf(this.mission.date);
     const spentOn = [
-      ...datesOfWeek(mondayOf(history.today)).filter((date) => history.isJokerSpentOn(date)),
-      ...this.provisionalMissions.filter(({ status }) => status === 'joker').map(({ date }) => date),
+      ...[mondayOf(history.today), monday]
+        .flatMap(datesOfWeek)
+        .filter((date) => history.isJokerSpentOn(date)),
+      ...this.local.provisional.flatMap(({ mission }) => (mission.status === 'joker' ? mission.date : [])),
     ];
     if (spentOn.length === 0) return 'available';
-    return spentOn.some((date) => date >= mondayOf(this.mission.date)) ? 'spent' : 'waiting';
+    return spentOn.some((date) => date >= monday) ? 'spent' : 'waiting';
   }
 
-  /** The streak as the day on screen began. */
-  get streakBefore(): number {
-    const { history, confirmedMission } = this;
-    return assumedStreak(history.morning(history.today).streak, confirmedMission, this.provisionalMissions);
-  }
-
-  /** What the provisional day after the one on screen is made from: Monday's adjustment waits for the server. */
-  get provisionalStats(): Stats {
-    const { stats, profile } = this;
-    return {
-      ...stats,
-      profile,
-      difficulty: difficultyAtLevel(stats.difficulty, stats.profile.level, profile.level),
-    };
-  }
-
-  /** Brings the account up to the present. Every other action expects this to have run. */
-  catchUp(): void {
+  /**
+   * Brings the account up to the present. Every other action expects this to have run. `ageMs` is that of
+   * any work about to be saved, whose day must not be passed over.
+   */
+  catchUp(ageMs = 0): void {
     const { history, local, context } = this;
     const { now } = context;
     if (history.firstDate === null) return;
     if (now.confirmed) {
-      let day = undoWrongTime(history, local.day, context);
-      for (const waiting of local.provisional.splice(0))
-        day = settleProvisional(history, day, waiting, context);
-      local.day = turnDays(history, day, now.trustedMs, context);
-      return;
+      const day = undoWrongTime(history, local.day, context);
+      const settled = settleProvisional(history, day, local.provisional.splice(0), context);
+      local.day = turnDays(history, settled, now.trustedMs, context);
+    } else {
+      local.day ??= resumeDay(history, lastWorkedMission(history, now), now.trustedMs, context);
+      for (const at of [readingBefore(now, ageMs), now]) this.turnProvisionalDay(at);
     }
-    local.day ??= resumeDay(history, lastWorkedMission(history, now), now.trustedMs, context);
-    const current = local.provisional.at(-1) ?? { mission: this.confirmedMission };
-    const next = nextProvisionalDay(current, () => this.provisionalStats, context);
-    if (next) local.provisional.push(next);
+    this.settle();
   }
 
   /** Makes the first program and mission. They are dated by trusted time, never by the device's date. */
-  begin(settings: ProgramSettings, profileId: string): void {
+  begin(settings: FirstSettings, profileId: string): void {
     if (this.onboarded) return;
     const { now, deviceId } = this.context;
     const createdAt = toInstant(now.trustedMs);
@@ -151,54 +143,47 @@ export class Account {
     this.catchUp();
   }
 
-  editProfile({ reminderTime, ...edit }: ProfileEdit): void {
-    const { history, context } = this;
-    if (reminderTime !== undefined) recordReminder(history, reminderTime, context);
-    if (Object.keys(edit).length === 0) return;
+  editProfile(values: ProfileEdit): void {
+    const { history } = this;
+    const { now, deviceId } = this.context;
+    const edit = editOf(newestProfile(this.assumedHistory), values, now.trustedMs);
     const waiting = this.waitingDay();
-    if (waiting) waiting.edit = { ...waiting.edit, ...edit };
-    else recordProgramEdit(history, edit, context.now.trustedMs, context);
+    if (waiting) waiting.edits.push({ ...edit, stamp: stampOf(now) });
+    else for (const record of editRecords(edit, history.today, deviceId)) history.put(record);
   }
 
-  /** Saves what is new since the last call. Work that runs past midnight gets a session on each date. */
+  /** Saves what is new since the last call, on the date on which it was counted. */
   saveProgress(progress: SessionProgress): void {
-    const { mission, history, local, context } = this;
-    const { assumedMs } = context.now;
-    const { exerciseId } = progress;
-    const isPart = ({ id }: WorkoutSession) => id.startsWith(`${progress.id}.`);
+    const { history, local, context } = this;
     const confirmed = history.sessionsOf(progress.id);
-    const saved = [...confirmed, ...local.provisional.flatMap(({ sessions }) => sessions.filter(isPart))];
-    const count = saved.reduce((left, session) => left - session.count, progress.count);
-    const durationSec = saved.reduce(
-      (left, session) => left - session.durationSec,
-      Math.round(progress.durationSec),
+    const unconfirmed = local.provisional.flatMap(({ sessions }) => sessions);
+    const saved = [...confirmed, ...unconfirmed.filter(({ id }) => id.startsWith(`${progress.id}.`))];
+    const work = unsavedWork(progress, saved);
+    if (!work) return;
+
+    const then = readingBefore(context.now, progress.ageMs ?? 0);
+    const waiting = this.waitingDay(then);
+    const ended = this.day.ended.find((mission) => this.hasEndedSince(then, mission));
+    const mission = waiting?.mission ?? missionOf(history, { mission: ended ?? this.day.mission });
+    const part = saved.find(
+      (other) => other.date === mission.date && (waiting?.sessions ?? confirmed).includes(other),
     );
-    if (count < 0 || durationSec < 0 || count + durationSec === 0) return;
+    const session = extendPart(
+      part ?? nextPart(progress, saved, mission, { ...context, now: then }),
+      work,
+      progress,
+    );
 
-    const waiting = this.waitingDay();
-    const earlier = waiting
-      ? waiting.sessions.find(isPart)
-      : confirmed.find(({ date }) => date === mission.date);
-    const session = {
-      id: `${progress.id}.${saved.length + 1}`,
-      date: mission.date,
-      exerciseId,
-      missionId: progress.forMission ? mission.id : null,
-      challengeId: challengeFor(history, mission.date, exerciseId, context.isPro),
-      startedAt: toInstant(assumedMs - durationSec * 1000),
-      ...earlier,
-      count: (earlier?.count ?? 0) + count,
-      durationSec: (earlier?.durationSec ?? 0) + durationSec,
-      avgConfidence: Math.round(progress.avgConfidence * 100) / 100,
-    };
-    if (waiting) waiting.sessions = [...waiting.sessions.filter((other) => other !== earlier), session];
-    else history.put({ kind: 'session', body: session });
-
-    if (progress.forMission && isOpen(mission)) {
-      this.saveMission(withWork(mission, { exerciseId, count, durationSec }, assumedMs));
-      this.justCompleted = !isOpen(this.mission);
-    }
-    this.settle();
+    this.work(() => {
+      if (waiting) waiting.sessions = [...waiting.sessions.filter((other) => other !== part), session];
+      else history.put({ kind: 'session', body: session });
+      if (!isOpen(mission)) return;
+      if (waiting) waiting.stamp = stampOf(then);
+      if (!progress.forMission) return;
+      const worked = withStatus(withWork(mission, work), then.assumedMs);
+      this.saveMission(worked, then);
+      if (!isOpen(worked)) this.justCompleted = worked;
+    });
   }
 
   /** Moves an exercise to the end of the mission. Its progress stays. */
@@ -216,8 +201,7 @@ export class Account {
     if (this.joker === 'spent') throw new Refusal("This week's joker is already used.");
     if (this.joker === 'waiting') throw new Refusal(UNCONFIRMED);
     if (this.context.now.confirmed) recordJoker(this.history, this.mission.date);
-    this.saveMission(revise(this.mission, { status: 'joker' }));
-    this.settle();
+    this.work(() => this.saveMission(revise(this.mission, { status: 'joker' })));
   }
 
   joinChallenge(challengeId: string): void {
@@ -227,7 +211,7 @@ export class Account {
     const challenge = challengesOfWeek(history, history.today).find(({ id }) => id === challengeId);
     if (!challenge) throw new Refusal('That challenge has ended.');
     const { joined, progress: _progress, paid: _paid, ...body } = challenge;
-    if (!joined) history.put({ kind: 'challenge', body });
+    if (!joined) this.settle(() => history.put({ kind: 'challenge', body }));
   }
 
   /** Notes that the ceremonies up to a rank have been shown. */
@@ -256,7 +240,6 @@ export class Account {
     if (local.day) local.day = mergeIntoDay(history, local.day, records, context);
     else mergeRecords(history, records);
     this.catchUp();
-    if (this.onboarded && context.now.confirmed) settleRewards(history, history.today, context.now.trustedMs);
   }
 
   private get day(): Day {
@@ -268,33 +251,64 @@ export class Account {
     return missionOf(this.history, this.day);
   }
 
-  private get provisionalMissions(): Mission[] {
-    return this.local.provisional.map(({ mission }) => mission);
-  }
-
-  /** Where work waits while the time is unconfirmed, also on what looks like the confirmed date. */
-  private waitingDay(): ProvisionalDay | undefined {
+  private turnProvisionalDay(now: ClockReading): void {
     const { provisional } = this.local;
-    const { now } = this.context;
-    if (!now.confirmed && provisional.length === 0) {
-      provisional.push({ mission: this.confirmedMission, sessions: [], stamp: stampOf(now) });
+    // Monday's adjustment waits for the server, so only an edit changes the difficulty.
+    const stats = (): Stats => {
+      const assumed = this.assumedHistory;
+      const [from, profile] = [assumed.morning(assumed.today).profile, newestProfile(assumed)];
+      return {
+        ...this.stats,
+        profile,
+        difficulty: difficultyAfterEdit(this.mission.difficulty, from, profile),
+      };
+    };
+    const next = nextProvisionalDay(provisional.at(-1) ?? { mission: this.mission }, stats, {
+      ...this.context,
+      now,
+    });
+    if (next) provisional.push(next);
+  }
+
+  private hasEndedSince(then: ClockReading, { deadline }: Mission): boolean {
+    return then.assumedMs < Date.parse(deadline) && Date.parse(deadline) <= this.context.now.assumedMs;
+  }
+
+  /** Where what is done at a moment waits while the time is unconfirmed, also on what looks like the confirmed date. */
+  private waitingDay(at = this.context.now): ProvisionalDay | undefined {
+    if (at.confirmed) return undefined;
+    const { confirmedMission } = this;
+    const { provisional } = this.local;
+    if (!provisional.some(({ mission }) => mission.date === confirmedMission.date)) {
+      provisional.unshift(provisionalDay(confirmedMission, at));
     }
-    return provisional.at(-1);
+    return provisional.find(({ mission }) => this.hasEndedSince(at, mission)) ?? provisional.at(-1);
   }
 
-  private saveMission(mission: Mission): void {
-    const { now } = this.context;
-    const waiting = this.waitingDay();
-    if (waiting) Object.assign(waiting, { mission, stamp: stampOf(now) });
-    else if (mission.status === 'pending') this.local.day = { ...this.day, mission };
-    else recordMission(this.history, mission, now.trustedMs);
+  private saveMission(mission: Mission, at = this.context.now): void {
+    const waiting = this.waitingDay(at);
+    if (waiting) Object.assign(waiting, { mission, stamp: stampOf(at) });
+    else if (isStarted(mission)) recordMission(this.history, mission, at.trustedMs);
+    else if (mission.date === this.history.today) this.local.day = { ...this.day, mission };
   }
 
-  /** Follows any work. */
-  private settle(): void {
-    const { history, context } = this;
-    if (!context.now.confirmed) return;
-    this.local.day = sendSkips(history, this.day);
-    settleRewards(history, history.today, context.now.trustedMs);
+  /** The member's own work, which also sends the dates that they lost to travel. */
+  private work(change: () => void): void {
+    if (this.context.now.confirmed) this.local.day = sendSkips(this.history, this.day);
+    this.settle(change);
+  }
+
+  /** Makes a change, and then brings everything into line that follows from the history. */
+  private settle(change?: () => void): void {
+    const { history, local, context } = this;
+    const { now } = context;
+    local.day = amendPast(history, this.day, context, () => {
+      change?.();
+      this.justCompleted = payWhatIsOwed(history).at(-1) ?? this.justCompleted;
+      return this.day;
+    });
+    for (const waiting of local.provisional)
+      waiting.mission = withOthersWork(history, waiting, now.assumedMs);
+    if (now.confirmed) settleRewards(history, history.today, now.trustedMs);
   }
 }

@@ -18,14 +18,14 @@ export const weekOf = (date: IsoDate): DateRange => ({
   to: shiftDate(mondayOf(date), 6),
 });
 
-/** Undefined for a blank date: before sign-up, lost to travel, still to come, or waiting to be confirmed. */
+/** Undefined for a blank date: before sign-up, lost to travel, still to come, or not yet known to be missed. */
 export function statusOn(
   date: IsoDate,
   marks: DayMarks,
-  { mission, stats }: Today,
+  { mission, stats, waitingDays }: Today,
 ): MissionStatus | undefined {
   if (date === mission.date) return mission.status;
-  const mark = marks[date];
+  const mark = waitingDays[date] ?? marks[date];
   if (mark) return mark === 'skipped' ? undefined : mark;
   return date >= stats.startedOn && date < stats.date ? 'missed' : undefined;
 }

@@ -18,7 +18,9 @@ export interface Day {
   /** The plan that the mission was made for. Absent in a day from database version 1. */
   isPro?: boolean;
   /** The clock when this phone came to the date. */
-  opened: Pick<ClockReading, 'trustedMs' | 'uptimeMs'>;
+  opened: Pick<ClockReading, 'trustedMs' | 'deviceMs' | 'uptimeMs'>;
+  /** The last missions to end, oldest first, for work that was counted in time and is saved late. */
+  ended: Mission[];
   /** Dates lost to travel. They are sent with the next work, so that an idle phone abroad sends nothing. */
   heldSkips: IsoDate[];
 }
@@ -26,17 +28,19 @@ export interface Day {
 /** A date that a change of zone leaves shorter than this was lost to travel. */
 const SHORTEST_DAY_MS = 12 * millisecondsInHour;
 const DAYS_BETWEEN_SKIPS = 30;
+const ENDED_MISSIONS_KEPT = 7;
 
-export const missionOf = (history: AccountHistory, { mission }: Day): Mission =>
+export const missionOf = (history: AccountHistory, { mission }: Pick<Day, 'mission'>): Mission =>
   history.startedMission(mission.date) ?? mission;
 
 function openDay(history: AccountHistory, date: IsoDate, startMs: number, context: Context): Day {
-  const { trustedMs, uptimeMs, timeZone } = context.now;
+  const { trustedMs, deviceMs, uptimeMs, timeZone } = context.now;
   history.today = date;
   return {
     mission: newMission(history.morning(date), date, deadlineOf(date, startMs, timeZone), context),
     isPro: context.isPro,
-    opened: { trustedMs, uptimeMs },
+    opened: { trustedMs, deviceMs, uptimeMs },
+    ended: [],
     heldSkips: [],
   };
 }
@@ -50,20 +54,24 @@ export function resumeDay(
 ): Day {
   const date = lastWorked?.date ?? localDate(atMs, context.now.timeZone);
   const firstDate = history.firstDate ?? date;
-  return openDay(history, date < firstDate ? firstDate : date, atMs, context);
+  // On a new install `atMs` is zero until the server answers, so the day cannot be said to start then.
+  return openDay(history, date < firstDate ? firstDate : date, context.now.assumedMs, context);
 }
 
 /** Whether the move to `timeZone` leaves too little of the date after a mission to count as a day. */
-export const losesNextDate = (ended: Mission, timeZone: string): boolean =>
+const losesNextDate = (ended: Mission, timeZone: string): boolean =>
   endOfDate(shiftDate(ended.date, 1), timeZone) - Date.parse(ended.deadline) < SHORTEST_DAY_MS;
+
+/** Whether the date after a mission is excused as lost to travel. */
+export const skipsNextDate = (ended: Mission, timeZone: string, lastSkipDate: IsoDate | null): boolean =>
+  losesNextDate(ended, timeZone) &&
+  (lastSkipDate === null || daysBetween(lastSkipDate, shiftDate(ended.date, 1)) >= DAYS_BETWEEN_SKIPS);
 
 /** Holds the date after a mission as skipped, if travel lost it. Returns that date. */
 function holdSkip(history: AccountHistory, ended: Mission, timeZone: string): IsoDate[] {
   const date = shiftDate(ended.date, 1);
-  const { lastSkipDate } = history.through(ended.date);
-  const tooSoon = lastSkipDate !== null && daysBetween(lastSkipDate, date) < DAYS_BETWEEN_SKIPS;
   const isRecorded = history.startedMission(date) ?? history.get('skip', date);
-  if (tooSoon || isRecorded || !losesNextDate(ended, timeZone)) return [];
+  if (isRecorded || !skipsNextDate(ended, timeZone, history.through(ended.date).lastSkipDate)) return [];
   history.put({ kind: 'skip', body: { date } }, 'held');
   return [date];
 }
@@ -80,7 +88,11 @@ export function turnDays(history: AccountHistory, from: Day, untilMs: number, co
     const heldSkips = [...day.heldSkips, ...holdSkip(history, ended, timeZone)];
     const isSkipped = history.get('skip', shiftDate(ended.date, 1)) && losesNextDate(ended, timeZone);
     const date = shiftDate(ended.date, isSkipped ? 2 : 1);
-    day = { ...openDay(history, date, startMs, context), heldSkips };
+    day = {
+      ...openDay(history, date, startMs, context),
+      heldSkips,
+      ended: [...day.ended, ended].slice(-ENDED_MISSIONS_KEPT),
+    };
     settleRewards(history, date, startMs);
     ended = missionOf(history, day);
   }
@@ -100,6 +112,24 @@ export function remakeDay(history: AccountHistory, day: Day, context: Context): 
 }
 
 /**
+ * Lets `change` alter the history before today, and makes the untouched mission again if that bears on it.
+ * Otherwise it stays exactly as it is, even one that an earlier release made by other rules.
+ */
+export function amendPast(
+  history: AccountHistory,
+  day: Day,
+  context: Context,
+  change: (day: Day) => Day,
+): Day {
+  // A purchase or a lapse changes missions only from tomorrow.
+  const remake = (from: Day) => remakeDay(history, from, { ...context, isPro: from.isPro ?? context.isPro });
+  const before = JSON.stringify(remake(day).mission);
+  const changed = change(day);
+  const remade = remake(changed);
+  return JSON.stringify(remade.mission) === before ? changed : remade;
+}
+
+/**
  * Puts the day in line with a mission that another phone worked on an earlier date. If that one's day is
  * still running, as in a zone further west, an untouched day gives way to it.
  */
@@ -108,7 +138,7 @@ export function followMission(history: AccountHistory, day: Day, worked: Mission
   const givesWay = isRunning && !history.startedMission(day.mission.date);
   // Skips that this phone worked out without knowing of the mission are worked out again.
   const outdated = day.heldSkips.filter((date) => givesWay || date <= worked.date);
-  for (const date of outdated) history.removeSkip(date);
+  for (const date of outdated) history.remove({ kind: 'skip', body: { date } });
   if (givesWay) return resumeDay(history, worked, context.now.trustedMs, context);
 
   const heldSkips = day.heldSkips.filter((date) => !outdated.includes(date));

@@ -12,10 +12,6 @@ interface KindRule<Body> {
 
 export const isStarted = ({ status }: Mission): boolean => STATUS_ORDER[status] > 0;
 
-/** False for the untouched and missed missions of payload 1, which only say that time passed on some phone. */
-export const isWork = ({ kind, body }: AccountRecord): boolean =>
-  kind !== 'mission' || isStarted(body) || body.reopened !== undefined;
-
 const STATUS_ORDER: Record<MissionStatus, number> = {
   pending: 0,
   missed: 0,
@@ -26,13 +22,19 @@ const STATUS_ORDER: Record<MissionStatus, number> = {
 
 const earlier = (time: string | null): number => (time === null ? -Infinity : -Date.parse(time));
 
+const latestEdit = ({ editedAt, deviceId }: Pick<Bodies['edit'], 'editedAt' | 'deviceId'>): Order => [
+  Date.parse(editedAt),
+  deviceId,
+];
+
 const KINDS: { [K in RecordKind]: KindRule<Bodies[K]> } = {
-  profile: {
-    key: (p) => p.appliesFrom,
-    date: (p) => p.appliesFrom,
-    order: (p) => [Date.parse(p.editedAt), p.deviceId],
+  profile: { key: (p) => p.appliesFrom, date: (p) => p.appliesFrom, order: latestEdit },
+  edit: {
+    key: (e) => [e.appliesFrom, ...Object.keys(e.change)].join(':'),
+    date: (e) => e.appliesFrom,
+    order: latestEdit,
   },
-  reminder: { key: () => 'daily', date: () => null, order: (r) => [Date.parse(r.editedAt), r.deviceId] },
+  reminder: { key: () => 'daily', date: () => null, order: latestEdit },
   mission: {
     key: (m) => m.date,
     date: (m) => m.date,
@@ -49,7 +51,11 @@ const KINDS: { [K in RecordKind]: KindRule<Bodies[K]> } = {
   ledger: { key: (e) => e.id, date: (e) => e.date, order: (e) => [e.amount, earlier(e.date)] },
   joker: { key: (j) => j.usedOn, date: (j) => j.usedOn, order: () => [] },
   skip: { key: (s) => s.date, date: (s) => s.date, order: () => [] },
-  challenge: { key: (c) => c.id, date: (c) => c.weekStart, order: (c) => [earlier(c.completedAt), -c.goal] },
+  challenge: {
+    key: (c) => c.id,
+    date: (c) => c.weekStart,
+    order: (c) => [earlier(c.completedAt), earlier(c.joinedOn), -c.goal],
+  },
   badge: { key: (b) => b.badgeId, date: () => null, order: (b) => [earlier(b.awardedAt)] },
   ceremony: { key: (c) => String(c.rankIndex), date: () => null, order: (c) => [c.stars ?? 0] },
 };

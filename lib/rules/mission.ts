@@ -67,23 +67,41 @@ export function withStatus(mission: Mission, atMs: number): Mission {
   });
 }
 
-/** Adds work to an open mission. `done` stops at the target, and the last target completes it. */
+export type Work = Pick<WorkoutSession, 'exerciseId' | 'count' | 'durationSec' | 'surplusSec'>;
+
+/** `done` stops at the target, and so does the time. */
 export function withWork(
   mission: Mission,
-  { exerciseId, count, durationSec }: Pick<WorkoutSession, 'exerciseId' | 'count' | 'durationSec'>,
-  atMs: number,
+  { exerciseId, count, durationSec, surplusSec = 0 }: Work,
 ): Mission {
-  const targets = mission.targets.map((target) =>
-    target.exerciseId === exerciseId
-      ? { ...target, done: Math.min(target.target, target.done + count) }
-      : target,
-  );
-  return withStatus({ ...mission, targets, activeSec: mission.activeSec + durationSec }, atMs);
+  const target = mission.targets.find((other) => other.exerciseId === exerciseId);
+  if (!target || isMet(target)) return mission;
+  const done = Math.min(target.target, target.done + count);
+  return {
+    ...mission,
+    targets: mission.targets.map((other) => (other === target ? { ...target, done } : other)),
+    activeSec: mission.activeSec + Math.max(durationSec - surplusSec, 0),
+  };
+}
+
+/** Raises a mission's progress to what its sessions add up to. Returns `mission` itself if it has them all. */
+export function withSessions(mission: Mission, sessions: readonly WorkoutSession[]): Mission {
+  // Each phone's mission has an id of its own, which starts with the date.
+  const summed = sessions
+    .filter(({ missionId }) => missionId?.startsWith(mission.date))
+    .reduce(withWork, withoutReps(mission));
+  const targets = mission.targets.map((target, index) => {
+    const done = summed.targets[index]?.done ?? 0;
+    return done > target.done ? { ...target, done } : target;
+  });
+  if (targets.every((target) => mission.targets.includes(target))) return mission;
+  return { ...mission, targets, activeSec: Math.max(mission.activeSec, summed.activeSec) };
 }
 
 export const withoutReps = (mission: Mission): Mission => ({
   ...mission,
   targets: mission.targets.map((target) => ({ ...target, done: 0 })),
+  activeSec: 0,
 });
 
 /** Pays whatever challenges and badges have come due. Safe to repeat. */

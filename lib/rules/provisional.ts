@@ -1,10 +1,9 @@
-import type { Mission, WorkoutSession } from '@/types/records';
+import type { AccountRecord, Mission, WorkoutSession } from '@/types/records';
 import type { ClockReading } from '@/types/time';
 
 import type { AccountHistory } from './account-history';
-import { challengeFor } from './challenges';
 import { shiftDate, toInstant } from './dates';
-import { losesNextDate, missionOf, sendSkips, turnDays, type Day } from './day';
+import { missionOf, sendSkips, skipsNextDate, turnDays, type Day } from './day';
 import { isStarted } from './merge';
 import {
   isEarned,
@@ -15,12 +14,13 @@ import {
   revise,
   settleRewards,
   withoutReps,
+  withSessions,
   withStatus,
-  withWork,
   type Context,
 } from './mission';
-import { recordProgramEdit, type ProgramEdit } from './profile';
+import { editRecords, type TimedEdit } from './profile';
 import { isMet } from './program';
+import { stampOf, trueTime, type Stamp } from './stamp';
 import type { Stats } from './stats';
 import { deadlineOf, localDate } from './zones';
 
@@ -31,21 +31,18 @@ import { deadlineOf, localDate } from './zones';
 export interface ProvisionalDay {
   mission: Mission;
   sessions: WorkoutSession[];
-  edit?: ProgramEdit;
+  edits: (TimedEdit & { stamp: Stamp })[];
   /** Opened by iOS's relock before any clock had ended the day before it, whose deadline it keeps. */
   isEarly?: boolean;
-  /** The clock when the mission last changed. */
+  /** The clock at the last work done while the mission was open. */
   stamp: Stamp;
 }
 
-/** `deviceMs` is the latest device time seen, so winding the clock back does not lower it. */
-type Stamp = Pick<ClockReading, 'trustedMs' | 'deviceMs' | 'uptimeMs' | 'boot'>;
-
-export const stampOf = ({ trustedMs, assumedMs, uptimeMs, boot }: ClockReading): Stamp => ({
-  trustedMs,
-  deviceMs: assumedMs,
-  uptimeMs,
-  boot,
+export const provisionalDay = (mission: Mission, now: ClockReading): ProvisionalDay => ({
+  mission,
+  sessions: [],
+  edits: [],
+  stamp: stampOf(now),
 });
 
 /** The day that follows `current`, once a clock or iOS says that it is over. */
@@ -62,79 +59,110 @@ export function nextProvisionalDay(
   const nextDate = shiftDate(current.date, isEarly ? 0 : 1);
   const date = deviceDate > nextDate ? deviceDate : nextDate;
   const deadlineMs = hasEnded ? deadlineOf(date, now.assumedMs, now.timeZone) : Date.parse(current.deadline);
-  const mission = newMission(stats(), date, deadlineMs, context);
-  return { mission, sessions: [], isEarly: !hasEnded, stamp: stampOf(now) };
+  return { ...provisionalDay(newMission(stats(), date, deadlineMs, context), now), isEarly: !hasEnded };
 }
 
-/** The streak as the last of these missions began, if their dates prove true. */
-export function assumedStreak(streakBefore: number, first: Mission, later: readonly Mission[]): number {
-  let streak = streakBefore;
-  let previous = first;
-  for (const mission of later) {
-    if (mission.date !== previous.date) {
-      const days = losesNextDate(previous, mission.timeZone) ? 2 : 1;
-      streak = isEarned(previous) && mission.date <= shiftDate(previous.date, days) ? streak + 1 : 0;
-    }
-    previous = mission;
-  }
-  return streak;
+/** An open provisional mission, with what other phones have done on its date. Its deadline stays. */
+export function withOthersWork(
+  history: AccountHistory,
+  { mission, sessions }: ProvisionalDay,
+  atMs: number,
+): Mission {
+  const { date, deadline, timeZone } = mission;
+  const theirs = history.startedMission(date);
+  if (!theirs || !isOpen(mission)) return mission;
+  if (isEarned(theirs) || !isStarted(mission)) return { ...theirs, deadline, timeZone };
+  const summed = withSessions(mission, [...history.on(date, 'session'), ...sessions]);
+  return summed === mission ? mission : withStatus(summed, atMs);
 }
 
-/**
- * When a stamp was really made. Within one boot that is exact. Across a restart the time spent switched
- * off is unknown, and the device's clock is believed only within the bounds that uptime proves.
- */
-function trueTime(stamp: Stamp, now: ClockReading): number {
-  const latestMs = now.trustedMs - (now.uptimeMs - stamp.uptimeMs);
-  if (stamp.boot === now.boot) return latestMs;
-  const deviceBehindMs = Math.max(now.trustedMs - now.deviceMs, 0);
-  return Math.min(Math.max(stamp.deviceMs + deviceBehindMs, stamp.trustedMs), latestMs);
+/** The history as it will be if the provisional dates prove true, but for their XP. */
+export function assumedHistory(
+  history: AccountHistory,
+  confirmed: Mission,
+  days: readonly ProvisionalDay[],
+  deviceId: string,
+): AccountHistory {
+  const shown = days.at(-1);
+  if (!shown) return history;
+  const { lastSkipDate } = history.through(confirmed.date);
+  const records = days.flatMap(({ mission, sessions, edits }, index): AccountRecord[] => {
+    const previous = days[index - 1]?.mission ?? confirmed;
+    const isAfterSkip = skipsNextDate(previous, mission.timeZone, lastSkipDate);
+    const { reopened } = history.get('mission', mission.date) ?? mission;
+    return [
+      ...(isAfterSkip ? [{ kind: 'skip', body: { date: shiftDate(previous.date, 1) } } as const] : []),
+      { kind: 'mission', body: { ...mission, reopened } },
+      ...sessions.map((body) => ({ kind: 'session', body }) as const),
+      ...edits.flatMap((edit) => editRecords(edit, mission.date, deviceId)),
+    ];
+  });
+  return history.assuming(records, shown.mission.date);
 }
 
-/** The true date's mission, with a provisional day's work added. */
-function carriedOver({ mission: shown, sessions }: ProvisionalDay, onto: Mission, atMs: number): Mission {
-  const addWork = (mission: Mission) =>
-    sessions
-      .filter(({ missionId }) => missionId !== null)
-      .reduce((sum, session) => withWork(sum, session, atMs), mission);
+/** The true date's mission. The one that was worked on stands, though that date may have set other targets. */
+function standingMission({ mission: shown, sessions }: ProvisionalDay, onto: Mission): Mission {
   const isSameDate = shown.date === onto.date;
   // Reps that were done before the restart belong to the date on screen, and complete no other.
-  const isFinished =
-    shown.status === 'completed' && (isSameDate || addWork(withoutReps(shown)).targets.every(isMet));
-  // The mission that was worked on stands, though the true date may have set other targets.
-  const stands = isFinished || (isSameDate && isStarted(shown) && !isStarted(onto));
-  const { targets, difficulty, activeSec } = shown;
-  return stands ? withStatus({ ...onto, targets, difficulty, activeSec }, atMs) : addWork(onto);
+  const { targets, difficulty, activeSec } = isSameDate ? shown : withSessions(withoutReps(shown), sessions);
+  const stands = targets.every(isMet) || (isSameDate && isStarted(shown) && !isStarted(onto));
+  return stands ? { ...onto, targets, difficulty, activeSec } : onto;
 }
 
-/** Enters a provisional day on its true date. If that is already earned, only the reps count and the joker is lost. */
+/** Enters a provisional day on the date of `atMs`. If that is already earned, only the reps count. */
+function enterDay(
+  history: AccountHistory,
+  day: Day,
+  provisional: ProvisionalDay,
+  atMs: number,
+  now: ClockReading,
+): void {
+  const { sessions, stamp } = provisional;
+  const mission = missionOf(history, day);
+  const { date, deadline } = mission;
+  for (const session of sessions) {
+    const missionId = session.missionId && mission.id;
+    const startedAt = toInstant(Date.parse(session.startedAt) + atMs - stamp.assumedMs);
+    history.put({ kind: 'session', body: { ...session, date, startedAt, missionId } });
+  }
+  const worked = isOpen(mission)
+    ? withStatus(withSessions(standingMission(provisional, mission), history.on(date, 'session')), atMs)
+    : mission;
+  // Until its date is over, a joker on an earned one has opened nothing, and so is given back.
+  const usesJoker =
+    spentJoker(history, provisional) && (isOpen(worked) || Date.parse(deadline) <= now.trustedMs);
+  if (usesJoker) recordJoker(history, date);
+  const settled = usesJoker && isOpen(worked) ? revise(worked, { status: 'joker' }) : worked;
+  if (isOpen(mission) && isStarted(settled)) recordMission(history, settled, atMs);
+  settleRewards(history, date, atMs);
+}
+
+/** A day that only continues a recorded joker day has spent none. */
+const spentJoker = (history: AccountHistory, { mission }: ProvisionalDay): boolean =>
+  mission.status === 'joker' && !history.isJokerSpentOn(mission.date);
+
+/** Enters everything that was done while unconfirmed on its true date, and returns the last such day. */
 export function settleProvisional(
   history: AccountHistory,
   from: Day,
-  provisional: ProvisionalDay,
+  days: readonly ProvisionalDay[],
   context: Context,
 ): Day {
-  const { sessions, edit, stamp, mission: shown } = provisional;
-  // A day that only continues a confirmed joker day has spent none.
-  const spentJoker = shown.status === 'joker' && !history.isJokerSpentOn(shown.date);
-  if (sessions.length === 0 && !edit && !spentJoker) return from;
-
-  const atMs = trueTime(stamp, context.now);
-  const then = { ...context, now: { ...context.now, timeZone: shown.timeZone } };
-  const day = turnDays(history, from, atMs, then);
-  const mission = missionOf(history, day);
-  const { date } = mission;
-  for (const session of sessions) {
-    const challengeId = challengeFor(history, date, session.exerciseId, session.challengeId !== null);
-    const missionId = session.missionId && mission.id;
-    const startedAt = toInstant(Date.parse(session.startedAt) + atMs - stamp.deviceMs);
-    history.put({ kind: 'session', body: { ...session, date, startedAt, missionId, challengeId } });
+  const { now, deviceId } = context;
+  let day = from;
+  for (const provisional of days) {
+    const { mission, sessions, edits, stamp } = provisional;
+    if (sessions.length + edits.length === 0 && !spentJoker(history, provisional)) continue;
+    const atMs = trueTime(stamp, from.opened, now);
+    day = turnDays(history, day, atMs, { ...context, now: { ...now, timeZone: mission.timeZone } });
+    for (const [index, edit] of edits.entries()) {
+      const editedMs = Math.max(edit.atMs, trueTime(edit.stamp, from.opened, now) + index);
+      for (const record of editRecords({ ...edit, atMs: editedMs }, day.mission.date, deviceId)) {
+        history.merge(record, 'local');
+      }
+    }
+    enterDay(history, day, provisional, atMs, now);
+    day = sendSkips(history, day);
   }
-  if (edit) recordProgramEdit(history, edit, atMs, then);
-  if (spentJoker) recordJoker(history, date);
-  const worked = isOpen(mission) ? carriedOver(provisional, mission, atMs) : mission;
-  const carried = spentJoker && isOpen(worked) ? revise(worked, { status: 'joker' }) : worked;
-  if (carried !== mission && isStarted(carried)) recordMission(history, carried, atMs);
-  settleRewards(history, date, atMs);
-  return sendSkips(history, day);
+  return day;
 }

@@ -1,16 +1,11 @@
 import { EXERCISE_IDS, type ExerciseId } from '@/types/exercise';
-import type { IsoDate, LedgerEntry, Mission, UserProfile, WorkoutSession } from '@/types/records';
+import type { IsoDate, LedgerEntry, Mission, WorkoutSession } from '@/types/records';
 
+import { withBests, type Bests } from './bests';
 import { daysBetween, isMonday, mondayOf, shiftDate } from './dates';
 import { EXERCISES } from './exercises';
-import { mergeRecord } from './merge';
-import {
-  adjustDifficulty,
-  difficultyAtLevel,
-  START_DIFFICULTY,
-  type Adjustment,
-  type WeekResult,
-} from './program';
+import { difficultyAfterEdit, type Profile } from './profile';
+import { adjustDifficulty, START_DIFFICULTY, type Adjustment, type WeekResult } from './program';
 import { rankIndexOf } from './ranks';
 
 export type Outcome = 'completed' | 'joker' | 'missed';
@@ -24,14 +19,19 @@ export interface WeekReview extends Adjustment {
  * Everything that derives from an account's records, through one date. They have a fixed size and are
  * folded a day at a time, so saved stats stand in for all the history before it.
  */
-export interface Stats {
+export interface Stats extends Bests {
   date: IsoDate;
   startedOn: IsoDate;
-  /** The version of the profile that applies on `date`. */
-  profile: UserProfile;
+  /** As it applies on `date`. */
+  profile: Profile;
   difficulty: number;
-  /** What the week began with, which sets its challenge goals. */
-  monday: { difficulty: number; ageYears: number; adjustment: WeekReview | null };
+  /** What the week began with, which sets its challenges. */
+  monday: {
+    difficulty: number;
+    ageYears: number;
+    excludedExercises: ExerciseId[];
+    adjustment: WeekReview | null;
+  };
   week: WeekResult;
   totalXp: number;
   /** One for each rank after Recruit, with the reps done by then. */
@@ -45,8 +45,8 @@ export interface Stats {
   recent: Outcome[];
   lastSkipDate: IsoDate | null;
   totals: Record<ExerciseId, number>;
-  /** The most done in one session. An exercise never done is absent. */
-  bests: Partial<Record<ExerciseId, { count: number; date: IsoDate }>>;
+  /** An exercise never done is absent. */
+  firstDoneOn: Partial<Record<ExerciseId, IsoDate>>;
   missions: number;
   missedInARow: number;
   comebacks: number;
@@ -67,15 +67,21 @@ const EMPTY_WEEK: WeekResult = { completed: 0, outOf: 7, activeSec: 0 };
 const RECENT_DAYS = 28;
 const COMEBACK_AFTER_DAYS = 3;
 
+const mondayWith = (
+  { ageYears, excludedExercises }: Profile,
+  difficulty: number,
+  adjustment: WeekReview | null,
+): Stats['monday'] => ({ difficulty, ageYears, excludedExercises, adjustment });
+
 /** The morning of an account's first day. */
-export function firstMorning(profile: UserProfile): Stats {
+export function firstMorning(profile: Profile): Stats {
   const difficulty = START_DIFFICULTY[profile.level];
   return {
     date: profile.appliesFrom,
     startedOn: profile.appliesFrom,
     profile,
     difficulty,
-    monday: { difficulty, ageYears: profile.ageYears, adjustment: null },
+    monday: mondayWith(profile, difficulty, null),
     week: EMPTY_WEEK,
     totalXp: 0,
     promotions: [],
@@ -87,6 +93,8 @@ export function firstMorning(profile: UserProfile): Stats {
     lastSkipDate: null,
     totals: Object.fromEntries(EXERCISE_IDS.map((id) => [id, 0])) as Stats['totals'],
     bests: {},
+    longestSets: {},
+    firstDoneOn: {},
     missions: 0,
     missedInARow: 0,
     comebacks: 0,
@@ -96,29 +104,21 @@ export function firstMorning(profile: UserProfile): Stats {
   };
 }
 
-export const laterProfile = (held: UserProfile, edit: UserProfile): UserProfile =>
-  mergeRecord({ kind: 'profile', body: held }, { kind: 'profile', body: edit }).body;
-
 function reviewWeek({ difficulty, week, startedOn, date }: Stats): WeekReview {
   const daysBeforeSignUp = Math.max(daysBetween(mondayOf(date), startedOn), 0);
   return { ...adjustDifficulty(difficulty, week), days: week.outOf - daysBeforeSignUp };
 }
 
-/** Midnight: Monday's adjustment, then any profile edit that applies from the new day. */
-export function nextMorning(evening: Stats, edit?: UserProfile): Stats {
+/** Midnight: Monday's adjustment, then the profile that applies from the new day. */
+export function nextMorning(evening: Stats, profile = evening.profile): Stats {
   const date = shiftDate(evening.date, 1);
-  const profile = edit ? laterProfile(evening.profile, edit) : evening.profile;
   const adjustment = isMonday(date) ? reviewWeek(evening) : null;
-  const difficulty = difficultyAtLevel(
-    adjustment?.to ?? evening.difficulty,
-    evening.profile.level,
-    profile.level,
-  );
+  const difficulty = difficultyAfterEdit(adjustment?.to ?? evening.difficulty, evening.profile, profile);
   return {
     ...evening,
-    ...(adjustment && { monday: { difficulty, ageYears: profile.ageYears, adjustment }, week: EMPTY_WEEK }),
+    ...(adjustment && { monday: mondayWith(profile, difficulty, adjustment), week: EMPTY_WEEK }),
     date,
-    profile,
+    profile: profile.easier ? { ...profile, easier: false } : profile,
     difficulty,
     bestDifficulty: Math.max(evening.bestDifficulty, difficulty),
   };
@@ -174,12 +174,14 @@ function withMission(stats: Stats, { mission, skipped }: DayRecords): Stats {
   return status === 'missed' ? withOutcome(stats, status, 0) : stats;
 }
 
-function withSession(stats: Stats, { exerciseId, count, date }: WorkoutSession): Stats {
-  const isBest = count > (stats.bests[exerciseId]?.count ?? 0);
+function withSession(stats: Stats, session: WorkoutSession): Stats {
+  const { exerciseId, count, date } = session;
+  if (count === 0) return stats;
   return {
     ...stats,
+    ...withBests(stats, session),
     totals: { ...stats.totals, [exerciseId]: stats.totals[exerciseId] + count },
-    bests: isBest ? { ...stats.bests, [exerciseId]: { count, date } } : stats.bests,
+    firstDoneOn: { [exerciseId]: date, ...stats.firstDoneOn },
   };
 }
 

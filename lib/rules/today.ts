@@ -1,12 +1,15 @@
-import type { BadgeAward, IsoDate, LedgerEntry, Mission, Target, UserProfile } from '@/types/records';
+import type { BadgeAward, IsoDate, LedgerEntry, Mission, Target } from '@/types/records';
 import type { ClockReading } from '@/types/time';
 
+import type { AccountHistory } from './account-history';
+import { missionBests, type NewBest } from './bests';
 import { challengesOfWeek, type Challenge } from './challenges';
 import type { JokerState, Account } from './account';
 import { shiftDate } from './dates';
 import type { Lock } from './lock';
 import { isEarned, targetsOfDay } from './mission';
 import type { News } from './news';
+import { newestProfile, type Profile } from './profile';
 import { RANKS, starsOf } from './ranks';
 import { nextMorning, type Stats } from './stats';
 import { missionEntryId, missionReward } from './xp';
@@ -35,16 +38,23 @@ export interface Today {
   remainingMs: number;
   /** The mission on screen waits for the server's time: it unlocks at once, and its XP is paid then. */
   provisional: boolean;
+  /** The dates, today's included, that were earned here and wait for the server's time. */
+  waitingDays: Partial<Record<IsoDate, 'completed' | 'joker'>>;
   /** Tomorrow's mission, if today ends as it stands. */
   tomorrow: Target[];
   joker: JokerState;
   /** What the mission pays when completed, or has paid. */
   reward: LedgerEntry;
-  /** The newest version; `stats.profile` is the one that applies today. */
-  profile: UserProfile;
+  /** With every edit; `stats.profile` is the one that applies today. */
+  profile: Profile;
   isPro: boolean;
   progress: Progress;
+  /** Through the last date known to be true. */
   stats: Stats;
+  /** Through the date on screen, as if all that waits for the server's time were true, but without its XP. */
+  assumedStats: Stats;
+  /** Those set in this mission. */
+  newBests: NewBest[];
   challenges: Challenge[];
   badges: BadgeAward[];
   /** Indexes of the ranks reached whose ceremony is still to be shown, lowest first. */
@@ -59,16 +69,24 @@ function isNextMidnight(ms: number, { assumedMs, timeZone }: ClockReading): bool
   return localDate(ms - 1, timeZone) === date && localDate(ms, timeZone) !== date;
 }
 
+/** What a mission has paid, or will pay once it is completed and its date is confirmed. */
+export function rewardOf(assumed: AccountHistory, mission: Mission): LedgerEntry {
+  const { date, targets } = mission;
+  const paid = assumed.get('ledger', missionEntryId(assumed.get('mission', date) ?? mission));
+  return paid ?? missionReward(date, targets, assumed.morning(date).streak + 1);
+}
+
 export function todayOf(account: Account, lock: Lock, news: News): Today {
-  const { history, mission, stats, profile, streakBefore, context } = account;
+  const { history, assumedHistory, mission, stats, local, context } = account;
   const { now, isPro } = context;
+  const { date } = mission;
   const deadlineMs = Date.parse(mission.deadline);
   const remainingMs = deadlineMs - now.assumedMs;
-  const currentStreak = streakBefore + Number(isEarned(mission));
-  const confirmed = history.startedMission(mission.date);
-  const isConfirmedDate = mission.date === stats.date;
-  const isPaid = isConfirmedDate && confirmed !== undefined && isEarned(confirmed);
-  const tomorrow = isConfirmedDate ? nextMorning(stats, profile) : account.provisionalStats;
+  const profile = newestProfile(assumedHistory);
+  const assumedStats = assumedHistory.through(date);
+  const waiting = local.provisional
+    .map((day) => day.mission)
+    .filter((shown) => !history.on(shown.date, 'mission').some(isEarned));
   const stars = starsOf(stats.totalXp);
   const starsShown = history.get('ceremony', String(RANKS.length - 1))?.stars ?? 0;
   return {
@@ -78,22 +96,25 @@ export function todayOf(account: Account, lock: Lock, news: News): Today {
     deadlineDeviceMs: now.deviceMs + remainingMs,
     endsAtMidnight: isNextMidnight(deadlineMs, now),
     remainingMs,
-    provisional: account.local.provisional.length > 0 && !isPaid,
-    tomorrow: targetsOfDay(tomorrow, shiftDate(mission.date, 1), isPro),
+    provisional: waiting.includes(mission),
+    waitingDays: Object.fromEntries(
+      waiting.filter(isEarned).map((day) => [day.date, day.status === 'joker' ? 'joker' : 'completed']),
+    ),
+    tomorrow: targetsOfDay(nextMorning(assumedStats, profile), shiftDate(date, 1), isPro),
     joker: account.joker,
-    reward:
-      (isPaid ? history.get('ledger', missionEntryId(confirmed)) : undefined) ??
-      missionReward(mission.date, mission.targets, streakBefore + 1),
+    reward: rewardOf(assumedHistory, mission),
     profile,
     isPro,
     progress: {
       totalXp: stats.totalXp,
       rankIndex: stats.promotions.length,
-      currentStreak,
-      bestStreak: Math.max(stats.bestStreak, currentStreak),
+      currentStreak: assumedStats.streak,
+      bestStreak: assumedStats.bestStreak,
       lastCountedDate: stats.lastCountedDate,
     },
     stats,
+    assumedStats,
+    newBests: missionBests(assumedHistory.morning(date), assumedHistory.on(date, 'session'), mission.targets),
     challenges: challengesOfWeek(history, stats.date),
     badges: history.on(null, 'badge'),
     uncelebratedRanks: stats.promotions

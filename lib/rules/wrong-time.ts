@@ -1,13 +1,13 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import type { IsoDate, Mission } from '@/types/records';
+import type { AccountRecord, Bodies, IsoDate, Mission, UserProfile } from '@/types/records';
 import type { ClockReading } from '@/types/time';
 
 import type { AccountHistory } from './account-history';
 import { shiftDate, toInstant } from './dates';
 import { missionOf, resumeDay, turnDays, type Day } from './day';
 import { isEarned, isOpen, recordJoker, recordWork, revise, withoutReps, type Context } from './mission';
-import { newestProfile } from './profile';
+import { withEdits } from './profile';
 import { missionEntryId } from './xp';
 import { localDate, LONGEST_DAY_MS } from './zones';
 
@@ -38,7 +38,7 @@ function reopen(history: AccountHistory, mission: Mission, trueDate: IsoDate): v
   for (const session of history.on(mission.date, 'session')) {
     history.put({ kind: 'session', body: { ...session, date: trueDate } });
   }
-  const untouched = { status: 'pending', xpEarned: 0, completedAt: null, activeSec: 0 } as const;
+  const untouched = { status: 'pending', xpEarned: 0, completedAt: null } as const;
   const reopened = (mission.reopened ?? 0) + 1;
   history.put({ kind: 'mission', body: revise(withoutReps(mission), { ...untouched, reopened }) });
 }
@@ -62,11 +62,16 @@ function moveSignUp(history: AccountHistory, date: IsoDate, now: ClockReading): 
 
 /** An edit made under the wrong time applies from tomorrow instead. */
 function moveEdit(history: AccountHistory, now: ClockReading): void {
-  const newest = newestProfile(history);
   const appliesFrom = shiftDate(history.today, 1);
-  if (newest.appliesFrom <= appliesFrom || !isInFuture(Date.parse(newest.editedAt), now)) return;
-  if (history.morning(appliesFrom).profile.editedAt === newest.editedAt) return;
-  history.put({ kind: 'profile', body: { ...newest, appliesFrom } });
+  const isMisdated = (edit: UserProfile | Bodies['edit']) => {
+    const { profile } = history.morning(appliesFrom);
+    return isInFuture(Date.parse(edit.editedAt), now) && withEdits(profile, [edit]) !== profile;
+  };
+  for (const kind of ['profile', 'edit'] as const) {
+    for (const edit of history.after(appliesFrom, kind).filter(isMisdated)) {
+      history.merge({ kind, body: { ...edit, appliesFrom } } as AccountRecord, 'local');
+    }
+  }
 }
 
 /** Returns the day to go on from: `stored`, unless that is missing or lies in the future. */
@@ -86,7 +91,7 @@ export function undoWrongTime(history: AccountHistory, stored: Day | null, conte
   let day = stored;
   if (!day || goesBack) {
     const fromMs = Math.min(now.trustedMs, ...misdated.map(trueMs));
-    for (const date of day?.heldSkips ?? []) history.removeSkip(date);
+    for (const date of day?.heldSkips ?? []) history.remove({ kind: 'skip', body: { date } });
     moveSignUp(history, localDate(fromMs, now.timeZone), now);
     day = resumeDay(history, lastWorkedMission(history, now), fromMs, context);
   }

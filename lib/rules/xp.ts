@@ -35,3 +35,11 @@ export function missionReward(date: IsoDate, targets: readonly Target[], streak:
     parts: [...parts, { source: 'streak', xp: bonus }],
   };
 }
+
+/** A mission's payment with the bonus of another streak. */
+export function withStreak(entry: LedgerEntry, streak: number): LedgerEntry {
+  const parts = entry.parts.map((part) =>
+    part.source === 'streak' ? { ...part, xp: streakBonus(streak) } : part,
+  );
+  return { ...entry, parts, amount: parts.reduce((sum, { xp }) => sum + xp, 0) };
+}

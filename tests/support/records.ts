@@ -8,7 +8,7 @@ export const sessionRecord = (id: string, count = 10): AccountRecord => ({
     id,
     date: '2026-03-04',
     missionId: null,
-    challengeId: null,
+    asPro: false,
     exerciseId: 'squat',
     startedAt: '2026-03-04T12:00:00.000Z',
     durationSec: 60,

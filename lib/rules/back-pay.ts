@@ -1,0 +1,41 @@
+import type { Mission } from '@/types/records';
+
+import type { AccountHistory } from './account-history';
+import { isOpen, recordMission, revise, withSessions, withStatus } from './mission';
+import { missionEntryId, withStreak } from './xp';
+
+/** What a member is owed once records from another phone, or saved late, have joined the history. */
+
+/** Returns the mission as the date's sessions from every phone leave it. */
+function addUpSessions(history: AccountHistory, mission: Mission): Mission {
+  const sessions = history.on(mission.date, 'session').filter(({ missionId }) => missionId !== null);
+  const summed = withSessions(mission, sessions);
+  if (summed === mission) return mission;
+  const atMs = Math.max(
+    ...sessions.map(({ startedAt, durationSec }) => Date.parse(startedAt) + durationSec * 1000),
+  );
+  const worked = withStatus(summed, atMs);
+  recordMission(history, worked, atMs);
+  return worked;
+}
+
+function topUpBonus(history: AccountHistory, mission: Mission): void {
+  const paid = history.get('ledger', missionEntryId(mission));
+  if (!paid) return;
+  const due = withStreak(paid, history.through(mission.date).streak);
+  if (due.amount <= paid.amount) return;
+  history.put({ kind: 'ledger', body: due });
+  history.put({ kind: 'mission', body: revise(mission, { xpEarned: due.amount }) });
+}
+
+/** Goes oldest first, since each day adds to the next one's streak. Returns the missions that it completed. */
+export function payWhatIsOwed(history: AccountHistory): Mission[] {
+  const completed: Mission[] = [];
+  for (const mission of history.startedMissions().filter(({ date }) => date <= history.today)) {
+    if (mission.status === 'completed') topUpBonus(history, mission);
+    if (!isOpen(mission)) continue;
+    const worked = addUpSessions(history, mission);
+    if (!isOpen(worked)) completed.push(worked);
+  }
+  return completed;
+}

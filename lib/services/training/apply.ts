@@ -1,0 +1,83 @@
+import { daysState, loadHistory, saveHistory } from '@/lib/db/account-history';
+import { activeOwner } from '@/lib/db/accounts';
+import type { Sql } from '@/lib/db/database';
+import { localState, readLocalValues, THIS_PHONE } from '@/lib/db/local-state';
+import { Account } from '@/lib/rules/account';
+import { isStillOpen, lockOf, type Lock } from '@/lib/rules/lock';
+import type { Context } from '@/lib/rules/mission';
+import { addNews, NO_NEWS, type News } from '@/lib/rules/news';
+import { rewardOf, todayOf, type Today } from '@/lib/rules/today';
+import { localDate } from '@/lib/rules/zones';
+import type { IsoDate } from '@/types/records';
+
+const deviceIdState = localState<string>('device');
+export const newsState = localState<News>('news');
+/** The end of a day that an account earned on this phone before another signed in. */
+export const leftOpenState = localState<number>('left-open-until');
+
+/** The rules' context, before the phone's id has been read or made. */
+export interface Surroundings extends Omit<Context, 'deviceId'> {
+  newId: () => string;
+}
+
+export interface Outcome {
+  today: Today | null;
+  wrote: boolean;
+  lock: Lock;
+}
+
+interface Options {
+  /** Dates that the action reads or changes, beyond the present. */
+  dates?: IsoDate[];
+  progressId?: string;
+  /** Works the present out without saving it. */
+  readOnly?: boolean;
+}
+
+function newsAfter(account: Account, held: News): News {
+  const { history, justCompleted: mission } = account;
+  return addNews(
+    { ...held, badgeIds: held.badgeIds.filter((id) => history.get('badge', id)) },
+    history.changes.flatMap(({ record, origin }) => (origin === 'local' ? [record] : [])),
+    mission ? { mission, reward: rewardOf(account.assumedHistory, mission) } : null,
+  );
+}
+
+/** Loads the account that the phone shows, lets `action` change it, and saves it. A rep takes two reads and two writes. */
+export async function apply(
+  sql: Sql,
+  { now, isPro, newId }: Surroundings,
+  action: (account: Account) => void,
+  { dates = [], progressId, readOnly }: Options = {},
+): Promise<Outcome> {
+  const values = await readLocalValues(sql);
+  const owner = values.get(activeOwner) ?? THIS_PHONE;
+  const deviceId = values.get(deviceIdState) ?? newId();
+  const local = values.get(daysState, owner) ?? { day: null, provisional: [] };
+  const dayDates = local.day ? [local.day.mission.date, ...local.day.heldSkips] : [];
+  const from = [...dates, ...dayDates].reduce(
+    (a, b) => (a < b ? a : b),
+    localDate(now.trustedMs, now.timeZone),
+  );
+  const loaded = await loadHistory(sql, owner, from, progressId);
+  const account = new Account(loaded.history, local, { now, isPro, deviceId });
+  action(account);
+
+  const leftOpen = values.get(leftOpenState);
+  const leftOpenUntilMs = leftOpen !== null && isStillOpen(leftOpen, now) ? leftOpen : null;
+  const lock = lockOf(account.onboarded ? account.mission : null, leftOpenUntilMs, now);
+  const heldNews = values.get(newsState, owner) ?? NO_NEWS;
+  const news = readOnly ? heldNews : newsAfter(account, heldNews);
+  const today = account.onboarded ? todayOf(account, lock, news) : null;
+  if (readOnly) return { today, wrote: false, lock };
+
+  values.set(deviceIdState, deviceId);
+  values.set(leftOpenState, leftOpenUntilMs);
+  if (today) {
+    values.set(newsState, news, owner);
+    values.set(daysState, local, owner);
+  }
+  const wrote = await saveHistory(sql, values, loaded);
+  await values.save();
+  return { today, wrote, lock };
+}
