@@ -5,8 +5,8 @@ import { awardBadges } from './badges';
 import { settleChallenges } from './challenges';
 import { daysBetween, mondayOf, toInstant } from './dates';
 import type { AccountHistory } from './account-history';
-import { isMet, targetOf } from './program';
-import { exercisesOfDay } from './rotation';
+import { isMet } from './program';
+import { missionTargets } from './rotation';
 import type { Stats } from './stats';
 import { missionEntryId, missionReward } from './xp';
 
@@ -27,17 +27,11 @@ export const revise = (mission: Mission, change: Partial<Mission>): Mission => (
   revision: mission.revision + 1,
 });
 
-export function targetsOfDay(
+export const targetsOfDay = (
   { profile, difficulty, startedOn }: Stats,
   date: IsoDate,
   isPro: boolean,
-): Target[] {
-  return exercisesOfDay(profile, isPro, daysBetween(startedOn, date)).map((exerciseId) => ({
-    exerciseId,
-    target: targetOf(exerciseId, difficulty, profile.ageYears),
-    done: 0,
-  }));
-}
+): Target[] => missionTargets(profile, difficulty, isPro, daysBetween(startedOn, date));
 
 export function newMission(stats: Stats, date: IsoDate, deadlineMs: number, context: Context): Mission {
   const { timeZone } = context.now;
