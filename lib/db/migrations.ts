@@ -77,29 +77,28 @@ const MIGRATIONS = [
   -- A timestamp has at most nine decimals. Longer ones are cut to milliseconds.
   UPDATE records SET body = json_patch(body, (
     SELECT json_group_object(field.key, substr(field.value, 1, 23) || 'Z')
-    FROM json_each(body) AS field WHERE field.key GLOB '*At' AND length(field.value) > 30
-      OR field.key = 'deadline' AND length(field.value) > 30));
+    FROM json_each(body) AS field
+    WHERE (field.key GLOB '*At' OR field.key = 'deadline') AND length(field.value) > 30));
 
   -- A session no longer names a challenge. Those that did are the ones that count toward it.
   UPDATE records SET body = json_set(
     json_remove(body, '$.challengeId'), '$.asPro', json(IIF(body ->> 'challengeId' IS NULL, 'false', 'true'))
   ) WHERE kind = 'session';
 
+  UPDATE records SET body = json_set(body, '$.joinedOn', body ->> 'weekStart') WHERE kind = 'challenge';
+  UPDATE records
+  SET body = json_set(body, '$.parts', json_array(json_object('source', substr(key, 22), 'xp', body -> 'amount')))
+  WHERE kind = 'ledger' AND key GLOB 'challenge:????-??-??:*';
+
   -- A challenge and its payment are keyed by its size, in place of its exercise.
-  UPDATE records SET
-    key = substr(key, 1, 11) || CASE body ->> 'rewardXp' WHEN 20 THEN 'small' WHEN 30 THEN 'medium' ELSE 'large' END
-  WHERE rowid IN (
-    SELECT MIN(rowid) FROM records WHERE kind = 'challenge' AND body ->> 'rewardXp' IN (20, 30, 50)
-    GROUP BY owner, substr(key, 1, 11), body ->> 'rewardXp');
-  UPDATE records SET body = json_set(body, '$.id', key, '$.joinedOn', body ->> 'weekStart') WHERE kind = 'challenge';
-  UPDATE records SET
-    key = substr(key, 1, 21) || CASE body ->> 'amount' WHEN 20 THEN 'small' WHEN 30 THEN 'medium' ELSE 'large' END,
-    body = json_set(body, '$.parts', json_array(json_object('source', substr(key, 22), 'xp', body -> 'amount')))
-  WHERE rowid IN (
-    SELECT MIN(rowid) FROM records
-    WHERE kind = 'ledger' AND key GLOB 'challenge:????-??-??:*' AND body ->> 'amount' IN (20, 30, 50)
-    GROUP BY owner, substr(key, 1, 21), body ->> 'amount');
-  UPDATE records SET body = json_set(body, '$.id', key) WHERE kind = 'ledger';
+  WITH sizes (xp, size) AS (VALUES (20, 'small'), (30, 'medium'), (50, 'large'))
+  UPDATE OR IGNORE records SET key = new_key, body = json_set(body, '$.id', new_key)
+  FROM (
+    SELECT records.rowid AS id, MIN(key), rtrim(key, 'abcdefghijklmnopqrstuvwxyz_') || size AS new_key
+    FROM records JOIN sizes ON xp = COALESCE(body ->> 'rewardXp', body ->> 'amount')
+    WHERE kind = 'challenge' AND key GLOB '????-??-??:*' OR kind = 'ledger' AND key GLOB 'challenge:????-??-??:*'
+    GROUP BY owner, new_key) AS sized
+  WHERE records.rowid = sized.id;
 
   -- Days keep more of the clock, and a provisional day has a list of edits, each with its own stamp.
   UPDATE local_state SET value = json_set(value,
