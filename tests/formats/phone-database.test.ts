@@ -7,8 +7,7 @@ import { DATABASE_VERSION } from '@/lib/db/migrations';
 import { readOutbox } from '@/lib/db/outbox';
 import type { Today } from '@/lib/rules/today';
 import { createHistory } from '@/lib/services/history/history';
-import { createTraining } from '@/lib/services/training/training';
-import { createDevice } from '@/tests/support/device';
+import { createWorld } from '@/tests/support/services-rig';
 import { createPhone, stored } from '@/tests/support/phone';
 import { sessionRecord } from '@/tests/support/records';
 import { dumpOf, openSqlite } from '@/tests/support/sqlite';
@@ -23,11 +22,9 @@ function load(name: string | number) {
 
 /** Launches the app, offline, in the boot in which the sample was taken. */
 function launch(name: string | number, at: string, timeZone: string, elapsedMs: number) {
-  const device = createDevice(at, { timeZone, sql: load(name) });
-  device.time.elapsed = () => ({ elapsedMs });
-  const { database, clock } = device.start();
-  const training = createTraining({ database, clock, isProAt: async () => true, newId: () => 'new' });
-  return { database, clock, today: async () => (await training.refresh())! };
+  const phone = createWorld(at).newPhone({ timeZone, sql: load(name), isPro: true });
+  phone.device.time.elapsed = () => ({ elapsedMs });
+  return { ...phone.launch(), today: phone.today };
 }
 
 const figuresOf = ({ progress, stats, provisional }: Today) => ({

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { createFakeBackend } from '@/tests/support/fake-backend';
 import { completeMission } from '@/tests/support/phone';
-import { createSyncedPhone } from '@/tests/support/synced-phone';
+import { createWorld } from '@/tests/support/services-rig';
 import { SYNC_VERSION } from '@/types/api';
 import { dumpOf } from '../support/sqlite';
 
@@ -18,7 +18,7 @@ async function phoneWithSample(version: number) {
     body,
     headers: { Authorization: `Bearer ${member.accessToken}` },
   });
-  const phone = createSyncedPhone(backend, '2027-01-06T22:00:00Z');
+  const phone = createWorld('2027-01-06T22:00:00Z', backend).newPhone();
   await phone.signIn(member.email);
   return { phone, member, sent: JSON.parse(body).records };
 }
@@ -43,12 +43,12 @@ for (let version = 1; version <= SYNC_VERSION; version++) {
 
 test('a sync payload from a newer release is refused, and neither side is touched', async () => {
   const { phone, member, sent } = await phoneWithSample(SYNC_VERSION);
-  await completeMission(phone.training);
-  const before = dumpOf(phone.sql);
+  await completeMission(phone.app.training);
+  const before = dumpOf(phone.device.sql);
   const newer = { version: SYNC_VERSION + 1, records: [{ kind: 'new' }], cursor: 999, more: false };
   phone.network.through = async (request, send) =>
     request === 'GET /profile' ? Response.json(newer) : send();
-  await assert.rejects(phone.account.sync(), /Update the app/);
-  assert.deepEqual(dumpOf(phone.sql), before);
+  await assert.rejects(phone.app.account.sync(), /Update the app/);
+  assert.deepEqual(dumpOf(phone.device.sql), before);
   assert.deepEqual(await member.records(), sent);
 });

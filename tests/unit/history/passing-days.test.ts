@@ -1,6 +1,5 @@
-import { DAY, HOUR } from '@/tests/support/device';
 import { PROGRAM_SETTINGS, sessionProgress } from '@/tests/support/phone';
-import { worlds, type World } from '@/tests/support/world';
+import { DAY, HOUR, worlds, type World } from '@/tests/support/services-rig';
 
 const newWorld = worlds();
 const ME = 'me@example.com';
@@ -185,7 +184,7 @@ describe('a Pro member back after nine days', () => {
   async function away(days: number, leave = (phone) => phone.kill()) {
     const world = newWorld(MONDAY);
     const phone = await world.newPhone().setUp(ME, { goal: 'strength' });
-    await phone.subscription().buy();
+    await phone.app.subscription.buy();
     const endMs = world.trueMs + days * DAY;
     leave(phone);
     world.trueMs = Math.max(endMs, world.trueMs);
@@ -201,7 +200,7 @@ describe('a Pro member back after nine days', () => {
     phone.store.script.reach = 'fail';
     expect(hasProExercise(await phone.open())).toBe(false);
     phone.store.script.reach = 'answer';
-    await phone.subscription().check();
+    await phone.app.subscription.check();
     const today = await phone.today();
     expect([today.isPro, hasProExercise(today)]).toEqual([true, true]);
   });
@@ -210,7 +209,7 @@ describe('a Pro member back after nine days', () => {
     const phone = await away(9, (phone) => phone.reboot(9 * DAY));
     phone.link = 'slow';
     await phone.open();
-    await phone.subscription().check();
+    await phone.app.subscription.check();
     await phone.catchUp();
     const today = await phone.today();
     expect([today.isPro, hasProExercise(today)]).toEqual([true, true]);
@@ -222,15 +221,15 @@ describe('a Pro member back after nine days', () => {
     const { exerciseId } = (await phone.open()).mission.targets[0];
     const { mission } = (await phone.app.training.saveProgress(sessionProgress(exerciseId, 1)))!;
     phone.store.script.reach = 'answer';
-    await phone.subscription().check();
+    await phone.app.subscription.check();
     expect(await phone.today()).toMatchObject({ isPro: true, mission });
   });
 
   test("a purchase, by contrast, leaves today's mission alone", async () => {
     const phone = await newWorld(MONDAY).newPhone().setUp(ME, { goal: 'strength' });
     const { mission } = await phone.today();
-    await phone.subscription().buy();
-    await phone.subscription().check();
+    await phone.app.subscription.buy();
+    await phone.app.subscription.check();
     expect(await phone.today()).toMatchObject({ isPro: true, mission });
   });
 });

@@ -1,7 +1,6 @@
 import { readOutbox } from '@/lib/db/outbox';
-import { DAY, HOUR, MINUTE } from '@/tests/support/device';
 import { PROGRAM_SETTINGS, sessionProgress, stored } from '@/tests/support/phone';
-import { worlds } from '@/tests/support/world';
+import { DAY, HOUR, MINUTE, worlds } from '@/tests/support/services-rig';
 
 const newWorld = worlds();
 const ME = 'me@example.com';
