@@ -1,4 +1,5 @@
 import { millisecondsInWeek } from 'date-fns/constants';
+import { createStore } from 'zustand/vanilla';
 
 import type { Clock } from '@/lib/services/clock/clock';
 
@@ -33,7 +34,7 @@ function inTime<T>(answer: Promise<T>): Promise<T> {
 
 /** Remembers what a store last said, so that Pro works offline and nothing else waits for the store. */
 export function createSubscription({ billing, flags, clock }: Dependencies) {
-  const listeners = new Set<() => void>();
+  const timesRegained = createStore(() => 0);
   let trustedUntilMs: number | undefined;
   let questions = 0;
   let lastAnswered = 0;
@@ -53,19 +54,19 @@ export function createSubscription({ billing, flags, clock }: Dependencies) {
     { isPro, checkedAt }: Pick<ProStatus, 'isPro'> & Partial<ProStatus>,
     question = ++questions,
   ) {
+    const beforeMs = await readTrustedUntilMs();
+    const { trustedMs } = await clock.read();
     // A slow answer must not undo a later one, or a purchase made while it was on its way.
     if (question < lastAnswered) return false;
     lastAnswered = question;
-    const beforeMs = await readTrustedUntilMs();
-    const { trustedMs } = await clock.read();
     const checkedMs = checkedAt ? Math.min(Date.parse(checkedAt), trustedMs) : trustedMs;
     const untilMs = (trustedUntilMs = isPro ? checkedMs + TRUST_MS : 0);
     await flags.setItem(TRUSTED_UNTIL_KEY, String(untilMs));
     return beforeMs <= trustedMs && trustedMs < untilMs;
   }
 
-  async function rememberStatus(status: ProStatus, question?: number): Promise<void> {
-    if (await remember(status, question)) listeners.forEach((listener) => listener());
+  async function rememberStatus(status: ProStatus, question: number): Promise<void> {
+    if (await remember(status, question)) timesRegained.setState((times) => times + 1);
   }
 
   /** Asks the store again. If that fails, the last answer stays in use. */
@@ -96,16 +97,15 @@ export function createSubscription({ billing, flags, clock }: Dependencies) {
 
     /** Resolves to whether the store knows of a purchase. */
     restore: async (): Promise<boolean> => {
+      const question = ++questions;
       const status = await billing.restore().catch(failWith(UNREACHABLE));
-      await rememberStatus(status);
+      // Finding a purchase is like making one: no check that began meanwhile could know of it.
+      await rememberStatus(status, status.isPro ? ++questions : question);
       return status.isPro;
     },
 
     /** Calls back when the store confirms a subscription that was not trusted. A purchase is not that. */
-    onRegained(listener: () => void): () => void {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onRegained: (listener: () => void): (() => void) => timesRegained.subscribe(listener),
   };
 }
 

@@ -78,16 +78,30 @@ test('a silent store is given up on after eight seconds, and holds nothing else 
   expect(await isPro()).toBe(true);
 });
 
-test('a slow check does not undo a purchase made in the meantime', async () => {
-  const { subscription, billing, isPro } = setUp();
+test.each([
+  ['check', 'status'],
+  ['restore', 'restore'],
+])('a slow %s does not undo a purchase made in the meantime', async (action, call) => {
+  const { subscription, billing, isPro, launch } = setUp();
   const before = await billing.status();
   let answer;
-  billing.status = () => new Promise((resolve) => (answer = resolve));
-  const check = subscription.check();
+  billing[call] = () => new Promise((resolve) => (answer = resolve));
+  const slow = subscription[action]();
   await subscription.buy();
   answer(before);
-  await check;
-  expect(await isPro()).toBe(true);
+  await slow;
+  expect([await isPro(), await isPro(launch())]).toEqual([true, true]);
+});
+
+test('a purchase that Restore finds stands, though a check in the meantime knew of none', async () => {
+  const { subscription, billing, script, isPro } = setUp();
+  let answer;
+  billing.restore = () => new Promise((resolve) => (answer = resolve));
+  const restore = subscription.restore();
+  await subscription.check();
+  script.owned = true;
+  answer(await billing.status());
+  expect([await restore, await isPro()]).toEqual([true, true]);
 });
 
 test('unreadable flags mean no Pro rather than no mission', async () => {
