@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 
 import { Announcements } from '@/components/ladder/Announcements';
 import { OverlayHost } from '@/components/ui/overlay/Overlay';
+import { useOpenFailure } from '@/lib/hooks/use-open-failure';
 import { useStartup } from '@/lib/hooks/use-startup';
 import { TodayContext, useTodayQuery } from '@/lib/hooks/use-today';
 import { useSession } from '@/stores/session';
@@ -14,7 +15,8 @@ import { OpenFailure } from './OpenFailure';
 export function Routes() {
   useStartup();
   const status = useSession((session) => session.status);
-  const { data: today, error, refetch } = useTodayQuery();
+  const today = useTodayQuery().data;
+  const error = useOpenFailure();
 
   // Screens on their way out after an account is erased still need something to draw.
   const [lastToday, setLastToday] = useState(today ?? null);
@@ -24,7 +26,8 @@ export function Routes() {
   useEffect(() => {
     if (ready || error) hideSplash();
   }, [ready, error]);
-  if (!ready) return error && <OpenFailure error={error} onRetry={() => void refetch()} />;
+  if (error) return <OpenFailure error={error} />;
+  if (!ready) return null;
 
   const signedIn = status === 'signed_in';
   const onboarded = today !== null;
