@@ -45,7 +45,7 @@ export function ChallengeCard({ challenge, isPro }: Props) {
 }
 
 function NextStep({ challenge, isPro }: Props) {
-  const { id, exerciseId, rewardXp, joined, completedOn, paid } = challenge;
+  const { id, exerciseId, rewardXp, progress, joined, completedOn, paid } = challenge;
   const { name } = EXERCISES[exerciseId];
   const join = useJoinChallenge();
 
@@ -59,6 +59,11 @@ function NextStep({ challenge, isPro }: Props) {
   if (!joined) {
     return (
       <>
+        {isPro && progress > 0 && (
+          <Text variant="small" tone="muted">
+            Join today, and you start with the {amountOf(exerciseId, progress)} you have already done.
+          </Text>
+        )}
         <Failure error={join.error} />
         <Button
           label="Join"

@@ -25,7 +25,7 @@ export function ChallengesScreen() {
       }
     >
       <Text tone="muted">
-        Three new ones every Monday. Missions and extra sessions count from the moment you join.
+        Three new ones every Monday. Missions and extra sessions count from the day you join.
       </Text>
       {provisional && (
         <Notice
