@@ -2,6 +2,7 @@ import type { ExerciseId } from '@/types/exercise';
 import {
   isInThisCentury,
   type AccountRecord,
+  type IsoDate,
   type Mission,
   type ProgramSettings,
   type Target,
@@ -67,6 +68,8 @@ export interface LocalDays {
 export class Account {
   /** A mission whose last rep was saved, or came from another phone, just now. */
   justCompleted: Mission | undefined;
+  /** The first date that may be owed something. Undefined if any may. */
+  private unsettledFrom: IsoDate | undefined;
 
   /** `local` is changed in place. */
   constructor(
@@ -74,7 +77,9 @@ export class Account {
     readonly local: LocalDays,
     readonly context: Context,
   ) {
-    if (local.day) history.today = local.day.mission.date;
+    if (!local.day) return;
+    history.today = local.day.mission.date;
+    this.unsettledFrom = local.day.heldSkips[0] ?? history.today;
   }
 
   get onboarded(): boolean {
@@ -174,6 +179,7 @@ export class Account {
       progress,
     );
 
+    if (ended) this.unsettledFrom = undefined;
     this.work(() => {
       if (waiting) waiting.sessions = [...waiting.sessions.filter((other) => other !== part), session];
       else history.put({ kind: 'session', body: session });
@@ -239,6 +245,7 @@ export class Account {
     const { history, local, context } = this;
     if (local.day) local.day = mergeIntoDay(history, local.day, records, context);
     else mergeRecords(history, records);
+    this.unsettledFrom = undefined;
     this.catchUp();
   }
 
@@ -304,7 +311,8 @@ export class Account {
     const { now } = context;
     local.day = amendPast(history, this.day, context, () => {
       change?.();
-      this.justCompleted = payWhatIsOwed(history).at(-1) ?? this.justCompleted;
+      const from = this.unsettledFrom ?? history.firstDate ?? history.today;
+      this.justCompleted = payWhatIsOwed(history, from, this.day.heldSkips) ?? this.justCompleted;
       return this.day;
     });
     for (const waiting of local.provisional)

@@ -1,7 +1,8 @@
-import type { Mission } from '@/types/records';
+import type { IsoDate, Mission } from '@/types/records';
 
 import type { AccountHistory } from './account-history';
-import { isOpen, recordMission, revise, withSessions, withStatus } from './mission';
+import { shiftDate } from './dates';
+import { recordMission, revise, withSessions, withStatus } from './mission';
 import { missionEntryId, withStreak } from './xp';
 
 /** What a member is owed once records from another phone, or saved late, have joined the history. */
@@ -28,14 +29,22 @@ function topUpBonus(history: AccountHistory, mission: Mission): void {
   history.put({ kind: 'mission', body: revise(mission, { xpEarned: due.amount }) });
 }
 
-/** Goes oldest first, since each day adds to the next one's streak. Returns the missions that it completed. */
-export function payWhatIsOwed(history: AccountHistory): Mission[] {
-  const completed: Mission[] = [];
-  for (const mission of history.startedMissions().filter(({ date }) => date <= history.today)) {
-    if (mission.status === 'completed') topUpBonus(history, mission);
-    if (!isOpen(mission)) continue;
+/**
+ * Goes from a date to today, oldest first, since each day adds to the next one's streak. It stops at a skip
+ * that this phone only holds, which must lengthen no streak yet. Returns the last mission that it completed.
+ */
+export function payWhatIsOwed(
+  history: AccountHistory,
+  from: IsoDate,
+  heldSkips: readonly IsoDate[],
+): Mission | undefined {
+  let completed: Mission | undefined;
+  for (let date = from; date <= history.today && !heldSkips.includes(date); date = shiftDate(date, 1)) {
+    const mission = history.startedMission(date);
+    if (mission?.status === 'completed') topUpBonus(history, mission);
+    if (mission?.status !== 'in_progress') continue;
     const worked = addUpSessions(history, mission);
-    if (!isOpen(worked)) completed.push(worked);
+    if (worked.status === 'completed') completed = worked;
   }
   return completed;
 }

@@ -54,8 +54,9 @@ export function resumeDay(
 ): Day {
   const date = lastWorked?.date ?? localDate(atMs, context.now.timeZone);
   const firstDate = history.firstDate ?? date;
-  // On a new install `atMs` is zero until the server answers, so the day cannot be said to start then.
-  return openDay(history, date < firstDate ? firstDate : date, context.now.assumedMs, context);
+  // On a new install `atMs` is zero until the server answers, but the account shows how late it is at least.
+  const knownMs = Date.parse(lastWorked?.deadline ?? history.morning(firstDate).profile.createdAt);
+  return openDay(history, date < firstDate ? firstDate : date, Math.max(atMs, knownMs), context);
 }
 
 /** Whether the move to `timeZone` leaves too little of the date after a mission to count as a day. */
