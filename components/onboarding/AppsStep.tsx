@@ -1,6 +1,5 @@
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Flag from 'lucide-react-native/icons/flag';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Medal from 'lucide-react-native/icons/medal';
 
 import { NeedsIphone } from '@/components/lock/NeedsIphone';
@@ -10,14 +9,17 @@ import { Button } from '@/components/ui/Button';
 import { Failure, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useCanBlock } from '@/lib/hooks/use-can-block';
+import type { FirstProgram } from '@/lib/hooks/use-first-program';
 import type { SelectionDraft } from '@/lib/hooks/use-selection-draft';
-import { useShieldStatus } from '@/lib/hooks/use-shield';
+import { useIsListFrozen, useShieldStatus } from '@/lib/hooks/use-shield';
 
 import { Explanation } from './Explanation';
+import { FirstMissionCard } from './FirstMissionCard';
 import { Step, type Place } from './Step';
 
 interface Props {
   place: Place;
+  program: FirstProgram;
   draft: SelectionDraft;
   busy: boolean;
   error: Error | null;
@@ -29,9 +31,10 @@ const WITHOUT_BLOCKING = [
 ];
 
 /** The last step. A phone that cannot block has nothing to pick, and is told what it gets instead. */
-export function AppsStep({ place, draft, busy, error }: Props) {
+export function AppsStep({ place, program, draft, busy, error }: Props) {
   const canBlock = useCanBlock();
   const granted = useShieldStatus()?.permission === 'granted';
+  const isFrozen = useIsListFrozen();
   const mustPick = granted && !draft.selection;
   const finish = (
     <Button
@@ -47,6 +50,7 @@ export function AppsStep({ place, draft, busy, error }: Props) {
       <Step place={place} title="Ready" footer={finish}>
         <Failure error={error} />
         <Explanation icon={Flag} headline="Your first mission starts today" points={WITHOUT_BLOCKING} />
+        <FirstMissionCard program={program} />
         <NeedsIphone />
       </Step>
     );
@@ -54,7 +58,10 @@ export function AppsStep({ place, draft, busy, error }: Props) {
   return (
     <Step place={place} title="Your apps" footer={finish}>
       <Failure error={error} />
-      <Explanation icon={LayoutGrid} headline="Which apps should wait until you move?" />
+      <FirstMissionCard program={program} />
+      <Text variant="heading" className="-mb-1 mt-1">
+        Which apps should wait until it is done?
+      </Text>
       {granted ? (
         <SelectionCard draft={draft}>
           <PickerButton
@@ -63,10 +70,12 @@ export function AppsStep({ place, draft, busy, error }: Props) {
             selection={draft.selection}
             onPick={draft.pick}
           />
-          <Text variant="small" tone="muted">
-            They lock as soon as you finish here. After that you can edit the list once the day&apos;s mission
-            is done.
-          </Text>
+          {!isFrozen && (
+            <Text variant="small" tone="muted">
+              They lock as soon as you finish here. After that you can edit the list once the day&apos;s
+              mission is done.
+            </Text>
+          )}
         </SelectionCard>
       ) : (
         <Notice

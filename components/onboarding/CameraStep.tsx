@@ -3,12 +3,10 @@ import PersonStanding from 'lucide-react-native/icons/person-standing';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Failure, Notice } from '@/components/ui/Notice';
 import { FAILURES } from '@/components/workout/coaching';
-import { TapGuard } from '@/components/workout/TapGuard';
 import { Trial } from '@/components/workout/Trial';
 import { useCameraAccess } from '@/lib/hooks/use-camera-access';
 import { openSettings } from '@/lib/services/settings';
@@ -37,12 +35,15 @@ const TRIAL_NOTICES = {
     tone: 'accent',
     title: 'Not counted?',
     message:
-      'Face a lamp or a window, and move back until the phone sees your head and feet. If squats are not for you, leave them out later in Profile.',
+      'Face a lamp or a window, and move back until the phone sees your head and feet. If squats are not for you, leave them out in the last step.',
   },
   unsupported: { tone: 'warning', title: FAILURES.unsupported.title, message: FAILURES.unsupported.advice },
 } as const;
 
-export function CameraStep({ place }: { place: Place }) {
+const WITHOUT_TRIAL = { tone: 'success', message: 'Camera access is on.' } as const;
+
+/** The trial is three squats, so it is not offered to a member who has left them out. */
+export function CameraStep({ place, canSquat }: { place: Place; canSquat: boolean }) {
   const { known, granted, refused, request } = useCameraAccess();
   const [trial, setTrial] = useState<keyof typeof TRIAL_NOTICES | 'running'>('untried');
   if (trial === 'running') return <Trial onEnd={setTrial} />;
@@ -50,7 +51,7 @@ export function CameraStep({ place }: { place: Place }) {
   // A prompt that was dismissed, or that failed, must not hold the member here either.
   const isOff = !granted && (refused || request.isSuccess || request.isError);
   const buttons =
-    granted && (trial === 'untried' || trial === 'abandoned') ? (
+    granted && canSquat && (trial === 'untried' || trial === 'abandoned') ? (
       <>
         <Button label="Try three squats" onPress={() => setTrial('running')} />
         <Button label="Continue" variant="ghost" onPress={place.onNext} />
@@ -63,22 +64,19 @@ export function CameraStep({ place }: { place: Place }) {
       />
     );
   return (
-    <View className="flex-1">
-      <Step place={place} title="Camera" footer={buttons}>
-        {isOff && (
-          <Notice
-            tone="warning"
-            title="Camera access is off"
-            message="Without it no rep can be counted, so no mission can be finished. Open Settings and turn on Camera."
-          >
-            <Button label="Open Settings" variant="outline" onPress={() => void openSettings()} />
-          </Notice>
-        )}
-        {granted && <Notice {...TRIAL_NOTICES[trial]} />}
-        <Failure error={request.error} />
-        <Explanation icon={Camera} headline="The camera does the counting" points={POINTS} />
-      </Step>
-      {trial !== 'untried' && <TapGuard />}
-    </View>
+    <Step place={place} title="Camera" footer={buttons}>
+      {isOff && (
+        <Notice
+          tone="warning"
+          title="Camera access is off"
+          message="Without it no rep can be counted, so no mission can be finished. Open Settings and turn on Camera."
+        >
+          <Button label="Open Settings" variant="outline" onPress={() => void openSettings()} />
+        </Notice>
+      )}
+      {granted && <Notice {...(canSquat ? TRIAL_NOTICES[trial] : WITHOUT_TRIAL)} />}
+      <Failure error={request.error} />
+      <Explanation icon={Camera} headline="The camera does the counting" points={POINTS} />
+    </Step>
   );
 }

@@ -1,8 +1,8 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
+import { TapGuard } from '@/components/ui/TapGuard';
 import { Text } from '@/components/ui/Text';
 
 /** Where a step stands, and the ways out of it. */
@@ -20,18 +20,7 @@ interface Props {
   children: ReactNode;
 }
 
-const DOUBLE_TAP_MS = 400;
-
-/** Each step's button is where the last one's was. This catches the second half of a double tap. */
-function DoubleTapGuard() {
-  const [isUp, setUp] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isUp && <View collapsable={false} className="absolute inset-0" />;
-}
-
+/** Each step's button is where the last one's was, hence the guard against a double tap. */
 export function Step({ place: { number, count, onBack }, title, footer, children }: Props) {
   const counter = (
     <Text variant="small" tone="muted">
@@ -44,7 +33,7 @@ export function Step({ place: { number, count, onBack }, title, footer, children
         <ProgressBar label="Setup" value={number} max={count} />
         {children}
       </Screen>
-      <DoubleTapGuard />
+      <TapGuard />
     </>
   );
 }

@@ -12,11 +12,12 @@ const boxVariants = cva('h-[22px] w-[22px] items-center justify-center rounded-m
 
 interface Props {
   label: string;
+  detail?: string;
   checked: boolean;
   onChange: (checked: boolean) => void;
 }
 
-export function CheckRow({ label, checked, onChange }: Props) {
+export function CheckRow({ label, detail, checked, onChange }: Props) {
   return (
     <Checkbox.Root
       aria-label={label}
@@ -27,9 +28,14 @@ export function CheckRow({ label, checked, onChange }: Props) {
       <View className={boxVariants({ checked })}>
         {checked && <Icon of={Check} color="primary-foreground" size={16} />}
       </View>
-      <Text variant="label" className="flex-1">
-        {label}
-      </Text>
+      <View className="flex-1 py-1">
+        <Text variant="label">{label}</Text>
+        {detail !== undefined && (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
     </Checkbox.Root>
   );
 }

@@ -12,7 +12,7 @@ const atStep = (page: Page, step: number) => page.getByText(`Step ${step} of 4`)
 const choices = async (page: Page) => (await page.getByRole('button').allInnerTexts()).filter(Boolean);
 
 describe('onboarding', needsChromium, () => {
-  test('a wrong age stops it, and going back keeps every answer', async (t) => {
+  test('a wrong age stops it, going back keeps every answer, and day one can do without squats', async (t) => {
     const { page, close } = await openApp();
     t.after(close);
     const age = page.getByLabel('Age', { exact: true });
@@ -39,10 +39,24 @@ describe('onboarding', needsChromium, () => {
       await button(page, 'Continue').click();
       await atStep(page, step);
     }
+    // Difficulty 12, for a member over 60.
+    const firstMission = page.getByRole('group', { name: 'Your first mission' });
+    assert.match(await firstMission.innerText(), /About 4 min\s+21 reps\s+Squats[^]*ask a doctor/);
+    await button(page, 'Change exercises').click();
+    for (const name of ['Squats', 'Jumping jacks']) await page.getByRole('checkbox', { name }).click();
+    await page.getByText('Keep at least three exercises.').waitFor();
+    assert.match(
+      await firstMission.innerText(),
+      /About 5 min\s+34 reps\s+Jumping jacks\s+10 breaths\s+Breathing\s+10 reps\s+Push-ups/,
+    );
+
     await button(page, 'Create my program').click();
     await page.getByText('1 app, 1 category blocked').waitFor();
-    // 25 squats at difficulty 12, for a member over 60.
-    await page.getByText('0 / 21 reps').waitFor();
+    assert.deepEqual(await page.getByText(/^0 \/ \d+ (reps|breaths)$/).allInnerTexts(), [
+      '0 / 34 reps',
+      '0 / 10 breaths',
+      '0 / 10 reps',
+    ]);
   });
 
   test('Continue alone opens each prompt; a refusal shows the way to Settings, and blocking stays off', async (t) => {

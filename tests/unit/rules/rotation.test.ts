@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { availableExercises, EXERCISES } from '@/lib/rules/exercises';
-import { exercisesOfDay, programExercises, programProblem } from '@/lib/rules/rotation';
+import { exercisesOfDay, missionTargets, programExercises, programProblem } from '@/lib/rules/rotation';
 import { DAY_MS, onboardedPhone } from '@/tests/support/phone';
 import { EXERCISE_IDS } from '@/types/exercise';
 import { GOALS } from '@/types/records';
@@ -93,3 +93,13 @@ test('an exercise is left out from the next day', async () => {
     expect(exercises(await phone.training.refresh())).toEqual(['jumping_jack', 'breathing', 'pushup']);
   }
 });
+
+test.each(plans)(
+  '%s, Pro %s: day one is the mission that onboarding showed, without what it left out',
+  async (goal, isPro) => {
+    const answers = { ageYears: 64, level: 'intermediate', goal, excludedExercises: ['squat'] };
+    const { mission } = await (await onboardedPhone('2027-01-06T12:00:00Z', { ...answers, isPro })).today();
+    expect(mission.targets).toEqual(missionTargets(answers, 8, isPro, 0));
+    expect(mission.targets.map(({ exerciseId }) => exerciseId)).not.toContain('squat');
+  },
+);
