@@ -2,7 +2,7 @@ import { isMonday } from '@/lib/rules/dates';
 import { EXERCISES, unitOf } from '@/lib/rules/exercises';
 import { minutesFor } from '@/lib/rules/forecast';
 import { isOpen } from '@/lib/rules/mission';
-import { targetOf } from '@/lib/rules/program';
+import { adjustDifficulty, targetOf } from '@/lib/rules/program';
 import type { WeekReview } from '@/lib/rules/stats';
 import type { Today } from '@/lib/rules/today';
 import { streakBonus } from '@/lib/rules/xp';
@@ -50,13 +50,16 @@ export function lostStreakSentence({ stats: { lostStreak }, progress }: Today): 
 }
 
 /** The rule divides a first, partial week by seven too, but the days before sign-up held no missions. */
-function lastWeek({ reason, completed, outOf, days }: WeekReview): string {
+function lastWeek(review: WeekReview): string {
+  const { reason, completed, outOf, days, from } = review;
   if (reason === 'long_sessions') return "Last week's missions took 10 minutes or more on average";
-  if (completed === 0) return 'A new week is a fresh start';
+  if (completed === 0) return 'No mission was completed last week';
   const count = `You completed ${completed} of ${pluralize(days, 'mission')}`;
-  return days < outOf && reason !== 'strong_week'
-    ? `${count} since joining. That was a short week`
-    : `${count} last week`;
+  if (days === outOf || reason === 'strong_week') return `${count} last week`;
+
+  const missed = completed < days ? ` and missed ${days - completed}` : '';
+  const wasShortnessFelt = adjustDifficulty(from, { ...review, outOf: days }).reason !== reason;
+  return `${count} since joining${missed}${wasShortnessFelt ? `. That was ${missed && 'also '}a short week` : ''}`;
 }
 
 /** Why the targets changed. It stays past Monday until a mission of the new week is done. */
@@ -64,7 +67,8 @@ export function adjustmentSentence({ stats, mission, provisional }: Today): stri
   const { adjustment } = stats.monday;
   if (!adjustment || provisional || (!isMonday(mission.date) && stats.week.completed > 0)) return null;
   const { from, to, reason } = adjustment;
-  if (stats.difficulty !== to) return `Difficulty is now ${stats.difficulty}, to match your new level.`;
+  if (stats.difficulty !== to)
+    return `Difficulty is now ${stats.difficulty}, after your change to the program.`;
   if (from === to) {
     return `${lastWeek(adjustment)}, and difficulty stays at ${to}, the ${reason === 'strong_week' ? 'top' : 'gentlest'}.`;
   }
