@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { View } from 'react-native';
 
@@ -14,6 +15,9 @@ import { classes } from '@/lib/theme/classes';
 import { formatDate } from '@/lib/utils/format';
 import type { IsoDate } from '@/types/records';
 
+/** Earned on this phone, on a date that the server has yet to confirm. */
+const WAITING_BOX = 'border-[1.5px] border-warning bg-warning-soft';
+
 /** The seven days of the week that holds `date`. A day that is done is a coin of the rank's metal. */
 export function WeekStrip({ today, date: anyDate }: { today: Today; date: IsoDate }) {
   const week = weekOf(anyDate);
@@ -24,12 +28,13 @@ export function WeekStrip({ today, date: anyDate }: { today: Today; date: IsoDat
       {datesOfWeek(week.from).map((date) => {
         const status = statusOf(date);
         const look = status && DAY_LOOKS[status];
+        const isWaiting = date in today.waitingDays;
+        const isCoin = status === 'completed' && !isWaiting;
+        const name = `${formatDate(date, 'EEEE')}: ${look?.name}${isWaiting ? ', waiting' : ''}`;
         return (
           <View
             key={date}
-            {...(look
-              ? { accessible: true, role: 'img', 'aria-label': `${formatDate(date, 'EEEE')}: ${look.name}` }
-              : { 'aria-hidden': true })}
+            {...(look ? { accessible: true, role: 'img', 'aria-label': name } : { 'aria-hidden': true })}
             className="items-center gap-1"
           >
             <Text
@@ -45,16 +50,18 @@ export function WeekStrip({ today, date: anyDate }: { today: Today; date: IsoDat
               className={classes(
                 'h-[30px] w-[30px] items-center justify-center rounded-full',
                 look?.box ?? 'bg-foreground/10',
+                isWaiting && WAITING_BOX,
               )}
               style={
-                status === 'completed' && {
+                isCoin && {
                   backgroundColor: metal.light,
                   borderWidth: 1.5,
                   borderColor: metal.shade,
                 }
               }
             >
-              {status === 'completed' && <Check aria-hidden size={16} strokeWidth={3.5} color={metal.deep} />}
+              {status === 'completed' && isWaiting && <Icon of={Hourglass} size={15} color="warning-ink" />}
+              {isCoin && <Check aria-hidden size={16} strokeWidth={3.5} color={metal.deep} />}
               {status === 'joker' && <Icon of={Ticket} size={16} color="warning-ink" />}
             </View>
           </View>
