@@ -12,6 +12,7 @@ import { EXERCISES } from '@/lib/rules/exercises';
 import type { Today } from '@/lib/rules/today';
 import type { ExerciseId } from '@/types/exercise';
 
+import { ProgramRow } from './ProgramRow';
 import { rewardTag } from './wording';
 
 export function MissionCard({ today, onExercise }: { today: Today; onExercise: (id: ExerciseId) => void }) {
@@ -46,6 +47,9 @@ export function MissionCard({ today, onExercise }: { today: Today; onExercise: (
           </View>
         );
       })}
+      <View className="-mb-1 mt-2 border-t border-border pt-3">
+        <ProgramRow today={today} />
+      </View>
     </Card>
   );
 }

@@ -6,6 +6,8 @@ import { EXERCISES } from './exercises';
 export const START_DIFFICULTY: Record<Level, number> = { beginner: 4, intermediate: 8, advanced: 12 };
 export const MAX_DIFFICULTY = 20;
 const MAX_HOLD_SEC = 180;
+/** A week whose missions average this or more brings no rise. */
+export const LONG_MISSION_SEC = 600;
 
 const agePercent = (ageYears: number): number => (ageYears < 40 ? 100 : ageYears < 60 ? 85 : 70);
 
@@ -39,10 +41,13 @@ const STEP: Record<Adjustment['reason'], number> = {
   most_missed: -2,
 };
 
+/** The fewest completed missions that make 85% of a week. */
+export const missionsToRise = (outOf: number): number => Math.ceil((outOf * 85) / 100);
+
 function verdictOn({ completed, outOf, activeSec }: WeekResult): Adjustment['reason'] {
   if (completed === 0 || completed * 100 < outOf * 50) return 'most_missed';
-  if (completed * 100 < outOf * 85) return 'some_missed';
-  return activeSec < completed * 600 ? 'strong_week' : 'long_sessions';
+  if (completed < missionsToRise(outOf)) return 'some_missed';
+  return activeSec < completed * LONG_MISSION_SEC ? 'strong_week' : 'long_sessions';
 }
 
 export function adjustDifficulty(from: number, week: WeekResult): Adjustment {

@@ -175,43 +175,46 @@ describe('progress', () => {
   });
 });
 
-describe('two phones that offered different exercises', () => {
-  /** B never heard that A left its small challenge's exercise out, so each has another in that size. */
-  async function twoPhones() {
-    const [a, b] = [0, 1].map(() => createPhone(SUNDAY, { isPro: true }));
-    for (const phone of [a, b]) await phone.training.openAccount('member', historyBefore('2027-01-10', ''));
-    await a.training.editProfile({ excludedExercises: [weeksOf([...EXERCISE_IDS], 2)[1][0]] });
-    for (const phone of [a, b]) phone.pass(DAY_MS);
-    return [a, b];
+test('a size pays once, also when two phones finished different exercises in it', async () => {
+  const [a, b] = [0, 1].map(() => createPhone(SUNDAY, { isPro: true }));
+  for (const phone of [a, b]) await phone.training.openAccount('member', historyBefore('2027-01-10', ''));
+  await a.training.editProfile({ excludedExercises: [weeksOf([...EXERCISE_IDS], 2)[1][0]] });
+  for (const phone of [a, b]) {
+    phone.pass(DAY_MS);
+    const [small] = (await phone.today()).challenges;
+    await phone.training.joinChallenge(small.id);
+    await phone.training.saveProgress(extra(small, small.goal));
   }
-  const pull = (to, from) =>
-    to.training.mergeRemote(
-      'member',
-      ['challenge', 'session', 'ledger'].flatMap((kind) =>
-        stored(from, kind).map((body) => ({ kind, body })),
-      ),
-    );
+  expect(exercisesOf(stored(a, 'challenge'))).not.toEqual(exercisesOf(stored(b, 'challenge')));
 
-  test('pay a size once', async () => {
-    const [a, b] = await twoPhones();
-    for (const phone of [a, b]) {
-      const [small] = (await phone.today()).challenges;
-      await phone.training.joinChallenge(small.id);
-      await phone.training.saveProgress(extra(small, small.goal));
-    }
-    expect(exercisesOf(stored(a, 'challenge'))).not.toEqual(exercisesOf(stored(b, 'challenge')));
-    const merged = [await pull(a, b), await pull(b, a)];
-    expect(merged.map(({ progress }) => progress.totalXp)).toEqual([20, 20]);
-    expect(merged[0].challenges[0]).toEqual(merged[1].challenges[0]);
-  });
-
-  test('leave a joined one in its place, and offer other exercises beside it', async () => {
-    const [a, b] = await twoPhones();
-    const [small] = (await a.today()).challenges;
-    expect(exercisesOf((await b.today()).challenges).slice(1)).toContain(small.exerciseId);
-    await a.training.joinChallenge(small.id);
-    const { challenges } = await pull(b, a);
-    expect(challenges[0]).toEqual({ ...small, joined: true });
-    expect(new Set(exercisesOf(challenges)).size).toBe(3);
-  });
+  const recordsOf = (phone) =>
+    ['challenge', 'session', 'ledger'].flatMap((kind) => stored(phone, kind).map((body) => ({ kind, body })));
+  const [fromA, fromB] = [a, b].map(recordsOf);
+  const merged = [
+    await a.training.mergeRemote('member', fromB),
+    await b.training.mergeRemote('member', fromA),
+  ];
+  expect(merged.map(({ progress }) => progress.totalXp)).toEqual([20, 20]);
+  expect(merged[0].challenges[0]).toEqual(merged[1].challenges[0]);
 });
+
+test.each(EXERCISE_IDS)(
+  'one on %s that was joined under another offer keeps its place, in any size',
+  (exerciseId) => {
+    for (const size of [0, 1, 2]) {
+      const { history } = simulate({ ...PROGRAM_SETTINGS, start: WEEK, moves: [] });
+      const {
+        joined: _joined,
+        progress: _progress,
+        paid: _paid,
+        ...offer
+      } = challengesOfWeek(history, WEEK)[size];
+      const body = { ...offer, exerciseId, goal: 171 };
+      history.put({ kind: 'challenge', body });
+      const challenges = challengesOfWeek(history, WEEK);
+      expect(challenges[size]).toMatchObject({ ...body, joined: true });
+      expect(new Set(exercisesOf(challenges)).size).toBe(3);
+      expect(exercisesOf(challenges.slice(1).filter((other) => !other.joined))).not.toContain('breathing');
+    }
+  },
+);

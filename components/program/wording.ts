@@ -1,0 +1,44 @@
+import type { WeekDifficulty } from '@/lib/hooks/use-history';
+import { daysBetween, mondayOf } from '@/lib/rules/dates';
+import type { MondayOutcome, MondayOutlook } from '@/lib/rules/outlook';
+import { LONG_MISSION_SEC, missionsToRise } from '@/lib/rules/program';
+import type { Stats } from '@/lib/rules/stats';
+import { pluralize } from '@/lib/utils/format';
+
+const COUNTS = ['No', 'One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven'];
+
+export const moreMissions = (missions: number): string =>
+  `${COUNTS[missions]} more mission${missions === 1 ? '' : 's'}`;
+
+export const moveOf = ({ from, to }: MondayOutcome): string =>
+  `${to > from ? 'rises to' : to < from ? 'eases to' : 'stays at'} ${to}`;
+
+/** The best that Monday can still bring, and what it takes. */
+export function mondaySentence({ best }: MondayOutlook): string {
+  if (best.missions === 0) return `Difficulty ${moveOf(best)} on Monday`;
+  const move = best.to < best.from ? `eases only to ${best.to}` : moveOf(best);
+  return `${moreMissions(best.missions)}, and difficulty ${move}`;
+}
+
+/** What else decides Monday, or why a rise is out of reach. */
+export function mondayReason({ reason }: MondayOutlook, { week, startedOn, date }: Stats): string {
+  if (reason === 'edit') return 'That follows from your change to the program.';
+  if (reason === 'strong_week' || reason === 'long_sessions') {
+    const limit = `Missions must average under ${LONG_MISSION_SEC / 60} min, or it eases.`;
+    if (week.completed === 0) return limit;
+    return `${limit} Yours average ${Math.max(Math.floor(week.activeSec / week.completed / 60), 1)} min.`;
+  }
+  const rise = `A rise takes ${missionsToRise(week.outOf)} missions in a week`;
+  return daysBetween(mondayOf(date), startedOn) > week.outOf - missionsToRise(week.outOf)
+    ? `${rise}, and your first is too short for that. Your first full week begins on Monday.`
+    : `${rise}, and too few days are left. The count starts again on Monday.`;
+}
+
+/** How difficulty has moved over `weeks`, of which the present one is the last. */
+export function trendSentence(weeks: readonly WeekDifficulty[]): string {
+  if (weeks.length < 2) return 'It sets every target, and moves each Monday.';
+  const [before, now] = [weeks[0]!.difficulty, weeks.at(-1)!.difficulty];
+  const when = weeks.length === 2 ? 'last week' : `${pluralize(weeks.length - 1, 'week')} ago`;
+  if (now === before) return `The same as ${when}.`;
+  return `${pluralize(Math.abs(now - before), 'step')} ${now > before ? 'higher' : 'lower'} than ${when}.`;
+}
