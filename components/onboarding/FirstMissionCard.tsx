@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ExerciseTile } from '@/components/ladder/ExerciseTile';
-import { ExercisesField } from '@/components/profile/ExercisesField';
+import { ExercisesField } from '@/components/program/ExercisesField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';

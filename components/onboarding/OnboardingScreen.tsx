@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 
-import { ExercisesField } from '@/components/profile/ExercisesField';
 import { ProgramSettingsFields } from '@/components/profile/ProgramSettingsFields';
+import { ExercisesField } from '@/components/program/ExercisesField';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useFirstProgram } from '@/lib/hooks/use-first-program';

@@ -31,11 +31,11 @@ test(
     );
     const thisWeek = await names();
 
-    await button(`Join ${thisWeek[0]}`).click();
+    await button('Join Jumping jacks').click();
     await button(/^Buy$/).click();
     await button('Done').click();
     await app.context.setOffline(true);
-    await button(`Join ${thisWeek[0]}`).click();
+    await button('Join Jumping jacks').click();
     await cards()
       .getByText(/^0 of \d+/)
       .waitFor();
@@ -50,7 +50,7 @@ test(
     await button('Done').click();
     await openTab();
     const progress = await cards()
-      .getByText(/^[1-9]\d* of 128 reps$/)
+      .getByText(/^[1-9]\d* of 288 reps$/)
       .innerText();
     await button('Extra session').click();
     await button(`Jumping jacks Challenge: ${progress}`).waitFor();
