@@ -37,7 +37,7 @@ import {
 } from './provisional';
 import { mergeIntoDay, mergeRecords } from './pull';
 import { RANKS, starsOf } from './ranks';
-import { extendPart, nextPart, unsavedWork, type SessionProgress } from './session';
+import { extendPart, newPart, unsavedWork, type SessionProgress } from './session';
 import { readingBefore, stampOf } from './stamp';
 import type { Stats } from './stats';
 import { lastWorkedMission, undoWrongTime } from './wrong-time';
@@ -173,11 +173,8 @@ export class Account {
     const part = saved.find(
       (other) => other.date === mission.date && (waiting?.sessions ?? confirmed).includes(other),
     );
-    const session = extendPart(
-      part ?? nextPart(progress, saved, mission, { ...context, now: then }),
-      work,
-      progress,
-    );
+    const filed = part ?? newPart(progress, saved.length + 1, mission);
+    const session = extendPart(filed, work, progress, { ...context, now: then });
 
     if (ended) this.unsettledFrom = undefined;
     this.work(() => {

@@ -38,37 +38,37 @@ export function unsavedWork(
   };
 }
 
-/** An empty record for the part of a session that falls on a mission's date. */
-export function nextPart(
-  progress: SessionProgress,
-  saved: readonly WorkoutSession[],
+/** Where a session's work on one date is filed. */
+export const newPart = (
+  { id, exerciseId, forMission }: SessionProgress,
+  number: number,
   mission: Mission,
-  { now, isPro }: Context,
+): Pick<WorkoutSession, 'id' | 'date' | 'exerciseId' | 'missionId'> => ({
+  id: `${id}.${number}`,
+  date: mission.date,
+  exerciseId,
+  missionId: forMission ? mission.id : null,
+});
+
+/** A part, new or saved before, with the work added. */
+export function extendPart(
+  part: ReturnType<typeof newPart> & Partial<WorkoutSession>,
+  work: Required<Work>,
+  progress: SessionProgress,
+  { now, isPro }: Pick<Context, 'now' | 'isPro'>,
 ): WorkoutSession {
-  const sum = (figure: 'count' | 'durationSec') => saved.reduce((total, part) => total + part[figure], 0);
+  const { longestSet } = progress;
+  const count = (part.count ?? 0) + work.count;
+  const surplusSec = (part.surplusSec ?? 0) + work.surplusSec;
   return {
-    id: `${progress.id}.${saved.length + 1}`,
-    date: mission.date,
-    exerciseId: progress.exerciseId,
-    missionId: progress.forMission ? mission.id : null,
     asPro: isPro,
-    startedAt: toInstant(now.assumedMs - (Math.round(progress.durationSec) - sum('durationSec')) * 1000),
-    count: 0,
-    ...(saved.length > 0 && { countBefore: sum('count') }),
-    durationSec: 0,
-    avgConfidence: 0,
+    startedAt: toInstant(now.assumedMs - work.durationSec * 1000),
+    ...part,
+    count,
+    ...(progress.count > count && { countBefore: progress.count - count }),
+    ...(longestSet && { longestSet }),
+    durationSec: (part.durationSec ?? 0) + work.durationSec,
+    ...(surplusSec > 0 && { surplusSec }),
+    avgConfidence: Math.round(progress.avgConfidence * 100) / 100,
   };
 }
-
-export const extendPart = (
-  part: WorkoutSession,
-  work: Required<Work>,
-  { longestSet, avgConfidence }: SessionProgress,
-): WorkoutSession => ({
-  ...part,
-  count: part.count + work.count,
-  ...(longestSet && { longestSet }),
-  durationSec: part.durationSec + work.durationSec,
-  surplusSec: (part.surplusSec ?? 0) + work.surplusSec,
-  avgConfidence: Math.round(avgConfidence * 100) / 100,
-});

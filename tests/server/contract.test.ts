@@ -320,6 +320,14 @@ for (const { name, options, start } of BACKENDS) {
         assert.deepEqual(body, { previousCursor: page.cursor, cursor: page.cursor, receipt: page.receipt });
       });
 
+      test('a write without a version is read as the current one', async () => {
+        const member = await backend.signIn();
+        const { kind, body } = sessionRecord('a');
+        const records = [{ kind, body: { ...body, asPro: true, longestSet: 7 } }];
+        await send('PUT', '/profile', { records }, member.accessToken);
+        assert.deepEqual(await member.records(), records);
+      });
+
       test('a write merges, and a cursor gives only what changed', async () => {
         const member = await backend.signIn();
         await member.put([sessionRecord('a', 5), sessionRecord('b', 5)]);
@@ -413,6 +421,21 @@ for (const { name, options, start } of BACKENDS) {
         absurd('mission', 'deadline', '2021-03-04T00:00:00.000Z'),
         absurd('session', 'date', '9999-12-31'),
         absurd('ledger', 'date', '0001-01-01'),
+        absurd('session', 'startedAt', '2026-03-03T12:00:00.0123456789Z'),
+        [
+          'an older version',
+          'PUT /profile',
+          { version: SYNC_VERSION - 1, records: [good] },
+          400,
+          /Update the app/,
+        ],
+        [
+          'an endless token',
+          'POST /auth/refresh',
+          { refreshToken: 'x'.repeat(1001) },
+          400,
+          /^refreshToken: /,
+        ],
         ['too many records', 'PUT /profile', { records: Array(1001).fill(good) }, 400, /at most 1000/],
         ['an oversized body', 'PUT /profile', { records: [good], pad: 'x'.repeat(1 << 20) }, 413, /1024 KiB/],
         [

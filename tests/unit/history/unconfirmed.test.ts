@@ -1,4 +1,5 @@
 import { readOutbox } from '@/lib/db/outbox';
+import { statusOn } from '@/lib/rules/calendar';
 import { PROGRAM_SETTINGS, sessionProgress, stored } from '@/tests/support/phone';
 import { DAY, HOUR, MINUTE, worlds } from '@/tests/support/services-rig';
 
@@ -328,4 +329,91 @@ describe('an honest member loses nothing', () => {
     expect(await phone.open()).toMatchObject({ unlocked: true, mission: { date: WED } });
     expect(phone.blocks()).toBe(false);
   });
+});
+
+describe('a joker spent on a day that was already earned', () => {
+  async function lockedOutEarly() {
+    const { world, phone } = await trainedOn(WED);
+    phone.restartOffline();
+    phone.ios.runCallback({ activityName: 'day', callbackName: 'intervalDidStart' });
+    await phone.open();
+    await phone.spendJoker();
+    return { world, phone };
+  }
+
+  test('is given back if the time is confirmed that day', async () => {
+    const { phone } = await lockedOutEarly();
+    expect(await phone.goOnline()).toMatchObject({ joker: 'available', unlocked: true });
+    expect(earned(phone)).toEqual([`${WED} completed`]);
+  });
+
+  test('stays spent once that day is over', async () => {
+    const { world, phone } = await lockedOutEarly();
+    world.pass(DAY);
+    expect(await phone.goOnline()).toMatchObject({ joker: 'spent', unlocked: false });
+  });
+
+  test("is given back after a flight west, where iOS's midnight comes before the day's end", async () => {
+    const { world, phone } = await trainedOn(TUE);
+    phone.device.timeZone = 'America/New_York';
+    world.passTo(`${WED}T01:00:00Z`);
+    await phone.train();
+    phone.restartOffline(12 * HOUR);
+    phone.ios.runCallback({ activityName: 'day', callbackName: 'intervalDidStart' });
+    expect((await phone.open()).unlocked).toBe(false);
+    await phone.spendJoker();
+    expect(await phone.goOnline()).toMatchObject({ joker: 'available', unlocked: true });
+  });
+});
+
+describe('what waits for the server is shown', () => {
+  test("a new member's first day is marked as waiting after midnight", async () => {
+    const world = newWorld(`${WED}T12:00:00Z`);
+    const phone = await world.newPhone().setUp(ME);
+    phone.restartOffline();
+    await phone.train();
+    world.pass(DAY);
+    const today = await phone.open();
+    expect([today.waitingDays, statusOn(WED, {}, today)]).toEqual([{ [WED]: 'completed' }, 'completed']);
+    expect(today.assumedStats.missions).toBe(1);
+    expect((await phone.goOnline()).waitingDays).toEqual({});
+  });
+
+  test("a sixth mission on Sunday shows Monday's real targets", async () => {
+    const { world, phone } = await trainedOn(MON);
+    for (let day = 0; day < 4; day++) {
+      world.pass(DAY);
+      await phone.train();
+    }
+    phone.restartOffline(2 * DAY);
+    const { tomorrow } = await phone.train();
+    world.pass(DAY);
+    expect((await phone.goOnline()).mission).toMatchObject({ difficulty: 6, targets: tomorrow });
+  });
+});
+
+describe.each([10 * MINUTE, 3 * HOUR, -10 * MINUTE])('a clock that is always %d ms fast', (skewMs) => {
+  test('leaves a mission finished at 23:55 on its day, across another restart', async () => {
+    const world = newWorld(`${TUE}T12:00:00Z`);
+    const phone = world.newPhone({ hasBootId: true });
+    phone.device.skewMs = skewMs;
+    await phone.setUp(ME);
+    world.passTo(`${TUE}T23:54:00Z`);
+    await phone.open();
+    phone.restartOffline();
+    await phone.train();
+    phone.reboot(8 * HOUR);
+    expect(await phone.goOnline()).toMatchObject({ unlocked: false, mission: { date: WED } });
+    expect(earned(phone)).toEqual([`${TUE} completed`]);
+  });
+});
+
+test('a clock set a day ahead after the work, and after a restart, moves no mission into the past', async () => {
+  const { phone } = await trainedOn(TUE);
+  phone.restartOffline(2 * DAY);
+  await phone.train();
+  phone.reboot();
+  phone.device.skewMs = DAY;
+  await phone.goOnline();
+  expect(earned(phone)).toEqual([`${TUE} completed`, `${THU} completed`]);
 });

@@ -175,6 +175,36 @@ describe('weeks', () => {
     ]);
   });
 
+  test('exercises left out in onboarding are not in the first mission, and Monday keeps those of its morning', async () => {
+    const phone = await onboardedPhone(MONDAY, { excludedExercises: ['squat'] });
+    const { mission } = await phone.today();
+    expect(mission.targets.map(({ exerciseId }) => exerciseId)).toEqual([
+      'jumping_jack',
+      'breathing',
+      'pushup',
+    ]);
+    await phone.training.editProfile({ excludedExercises: ['pushup'] });
+    phone.pass(6 * DAY_MS);
+    expect((await phone.today()).stats.monday.excludedExercises).toEqual(['squat']);
+    phone.pass(DAY_MS);
+    expect((await phone.today()).stats.monday.excludedExercises).toEqual(['pushup']);
+  });
+
+  test.each([
+    ["outweighs Monday's rise", 7, [true], 4],
+    ['can be taken back that day', 7, [true, false], 6],
+    ['never raises difficulty', 1, [true], 2],
+  ])('making it easier on Sunday %s', async (_, missions, edits, difficulty) => {
+    const phone = await onboardedPhone(MONDAY);
+    for (let day = 0; day < 7; day++) {
+      phone.pass(day && DAY_MS);
+      if (day < missions) await completeMission(phone.training);
+    }
+    for (const easier of edits) await phone.training.editProfile({ easier });
+    phone.pass(DAY_MS);
+    expect((await phone.today()).mission.difficulty).toBe(difficulty);
+  });
+
   test("Pro changes tomorrow's mission, not today's", async () => {
     const phone = await onboardedPhone(MONDAY);
     const exercises = async () => (await phone.today()).mission.targets.map(({ exerciseId }) => exerciseId);
