@@ -3,6 +3,9 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Hand from 'lucide-react-native/icons/hand';
 
 import { Button } from '@/components/ui/Button';
+import { Failure, Notice } from '@/components/ui/Notice';
+import { useAllowNotifications, useReminderSchedule } from '@/lib/hooks/use-reminder';
+import { openSettings } from '@/lib/services/settings';
 
 import { Explanation } from './Explanation';
 import { Step, type Place } from './Step';
@@ -12,20 +15,27 @@ const POINTS = [
   { icon: BellOff, text: 'You get no others, unless you set a daily reminder.' },
 ];
 
-interface Props {
-  place: Place;
-  busy: boolean;
-  onAsk: () => void;
-}
-
 /** The second half of the Screen Time step, since a notification is the shield's only way into the app. */
-export function NotificationsStep({ place, busy, onAsk }: Props) {
+export function NotificationsStep({ place }: { place: Place }) {
+  const refused = useReminderSchedule().data === 'refused';
+  const allow = useAllowNotifications();
+  const ask = () =>
+    allow.mutate(undefined, { onSuccess: (answer) => answer === 'refused' || place.onNext() });
+  const button = (
+    <Button label="Continue" busy={allow.isPending} onPress={allow.isIdle ? ask : place.onNext} />
+  );
   return (
-    <Step
-      place={place}
-      title="Notifications"
-      footer={<Button label="Continue" busy={busy} onPress={onAsk} />}
-    >
+    <Step place={place} title="Notifications" footer={button}>
+      {refused && (
+        <Notice
+          tone="warning"
+          title="Notifications are off"
+          message="Your apps still lock, and you open this one yourself. To change that, open Settings and turn on Notifications."
+        >
+          <Button label="Open Settings" variant="outline" onPress={() => void openSettings()} />
+        </Notice>
+      )}
+      <Failure error={allow.error} />
       <Explanation icon={Bell} headline="From a locked app to your mission" points={POINTS} />
     </Step>
   );

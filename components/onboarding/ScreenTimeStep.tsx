@@ -2,12 +2,13 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
+import { useState } from 'react';
 
 import { ScreenTimeHelp } from '@/components/lock/ScreenTimeHelp';
 import { SimulatedPrompt } from '@/components/lock/Simulation';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useAllowNotifications, useReminderSchedule } from '@/lib/hooks/use-reminder';
+import { useReminderSchedule } from '@/lib/hooks/use-reminder';
 import { useRequestScreenTime, useShieldStatus } from '@/lib/hooks/use-shield';
 
 import { Explanation } from './Explanation';
@@ -27,16 +28,9 @@ export function ScreenTimeStep({ place }: { place: Place }) {
   const refused = !granted && (request.isError || permission === 'denied' || permission === 'revoked');
 
   const mayAskToNotify = useReminderSchedule().data === 'askable';
-  const allowNotifications = useAllowNotifications();
-  if (granted && (mayAskToNotify || allowNotifications.isPending)) {
-    return (
-      <NotificationsStep
-        place={place}
-        busy={allowNotifications.isPending}
-        onAsk={() => allowNotifications.mutate(undefined, { onSettled: place.onNext })}
-      />
-    );
-  }
+  const [isAtNotifications, setAtNotifications] = useState(false);
+  if (granted && mayAskToNotify && !isAtNotifications) setAtNotifications(true);
+  if (isAtNotifications) return <NotificationsStep place={place} />;
 
   const ask = () => request.mutate(undefined, { onSuccess: () => mayAskToNotify || place.onNext() });
   const buttons = (
