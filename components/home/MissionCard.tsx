@@ -47,7 +47,7 @@ export function MissionCard({ today, onExercise }: { today: Today; onExercise: (
           </View>
         );
       })}
-      <View className="-mb-1 mt-2 border-t border-border pt-3">
+      <View className="-mb-1 mt-2 border-t border-border pl-1 pt-3">
         <ProgramRow today={today} />
       </View>
     </Card>

@@ -14,6 +14,7 @@ export function ProgramRow({ today }: { today: Today }) {
   return (
     <LinkRow
       icon={Gauge}
+      iconSize={28}
       label="Program"
       detail={
         canRise ? mondaySentence(outlook) : `Difficulty ${today.mission.difficulty} of ${MAX_DIFFICULTY}`

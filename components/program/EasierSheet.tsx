@@ -23,7 +23,7 @@ export function EasierSheet({ today, onClose }: { today: Today; onClose: () => v
   return (
     <Sheet title="Make it easier?" onClose={onClose}>
       <Text tone="muted">
-        Difficulty goes back to {difficulty} tomorrow, where your level starts. Today&apos;s mission stays as
+        Tomorrow, difficulty goes back to {difficulty}, where your level starts. Today&apos;s mission stays as
         it is.
       </Text>
       <View className="gap-1.5">

@@ -10,10 +10,10 @@ import { Text } from '@/components/ui/Text';
 import { mondayOutlook, type MondayOutcome } from '@/lib/rules/outlook';
 import type { Today } from '@/lib/rules/today';
 
-import { mondayReason, mondaySentence, moreMissions, moveOf } from './wording';
+import { conditionOf, mondayReason, mondaySentence, moveOf } from './wording';
 
 function OutcomeRow({ outcome }: { outcome: MondayOutcome }) {
-  const { missions, from, to } = outcome;
+  const { from, to } = outcome;
   const rises = to > from;
   return (
     <View
@@ -21,7 +21,7 @@ function OutcomeRow({ outcome }: { outcome: MondayOutcome }) {
       className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-border py-2.5"
     >
       <Text variant="small" className="shrink">
-        {moreMissions(missions)}
+        {conditionOf(outcome)}
       </Text>
       <View className="shrink flex-row items-center gap-2">
         <Text

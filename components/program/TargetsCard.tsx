@@ -25,7 +25,7 @@ export function TargetsCard({ today }: { today: Today }) {
 
   return (
     <Card title="Your targets">
-      <View className="-my-1">
+      <View className="-my-1 gap-1.5">
         {availableExercises(isPro).map((id) => {
           const amount = amountAt(id, mission.difficulty, assumedStats.profile);
           const next = amountAt(id, tomorrow.difficulty, tomorrow.profile);

@@ -22,9 +22,9 @@ export function WeekCard({ today }: { today: Today }) {
               key={date}
               accessible
               role="listitem"
-              className="flex-row flex-wrap items-center border-t border-border py-1"
+              className="flex-row flex-wrap border-t border-border py-1"
             >
-              <View className="basis-12 py-1">
+              <View className="basis-12 justify-center py-1">
                 <Text variant="small" tone={isToday ? 'accent' : 'plain'} className="font-semibold">
                   {isToday ? 'Today' : formatDate(date, 'EEE')}
                 </Text>

@@ -5,19 +5,25 @@ import { LONG_MISSION_SEC, missionsToRise } from '@/lib/rules/program';
 import type { Stats } from '@/lib/rules/stats';
 import { pluralize } from '@/lib/utils/format';
 
-const COUNTS = ['No', 'One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven'];
+const COUNTS = ['no', 'one', 'two', 'three', 'four', 'five', 'six', 'seven'];
 
-export const moreMissions = (missions: number): string =>
+const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+const moreMissions = ({ missions }: MondayOutcome): string =>
   `${COUNTS[missions]} more mission${missions === 1 ? '' : 's'}`;
+
+/** What an outcome takes. */
+export const conditionOf = (outcome: MondayOutcome): string =>
+  outcome.missions === 0 ? 'As it stands' : capitalized(moreMissions(outcome));
 
 export const moveOf = ({ from, to }: MondayOutcome): string =>
   `${to > from ? 'rises to' : to < from ? 'eases to' : 'stays at'} ${to}`;
 
 /** The best that Monday can still bring, and what it takes. */
-export function mondaySentence({ best }: MondayOutlook): string {
+export function mondaySentence({ outcomes, best }: MondayOutlook): string {
   if (best.missions === 0) return `Difficulty ${moveOf(best)} on Monday`;
-  const move = best.to < best.from ? `eases only to ${best.to}` : moveOf(best);
-  return `${moreMissions(best.missions)}, and difficulty ${move}`;
+  if (best.to >= best.from) return `${conditionOf(best)}, and difficulty ${moveOf(best)}`;
+  return `Difficulty ${moveOf(outcomes[0]!)}, or to ${best.to} after ${moreMissions(best)}`;
 }
 
 /** What else decides Monday, or why a rise is out of reach. */
@@ -28,10 +34,10 @@ export function mondayReason({ reason }: MondayOutlook, { week, startedOn, date 
     if (week.completed === 0) return limit;
     return `${limit} Yours average ${Math.max(Math.floor(week.activeSec / week.completed / 60), 1)} min.`;
   }
-  const rise = `A rise takes ${missionsToRise(week.outOf)} missions in a week`;
-  return daysBetween(mondayOf(date), startedOn) > week.outOf - missionsToRise(week.outOf)
-    ? `${rise}, and your first is too short for that. Your first full week begins on Monday.`
-    : `${rise}, and too few days are left. The count starts again on Monday.`;
+  const needed = missionsToRise(week.outOf);
+  return daysBetween(mondayOf(date), startedOn) > week.outOf - needed
+    ? `A first week this short always eases. From Monday, ${missionsToRise(7)} missions in a week raise it.`
+    : `A rise takes ${needed} missions in a week, and too few days are left. The count starts again on Monday.`;
 }
 
 /** How difficulty has moved over `weeks`, of which the present one is the last. */

@@ -33,12 +33,12 @@ test.each([
   ['CCCCC', 0, /^One more mission, and difficulty rises to 10\..* Yours average 5 min/],
   ['CCCCCC', 0, /^Difficulty rises to 10 on Monday/],
   ['CCJCCC', 0, /^One more mission, and difficulty rises to 10/],
-  ['CMJ', 0, /^Two more missions, and difficulty eases only to 7\..*too few days are left/],
+  ['CMJ', 0, /^Difficulty eases to 6, or to 7 after two more missions\..*too few days are left/],
   ['MMMMC', 0, /^Difficulty eases to 6 on Monday\..*too few days are left/],
   ['', 1, /^Six more missions, and difficulty rises to 10/],
-  ['M', 1, /^Four more missions, and difficulty eases only to 7\..*too few days are left/],
-  ['', 2, /^Four more missions, and difficulty eases only to 7\..*your first is too short/],
-  ['', 6, /^Difficulty eases to 6 on Monday\..*your first is too short/],
+  ['M', 1, /^Difficulty eases to 6, or to 7 after four more missions\..*too few days are left/],
+  ['', 2, /^Difficulty eases to 6, or to 7 after four more missions\..*first week this short/],
+  ['', 6, /^Difficulty eases to 6 on Monday\..*first week this short/],
   ['C'.repeat(45), 0, /^Three more missions, and difficulty stays at 20/],
   ['M'.repeat(31), 0, /^Difficulty stays at 1 on Monday/],
 ])('after "%s" from weekday %i, Monday is foretold', async (days, joinedOn, sentence) => {
@@ -58,7 +58,9 @@ test('long missions are named as what stands in the way of a rise', async () => 
   for (const { exerciseId, target } of (await phone.today()).mission.targets) {
     await phone.training.saveProgress(sessionProgress(exerciseId, target, { durationSec: 220 }));
   }
-  expect(said(await phone.today())).toMatch(/eases only to 3\..*under 10 min.*Yours average 11 min/);
+  expect(said(await phone.today())).toMatch(
+    /or to 3 after three more missions\..*under 10 min.*Yours average 11 min/,
+  );
 });
 
 test("an edit on Sunday is named as Monday's reason", async () => {
