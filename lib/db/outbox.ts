@@ -2,10 +2,6 @@ import type { AccountRecord } from '@/types/records';
 
 import { changeCounter, toRecord, type RecordRow } from './account-history';
 import type { Sql } from './database';
-import { localState } from './local-state';
-
-/** Finding refused records means reading them all, so the phone notes whether it has any. */
-const hasRefusedState = localState<true>('has-refused');
 
 /**
  * The queue of writes is the records themselves. `change` is positive for one that waits to be sent,
@@ -35,13 +31,10 @@ export async function markSent(sql: Sql, owner: string, throughChange: number): 
 
 export async function markRefused(sql: Sql, owner: string, change: number): Promise<void> {
   await sql.runAsync('UPDATE records SET change = -change WHERE owner = ? AND change = ?', [owner, change]);
-  await hasRefusedState.write(sql, true, owner);
 }
 
 export async function queueRefused(sql: Sql, owner: string): Promise<void> {
-  if (!(await hasRefusedState.read(sql, owner))) return;
   await sql.runAsync('UPDATE records SET change = -change WHERE owner = ? AND change < 0', [owner]);
-  await hasRefusedState.write(sql, null, owner);
 }
 
 /** For a server that has lost some of them. */
