@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { shield } from '@/lib/services/shield';
 import { excessOf, type Selection } from '@/lib/services/shield/selection';
 
-import { useShieldStatus } from './use-shield';
+import { useIsListFrozen, useShieldStatus } from './use-shield';
 
 /**
  * What the picker returned, until it is saved. iOS reports Cancel and Done alike, so nothing
@@ -13,7 +13,8 @@ import { useShieldStatus } from './use-shield';
 export function useSelectionDraft() {
   const saved = useShieldStatus()?.selection ?? null;
   const [draft, setDraft] = useState<Selection | null>();
-  const selection = draft === undefined ? saved : draft;
+  const frozen = useIsListFrozen();
+  const selection = draft === undefined || frozen ? saved : draft;
   const changed = selection?.token !== saved?.token;
   const save = useMutation({
     mutationFn: async () => (changed ? shield.select(selection) : undefined),
