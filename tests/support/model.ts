@@ -1,76 +1,133 @@
 /**
- * What a member is owed, worked out from the specification and the true time. It shares no code with the
- * app. Days are numbered in UTC from 1970, whose day 4 was a Monday.
+ * What a member is owed, worked out from what they truly did and when. It follows the product's rules as the
+ * manual states them, and imports nothing. Days are numbered in UTC from 1970, whose day 4 was a Monday.
  */
 
-const XP_HUNDREDTHS = { squat: 65, pushup: 135, jumping_jack: 40, breathing: 135 };
+const EXERCISES = {
+  squat: { base: 25, xpHundredths: 65 },
+  pushup: { base: 12, xpHundredths: 135 },
+  jumping_jack: { base: 40, xpHundredths: 40 },
+  breathing: { base: 12, xpHundredths: 135 },
+};
+const START_DIFFICULTY = { beginner: 4, intermediate: 8, advanced: 12 };
 
 export const dayOf = (ms: number) => Math.floor(ms / 86_400_000);
-export const weekOf = (day: number) => Math.floor((day - 4) / 7);
+const weekOf = (day: number) => Math.floor((day - 4) / 7);
+const sum = (amounts: number[]) => amounts.reduce((a, b) => a + b, 0);
 
-/** A completed mission or a joker, as it truly happened. */
-export interface Deed {
+interface Target {
+  exerciseId: string;
+  target: number;
+}
+
+/** One thing that a member did. */
+export interface Act {
   atMs: number;
-  day: number;
-  isJoker: boolean;
-  exerciseXp: number;
-  /** Null until a phone that knows the time has entered it. Zero if its day was already earned. */
-  paidXp: number | null;
-  /** False if the phone knew that its day was already earned. */
-  counts: boolean;
-  /** The clock was moved and the phone restarted again before the server answered, so no date can be proved. */
-  undatable: boolean;
+  /** Reps for the mission, by exercise, and the targets that were on screen. */
+  reps?: Record<string, number>;
+  targets?: Target[];
+  /** These reps met the last of those targets. `again` if the phone knew that the day was earned. */
+  finishes?: 'first' | 'again';
+  joker?: 'spent' | 'given back';
+  edit?: Record<string, unknown>;
 }
 
-export function newDeed(atMs: number, targets: { exerciseId: string; target: number }[] | 'joker'): Deed {
-  const isJoker = targets === 'joker';
-  const hundredths = isJoker
-    ? 0
-    : targets.reduce((sum, t) => sum + t.target * XP_HUNDREDTHS[t.exerciseId], 0);
-  const exerciseXp = Math.round(hundredths / 100);
-  return { atMs, day: dayOf(atMs), isJoker, exerciseXp, paidXp: null, counts: true, undatable: false };
+export type Outcome = 'completed' | 'joker' | 'missed';
+
+const on = (acts: Act[], day: number) => acts.filter(({ atMs }) => dayOf(atMs) === day);
+
+/** A mission's progress is that date's reps from every phone. */
+export const repsOn = (acts: Act[], day: number, exerciseId: string) =>
+  sum(on(acts, day).map(({ reps }) => reps?.[exerciseId] ?? 0));
+
+const isMet = (acts: Act[], day: number, { targets }: Act) =>
+  targets!.every(({ exerciseId, target }) => repsOn(acts, day, exerciseId) >= target);
+
+/**
+ * How a day may end. There is one answer, unless the reps of two phones meet a mission that need not stand:
+ * the phones showed different targets, or one spent the joker.
+ */
+export function outcomesOf(acts: Act[], day: number): Outcome[] {
+  const worked = on(acts, day).filter(({ targets }) => targets);
+  const met = worked.filter((act) => act.finishes || isMet(acts, day, act));
+  const otherwise = on(acts, day).some(({ joker }) => joker === 'spent') ? 'joker' : 'missed';
+  if (met.length === 0) return [otherwise];
+  const isCertain =
+    met.some(({ finishes }) => finishes === 'first') ||
+    (met.length === worked.length && otherwise === 'missed');
+  return isCertain ? ['completed'] : ['completed', otherwise];
 }
 
-const on = (deeds: Deed[], day: number) => deeds.filter((deed) => deed.counts && deed.day === day);
+export const isEarned = (acts: Act[], day: number) => !outcomesOf(acts, day).includes('missed');
+export const mayBeEarned = (acts: Act[], day: number) => outcomesOf(acts, day)[0] !== 'missed';
 
-function streakThrough(deeds: Deed[], day: number): number {
-  return on(deeds, day).length === 0 ? 0 : 1 + streakThrough(deeds, day - 1);
+export const isJokerSpent = (acts: Act[], day: number) =>
+  acts.some(({ joker, atMs }) => joker === 'spent' && weekOf(dayOf(atMs)) === weekOf(day));
+
+/** A mission after three missed days. */
+export const mayBeComeback = (acts: Act[], firstDay: number) =>
+  acts
+    .map(({ atMs }) => dayOf(atMs))
+    .some(
+      (day) =>
+        day - 3 >= firstDay &&
+        outcomesOf(acts, day).includes('completed') &&
+        [1, 2, 3].every((back) => !isEarned(acts, day - back)),
+    );
+
+/** Each field's own latest edit wins. */
+export const profileAfter = (first: object, acts: Act[]) =>
+  Object.assign({}, first, ...acts.toSorted((a, b) => a.atMs - b.atMs).map(({ edit }) => edit));
+
+export function targetOf(exerciseId: string, difficulty: number, age: number): number {
+  const agePercent = age < 40 ? 100 : age < 60 ? 85 : 70;
+  return Math.round((EXERCISES[exerciseId].base * (60 + 5 * difficulty) * agePercent) / 10_000);
 }
 
-const rewardOf = (deed: Deed, known: Deed[]) =>
-  deed.isJoker ? 0 : deed.exerciseXp + 5 * Math.min(streakThrough(known, deed.day - 1) + 1, 10);
+export const exerciseXpOf = ({ targets }: Act) =>
+  Math.round(
+    sum(targets!.map(({ exerciseId, target }) => target * EXERCISES[exerciseId].xpHundredths)) / 100,
+  );
 
-/** A payment is made once, with the streak that the phone knows of, and is never recomputed. */
-export function enter(deed: Deed, known: Deed[]): void {
-  deed.counts = on(known, deed.day).length === 0;
-  deed.paidXp = deed.counts ? rewardOf(deed, known) : 0;
+export interface Life {
+  firstDay: number;
+  profile: { level: string };
+  acts: Act[];
 }
 
-/** For a beginner whose missions take under ten minutes. */
-function difficultyOn(deeds: Deed[], firstDay: number, today: number): number {
-  let difficulty = 4;
-  for (let week = weekOf(firstDay); week < weekOf(today); week++) {
-    const days = Array.from({ length: 7 }, (_, day) => on(deeds, week * 7 + 4 + day));
-    const completed = days.filter((day) => day.some(({ isJoker }) => !isJoker)).length;
-    const jokers = days.filter((day) => day.length > 0).length - completed;
-    const rate = completed / (7 - jokers);
-    difficulty = Math.min(Math.max(difficulty + (rate >= 0.85 ? 2 : rate >= 0.5 ? -1 : -2), 1), 20);
+/**
+ * Where a member stands on `today`, whose missions take under ten minutes. A day's bonus follows the true streak,
+ * whichever phone knew what when. `pay` has the amounts that each completed day may have paid: more than one only
+ * if the phones met different targets.
+ */
+export function standingOf(
+  { firstDay, profile, acts }: Life,
+  today: number,
+  outcomeOf: (day: number) => Outcome,
+) {
+  const startOn = (day: number) =>
+    START_DIFFICULTY[
+      profileAfter(
+        profile,
+        acts.filter(({ atMs }) => dayOf(atMs) < day),
+      ).level
+    ];
+  const pay: Record<number, number[]> = {};
+  let [streak, difficulty] = [0, startOn(firstDay)];
+  for (let day = firstDay; day < today; day++) {
+    streak = outcomeOf(day) === 'missed' ? 0 : streak + 1;
+    if (outcomeOf(day) === 'completed') {
+      const met = on(acts, day).filter((act) => act.finishes || (act.targets && isMet(acts, day, act)));
+      pay[day] = met.map((act) => exerciseXpOf(act) + 5 * Math.min(streak, 10));
+    }
+    if (weekOf(day + 1) > weekOf(day)) {
+      const count = (outcome: Outcome) =>
+        [0, 1, 2, 3, 4, 5, 6].filter((back) => outcomeOf(day - back) === outcome).length;
+      const rate = count('completed') / (7 - count('joker'));
+      difficulty = Math.min(Math.max(difficulty + (rate >= 0.85 ? 2 : rate >= 0.5 ? -1 : -2), 1), 20);
+    }
+    const [from, to] = [startOn(day), startOn(day + 1)];
+    if (to !== from) difficulty = (to > from ? Math.max : Math.min)(difficulty, to);
   }
-  return difficulty;
-}
-
-export function standingOf(deeds: Deed[], firstDay: number, today: number) {
-  const days = [...new Set(deeds.map(({ day }) => day))];
-  return {
-    xp: days.reduce((sum, day) => sum + Math.max(0, ...on(deeds, day).map(({ paidXp }) => paidXp!)), 0),
-    streak: streakThrough(deeds, today) || streakThrough(deeds, today - 1),
-    difficulty: difficultyOn(deeds, firstDay, today),
-  };
-}
-
-/** The most that the deeds could be worth on their true dates: with every phone always in the know. */
-export function bestStandingOf(deeds: Deed[], firstDay: number, today: number) {
-  const all = deeds.map((deed) => ({ ...deed, counts: true }));
-  for (const deed of all) deed.paidXp = rewardOf(deed, all);
-  return standingOf(all, firstDay, today);
+  return { pay, streak, difficulty };
 }

@@ -125,6 +125,7 @@ function createNetwork(world: World, link: () => Link) {
         throw new TypeError('connection reset');
       };
     },
+    isWaiting: () => waiting.length > 0,
     answerWaiting: () => waiting.splice(0).forEach((answer) => answer()),
     api: createApi('', async (url, init) => {
       const request = `${init.method} ${url.split('?')[0]}`;
@@ -147,7 +148,7 @@ function createPhone(world: World, options: PhoneOptions) {
   const flags = createFlags();
   const authenticator = createPasskey();
   let running: ReturnType<typeof startApp> | null = null;
-  let syncing: Promise<unknown> = Promise.resolve();
+  const slowSyncs: Promise<unknown>[] = [];
 
   function startApp() {
     const { api } = network;
@@ -261,10 +262,11 @@ function createPhone(world: World, options: PhoneOptions) {
 
     /** A server that cannot be reached, or that ends the sign-in, is no failure here. */
     async sync() {
-      syncing = phone.app.account.sync().catch((error) => {
+      const sync = phone.app.account.sync().catch((error) => {
         if (!['unavailable', 'unauthorized', 'account_deleted'].includes(error.code)) throw error;
       });
-      if (phone.link !== 'slow') await syncing;
+      if (phone.link === 'slow') slowSyncs.push(sync);
+      else await sync;
       await phone.settle();
       return phone.today();
     },
@@ -273,7 +275,7 @@ function createPhone(world: World, options: PhoneOptions) {
     async catchUp() {
       phone.link = 'online';
       network.answerWaiting();
-      await syncing;
+      await Promise.all(slowSyncs.splice(0));
       await phone.settle();
       return phone.today();
     },
@@ -286,6 +288,7 @@ function createPhone(world: World, options: PhoneOptions) {
     kill() {
       running?.stop();
       running = null;
+      slowSyncs.length = 0;
       ios.kill();
     },
 

@@ -119,7 +119,7 @@ async function play(phone: Phone, truth: Truth, { kind, value }) {
   if ((kind === 'edit' || kind === 'grant') && truth.granted) {
     const wasRefused = await refused(phone.select({ apps: value }));
     const { confirmed } = await phone.app.clock.read();
-    if (value.length > 0 || truth.picked.length > 0)
+    if (String(value) !== String(truth.picked))
       expect(wasRefused).toBe(!(earned && confirmed) && truth.picked.length > 0);
     if (!wasRefused) truth.picked = value;
   }
