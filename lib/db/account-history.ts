@@ -1,12 +1,12 @@
 import type { LocalDays } from '@/lib/rules/account';
 import { AccountHistory } from '@/lib/rules/account-history';
-import { mondayOf, shiftDate } from '@/lib/rules/dates';
 import { recordDate, recordKey } from '@/lib/rules/merge';
 import type { Stats } from '@/lib/rules/stats';
 import type { AccountRecord, IsoDate } from '@/types/records';
 
+import { activeOwner } from './accounts';
 import type { Sql } from './database';
-import { localState, type LocalValues } from './local-state';
+import { localState, localValues, type LocalRow, type LocalValues } from './local-state';
 
 export interface RecordRow {
   kind: string;
@@ -20,51 +20,60 @@ export const changeCounter = localState<number>('change');
 
 export const daysState = localState<LocalDays>('days');
 
-export interface LoadedHistory {
+/** What one transaction works on. */
+export interface Loaded {
   owner: string;
   history: AccountHistory;
+  values: LocalValues;
   /** Of the newest stats that are stored, or empty. */
   lastSunday: IsoDate;
 }
 
+// `/` is the character after `.`, so the keys between the two are those that start with `ID.`.
+const LOAD = `
+  WITH shown (id) AS (
+    SELECT COALESCE((SELECT value ->> '$' FROM local_state WHERE owner = '' AND name = '${activeOwner.name}'), '')
+  ), phone (date) AS (
+    SELECT COALESCE(value ->> '$.day.heldSkips[0]', value ->> '$.day.mission.date')
+    FROM local_state WHERE owner = (SELECT id FROM shown) AND name = '${daysState.name}'
+  ), past AS (
+    SELECT sunday, stats FROM weeks
+    WHERE owner = (SELECT id FROM shown) AND sunday < date(MIN(?1, COALESCE((SELECT date FROM phone), ?1)), '-7 days')
+    ORDER BY sunday DESC LIMIT 1
+  ), owned AS NOT MATERIALIZED (SELECT * FROM records WHERE owner = (SELECT id FROM shown))
+  SELECT
+    (SELECT id FROM shown) AS owner,
+    (SELECT json_group_array(json_array(owner, name, value)) FROM local_state) AS local,
+    COALESCE((SELECT stats FROM past), 'null') AS past,
+    COALESCE((SELECT MAX(sunday) FROM weeks WHERE owner = (SELECT id FROM shown)), '') AS lastSunday,
+    json_group_array(json_array(json_object('kind', kind, 'body', json(body)), change)) AS records
+  FROM (
+    SELECT * FROM owned WHERE date > COALESCE((SELECT sunday FROM past), '')
+    UNION ALL SELECT * FROM owned WHERE date IS NULL
+    UNION ALL SELECT * FROM owned WHERE kind = 'session' AND key BETWEEN ?2 || '.' AND ?2 || '/')`;
+
 /**
- * Loads everything from the week before `from`, which is needed because a challenge's reward can be dated
- * in the week after it. The sessions of the go at an exercise named by `progressId` come too, however old.
+ * Loads the account that the phone shows, in one statement, since each call crosses to the database's thread.
+ * Its records start a week before `from`, or before the phone's own day if that is earlier, because a challenge's
+ * reward can be dated in the week after it. The parts of the session `progressId` come too, however old.
  */
-export async function loadHistory(
-  sql: Sql,
-  owner: string,
-  from: IsoDate,
-  progressId = '',
-): Promise<LoadedHistory> {
-  // `/` is the character after `.`, so the keys between the two are those that start with `ID.`.
-  const loaded = await sql.getFirstAsync<{ past: string | null; lastSunday: IsoDate | null; rows: string }>(
-    `WITH past AS (SELECT sunday, stats FROM weeks WHERE owner = ?1 AND sunday < ?2 ORDER BY sunday DESC LIMIT 1)
-     SELECT
-       (SELECT stats FROM past) AS past,
-       (SELECT MAX(sunday) FROM weeks WHERE owner = ?1) AS lastSunday,
-       json_group_array(json_array(json_object('kind', kind, 'body', json(body)), change)) AS rows
-     FROM (
-       SELECT * FROM records WHERE owner = ?1 AND date > COALESCE((SELECT sunday FROM past), '')
-       UNION ALL SELECT * FROM records WHERE owner = ?1 AND date IS NULL
-       UNION ALL SELECT * FROM records WHERE owner = ?1 AND kind = 'session' AND key BETWEEN ?3 AND ?4)`,
-    [owner, shiftDate(mondayOf(from), -7), `${progressId}.`, `${progressId}/`],
-  );
-  const rows = JSON.parse(loaded?.rows ?? '[]') as [AccountRecord, change: number][];
+export async function loadHistory(sql: Sql, from: IsoDate, progressId = ''): Promise<Loaded> {
+  type Row = Record<'owner' | 'local' | 'past' | 'lastSunday' | 'records', string>;
+  const { owner, local, past, lastSunday, records } = (await sql.getFirstAsync<Row>(LOAD, [
+    from,
+    progressId,
+  ]))!;
+  const rows = JSON.parse(records) as [AccountRecord, change: number][];
   const history = new AccountHistory(
-    JSON.parse(loaded?.past ?? 'null') as Stats | null,
+    JSON.parse(past) as Stats | null,
     rows.map(([record]) => record),
     rows.flatMap(([record, change]) => (change === 0 ? [] : record)),
   );
-  return { owner, history, lastSunday: loaded?.lastSunday ?? '' };
+  return { owner, history, values: localValues(JSON.parse(local) as LocalRow[]), lastSunday };
 }
 
 /** Returns whether any change is for the server. */
-async function saveRecords(
-  sql: Sql,
-  values: LocalValues,
-  { owner, history }: LoadedHistory,
-): Promise<boolean> {
+async function saveRecords(sql: Sql, { owner, history, values }: Loaded): Promise<boolean> {
   const { changes, removed } = history;
   for (const [kind, key] of removed) {
     await sql.runAsync('DELETE FROM records WHERE owner = ? AND kind = ? AND key = ?', [owner, kind, key]);
@@ -89,7 +98,7 @@ async function saveRecords(
   return change > lastChange;
 }
 
-async function saveWeeks(sql: Sql, { owner, history, lastSunday }: LoadedHistory): Promise<void> {
+async function saveWeeks(sql: Sql, { owner, history, lastSunday }: Loaded): Promise<void> {
   const { closedWeeks, changedDates, today } = history;
   const isCurrent = lastSunday === (closedWeeks.at(-1)?.date ?? '');
   if (isCurrent && [...changedDates].every((date) => date > lastSunday)) return;
@@ -103,8 +112,10 @@ async function saveWeeks(sql: Sql, { owner, history, lastSunday }: LoadedHistory
   );
 }
 
-/** Writes a history's changes and its weekly stats. Returns whether any change is for the server. */
-export async function saveHistory(sql: Sql, values: LocalValues, loaded: LoadedHistory): Promise<boolean> {
+/** Writes what has changed, and the weekly stats. Returns whether any of it is for the server. */
+export async function saveHistory(sql: Sql, loaded: Loaded): Promise<boolean> {
   await saveWeeks(sql, loaded);
-  return saveRecords(sql, values, loaded);
+  const wrote = await saveRecords(sql, loaded);
+  await loaded.values.save(sql);
+  return wrote;
 }

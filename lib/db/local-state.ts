@@ -33,14 +33,10 @@ export function localState<T>(name: string): LocalState<T> {
   };
 }
 
-/** Every value in one read, for a transaction that needs several: each call crosses to the database's thread. */
-export async function readLocalValues(sql: Sql) {
-  type Row = [owner: string, name: string, value: string];
-  const all = await sql.getFirstAsync<{ rows: string }>(
-    'SELECT json_group_array(json_array(owner, name, value)) AS rows FROM local_state',
-    [],
-  );
-  const stored = JSON.parse(all?.rows ?? '[]') as Row[];
+export type LocalRow = [owner: string, name: string, value: string];
+
+/** A working copy of rows that were read together, for a transaction that needs several. */
+export function localValues(stored: readonly LocalRow[]) {
   const rows = new Map(stored.map((row) => [`${row[0]}/${row[1]}`, row]));
   const textOf = (owner: string, name: string) => rows.get(`${owner}/${name}`)?.[2] ?? 'null';
 
@@ -53,7 +49,7 @@ export async function readLocalValues(sql: Sql) {
     },
 
     /** Writes those that `set` has changed. */
-    async save(): Promise<void> {
+    async save(sql: Sql): Promise<void> {
       const changed = [...rows.values()].filter((row) => !stored.includes(row));
       if (changed.length === 0) return;
       await sql.runAsync(
@@ -64,4 +60,4 @@ export async function readLocalValues(sql: Sql) {
   };
 }
 
-export type LocalValues = Awaited<ReturnType<typeof readLocalValues>>;
+export type LocalValues = ReturnType<typeof localValues>;

@@ -1,7 +1,6 @@
 import { daysState, loadHistory, saveHistory } from '@/lib/db/account-history';
-import { activeOwner } from '@/lib/db/accounts';
 import type { Sql } from '@/lib/db/database';
-import { localState, readLocalValues, THIS_PHONE } from '@/lib/db/local-state';
+import { localState } from '@/lib/db/local-state';
 import { Account } from '@/lib/rules/account';
 import { isStillOpen, lockOf, type Lock } from '@/lib/rules/lock';
 import type { Context } from '@/lib/rules/mission';
@@ -43,24 +42,19 @@ function newsAfter(account: Account, held: News): News {
   );
 }
 
-/** Loads the account that the phone shows, lets `action` change it, and saves it. A rep takes two reads and two writes. */
+/** Loads the account that the phone shows, lets `action` change it, and saves it. */
 export async function apply(
   sql: Sql,
   { now, isPro, newId }: Surroundings,
   action: (account: Account) => void,
   { dates = [], progressId, readOnly }: Options = {},
 ): Promise<Outcome> {
-  const values = await readLocalValues(sql);
-  const owner = values.get(activeOwner) ?? THIS_PHONE;
+  const from = dates.reduce((a, b) => (a < b ? a : b), localDate(now.trustedMs, now.timeZone));
+  const loaded = await loadHistory(sql, from, progressId);
+  const { owner, history, values } = loaded;
   const deviceId = values.get(deviceIdState) ?? newId();
   const local = values.get(daysState, owner) ?? { day: null, provisional: [] };
-  const dayDates = local.day ? [local.day.mission.date, ...local.day.heldSkips] : [];
-  const from = [...dates, ...dayDates].reduce(
-    (a, b) => (a < b ? a : b),
-    localDate(now.trustedMs, now.timeZone),
-  );
-  const loaded = await loadHistory(sql, owner, from, progressId);
-  const account = new Account(loaded.history, local, { now, isPro, deviceId });
+  const account = new Account(history, local, { now, isPro, deviceId });
   action(account);
 
   const leftOpen = values.get(leftOpenState);
@@ -77,7 +71,5 @@ export async function apply(
     values.set(newsState, news, owner);
     values.set(daysState, local, owner);
   }
-  const wrote = await saveHistory(sql, values, loaded);
-  await values.save();
-  return { today, wrote, lock };
+  return { today, wrote: await saveHistory(sql, loaded), lock };
 }
