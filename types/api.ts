@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { codeSchema as code, emailSchema as email } from './input';
-import { recordSchema } from './records';
+import { listOf, recordSchema } from './records';
 
 /** The contract that the server, the app and the in-memory fake all validate against. */
 
@@ -159,10 +159,11 @@ export const ENDPOINTS = {
     'member',
     z.object({
       version: z.literal(SYNC_VERSION, 'Update the app to sync.').default(SYNC_VERSION),
-      records: z
-        .array(z.unknown())
-        .max(RECORDS_PER_REQUEST, `Send at most ${RECORDS_PER_REQUEST} records at a time.`)
-        .pipe(z.array(recordSchema)),
+      records: listOf(
+        recordSchema,
+        RECORDS_PER_REQUEST,
+        `Send at most ${RECORDS_PER_REQUEST} records at a time.`,
+      ),
     }),
     z.object({ previousCursor: cursor, cursor, receipt }),
   ),

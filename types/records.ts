@@ -24,6 +24,10 @@ const amount = z.int().min(0).max(1_000_000);
 const exerciseId = z.enum(EXERCISE_IDS);
 const timeZone = z.string().regex(/^[\w+:/-]{1,64}$/);
 
+/** Its length is checked first, so that an endless list is refused without a look at its items. */
+export const listOf = <Item extends z.ZodType>(item: Item, most: number, rule?: string) =>
+  z.array(z.unknown()).max(most, rule).pipe(z.array(item));
+
 const timeOfDay = z.iso.time({ precision: -1 }).nullable();
 
 const AGE_RULE = 'Enter your age as a whole number from 13 to 99.';
@@ -35,7 +39,7 @@ export const programSettingsSchema = z.object({
   goal: z.enum(GOALS),
 });
 
-const excludedExercises = z.array(exerciseId).max(EXERCISE_IDS.length);
+const excludedExercises = listOf(exerciseId, EXERCISE_IDS.length);
 
 /** The profile as onboarding made it. An account that has several reads each later one as an edit of every field. */
 const profile = programSettingsSchema.extend({
@@ -77,7 +81,7 @@ const mission = z.object({
   difficulty: z.int().min(1).max(20),
   status: z.enum(MISSION_STATUSES),
   /** In the order to do them. */
-  targets: z.array(z.object({ exerciseId, target: amount.min(1), done: amount })).length(3),
+  targets: listOf(z.object({ exerciseId, target: amount.min(1), done: amount }), 3).check(z.minLength(3)),
   xpEarned: amount,
   completedAt: instant.nullable(),
   /** When the day ends: midnight in the zone where it began. */
@@ -125,7 +129,7 @@ const ledger = z.object({
   cause: z.enum(['mission', 'challenge']),
   amount,
   /** Adds up to `amount` exactly. */
-  parts: z.array(z.object({ source: z.enum([...EXERCISE_IDS, 'streak']), xp: amount })).max(4),
+  parts: listOf(z.object({ source: z.enum([...EXERCISE_IDS, 'streak']), xp: amount }), 4),
 });
 
 const joker = z.object({ weekStart: date, usedOn: date });
