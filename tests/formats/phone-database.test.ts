@@ -5,18 +5,21 @@ import { test } from 'node:test';
 import { readOwner } from '@/lib/db/accounts';
 import { DATABASE_VERSION } from '@/lib/db/migrations';
 import { readOutbox } from '@/lib/db/outbox';
+import { recordKey } from '@/lib/rules/merge';
 import type { Today } from '@/lib/rules/today';
 import { createHistory } from '@/lib/services/history/history';
 import { createWorld } from '@/tests/support/services-rig';
-import { createPhone, stored } from '@/tests/support/phone';
+import { createPhone, sessionProgress, stored } from '@/tests/support/phone';
 import { sessionRecord } from '@/tests/support/records';
 import { dumpOf, openSqlite } from '@/tests/support/sqlite';
 import { recordSchema } from '@/types/records';
 
+import { asVersion3, withEndlessDecimals } from './version-3';
+
 /** Samples are what a release really wrote. Never edit one: add another with each migration. */
-function load(name: string | number) {
+function load(name: string | number, alter = (dump: string) => dump) {
   const sql = openSqlite();
-  sql.raw.exec(readFileSync(`tests/formats/samples/phone-database-${name}.sql`, 'utf8'));
+  sql.raw.exec(alter(readFileSync(`tests/formats/samples/phone-database-${name}.sql`, 'utf8')));
   return sql;
 }
 
@@ -123,6 +126,62 @@ test('a phone database of version 2 opens whole', async () => {
     [profile.ageYears, profile.excludedExercises, profile.reminderTime, badges.length, stats.lastSkipDate],
     [41, ['crunch'], '07:30', 5, '2027-01-04'],
   );
+  const { records } = await database.transact(async (sql) => readOutbox(sql, await readOwner(sql), 100));
+  assert.equal(
+    records.filter(({ kind }) => kind === 'ledger').length,
+    1,
+    'the unsent payment is still queued',
+  );
+});
+
+for (const name of [1, '1-offline', 2]) {
+  test(`every record of sample ${name} becomes one of version 3, even with endless decimals`, async () => {
+    const rowsOf = ({ raw }) => raw.all('SELECT kind, key, body FROM records ORDER BY rowid');
+    const recordsOf = (sql) => rowsOf(sql).map(toRecord);
+    const expected = asVersion3(recordsOf(load(name)));
+    const sql = load(name, withEndlessDecimals);
+    await migrate(sql);
+    assert.deepEqual(recordsOf(sql), expected);
+    assert.deepEqual(
+      rowsOf(sql).map(({ key }) => key),
+      expected.map(recordKey),
+    );
+  });
+}
+
+test('a challenge joined under version 2 keeps its progress, and is paid once', async () => {
+  const sql = load(2);
+  sql.raw.exec(`DELETE FROM records WHERE key LIKE 'challenge:%';
+    UPDATE records SET body = json_set(body, '$.goal', 110, '$.completedAt', null, '$.completedOn', null)
+    WHERE kind = 'challenge'`);
+  const phone = createPhone('2027-01-06T22:00:00Z', { sql, timeZone: 'Australia/Sydney', isPro: true });
+  phone.now = { ...phone.now, boot: 1, uptimeMs: 871_200_000 };
+  const figures = ({ challenges: [{ exerciseId, progress }], stats }: Today) => [
+    exerciseId,
+    progress,
+    stats.totalXp,
+  ];
+  assert.deepEqual(figures(await phone.today()), ['wall_sit', 104, 426]);
+  for (const seconds of [6, 200]) {
+    await phone.training.saveProgress(sessionProgress('wall_sit', seconds, { forMission: false }));
+    assert.deepEqual(figures(await phone.today()), ['wall_sit', 110, 446]);
+  }
+});
+
+test('a phone database of version 3 opens whole', async () => {
+  const { database, clock, today } = launch(3, '2027-01-06T21:00:20Z', 'Australia/Sydney', 20_000);
+  const figures = { xp: 683, streak: 11, difficulty: 4, days: 'cccjccccccc' };
+  assert.deepEqual(figuresOf(await today()), { ...figures, provisional: true });
+
+  await clock.confirm();
+  const { mission, profile, stats } = await today();
+  assert.deepEqual(figuresOf(await today()), { ...figures, provisional: false });
+  assert.deepEqual(mission.targets[0], { exerciseId: 'squat', target: 20, done: 4 });
+  assert.deepEqual(
+    [profile.ageYears, profile.goal, profile.excludedExercises, profile.reminderTime],
+    [41, 'strength', ['crunch'], '07:30'],
+  );
+  assert.deepEqual([stats.bests.breathing?.count, stats.longestSets.pushup?.count], [45, 7]);
   const { records } = await database.transact(async (sql) => readOutbox(sql, await readOwner(sql), 100));
   assert.equal(
     records.filter(({ kind }) => kind === 'ledger').length,
