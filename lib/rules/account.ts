@@ -35,7 +35,7 @@ import {
   withOthersWork,
   type ProvisionalDay,
 } from './provisional';
-import { mergeIntoDay, mergeRecords } from './pull';
+import { mergeIntoDay, mergeRecords, withdrawFalseComeback } from './pull';
 import { RANKS, starsOf } from './ranks';
 import { extendPart, newPart, unsavedWork, type SessionProgress } from './session';
 import { readingBefore, stampOf } from './stamp';
@@ -244,6 +244,7 @@ export class Account {
     else mergeRecords(history, records);
     this.unsettledFrom = undefined;
     this.catchUp();
+    withdrawFalseComeback(history, records);
   }
 
   private get day(): Day {

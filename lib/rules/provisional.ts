@@ -117,7 +117,7 @@ function enterDay(
   atMs: number,
   now: ClockReading,
 ): void {
-  const { sessions, stamp } = provisional;
+  const { mission: shown, sessions, stamp } = provisional;
   const mission = missionOf(history, day);
   const { date, deadline } = mission;
   for (const session of sessions) {
@@ -125,7 +125,10 @@ function enterDay(
     const startedAt = toInstant(Date.parse(session.startedAt) + atMs - stamp.assumedMs);
     history.put({ kind: 'session', body: { ...session, date, startedAt, missionId } });
   }
-  const worked = isOpen(mission)
+  // A completed mission outweighs another phone's joker, as it would in a merge.
+  const counts =
+    isOpen(mission) || (mission.status === 'joker' && shown.status === 'completed' && shown.date === date);
+  const worked = counts
     ? withStatus(withSessions(standingMission(provisional, mission), history.on(date, 'session')), atMs)
     : mission;
   // Until its date is over, a joker on an earned one has opened nothing, and so is given back.
@@ -133,7 +136,7 @@ function enterDay(
     spentJoker(history, provisional) && (isOpen(worked) || Date.parse(deadline) <= now.trustedMs);
   if (usesJoker) recordJoker(history, date);
   const settled = usesJoker && isOpen(worked) ? revise(worked, { status: 'joker' }) : worked;
-  if (isOpen(mission) && isStarted(settled)) recordMission(history, settled, atMs);
+  if (counts && isStarted(settled)) recordMission(history, settled, atMs);
   settleRewards(history, date, atMs);
 }
 

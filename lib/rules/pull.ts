@@ -13,7 +13,7 @@ export function mergeRecords(history: AccountHistory, pulled: readonly AccountRe
 }
 
 /** The one badge that rests on days missed. If another phone did them, it is taken back before it is sent. */
-function withdrawFalseComeback(history: AccountHistory, pulled: readonly AccountRecord[]): void {
+export function withdrawFalseComeback(history: AccountHistory, pulled: readonly AccountRecord[]): void {
   const award = !find(pulled, 'badge', 'comeback') && find(history.unsent, 'badge', 'comeback');
   if (award && history.through(history.today).comebacks === 0) history.remove(award);
 }
@@ -26,13 +26,11 @@ export function mergeIntoDay(
   context: Context,
 ): Day {
   const heldSkips = day.heldSkips.filter((date) => !find(pulled, 'skip', date));
-  const merged = amendPast(history, { ...day, heldSkips }, context, (from) => {
+  return amendPast(history, { ...day, heldSkips }, context, (from) => {
     mergeRecords(history, pulled);
     const worked = history.startedMissions().findLast(({ date }) => date < day.mission.date);
     return worked && find(pulled, 'mission', worked.date)
       ? followMission(history, from, worked, context)
       : from;
   });
-  withdrawFalseComeback(history, pulled);
-  return merged;
 }

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
+import { toRecord } from '@/lib/db/account-history';
 import { readOwner } from '@/lib/db/accounts';
-import { DATABASE_VERSION } from '@/lib/db/migrations';
+import { DATABASE_VERSION, migrate } from '@/lib/db/migrations';
 import { readOutbox } from '@/lib/db/outbox';
 import { recordKey } from '@/lib/rules/merge';
 import type { Today } from '@/lib/rules/today';
@@ -152,7 +153,7 @@ for (const name of [1, '1-offline', 2]) {
 test('a challenge joined under version 2 keeps its progress, and is paid once', async () => {
   const sql = load(2);
   sql.raw.exec(`DELETE FROM records WHERE key LIKE 'challenge:%';
-    UPDATE records SET body = json_set(body, '$.goal', 110, '$.completedAt', null, '$.completedOn', null)
+    UPDATE records SET body = json_set(body, '$.goal', 136, '$.completedAt', null, '$.completedOn', null)
     WHERE kind = 'challenge'`);
   const phone = createPhone('2027-01-06T22:00:00Z', { sql, timeZone: 'Australia/Sydney', isPro: true });
   phone.now = { ...phone.now, boot: 1, uptimeMs: 871_200_000 };
@@ -161,10 +162,10 @@ test('a challenge joined under version 2 keeps its progress, and is paid once', 
     progress,
     stats.totalXp,
   ];
-  assert.deepEqual(figures(await phone.today()), ['wall_sit', 104, 426]);
+  assert.deepEqual(figures(await phone.today()), ['wall_sit', 130, 426]);
   for (const seconds of [6, 200]) {
     await phone.training.saveProgress(sessionProgress('wall_sit', seconds, { forMission: false }));
-    assert.deepEqual(figures(await phone.today()), ['wall_sit', 110, 446]);
+    assert.deepEqual(figures(await phone.today()), ['wall_sit', 136, 446]);
   }
 });
 

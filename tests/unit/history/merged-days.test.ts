@@ -181,12 +181,34 @@ describe('a mission split between phones', () => {
     expect(stored(a.device, 'mission')).toMatchObject([{ status: 'completed', activeSec: 400 }]);
   });
 
+  test('is no missed day, so a mission two days later is no comeback', async () => {
+    const { world, a, b, syncBoth } = await twoPhones();
+    world.pass(DAY);
+    b.link = 'offline';
+    for (const [index, { exerciseId, target }] of (await a.open()).mission.targets.entries()) {
+      await (index === 0 ? a : b).app.training.saveProgress(sessionProgress(exerciseId, target));
+    }
+    world.pass(2 * DAY);
+    expect(badgeIds(await b.train())).toContain('comeback');
+    for (const today of await syncBoth()) expect(badgeIds(today)).not.toContain('comeback');
+  });
+
   test('extra sessions are no part of it', async () => {
     const { a, b, syncBoth } = await twoPhones();
     await a.app.training.saveProgress(sessionProgress('squat', 20, { forMission: false }));
     await b.app.training.saveProgress(sessionProgress('squat', 1));
     for (const today of await syncBoth()) expect(done(today).squat).toBe(1);
   });
+});
+
+test("a mission completed after an offline restart outweighs the other phone's joker", async () => {
+  const { a, b, syncBoth } = await twoPhones();
+  await a.spendJoker();
+  b.restartOffline();
+  await b.train();
+  for (const today of await syncBoth()) {
+    expect(today).toMatchObject({ mission: { status: 'completed' }, stats: { totalXp: 44 }, joker: 'spent' });
+  }
 });
 
 describe('a pull while /time fails', () => {
