@@ -164,7 +164,9 @@ test('a challenge joined under version 2 keeps its progress, and is paid once', 
   ];
   assert.deepEqual(figures(await phone.today()), ['wall_sit', 130, 426]);
   for (const seconds of [6, 200]) {
-    await phone.training.saveProgress(sessionProgress('wall_sit', seconds, { forMission: false }));
+    await phone.training.saveProgress(
+      sessionProgress('wall_sit', seconds, { id: `new${seconds}`, forMission: false }),
+    );
     assert.deepEqual(figures(await phone.today()), ['wall_sit', 136, 446]);
   }
 });
