@@ -6,14 +6,13 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useCanBlock } from '@/lib/hooks/use-can-block';
-import { causeOfOpenFailure, useOpenAgain, useSetDataAside } from '@/lib/hooks/use-open-failure';
+import { causeOfOpenFailure, openAgain, useSetDataAside } from '@/lib/hooks/use-open-failure';
 
 const TITLE = "Can't open your data";
 
 export function OpenFailure({ error }: { error: Error }) {
   const cause = causeOfOpenFailure(error);
   const canBlock = useCanBlock();
-  const openAgain = useOpenAgain();
   const setAside = useSetDataAside();
   const [asking, setAsking] = useState(false);
 

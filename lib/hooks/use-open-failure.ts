@@ -6,6 +6,7 @@ import { StorageFull } from '@/lib/db/database';
 import { NewerDatabase } from '@/lib/db/migrations';
 import { account } from '@/lib/services/account';
 
+import { queryClient, queryKeys } from './queries';
 import { useTodayQuery } from './use-today';
 
 /** A browser lets one tab at a time hold the database's files. */
@@ -23,12 +24,9 @@ export function useOpenFailure(): Error | null {
   return useStore(database.damage, (damage) => damage.error) ?? (data === undefined ? error : null);
 }
 
-export function useOpenAgain(): () => void {
-  const { refetch } = useTodayQuery();
-  return () => {
-    database.damage.setState({ error: null });
-    void refetch();
-  };
+export function openAgain(): void {
+  database.damage.setState({ error: null });
+  void queryClient.refetchQueries({ queryKey: queryKeys.today });
 }
 
 export const useSetDataAside = () => useMutation({ mutationFn: account.setDataAside });

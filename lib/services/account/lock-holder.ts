@@ -42,7 +42,7 @@ export function createLockHolder({ database, flags, clock, training, shield }: L
       const isOther = holder.email
         ? holder.email !== email
         : holder.userId && userId && holder.userId !== userId;
-      if (!isOther || !shield.hasApps()) return;
+      if (!isOther || !shield.hasApps() || (await training.readLock()).editable) return;
 
       // The day may be earned, and only waiting for the server's time.
       await clock.confirm().catch(() => undefined);
