@@ -10,9 +10,9 @@ import { launchChromium, needsChromium } from '../support/chromium';
 import { historyBefore } from '../support/history';
 import { onboard } from '../support/onboard';
 import { startMailbox } from '../support/mailbox';
-import { confirm, openTab, press, see } from '../support/page';
+import { button, confirm, openTab, press, see } from '../support/page';
 import { startServer, until } from '../support/server-process';
-import { meetsShield, pickApps } from '../support/shield';
+import { completedOn, meetsShield, pickApps } from '../support/shield';
 
 async function open(t: TestContext, options: PhoneOptions = { history: historyBefore(DEFAULT_DATE, 'C') }) {
   const app = await openApp(options);
@@ -149,6 +149,26 @@ describe('accounts', needsChromium, () => {
     await see(page, 'Step 1 of 4');
   });
 
+  test('a half-made account cannot edit a locked list, and leaving it brings the mission back', async (t) => {
+    const app = await open(t, { history: completedOn(DEFAULT_DATE) });
+    const { page } = app;
+    await pickApps(page);
+    await signOut(page);
+    await app.signIn('half-made@example.com');
+    await app.passTime(86_400_000);
+    await page.getByLabel('Age', { exact: true }).fill('30');
+    for (const shown of ['Camera access is on.', 'Screen Time access is on.', 'Step 4 of 4']) {
+      await press(page, 'Continue');
+      await page.getByText(shown).waitFor();
+    }
+    await see(page, "You can edit this list once today's mission is done.");
+    assert.equal(await button(page, 'Edit').isDisabled(), true);
+
+    await page.reload();
+    await press(page, 'Sign out');
+    await see(page, `Today's mission still opens your apps. Until then, only ${app.email} can sign in here.`);
+  });
+
   test('a damaged database can be set aside, and signing in brings the history back under the same shield', async (t) => {
     const app = await open(t);
     await pickApps(app.page);
@@ -170,6 +190,7 @@ describe('accounts', needsChromium, () => {
     });
     await press(page, 'Set it aside and sign in');
     await confirm(page, 'Set aside');
+    await see(page, `To open your apps, sign in as ${app.email} and do today's mission.`);
     await app.signIn();
     await see(page, '1-day streak');
     assert.equal(await meetsShield(page), true);
@@ -181,6 +202,7 @@ describe('accounts', needsChromium, () => {
     await pickApps(page);
     await openTab(page, 'Profile');
     await press(page, 'Delete account');
+    await see(page, /One that is signed out keeps its copy and its lock until you sign in on it/);
     await context.setOffline(true);
     await confirm(page, 'Delete everything');
     await page.getByRole('alertdialog').getByText("The server can't be reached").waitFor();

@@ -1,6 +1,7 @@
 /** @jest-environment node */
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { BlockedAppsScreen } from '@/components/lock/BlockedAppsScreen';
 import { LockNotices } from '@/components/lock/LockNotices';
@@ -22,7 +23,7 @@ jest.mock('@/lib/services/shield', () => ({
 }));
 jest.mock('react-native-device-activity', () => ({ DeviceActivitySelectionSheetView: 'Picker' }));
 jest.mock('expo-linking', () => ({}));
-jest.mock('expo-router', () => ({}));
+jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
 jest.mock('@/components/ui/Icon', () => ({ Icon: () => null }));
 
 const newWorld = worlds();
@@ -71,4 +72,27 @@ test('a 51st app shows the reason and cannot be saved, though it is reported aft
   expect(await button('Save')).toBeDisabled();
   await press('Discard changes');
   expect(screen.getByText('2 apps')).toBeTruthy();
+});
+
+test('while locked, Blocked apps says when they open and lock again, and leads to the mission', async () => {
+  const phone = await newWorld(NOON).newPhone().setUp();
+  await show(phone.app, <BlockedAppsScreen />);
+  expect(screen.getByText("They open when today's mission is done")).toBeTruthy();
+  expect(screen.getByText('They lock again at midnight')).toBeTruthy();
+  expect(await button('Edit')).toBeDisabled();
+  await press("Do today's mission");
+  expect(router.push).toHaveBeenCalledWith('/workout');
+});
+
+test.each([
+  ['complete', 'The server has not answered yet. Your mission counts, and its XP arrives with the answer.'],
+  ['spendJoker', 'The server has not answered yet. Your joker still counts.'],
+])('when only /time fails, Home says no more than is so after %s', async (way, words) => {
+  const phone = await newWorld(NOON).newPhone().setUp();
+  phone.reboot();
+  phone.link = 'no_time';
+  await phone.open();
+  await phone[way]();
+  await show(phone.app, <LockNotices today={await phone.today()} />);
+  expect(screen.getByText(words)).toBeTruthy();
 });
