@@ -91,7 +91,7 @@ const mission = z.object({
   activeSec: amount,
   /** Rises with each write, so that a later copy of the same mission wins a merge. */
   revision: amount,
-  /** When it was last worked on. Absent in payload 1. */
+  /** When it was last worked on. Absent in one that the first release stored. */
   workedAt: instant.optional(),
   /** How often the date was made open again, because a wrong time had dated work on it. Absent means never. */
   reopened: amount.optional(),
