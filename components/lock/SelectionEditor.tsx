@@ -1,7 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Tag } from '@/components/ui/Tag';
-import { Text } from '@/components/ui/Text';
 import { useSelectionDraft } from '@/lib/hooks/use-selection-draft';
 import { useToday } from '@/lib/hooks/use-today';
 import type { ShieldStatus } from '@/lib/services/shield/reconcile';

@@ -64,16 +64,16 @@ export const mayBeEarned = (acts: Act[], day: number) => outcomesOf(acts, day)[0
 export const isJokerSpent = (acts: Act[], day: number) =>
   acts.some(({ joker, atMs }) => joker === 'spent' && weekOf(dayOf(atMs)) === weekOf(day));
 
-/** A mission after three missed days. */
-export const mayBeComeback = (acts: Act[], firstDay: number) =>
-  acts
+/** A mission at any time after three missed days in a row. */
+export function mayBeComeback(acts: Act[], firstDay: number): boolean {
+  const completed = acts
     .map(({ atMs }) => dayOf(atMs))
-    .some(
-      (day) =>
-        day - 3 >= firstDay &&
-        outcomesOf(acts, day).includes('completed') &&
-        [1, 2, 3].every((back) => !isEarned(acts, day - back)),
-    );
+    .filter((day) => outcomesOf(acts, day)[0] === 'completed');
+  for (let day = firstDay; day + 3 <= Math.max(...completed); day++) {
+    if ([0, 1, 2].every((next) => !isEarned(acts, day + next))) return true;
+  }
+  return false;
+}
 
 /** Each field's own latest edit wins. */
 export const profileAfter = (first: object, acts: Act[]) =>
