@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Failure } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { usePastDifficulty, type WeekDifficulty } from '@/lib/hooks/use-history';
+import type { WeekDifficulty } from '@/lib/hooks/use-history';
 import { mondayOf } from '@/lib/rules/dates';
 import { MAX_DIFFICULTY } from '@/lib/rules/program';
 import type { Today } from '@/lib/rules/today';
@@ -83,9 +82,8 @@ function Weeks({ weeks }: { weeks: readonly WeekDifficulty[] }) {
 }
 
 /** Where difficulty stands on its scale, and how it got there. */
-export function DifficultyCard({ today }: { today: Today }) {
+export function DifficultyCard({ today, past }: { today: Today; past: readonly WeekDifficulty[] }) {
   const { mission, stats } = today;
-  const { data: past = [], error } = usePastDifficulty(stats.date);
   const weeks = [...past, { monday: mondayOf(stats.date), difficulty: mission.difficulty }];
   return (
     <Card title="Difficulty">
@@ -94,7 +92,6 @@ export function DifficultyCard({ today }: { today: Today }) {
         {trendSentence(weeks)}
       </Text>
       {past.length > 0 && <Weeks weeks={weeks} />}
-      <Failure error={error} />
       <Easier today={today} />
     </Card>
   );

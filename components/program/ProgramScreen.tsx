@@ -4,9 +4,10 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { Notice } from '@/components/ui/Notice';
+import { Failure, Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useTodayInView } from '@/lib/hooks/use-forecast';
+import { usePastDifficulty } from '@/lib/hooks/use-history';
 
 import { DifficultyCard } from './DifficultyCard';
 import { MondayCard } from './MondayCard';
@@ -15,6 +16,14 @@ import { WeekCard } from './WeekCard';
 
 export function ProgramScreen() {
   const today = useTodayInView();
+  const { data: past = [], isPending, error } = usePastDifficulty(today.stats.date);
+  // The chart stands at the top, and would push every card down if it came late.
+  if (isPending)
+    return (
+      <Screen title="Program" back>
+        {null}
+      </Screen>
+    );
   return (
     <Screen title="Program" back>
       {today.provisional && (
@@ -23,7 +32,8 @@ export function ProgramScreen() {
           message="Today's date is not confirmed yet, so this may change once you are online."
         />
       )}
-      <DifficultyCard today={today} />
+      <Failure error={error} />
+      <DifficultyCard today={today} past={past} />
       <MondayCard today={today} />
       <TargetsCard today={today} />
       <WeekCard today={today} />

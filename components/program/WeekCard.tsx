@@ -18,27 +18,24 @@ export function WeekCard({ today }: { today: Today }) {
         {restOfWeek(today).map(({ date, targets }) => {
           const isToday = date === mission.date;
           return (
-            <View
-              key={date}
-              accessible
-              role="listitem"
-              className="flex-row flex-wrap border-t border-border py-1"
-            >
-              <View className="basis-12 justify-center py-1">
+            <View key={date} accessible role="listitem" className="border-t border-border pb-1 pt-2.5">
+              <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
                 <Text variant="small" tone={isToday ? 'accent' : 'plain'} className="font-semibold">
-                  {isToday ? 'Today' : formatDate(date, 'EEE')}
+                  {isToday ? 'Today' : formatDate(date, 'EEEE')}
                 </Text>
                 <Text variant="caption" tone="muted">
                   {isToday && isEarned(mission)
                     ? DAY_LOOKS[mission.status].name
-                    : `${minutesFor(targets)} min`}
+                    : `About ${minutesFor(targets)} min`}
                 </Text>
               </View>
-              {targets.map(({ exerciseId, target }) => (
-                <View key={exerciseId} className="grow basis-16">
-                  <ExerciseTile exerciseId={exerciseId} count={target} />
-                </View>
-              ))}
+              <View className="flex-row flex-wrap">
+                {targets.map(({ exerciseId, target }) => (
+                  <View key={exerciseId} className="grow basis-[4.5rem]">
+                    <ExerciseTile exerciseId={exerciseId} count={target} />
+                  </View>
+                ))}
+              </View>
             </View>
           );
         })}

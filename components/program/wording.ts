@@ -1,7 +1,7 @@
 import type { WeekDifficulty } from '@/lib/hooks/use-history';
 import { daysBetween, mondayOf } from '@/lib/rules/dates';
 import type { MondayOutcome, MondayOutlook } from '@/lib/rules/outlook';
-import { LONG_MISSION_SEC, missionsToRise } from '@/lib/rules/program';
+import { LONG_MISSION_SEC, MAX_DIFFICULTY, missionsToRise } from '@/lib/rules/program';
 import type { Stats } from '@/lib/rules/stats';
 import { pluralize } from '@/lib/utils/format';
 
@@ -24,6 +24,13 @@ export function mondaySentence({ outcomes, best }: MondayOutlook): string {
   if (best.missions === 0) return `Difficulty ${moveOf(best)} on Monday`;
   if (best.to >= best.from) return `${conditionOf(best)}, and difficulty ${moveOf(best)}`;
   return `Difficulty ${moveOf(outcomes[0]!)}, or to ${best.to} after ${moreMissions(best)}`;
+}
+
+/** For Home, which speaks of Monday only while a rise is within reach. */
+export function programSummary(outlook: MondayOutlook, difficulty: number): string {
+  const { best } = outlook;
+  if (best.to <= best.from) return `Difficulty ${difficulty} of ${MAX_DIFFICULTY}`;
+  return best.missions === 0 ? mondaySentence(outlook) : `${conditionOf(best)} to difficulty ${best.to}`;
 }
 
 /** What else decides Monday, or why a rise is out of reach. */

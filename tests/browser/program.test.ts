@@ -17,7 +17,7 @@ test('Program foretells Monday, and makes the missions easier from tomorrow', ne
   const { page } = app;
   const picture = (name: string) => page.getByRole('img', { name, exact: true }).waitFor();
 
-  await press(page, 'Program One more mission, and difficulty rises to 10');
+  await press(page, 'Program One more mission to difficulty 10');
   await picture('Difficulty by week: 4, 6, 8');
   assert.equal(await page.getByRole('listitem').count(), 2);
 
