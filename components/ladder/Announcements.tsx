@@ -2,7 +2,8 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Overlay, SheetPanel } from '@/components/ui/Sheet';
+import { Overlay } from '@/components/ui/overlay/Overlay';
+import { SheetPanel } from '@/components/ui/Sheet';
 import { useCelebrate, useCelebrateStar, useMarkShown, useToday } from '@/lib/hooks/use-today';
 import { hasAwards, NO_NEWS, type News } from '@/lib/rules/news';
 import { MASTER_INDEX } from '@/lib/rules/ranks';
@@ -56,10 +57,9 @@ function useDue(news: News) {
   return null;
 }
 
-/** They share one overlay, since iOS drops a modal that opens while another is closing. */
 export function Ceremonies({ news = NO_NEWS }: { news?: News }) {
   const due = useDue(news);
-  return due && <Overlay {...due} />;
+  return due && <Overlay waits {...due} />;
 }
 
 /**

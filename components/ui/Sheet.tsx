@@ -1,38 +1,19 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
+import type { CoverProps } from './overlay/layers';
+import { Overlay } from './overlay/Overlay';
+import { useCloseOnLeave } from './overlay/use-close-on-leave';
 import { Text } from './Text';
 
-interface Props {
-  title: string;
-  onClose: () => void;
-  children: ReactNode;
-}
-
-/** Covers the whole app, tab bar included. Android's back button closes it. */
-export function Overlay({ title, onClose, children }: Props) {
-  return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      {children}
-    </Modal>
-  );
-}
-
 /** The panel of a sheet, for an `Overlay` that is already open. A tap above it closes it. */
-export function SheetPanel({ title, onClose, children }: Props) {
+export function SheetPanel({ title, onClose, children }: CoverProps) {
   const insets = useSafeAreaInsets();
   return (
-    <View className="flex-1 bg-black/60" style={{ paddingTop: insets.top }} onAccessibilityEscape={onClose}>
+    <View className="flex-1 bg-black/60" style={{ paddingTop: insets.top }}>
       <View className="min-h-6 grow" onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
       <View
         className="w-full max-w-xl shrink self-center rounded-t-2xl border border-b-0 border-border bg-card"
@@ -53,7 +34,8 @@ export function SheetPanel({ title, onClose, children }: Props) {
 }
 
 /** Details that open at the foot of the screen, for as long as this is rendered. */
-export function Sheet(props: Props) {
+export function Sheet(props: CoverProps) {
+  useCloseOnLeave(props.onClose);
   return (
     <Overlay {...props}>
       <SheetPanel {...props} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Overlay } from '@/components/ui/Sheet';
+import { Overlay } from '@/components/ui/overlay/Overlay';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 
