@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { Figure } from '@/components/ladder/Figure';
 import { Gifts } from '@/components/ladder/Gifts';
 import { Insignia } from '@/components/ladder/insignia/Insignia';
+import { rankPicture } from '@/components/ladder/picture/pictures';
+import { ShareButton } from '@/components/ladder/picture/ShareButton';
 import { effortTo } from '@/components/ladder/wording';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -47,6 +49,7 @@ export function RankSheet({ rank, today: { stats }, date, onClose }: Props) {
         {effort ? 'What it brought' : 'What it brings'}
       </Text>
       <Gifts rankIndex={rankIndex} />
+      <ShareButton picture={rankPicture(stats, rankIndex)} />
     </Sheet>
   );
 }

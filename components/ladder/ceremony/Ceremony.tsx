@@ -4,8 +4,12 @@ import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
+import { TapGuard } from '@/components/ui/TapGuard';
 import { Text } from '@/components/ui/Text';
 import type { Stats } from '@/lib/rules/stats';
+
+import type { Picture } from '../picture/pictures';
+import { ShareButton } from '../picture/ShareButton';
 
 export interface CeremonyProps {
   stats: Stats;
@@ -13,18 +17,19 @@ export interface CeremonyProps {
 }
 
 interface Props {
-  picture: ReactNode;
-  /** When the picture reaches its peak, which is felt and announced. */
+  scene: ReactNode;
+  /** When the scene reaches its peak, which is felt and announced. */
   landingMs: number;
   /** The small line above the title, which reads on into it. */
   lead: string;
   title: string;
+  picture: Picture | null;
   onClose: () => void;
   children: ReactNode;
 }
 
-/** The frame of every ceremony: a picture, a title, some lines and a way on. */
-export function Ceremony({ picture, landingMs, lead, title, onClose, children }: Props) {
+/** The frame of every ceremony: a scene, a title, some lines and a way on. */
+export function Ceremony({ scene, landingMs, lead, title, picture, onClose, children }: Props) {
   const insets = useSafeAreaInsets();
   const heading = `${lead} ${title}`;
 
@@ -43,7 +48,7 @@ export function Ceremony({ picture, landingMs, lead, title, onClose, children }:
         className="web:outline-none"
         contentContainerClassName="grow items-center justify-center gap-3 overflow-hidden p-4"
       >
-        {picture}
+        {scene}
         <View accessible role="heading" aria-level={1} aria-label={heading} className="items-center">
           <Text variant="label" tone="accent">
             {lead}
@@ -54,9 +59,11 @@ export function Ceremony({ picture, landingMs, lead, title, onClose, children }:
         </View>
         {children}
       </ScrollView>
-      <View className="w-full max-w-xl self-center border-t border-border px-4 pb-4 pt-3">
-        <Button label="Continue" onPress={onClose} />
+      <View className="w-full max-w-xl flex-row flex-wrap gap-2 self-center border-t border-border px-4 pb-4 pt-3">
+        <ShareButton picture={picture} className="grow" />
+        <Button label="Continue" className="grow-[4]" onPress={onClose} />
       </View>
+      <TapGuard />
     </View>
   );
 }

@@ -13,6 +13,7 @@ import { Gifts } from '../Gifts';
 import { around } from '../insignia/facets';
 import { Insignia } from '../insignia/Insignia';
 import { METALS } from '../insignia/metals';
+import { promotionPicture } from '../picture/pictures';
 import { effortTo } from '../wording';
 import { Ceremony, type CeremonyProps } from './Ceremony';
 import { Unveiling } from './Unveiling';
@@ -46,7 +47,7 @@ function RankOnRing({ rankIndex }: { rankIndex: number }) {
 /** The whole climb passes in review, and the crown lands among it. Dark in both themes. */
 export function MasterCeremony({ stats, onClose }: CeremonyProps) {
   const effort = effortTo(stats, MASTER_INDEX);
-  const picture = (
+  const scene = (
     <View aria-hidden className="w-full items-center justify-center">
       <Unveiling
         glow={METALS.gold.light}
@@ -61,7 +62,14 @@ export function MasterCeremony({ stats, onClose }: CeremonyProps) {
   return (
     <AlwaysDark>
       <StatusBar style="light" />
-      <Ceremony picture={picture} landingMs={CROWNING_MS} lead="Promoted to" title="Master" onClose={onClose}>
+      <Ceremony
+        scene={scene}
+        landingMs={CROWNING_MS}
+        lead="Promoted to"
+        title="Master"
+        picture={promotionPicture(stats, MASTER_INDEX)}
+        onClose={onClose}
+      >
         <Text tone="muted" className="text-center">
           You have climbed the whole ladder.
         </Text>

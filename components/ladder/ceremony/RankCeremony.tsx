@@ -7,6 +7,7 @@ import { formatXp, pluralize } from '@/lib/utils/format';
 
 import { Gifts } from '../Gifts';
 import { Insignia } from '../insignia/Insignia';
+import { promotionPicture } from '../picture/pictures';
 import { effortTo } from '../wording';
 import { Ceremony, type CeremonyProps } from './Ceremony';
 import { INSIGNIA_PX, LANDING_MS, Unveiling } from './Unveiling';
@@ -17,7 +18,7 @@ export function RankCeremony({ rankIndex, stats, onClose }: CeremonyProps & { ra
   const { name } = RANKS[rankIndex] ?? RANKS[0];
   const next = RANKS[rankIndex + 1];
   const effort = effortTo(stats, rankIndex);
-  const picture = (
+  const scene = (
     <Unveiling
       glow={accent}
       before={<Insignia rankIndex={rankIndex - 1} size={INSIGNIA_PX} />}
@@ -25,7 +26,14 @@ export function RankCeremony({ rankIndex, stats, onClose }: CeremonyProps & { ra
     />
   );
   return (
-    <Ceremony picture={picture} landingMs={LANDING_MS} lead="Promoted to" title={name} onClose={onClose}>
+    <Ceremony
+      scene={scene}
+      landingMs={LANDING_MS}
+      lead="Promoted to"
+      title={name}
+      picture={promotionPicture(stats, rankIndex)}
+      onClose={onClose}
+    >
       {effort && (
         <Text tone="muted" className="text-center">
           {pluralize(effort.days, 'day')} and {pluralize(effort.reps, 'rep')} got you here.

@@ -6,11 +6,12 @@ import { formatOrdinal, formatXp, pluralize } from '@/lib/utils/format';
 
 import { Insignia } from '../insignia/Insignia';
 import { METALS } from '../insignia/metals';
+import { starPicture } from '../picture/pictures';
 import { Ceremony, type CeremonyProps } from './Ceremony';
 import { INSIGNIA_PX, LANDING_MS, Unveiling } from './Unveiling';
 
 export function StarCeremony({ star, stats, onClose }: CeremonyProps & { star: number }) {
-  const picture = (
+  const scene = (
     <Unveiling
       glow={METALS.gold.light}
       before={<Insignia rankIndex={MASTER_INDEX} stars={star - 1} size={INSIGNIA_PX} />}
@@ -20,10 +21,11 @@ export function StarCeremony({ star, stats, onClose }: CeremonyProps & { star: n
   const days = daysBetween(stats.startedOn, stats.date) + 1;
   return (
     <Ceremony
-      picture={picture}
+      scene={scene}
       landingMs={LANDING_MS}
       lead="You earned your"
       title={`${formatOrdinal(star)} star`}
+      picture={starPicture(stats, star)}
       onClose={onClose}
     >
       <Text tone="muted" className="text-center">

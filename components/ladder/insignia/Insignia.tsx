@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { usePalette } from '@/lib/theme/use-palette';
 
-import { DESIGNS, MOST_STARS_DRAWN, starredMaster, type Piece } from './designs';
+import { insigniaOf, MOST_STARS_DRAWN, type Piece } from './designs';
 import { pathOf } from './facets';
 import { METALS, UNEARNED, type Metal } from './metals';
 
@@ -25,6 +25,13 @@ function layersOf({ facets, metal: own }: Piece, metal: Metal = own): Layer[] {
   return layers;
 }
 
+/** For a drawing: 96 units high below its origin, and as wide around it. `metal` replaces the pieces' own. */
+export function Casting({ pieces, metal }: { pieces: Piece[]; metal?: Metal }) {
+  return pieces
+    .flatMap((piece) => layersOf(piece, metal))
+    .map((layer, i) => <Path key={i} strokeWidth={2.5} strokeLinejoin="round" {...layer} />);
+}
+
 interface Look {
   size: number;
   /** Drawn in grey. */
@@ -36,11 +43,7 @@ export function Metalwork({ pieces, size, unearned }: Look & { pieces: Piece[] }
   const grey = UNEARNED[useColorScheme() === 'dark' ? 'dark' : 'light'];
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-48 0 96 96" style={{ flexShrink: 0 }}>
-      {pieces
-        .flatMap((piece) => layersOf(piece, unearned ? grey : undefined))
-        .map((layer, i) => (
-          <Path key={i} strokeWidth={2.5} strokeLinejoin="round" {...layer} />
-        ))}
+      <Casting pieces={pieces} metal={unearned ? grey : undefined} />
     </Svg>
   );
 }
@@ -74,10 +77,9 @@ export const Insignia = memo(function Insignia({
   stars = 0,
   ...look
 }: Look & { rankIndex: number; stars?: number }) {
-  const drawsStars = stars > 0 && stars <= MOST_STARS_DRAWN;
   return (
     <View>
-      <Metalwork pieces={drawsStars ? starredMaster(stars) : (DESIGNS[rankIndex] ?? [])} {...look} />
+      <Metalwork pieces={insigniaOf(rankIndex, stars)} {...look} />
       {stars > MOST_STARS_DRAWN && <Plaque label={`★ ${stars}`} metal={METALS.gold} {...look} />}
     </View>
   );

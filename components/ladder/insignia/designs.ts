@@ -148,5 +148,8 @@ export function starredMaster(stars: number): Piece[] {
   ];
 }
 
+export const insigniaOf = (rankIndex: number, stars = 0): Piece[] =>
+  stars > 0 && stars <= MOST_STARS_DRAWN ? starredMaster(stars) : (DESIGNS[rankIndex] ?? []);
+
 /** The plate of the first tier, empty, for a badge's icon to lie on. */
 export const medal = (metal: Metal): Piece[] => cast(metal, plate(HEXAGON, 48));
