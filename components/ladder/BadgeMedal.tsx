@@ -16,7 +16,7 @@ import { formatNumber } from '@/lib/utils/format';
 
 import { medal } from './insignia/designs';
 import { Insignia, Metalwork, Plaque } from './insignia/Insignia';
-import { METALS } from './insignia/metals';
+import { METALS, type Metal } from './insignia/metals';
 
 const ICONS: Record<Exclude<Badge['family'], 'rank'>, LucideIcon> = {
   missions: Target,
@@ -34,6 +34,30 @@ const ICONS: Record<Exclude<Badge['family'], 'rank'>, LucideIcon> = {
   month: Trophy,
 };
 
+interface MedalProps {
+  metal: Metal;
+  icon: LucideIcon;
+  label: string | null;
+  size: number;
+  unearned?: boolean;
+}
+
+export function Medal({ metal, icon, label, ...look }: MedalProps) {
+  return (
+    <View>
+      <Metalwork pieces={medal(metal)} {...look} />
+      <View className="absolute inset-0 items-center justify-center">
+        <Icon
+          of={icon}
+          color={look.unearned ? 'muted-foreground' : 'primary-foreground'}
+          size={look.size * 0.4}
+        />
+      </View>
+      {label !== null && <Plaque label={label} metal={metal} {...look} />}
+    </View>
+  );
+}
+
 interface Props {
   badge: Badge;
   earned?: boolean;
@@ -45,16 +69,11 @@ export function BadgeMedal({ badge: { family, goal, metal }, earned = true, size
   const look = { size, unearned: !earned };
   if (family === 'rank') return <Insignia rankIndex={rankIndexOf(goal)} {...look} />;
   return (
-    <View>
-      <Metalwork pieces={medal(METALS[metal])} {...look} />
-      <View className="absolute inset-0 items-center justify-center">
-        <Icon
-          of={ICONS[family]}
-          color={earned ? 'primary-foreground' : 'muted-foreground'}
-          size={size * 0.4}
-        />
-      </View>
-      {goal > 1 && <Plaque label={formatNumber(goal)} metal={METALS[metal]} {...look} />}
-    </View>
+    <Medal
+      metal={METALS[metal]}
+      icon={ICONS[family]}
+      label={goal > 1 ? formatNumber(goal) : null}
+      {...look}
+    />
   );
 }

@@ -26,6 +26,7 @@ import { Burst } from './Burst';
 import { Earnings } from './Earnings';
 import { highlightOf } from './highlight';
 import { LockDial } from './LockDial';
+import { NewBests } from './NewBests';
 import { paymentsOf, sumOf } from './payments';
 import { RankClimb } from './RankClimb';
 import { Reveal } from './Reveal';
@@ -120,6 +121,9 @@ function Celebration({ completion, news, today, onDone }: Props) {
           started={reached('xpCounts')}
           finished={reached('flameTicks')}
         />
+        {mission.date === today.mission.date && (
+          <NewBests bests={today.newBests} shown={reached('awardsShow')} />
+        )}
         <Reveal shown={reached('awardsShow')} fromScale={1}>
           <View className="gap-4">
             {hasAwards(news) && <Awards news={news} today={today} shown={reached('awardsShow')} />}

@@ -4,8 +4,6 @@ import { formatOrdinal, pluralize } from '@/lib/utils/format';
 import type { ExerciseId } from '@/types/exercise';
 import type { Mission, Target } from '@/types/records';
 
-import { amountOf } from './wording';
-
 /** One unit of each exercise. Holds have none, and are told in minutes. */
 const NOUNS: Partial<Record<ExerciseId, string>> = {
   squat: 'squat',
@@ -31,14 +29,8 @@ function roundTotal({ exerciseId, done }: Target, { totals }: Stats): string | u
     : `${pluralize(round / 60, 'minute')} of ${EXERCISES[exerciseId].name.toLowerCase()} in all`;
 }
 
-function bestSession({ exerciseId }: Target, { bests, totals }: Stats, date: string): string | undefined {
-  const best = bests[exerciseId];
-  if (best?.date !== date || best.count === totals[exerciseId]) return undefined;
-  return `Your best ${EXERCISES[exerciseId].name.toLowerCase()} yet: ${amountOf(exerciseId, best.count)}`;
-}
-
 /** The rarest true thing about a completed mission's day. `stats` include that day. */
-export function highlightOf({ date, targets }: Mission, stats: Stats): string {
+export function highlightOf({ targets }: Mission, stats: Stats): string {
   const { missions, streak, lostStreak, week } = stats;
   const missionLine = `Your ${missions === 1 ? 'first' : formatOrdinal(missions)} mission`;
   const lines = [
@@ -48,7 +40,6 @@ export function highlightOf({ date, targets }: Mission, stats: Stats): string {
     week.completed === 7 && 'Every day of this week, done',
     streak === 1 && 'The first day of a new streak',
     streak % 7 === 0 && streak > 0 && `${pluralize(streak / 7, 'week')} without a miss`,
-    ...targets.map((target) => bestSession(target, stats, date)),
     missions % 2 === 0 && `${pluralize(totalReps(stats.totals), 'rep')} since you began`,
   ];
   return lines.find((line) => typeof line === 'string') ?? missionLine;

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 
 interface Props {
-  unit: 'week' | 'month';
+  unit: 'week' | 'weeks' | 'month';
   label: string;
   /** Periods before the present one. */
   back: number;

@@ -1,47 +1,37 @@
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { amountOf } from '@/components/ladder/wording';
 import { Card } from '@/components/ui/Card';
 import { EXERCISE_ICONS } from '@/components/ui/exercise-icons';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { availableExercises, EXERCISES } from '@/lib/rules/exercises';
 import type { Today } from '@/lib/rules/today';
-import { formatDay } from '@/lib/utils/format';
+import { formatNumber } from '@/lib/utils/format';
 import { EXERCISE_IDS } from '@/types/exercise';
 
 /** Each exercise that the member can do or has done, with its total and its best session. */
-export function RecordsCard({ today: { stats, isPro } }: { today: Today }) {
+export function RecordsCard({ today: { assumedStats, isPro } }: { today: Today }) {
+  const { totals, bests } = assumedStats;
   const available = availableExercises(isPro);
   return (
-    <Card title="Totals and bests">
+    <Card title="Totals and bests" className="pb-1">
       <View role="list" aria-label="Totals and bests">
-        {EXERCISE_IDS.filter((id) => available.includes(id) || stats.totals[id] > 0).map((id) => {
-          const best = stats.bests[id];
-          return (
-            <View
-              key={id}
-              accessible
-              role="listitem"
-              className="flex-row items-center gap-3 border-t border-border py-3"
-            >
-              <Icon of={EXERCISE_ICONS[id]} size={32} color={best ? 'accent' : 'muted-foreground'} />
-              <View className="flex-1">
-                <View className="flex-row flex-wrap justify-between gap-x-2">
-                  <Text variant="label" className="shrink">
-                    {EXERCISES[id].name}
-                  </Text>
-                  <Text className="shrink font-semibold tabular-nums">{amountOf(id, stats.totals[id])}</Text>
-                </View>
-                <Text variant="small" tone="muted">
-                  {best
-                    ? `Best: ${amountOf(id, best.count)}, ${formatDay(best.date, stats.date)}`
-                    : 'Not tried yet'}
-                </Text>
-              </View>
-            </View>
-          );
-        })}
+        {EXERCISE_IDS.filter((id) => available.includes(id) || totals[id] > 0).map((id) => (
+          <View key={id} role="listitem" className="border-t border-border py-2">
+            <LinkRow
+              icon={EXERCISE_ICONS[id]}
+              iconSize={32}
+              label={EXERCISES[id].name}
+              detail={
+                bests[id]
+                  ? `${amountOf(id, totals[id])}, best ${formatNumber(bests[id].count)}`
+                  : 'Not tried yet'
+              }
+              onPress={() => router.navigate(`/exercise/${id}`)}
+            />
+          </View>
+        ))}
       </View>
     </Card>
   );

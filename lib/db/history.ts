@@ -98,6 +98,30 @@ export async function readActivity(sql: Sql, owner: string, { from, to }: DateRa
   return { totals, entries: toEntries(rows) };
 }
 
+export interface ExerciseRange extends DateRange {
+  exerciseId: ExerciseId;
+}
+
+export interface ExerciseWeek {
+  monday: IsoDate;
+  total: number;
+  /** The most in one session. One that crosses midnight counts whole, on the date that it ends. */
+  best: number;
+  /** The most without a break, or 0 where no session of the week stored it. */
+  longestSet: number;
+}
+
+/** Oldest first, without the weeks in which the exercise was not done. */
+export const readExerciseWeeks = (sql: Sql, owner: string, { exerciseId, from, to }: ExerciseRange) =>
+  sql.getAllAsync<ExerciseWeek>(
+    `SELECT date(date, 'weekday 0', '-6 days') AS monday, SUM(body ->> 'count') AS total,
+       MAX((body ->> 'count') + COALESCE(body ->> 'countBefore', 0)) AS best,
+       COALESCE(MAX(body ->> 'longestSet'), 0) AS longestSet
+     FROM records WHERE owner = ? AND kind = 'session' AND date BETWEEN ? AND ? AND body ->> 'exerciseId' = ?
+     GROUP BY monday HAVING total > 0 ORDER BY monday`,
+    [owner, from, to, exerciseId],
+  );
+
 export type LedgerCursor = Pick<LedgerEntry, 'date' | 'id'>;
 
 /** Newest first, from the entry that follows `after`. */

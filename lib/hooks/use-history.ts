@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
-import { LEDGER_PAGE_SIZE, type LedgerCursor, type XpSpan } from '@/lib/db/history';
+import { LEDGER_PAGE_SIZE, type ExerciseRange, type LedgerCursor, type XpSpan } from '@/lib/db/history';
 import { statusOn, type DateRange } from '@/lib/rules/calendar';
 import type { Today } from '@/lib/rules/today';
 import { history } from '@/lib/services/history';
@@ -10,7 +10,7 @@ import type { IsoDate } from '@/types/records';
 import { queryKeys } from './queries';
 
 export type { WeekDifficulty } from '@/lib/db/difficulty';
-export type { XpPoint } from '@/lib/db/history';
+export type { ExerciseRange, ExerciseWeek, XpPoint } from '@/lib/db/history';
 
 /**
  * Every saved rep marks these stale, so they are read only while their screen is in view. They leave the
@@ -40,6 +40,9 @@ export function useDayStatuses(today: Today, { from, to }: DateRange) {
 
 export const useActivity = ({ from, to }: DateRange) =>
   usePast(['activity', from, to], () => history.activity({ from, to }));
+
+export const useExerciseWeeks = (range: ExerciseRange) =>
+  usePast(['exercise', range.exerciseId, range.from, range.to], () => history.exerciseWeeks(range));
 
 export const usePastDifficulty = (date: IsoDate) =>
   usePast(['difficulty', date], () => history.pastDifficulty(date));

@@ -1,7 +1,7 @@
 import { readOwner } from '@/lib/db/accounts';
 import type { Database, Sql } from '@/lib/db/database';
 import { readPastDifficulty } from '@/lib/db/difficulty';
-import { readActivity, readDayMarks, readLedgerPage, readXpCurve } from '@/lib/db/history';
+import { readActivity, readDayMarks, readExerciseWeeks, readLedgerPage, readXpCurve } from '@/lib/db/history';
 
 /** The past of the account that the phone shows. */
 export function createHistory(database: Database) {
@@ -15,6 +15,7 @@ export function createHistory(database: Database) {
     dayMarks: reader(readDayMarks),
     activity: reader(readActivity),
     pastDifficulty: reader(readPastDifficulty),
+    exerciseWeeks: reader(readExerciseWeeks),
     ledgerPage: reader(readLedgerPage),
   };
 }
