@@ -21,7 +21,7 @@ interface Line {
 }
 
 function linesOf(entry: LedgerEntry, targets: readonly Target[]): Line[] {
-  if (entry.parts.length === 0) return [{ icon: Trophy, name: entryName(entry), xp: entry.amount }];
+  if (entry.cause === 'challenge') return [{ icon: Trophy, name: entryName(entry), xp: entry.amount }];
   return entry.parts.map((part) => {
     const target = targets.find(({ exerciseId }) => exerciseId === part.source);
     return {

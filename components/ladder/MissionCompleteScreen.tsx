@@ -73,12 +73,12 @@ interface Props {
 }
 
 function Celebration({ completion, news, today, onDone }: Props) {
-  const { mission } = completion;
+  const { mission, newBests = [] } = completion;
   const { accent, success } = usePalette();
   const locksApps = useLocksApps();
   const { reached, skip } = useCelebration();
   const payments = paymentsOf(completion, news, today);
-  const waiting = today.provisional && today.stats.lastCountedDate !== mission.date;
+  const waiting = mission.date in today.waitingDays;
   return (
     <View className="flex-1" onStartShouldSetResponderCapture={() => (skip(), false)}>
       <Screen footer={<Button label="Done" onPress={onDone} />}>
@@ -102,7 +102,7 @@ function Celebration({ completion, news, today, onDone }: Props) {
           {!waiting && (
             <Reveal shown={reached('flameTicks')}>
               <Text tone="success" className="mt-1 text-center font-semibold">
-                {highlightOf(mission, today.stats)}
+                {highlightOf(mission, today.stats, newBests)}
               </Text>
             </Reveal>
           )}
@@ -121,9 +121,7 @@ function Celebration({ completion, news, today, onDone }: Props) {
           started={reached('xpCounts')}
           finished={reached('flameTicks')}
         />
-        {mission.date === today.mission.date && (
-          <NewBests bests={today.newBests} shown={reached('awardsShow')} />
-        )}
+        <NewBests bests={newBests} shown={reached('awardsShow')} />
         <Reveal shown={reached('awardsShow')} fromScale={1}>
           <View className="gap-4">
             {hasAwards(news) && <Awards news={news} today={today} shown={reached('awardsShow')} />}

@@ -1,3 +1,4 @@
+import type { NewBest } from '@/lib/rules/bests';
 import { EXERCISES } from '@/lib/rules/exercises';
 import { totalReps, type Stats } from '@/lib/rules/stats';
 import { formatOrdinal, pluralize } from '@/lib/utils/format';
@@ -29,14 +30,20 @@ function roundTotal({ exerciseId, done }: Target, { totals }: Stats): string | u
     : `${pluralize(round / 60, 'minute')} of ${EXERCISES[exerciseId].name.toLowerCase()} in all`;
 }
 
+function bestsLine(bests: readonly NewBest[]): string | undefined {
+  const [name, ...others] = new Set(bests.map(({ exerciseId }) => EXERCISES[exerciseId].name.toLowerCase()));
+  return others.length > 0 ? `New bests in ${others.length + 1} exercises` : name && `A new best in ${name}`;
+}
+
 /** The rarest true thing about a completed mission's day. `stats` include that day. */
-export function highlightOf({ targets }: Mission, stats: Stats): string {
+export function highlightOf({ targets }: Mission, stats: Stats, bests: readonly NewBest[] = []): string {
   const { missions, streak, lostStreak, week } = stats;
   const missionLine = `Your ${missions === 1 ? 'first' : formatOrdinal(missions)} mission`;
   const lines = [
     (missions === 1 || missions % 50 === 0) && missionLine,
     lostStreak && streak === lostStreak.best + 1 && 'Your longest streak',
     ...targets.map((target) => roundTotal(target, stats)),
+    bestsLine(bests),
     week.completed === 7 && 'Every day of this week, done',
     streak === 1 && 'The first day of a new streak',
     streak % 7 === 0 && streak > 0 && `${pluralize(streak / 7, 'week')} without a miss`,

@@ -14,11 +14,11 @@ export const paymentsOf = ({ reward }: Completion, news: News, today: Today): Le
   reward,
   ...news.challenges
     .filter((challenge) => isPaid(challenge, today))
-    .map(({ id, rewardXp }): LedgerEntry => ({
+    .map(({ id, exerciseId, rewardXp }): LedgerEntry => ({
       id,
       date: reward.date,
       cause: 'challenge',
       amount: rewardXp,
-      parts: [],
+      parts: [{ source: exerciseId, xp: rewardXp }],
     })),
 ];

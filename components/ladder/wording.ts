@@ -1,5 +1,4 @@
 import { BADGES, type Badge } from '@/lib/rules/badges';
-import { exerciseOfEntry } from '@/lib/rules/challenges';
 import { daysBetween, mondayOf } from '@/lib/rules/dates';
 import { EXERCISES, unitOf } from '@/lib/rules/exercises';
 import { MASTER_INDEX, RANKS, rankSpanOf, starsOf, xpOfStar, type RankSpan } from '@/lib/rules/ranks';
@@ -21,10 +20,9 @@ import { metalNameOf } from './insignia/rank-metal';
 export const partName = ({ source }: XpPart): string =>
   source === 'streak' ? 'Streak' : EXERCISES[source].name;
 
-export function entryName({ id, cause }: LedgerEntry): string {
+export function entryName({ cause, parts: [part] }: LedgerEntry): string {
   if (cause === 'mission') return 'Mission';
-  const exerciseId = exerciseOfEntry(id);
-  return exerciseId ? `${EXERCISES[exerciseId].name} challenge` : 'Challenge';
+  return part ? `${partName(part)} challenge` : 'Challenge';
 }
 
 const NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI'];

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { DAY_LOOKS } from '@/components/ladder/day-looks';
+import { DAY_LOOKS, waitingLook } from '@/components/ladder/day-looks';
 import { Card } from '@/components/ui/Card';
 import { Failure } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -19,8 +19,15 @@ import { Pager } from './Pager';
 const GRID_TEXT = 'text-center text-[13px] font-medium leading-[18px]';
 const CELL = 'h-[44px] flex-1 items-center justify-center';
 
-function Day({ date, status, onPress }: { date: IsoDate; status?: MissionStatus; onPress: () => void }) {
-  const look = status && DAY_LOOKS[status];
+interface DayProps {
+  date: IsoDate;
+  status?: MissionStatus;
+  isWaiting: boolean;
+  onPress: () => void;
+}
+
+function Day({ date, status, isWaiting, onPress }: DayProps) {
+  const look = status && (isWaiting ? waitingLook(status) : DAY_LOOKS[status]);
   const face = (
     <View className={classes('h-[34px] w-[34px] items-center justify-center rounded-full', look?.box)}>
       <Text
@@ -45,7 +52,7 @@ function Day({ date, status, onPress }: { date: IsoDate; status?: MissionStatus;
 }
 
 export function CalendarCard({ today }: { today: Today }) {
-  const { stats } = today;
+  const stats = today.assumedStats;
   const [back, setBack] = useState(0);
   const [openDate, setOpenDate] = useState<IsoDate | null>(null);
   const month = monthBefore(stats.date, back);
@@ -84,7 +91,13 @@ export function CalendarCard({ today }: { today: Today }) {
               date === null ? (
                 <View key={day} className={CELL} />
               ) : (
-                <Day key={day} date={date} status={statusOf(date)} onPress={() => setOpenDate(date)} />
+                <Day
+                  key={day}
+                  date={date}
+                  status={statusOf(date)}
+                  isWaiting={date in today.waitingDays}
+                  onPress={() => setOpenDate(date)}
+                />
               ),
             )}
           </View>
@@ -100,7 +113,14 @@ export function CalendarCard({ today }: { today: Today }) {
           </View>
         ))}
       </View>
-      {openStatus && <DaySheet date={openDate} status={openStatus} onClose={() => setOpenDate(null)} />}
+      {openStatus && (
+        <DaySheet
+          date={openDate}
+          status={openStatus}
+          isWaiting={openDate in today.waitingDays}
+          onClose={() => setOpenDate(null)}
+        />
+      )}
     </Card>
   );
 }

@@ -22,15 +22,19 @@ const SENTENCES: Record<MissionStatus, string> = {
 interface Props {
   date: IsoDate;
   status: MissionStatus;
+  isWaiting: boolean;
   onClose: () => void;
 }
 
 /** What was done and paid on one date, in the mission and outside it. */
-export function DaySheet({ date, status, onClose }: Props) {
+export function DaySheet({ date, status, isWaiting, onClose }: Props) {
   const { data, error } = useActivity({ from: date, to: date });
   return (
     <Sheet title={formatDate(date, 'EEEE d MMMM')} onClose={onClose}>
-      <Text tone="muted">{SENTENCES[status]}</Text>
+      <Text tone="muted">
+        {SENTENCES[status]}
+        {isWaiting && ' What you did shows here once this phone is online.'}
+      </Text>
       <Failure error={error} />
       {data && data.totals.length > 0 && (
         <View role="list" aria-label="Exercises done" className="flex-row flex-wrap gap-2">

@@ -28,25 +28,26 @@ function EntryRow({ entry }: { entry: LedgerEntry }) {
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-x-3">
-        {entry.parts.map((part, i) => (
-          <Text key={i} variant="caption" tone="muted" className="shrink">
-            {partName(part)} +{part.xp}
-          </Text>
-        ))}
+        {entry.cause === 'mission' &&
+          entry.parts.map((part, i) => (
+            <Text key={i} variant="caption" tone="muted" className="shrink">
+              {partName(part)} +{part.xp}
+            </Text>
+          ))}
       </View>
     </View>
   );
 }
 
 export function LedgerScreen() {
-  const { progress, mission } = useToday();
+  const today = useToday();
   const { data: entries, error, refetch, hasNextPage, isFetching, fetchNextPage } = useLedger();
   return (
     <Screen
       back
       scroll={false}
       title="XP ledger"
-      aside={<Text className="font-semibold tabular-nums">{formatXp(progress.totalXp)}</Text>}
+      aside={<Text className="font-semibold tabular-nums">{formatXp(today.progress.totalXp)}</Text>}
       footer={
         error && (
           <Notice tone="destructive" message={error.message}>
@@ -63,7 +64,7 @@ export function LedgerScreen() {
         ListEmptyComponent={
           entries && (
             <View className="p-4">
-              <NoHistory status={mission.status} />
+              <NoHistory today={today} />
             </View>
           )
         }

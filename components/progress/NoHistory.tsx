@@ -1,15 +1,15 @@
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import type { MissionStatus } from '@/types/records';
+import type { Today } from '@/lib/rules/today';
 
-/** Stands in for a history until the first XP is paid. `status` is that of today's mission. */
-export function NoHistory({ status }: { status: MissionStatus }) {
+/** Stands in for a history until the first XP is paid. */
+export function NoHistory({ today: { assumedStats, mission } }: { today: Today }) {
   const [title, message] =
-    status === 'completed'
+    assumedStats.missions > 0
       ? ['Your first mission is done', 'Its XP shows here once this phone is online.']
       : [
           'Your first mission is waiting',
-          status === 'joker'
+          mission.status === 'joker'
             ? 'Today is a joker day, so your climb starts tomorrow.'
             : 'Complete it from Home, and your climb starts here.',
         ];

@@ -24,7 +24,7 @@ export function Pager({ unit, label, back, atStart, onChange }: Props) {
         disabled={atStart}
         onPress={() => onChange(back + 1)}
       />
-      <Text variant="label" aria-live="polite" className="flex-1 text-center">
+      <Text variant="label" role="status" className="flex-1 text-center">
         {label}
       </Text>
       <IconButton

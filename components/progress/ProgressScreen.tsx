@@ -14,13 +14,13 @@ import { WeeklyRepsCard } from './WeeklyRepsCard';
 import { XpCard } from './XpCard';
 
 const Pages = memo(function Pages({ today }: { today: Today }) {
-  const { stats, mission } = today;
+  const { stats } = today;
   return (
     <TopTabs
       pages={{
         Ranks: (
           <>
-            {stats.totalXp === 0 && <NoHistory status={mission.status} />}
+            {stats.totalXp === 0 && <NoHistory today={today} />}
             <LadderCard today={today} />
           </>
         ),
@@ -28,7 +28,7 @@ const Pages = memo(function Pages({ today }: { today: Today }) {
         History: (
           <>
             <CalendarCard today={today} />
-            {stats.totalXp === 0 ? <NoHistory status={mission.status} /> : <XpCard stats={stats} />}
+            {stats.totalXp === 0 ? <NoHistory today={today} /> : <XpCard stats={stats} />}
           </>
         ),
         Exercises: (

@@ -53,7 +53,7 @@ function* project(today: Today, pace: readonly Outcome[]): Generator<Stats> {
     yield (stats = addDay(stats, { mission: { status: 'completed', activeSec }, ledger: [today.reward] }));
   }
   for (let day = 0; day < PLAYED_DAYS; day++) {
-    const morning = nextMorning(stats, today.profile);
+    const morning = nextMorning(stats, day === 0 ? today.profile : stats.profile);
     const { date, streak } = morning;
     const status = pace[day % pace.length] ?? 'completed';
     const ledger =

@@ -1,8 +1,12 @@
 import type { AccountRecord, JoinedChallenge, LedgerEntry, Mission } from '@/types/records';
 
+import type { NewBest } from './bests';
+
 export interface Completion {
   mission: Mission;
   reward: LedgerEntry;
+  /** Absent means none. */
+  newBests?: NewBest[];
 }
 
 /**

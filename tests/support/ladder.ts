@@ -51,6 +51,14 @@ export function squatChallenge(date: string, goal: number, rewardXp: number): Ac
   const open = { completedAt: null, completedOn: null };
   return {
     kind: 'challenge',
-    body: { id: `${weekStart}:squat`, weekStart, exerciseId: 'squat', goal, rewardXp, ...open },
+    body: {
+      id: `${weekStart}:small`,
+      weekStart,
+      joinedOn: date,
+      exerciseId: 'squat',
+      goal,
+      rewardXp,
+      ...open,
+    },
   };
 }
