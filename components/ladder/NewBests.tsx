@@ -7,11 +7,10 @@ import { EXERCISES } from '@/lib/rules/exercises';
 import { formatNumber } from '@/lib/utils/format';
 
 import { Medal } from './BadgeMedal';
-import { BEST_LOOKS } from './best-looks';
 import { Burst } from './Burst';
 import { METALS } from './insignia/metals';
 import { Reveal } from './Reveal';
-import { amountOf } from './wording';
+import { amountOf, BEST_NAMES } from './wording';
 
 /** A gold medal for each, which lands when `shown`. */
 export function NewBests({ bests, shown = true }: { bests: readonly NewBest[]; shown?: boolean }) {
@@ -43,7 +42,7 @@ export function NewBests({ bests, shown = true }: { bests: readonly NewBest[]; s
             </View>
             <View className="shrink grow basis-28">
               <Text variant="caption" tone="warning" className="font-semibold">
-                New {BEST_LOOKS[kind].name.toLowerCase()}
+                New {BEST_NAMES[kind].toLowerCase()}
               </Text>
               <Text className="text-lg font-semibold">
                 {EXERCISES[exerciseId].name}: {amountOf(exerciseId, count)}

@@ -1,4 +1,5 @@
 import { BADGES, type Badge } from '@/lib/rules/badges';
+import type { NewBest } from '@/lib/rules/bests';
 import { daysBetween, mondayOf } from '@/lib/rules/dates';
 import { EXERCISES, unitOf } from '@/lib/rules/exercises';
 import { MASTER_INDEX, RANKS, rankSpanOf, starsOf, xpOfStar, type RankSpan } from '@/lib/rules/ranks';
@@ -87,6 +88,8 @@ export function badgeCount({ now, goal, unit, waitsForMonday }: Badge, stats: St
 /** "25 reps", "1,200 seconds". */
 export const amountOf = (exerciseId: ExerciseId, count: number): string =>
   `${formatNumber(count)} ${unitOf(exerciseId, count)}`;
+
+export const BEST_NAMES: Record<NewBest['kind'], string> = { session: 'Best session', set: 'Longest set' };
 
 /** What a rank took, counted from sign-up. Null for one not reached. */
 export function effortTo({ startedOn, promotions }: Stats, rankIndex: number) {

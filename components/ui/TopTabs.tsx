@@ -14,22 +14,23 @@ const tabVariants = cva(
 
 /** Divides a screen into scrolling columns, by name. Only the one in view is mounted. */
 export function TopTabs({ pages }: { pages: Record<string, ReactNode> }) {
-  const names = Object.keys(pages);
-  const [selected, setSelected] = useState(names[0] ?? '');
+  // A tab's value becomes part of an id, where a name's spaces can't stand.
+  const [selected, setSelected] = useState('0');
+  const tabs = Object.keys(pages).map((name, index) => ({ name, value: String(index) }));
   return (
     <Tabs.Root value={selected} onValueChange={setSelected} className="flex-1">
       <Tabs.List className="flex-row border-b border-border px-2">
-        {names.map((name) => (
+        {tabs.map(({ name, value }) => (
           <Tabs.Trigger
             key={name}
-            value={name}
+            value={value}
             // In a browser the primitive hears only mouse and focus, not the bare click of a screen reader.
-            onPress={() => setSelected(name)}
-            className={tabVariants({ selected: name === selected })}
+            onPress={() => setSelected(value)}
+            className={tabVariants({ selected: value === selected })}
           >
             <Text
               maxFontSizeMultiplier={1.2}
-              tone={name === selected ? 'accent' : 'muted'}
+              tone={value === selected ? 'accent' : 'muted'}
               className="text-[14px] font-semibold leading-[20px]"
             >
               {name}
@@ -38,7 +39,7 @@ export function TopTabs({ pages }: { pages: Record<string, ReactNode> }) {
         ))}
       </Tabs.List>
       <Tabs.Content key={selected} value={selected} className="flex-1">
-        <ScrollColumn>{pages[selected]}</ScrollColumn>
+        <ScrollColumn>{Object.values(pages)[Number(selected)]}</ScrollColumn>
       </Tabs.Content>
     </Tabs.Root>
   );

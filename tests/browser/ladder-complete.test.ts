@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
+import { signOut } from '../support/account-screens';
 import { DEFAULT_DATE, openApp } from '../support/app';
 import { takeCameraTurn } from '../support/camera-turn';
 import { needsChromium } from '../support/chromium';
 import { figureCamera } from '../support/figure-camera';
 import { historyBefore } from '../support/history';
 import { ceremony, promotedTo, shownXp, squatChallenge, withSquatsLeft } from '../support/ladder';
-import { exactly, openTab, press } from '../support/page';
+import { exactly, press } from '../support/page';
 import { buyPro } from '../support/pro';
 import { PROBES } from '../support/workout-probes';
 
@@ -87,9 +88,7 @@ describe('Mission complete', needsChromium, () => {
     await page.goto(`${backend.url}/complete`);
     await heading(page, "Today's mission").waitFor();
 
-    await openTab(page, 'Profile');
-    await press(page, 'Sign out');
-    await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+    await signOut(page);
     await takeCameraTurn(t);
     await page.getByRole('button', { name: /mission/ }).click();
     await heading(page, 'Mission complete').waitFor();

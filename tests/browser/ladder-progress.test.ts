@@ -38,6 +38,21 @@ describe('Progress', needsChromium, () => {
     await exactly(page, '200 XP to go, around 16 Mar').waitFor();
   });
 
+  test("opens on a Captain's own rank, clear of the tab bar", async (t) => {
+    const { page, close } = await openApp({
+      at: `${TODAY}T09:00:00Z`,
+      history: historyBefore(TODAY, 'C'.repeat(65)),
+      height: 667,
+    });
+    t.after(close);
+    await openTab(page, 'Progress');
+    await page.waitForFunction(`[...document.querySelectorAll('[aria-label=Ranks] [role=listitem]')].some((row) => {
+      const { x, top, bottom } = row.getBoundingClientRect();
+      const isBare = (y) => row.contains(document.elementFromPoint(x + 50, y));
+      return row.textContent.startsWith('Captain IYour rank') && isBare(top + 1) && isBare(bottom - 1);
+    })`);
+  });
+
   test("shows a Corporal's ranks, days, reps, badges and whole ledger", async (t) => {
     const history = historyBefore(TODAY, `${'CCCMCC'.repeat(3)}${'C'.repeat(19)}JC`);
     const { page, close } = await openApp({ at: `${TODAY}T09:00:00Z`, history });
@@ -67,10 +82,16 @@ describe('Progress', needsChromium, () => {
       .map(({ body }) => body);
     const sum = (sessions) => sessions.reduce((total, { count }) => total + count, 0);
     const best = Math.max(...squats.map(({ count }) => count));
+    await press(page, `Squats ${sum(squats)} reps, best ${best}`);
+    await exactly(page, /^In your first week your best was 20 reps, and now it is \d+ reps.$/).waitFor();
     await page
       .getByRole('listitem')
-      .filter({ hasText: `Squats${sum(squats)} repsBest: ${best} reps` })
+      .filter({ hasText: `Best session${best} repsSet on` })
       .waitFor();
+    await page.getByRole('img', { name: /^Total by week. Week of 26 Jan: 20 reps./ }).waitFor();
+    await openTab(page, 'How to do it');
+    await page.getByText('Stop if it hurts').waitFor();
+    await press(page, 'Back');
     await press(page, 'Previous week');
     const lastWeek = squats.filter(({ date }) => date >= '2026-03-02' && date <= '2026-03-08');
     await exactly(page, `${sum(lastWeek)} reps`)

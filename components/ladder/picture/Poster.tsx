@@ -75,10 +75,10 @@ export function Poster({ picture: { rankIndex, stars, lead, title, figures }, ..
         stroke={metal.light}
         strokeOpacity={0.4}
       />
-      <G transform={`translate(${MIDDLE} 128) scale(1.9)`}>
+      <G transform={`translate(${MIDDLE} 124) scale(1.72)`}>
         <Rays color={metal.light} sparkColor={metal.shine} />
       </G>
-      <G transform={`translate(${MIDDLE} 44) scale(1.7)`}>
+      <G transform={`translate(${MIDDLE} 48) scale(1.58)`}>
         <Casting pieces={insigniaOf(rankIndex, stars)} />
       </G>
       {stars > MOST_STARS_DRAWN && (

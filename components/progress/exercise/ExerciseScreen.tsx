@@ -15,9 +15,8 @@ import { EXERCISES } from '@/lib/rules/exercises';
 import { isOpen } from '@/lib/rules/mission';
 import { EXERCISE_IDS, type ExerciseId } from '@/types/exercise';
 
-import { Bests } from './Bests';
 import { Growth, NotTried } from './Growth';
-import { TargetCard } from './TargetCard';
+import { MarksCard } from './MarksCard';
 import { WeeksCard } from './WeeksCard';
 
 function ExercisePage({ exerciseId }: { exerciseId: ExerciseId }) {
@@ -25,13 +24,13 @@ function ExercisePage({ exerciseId }: { exerciseId: ExerciseId }) {
   const { stats, isPro, mission } = today;
   const { name, proOnly } = EXERCISES[exerciseId];
   const firstDoneOn = stats.firstDoneOn[exerciseId];
-  const target = <TargetCard exerciseId={exerciseId} today={today} />;
+  const marks = <MarksCard exerciseId={exerciseId} today={today} />;
   const demonstration = <Demonstration exerciseId={exerciseId} />;
   const footer = (
     <>
       {isOpen(mission) && (
-        <Text variant="caption" tone="muted" className="text-center">
-          An extra session, apart from the mission
+        <Text maxFontSizeMultiplier={1.3} tone="muted" className="text-center text-[12px] leading-[16px]">
+          An extra session, outside the mission
         </Text>
       )}
       <Button label="Train now" icon={Play} onPress={() => openExercise(exerciseId, isPro)} />
@@ -45,18 +44,17 @@ function ExercisePage({ exerciseId }: { exerciseId: ExerciseId }) {
             'Your progress': (
               <>
                 <Growth exerciseId={exerciseId} from={firstDoneOn} to={stats.date} />
-                <Bests exerciseId={exerciseId} stats={stats} />
+                {marks}
                 <WeeksCard exerciseId={exerciseId} from={firstDoneOn} to={stats.date} />
-                {target}
               </>
             ),
-            'How to do it': demonstration,
+            'How to do it': <Card>{demonstration}</Card>,
           }}
         />
       ) : (
         <ScrollColumn>
           <NotTried exerciseId={exerciseId} isWaiting={today.assumedStats.totals[exerciseId] > 0} />
-          {target}
+          {marks}
           <Card title="How to do it">{demonstration}</Card>
         </ScrollColumn>
       )}

@@ -40,7 +40,7 @@ export function Growth({ exerciseId, from, to }: ExerciseRange) {
   const gainPercent = now ? Math.round(100 * (now.best / first.best - 1)) : 0;
   return (
     <Card className="min-h-[140px] border-0 bg-accent-soft">
-      <View aria-hidden className="flex-row flex-wrap items-end gap-x-4">
+      <View aria-hidden className="flex-row flex-wrap items-end gap-x-3">
         <Mark name="First week" count={first.best} isLatest={!now} />
         {now && (
           <>
@@ -51,7 +51,7 @@ export function Growth({ exerciseId, from, to }: ExerciseRange) {
           </>
         )}
         {gainPercent > 0 && (
-          <Text tone="success" className="-ml-2 pb-0.5 font-semibold tabular-nums">
+          <Text tone="success" className="pb-0.5 font-semibold tabular-nums">
             +{formatNumber(gainPercent)}%
           </Text>
         )}
@@ -71,9 +71,7 @@ export function NotTried({ exerciseId, isWaiting }: { exerciseId: ExerciseId; is
       <View className="flex-1">
         <Text variant="label">{isWaiting ? 'Your first session is done' : 'Not tried yet'}</Text>
         <Text variant="small" tone="muted">
-          {isWaiting
-            ? 'It shows here once this phone is online.'
-            : 'Your first session sets the mark to grow from.'}
+          {isWaiting ? 'It shows here once this phone is online.' : 'A first session sets your mark.'}
         </Text>
       </View>
     </Card>

@@ -11,7 +11,7 @@ import { barLabel } from './chart-weeks';
 const LABEL_PX = 18;
 const BAR_SHARE = 0.72;
 const DATE_EVERY = 3;
-const WORDS = { fontFamily: 'System', fontSize: 11, fontWeight: '500' };
+const WORDS = { fontFamily: 'System', fontSize: 10.5, fontWeight: '500' };
 
 interface Props {
   label: string;
@@ -42,7 +42,7 @@ export function WeekBars({ label, mondays, bars, heightPx }: Props) {
             <G key={monday}>
               {count > 0 && (
                 <>
-                  <Rect {...box(week, count)} fill={palette.accent} fillOpacity={0.4} />
+                  <Rect {...box(week, count)} fill={palette.accent} fillOpacity={0.5} />
                   <Text
                     {...WORDS}
                     x={across(week + 0.5)}

@@ -1,12 +1,13 @@
 import { amountOf } from '@/components/ladder/wording';
 import type { ExerciseWeek } from '@/lib/hooks/use-history';
 import { availableExercises } from '@/lib/rules/exercises';
+import { isMet, targetOf } from '@/lib/rules/program';
 import { programExercises } from '@/lib/rules/rotation';
 import type { Today } from '@/lib/rules/today';
 import { formatNumber } from '@/lib/utils/format';
 import type { ExerciseId } from '@/types/exercise';
 
-export type Standing = Pick<ExerciseWeek, 'best' | 'longestSet'>;
+type Standing = Pick<ExerciseWeek, 'best' | 'longestSet'>;
 
 /** The best of some weeks, and null for none. */
 export const standingIn = (weeks: readonly Standing[]): Standing | null =>
@@ -34,12 +35,22 @@ export function growthSentence(exerciseId: ExerciseId, first: Standing, now: Sta
   return `${opening}, and ${lately === then ? 'it still is' : `now it is ${lately}`}.`;
 }
 
-/** Why an exercise is not in today's mission, or when it next is. */
-export function absenceSentence(exerciseId: ExerciseId, { profile, isPro, tomorrow }: Today): string {
-  if (!availableExercises(isPro).includes(exerciseId)) return 'Your missions include it only with Pro.';
+function absenceOf(exerciseId: ExerciseId, { profile, isPro, tomorrow }: Today): string {
+  if (!availableExercises(isPro).includes(exerciseId)) return 'In missions only with Pro';
   if (!programExercises(profile.excludedExercises, isPro).includes(exerciseId))
-    return 'You have left it out of your missions.';
+    return 'Left out of your missions';
   return tomorrow.some((target) => target.exerciseId === exerciseId)
-    ? "It rests today, and is in tomorrow's mission."
-    : "It is not in today's mission.";
+    ? "Next in tomorrow's mission"
+    : "Not in today's mission";
+}
+
+/** The target at today's difficulty, and how it stands in the mission. */
+export function targetToday(exerciseId: ExerciseId, today: Today): { count: number; detail: string } {
+  const asked = today.mission.targets.find((target) => target.exerciseId === exerciseId);
+  if (asked) {
+    const open = asked.done > 0 ? `${asked.done} done so far` : "In today's mission";
+    return { count: asked.target, detail: isMet(asked) ? 'Done for today' : open };
+  }
+  const { difficulty, profile } = today.assumedStats;
+  return { count: targetOf(exerciseId, difficulty, profile.ageYears), detail: absenceOf(exerciseId, today) };
 }

@@ -7,7 +7,7 @@ import type { CoverProps } from './layers';
  * A plain view, and no `Modal`: iOS refuses to present one while another is up, or a sheet of its own such
  * as the app picker, and React Native then leaves it unseen over the screen for good.
  */
-export function Cover({ title, onClose, children }: CoverProps) {
+export function Cover({ title, onClose, isTop, children }: CoverProps & { isTop: boolean }) {
   const view = useRef<View>(null);
   const close = useEffectEvent(onClose);
   useEffect(() => {
@@ -15,6 +15,13 @@ export function Cover({ title, onClose, children }: CoverProps) {
     const back = BackHandler.addEventListener('hardwareBackPress', () => (close(), true));
     return () => back.remove();
   }, []);
+  useEffect(() => {
+    // The native view exists only once this task is over.
+    const timer = setTimeout(() => {
+      if (isTop && view.current) AccessibilityInfo.sendAccessibilityEvent(view.current, 'focus');
+    });
+    return () => clearTimeout(timer);
+  }, [isTop]);
   return (
     <View
       ref={view}
@@ -23,7 +30,6 @@ export function Cover({ title, onClose, children }: CoverProps) {
       collapsable={false}
       className="absolute inset-0"
       onAccessibilityEscape={onClose}
-      onLayout={() => view.current && AccessibilityInfo.sendAccessibilityEvent(view.current, 'focus')}
     >
       {children}
     </View>

@@ -29,7 +29,7 @@ function Pile({ layers, children }: { layers: ReturnType<typeof useShownLayers>;
         {children}
       </View>
       {cover && (
-        <Cover key={lowest[0]} {...cover}>
+        <Cover key={lowest[0]} isTop={higher.length === 0} {...cover}>
           <Pile layers={higher}>{cover.children}</Pile>
           <TapGuard />
         </Cover>

@@ -256,11 +256,29 @@ describe('the line that marks the day', () => {
     expect(await lineAfter('CCMC')).not.toBe('Your longest streak');
   });
 
+  test('names a best that was really set, and never a target that has risen', async () => {
+    const { phone, today } = await morningAfter('C'.repeat(21));
+    const done = await completeMission(phone.training);
+    const [{ exerciseId, target }] = done.mission.targets;
+    expect(target).toBeGreaterThan(today.stats.bests[exerciseId].count);
+    expect(done.newBests).toEqual([]);
+
+    const line = (...ids) =>
+      highlightOf(
+        { ...done.mission, targets: [] },
+        done.stats,
+        ids.map((id) => ({ exerciseId: id })),
+      );
+    expect(line()).not.toMatch(/best/);
+    expect(line('pushup', 'pushup')).toBe('A new best in push-ups');
+    expect(line('pushup', 'squat')).toBe('New bests in 2 exercises');
+  });
+
   test('names a round total only on the day that passes it', async () => {
     const { phone } = await morningAfter('CC', '2027-03-10');
     const { mission, stats } = await completeMission(phone.training);
     const day = { ...mission, targets: [{ exerciseId: 'squat', target: 20, done: 20 }] };
-    const lineAt = (squat) => highlightOf(day, { ...stats, bests: {}, totals: { ...stats.totals, squat } });
+    const lineAt = (squat) => highlightOf(day, { ...stats, totals: { ...stats.totals, squat } });
     expect([2000, 2019].map(lineAt)).toEqual(Array(2).fill('Your 2,000th squat'));
     for (const squat of [1999, 2020]) expect(lineAt(squat)).toBe('Your 3rd mission');
   });
