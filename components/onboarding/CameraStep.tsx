@@ -9,9 +9,9 @@ import { Failure, Notice } from '@/components/ui/Notice';
 import { FAILURES } from '@/components/workout/coaching';
 import { Trial } from '@/components/workout/Trial';
 import { useCameraAccess } from '@/lib/hooks/use-camera-access';
-import { openSettings } from '@/lib/services/settings';
 
 import { Explanation } from './Explanation';
+import { RefusedNotice } from './RefusedNotice';
 import { Step, type Place } from './Step';
 
 const POINTS = [
@@ -66,13 +66,10 @@ export function CameraStep({ place, canSquat }: { place: Place; canSquat: boolea
   return (
     <Step place={place} title="Camera" footer={buttons}>
       {isOff && (
-        <Notice
-          tone="warning"
+        <RefusedNotice
           title="Camera access is off"
           message="Without it no rep can be counted, so no mission can be finished. Open Settings and turn on Camera."
-        >
-          <Button label="Open Settings" variant="outline" onPress={() => void openSettings()} />
-        </Notice>
+        />
       )}
       {granted && <Notice {...(canSquat ? TRIAL_NOTICES[trial] : WITHOUT_TRIAL)} />}
       <Failure error={request.error} />

@@ -3,11 +3,11 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Hand from 'lucide-react-native/icons/hand';
 
 import { Button } from '@/components/ui/Button';
-import { Failure, Notice } from '@/components/ui/Notice';
+import { Failure } from '@/components/ui/Notice';
 import { useAllowNotifications, useReminderSchedule } from '@/lib/hooks/use-reminder';
-import { openSettings } from '@/lib/services/settings';
 
 import { Explanation } from './Explanation';
+import { RefusedNotice } from './RefusedNotice';
 import { Step, type Place } from './Step';
 
 const POINTS = [
@@ -27,13 +27,10 @@ export function NotificationsStep({ place }: { place: Place }) {
   return (
     <Step place={place} title="Notifications" footer={button}>
       {refused && (
-        <Notice
-          tone="warning"
+        <RefusedNotice
           title="Notifications are off"
           message="Your apps still lock, and you open this one yourself. To change that, open Settings and turn on Notifications."
-        >
-          <Button label="Open Settings" variant="outline" onPress={() => void openSettings()} />
-        </Notice>
+        />
       )}
       <Failure error={allow.error} />
       <Explanation icon={Bell} headline="From a locked app to your mission" points={POINTS} />
