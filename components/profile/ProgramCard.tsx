@@ -1,5 +1,6 @@
 import { Keyboard } from 'react-native';
 
+import { LeaveQuestion } from '@/components/program/LeaveQuestion';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Failure, Notice } from '@/components/ui/Notice';
@@ -42,6 +43,7 @@ export function ProgramCard() {
         />
       )}
       <Button label="Save program" disabled={!isDirty} busy={edit.isPending} onPress={save} />
+      <LeaveQuestion hasChanges={isDirty && !edit.isPending} />
     </Card>
   );
 }

@@ -46,8 +46,8 @@ export function ProgramScreen() {
         />
         <LinkRow
           icon={SlidersHorizontal}
-          label="Age, level and goal"
-          detail="They shape targets and missions"
+          label="About you"
+          detail="Age, level and goal"
           onPress={() => router.navigate('/program-settings')}
         />
       </Card>

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { openApp } from '../support/app';
 import { needsChromium } from '../support/chromium';
 import { historyBefore } from '../support/history';
-import { button, press, see } from '../support/page';
+import { button, confirm, press, see } from '../support/page';
 
 const SATURDAY = '2026-03-07';
 
@@ -20,6 +20,11 @@ test('Program foretells Monday, and makes the missions easier from tomorrow', ne
   await press(page, 'Program One more mission to difficulty 10');
   await picture('Difficulty by week: 4, 6, 8');
   assert.equal(await page.getByRole('listitem').count(), 2);
+
+  await press(page, /^About you/);
+  await page.getByRole('radio', { name: 'Advanced' }).click();
+  await press(page, 'Back');
+  await confirm(page, 'Discard changes');
 
   await press(page, 'Make it easier');
   await picture('Squats: 20 reps in place of 25');
