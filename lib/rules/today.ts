@@ -76,6 +76,9 @@ export function rewardOf(assumed: AccountHistory, mission: Mission): LedgerEntry
   return paid ?? missionReward(date, targets, assumed.morning(date).streak + 1);
 }
 
+export const bestsSetIn = (assumed: AccountHistory, { date, targets }: Mission): NewBest[] =>
+  missionBests(assumed.morning(date), assumed.on(date, 'session'), targets);
+
 export function todayOf(account: Account, lock: Lock, news: News): Today {
   const { history, assumedHistory, mission, stats, local, context } = account;
   const { now, isPro } = context;
@@ -114,7 +117,7 @@ export function todayOf(account: Account, lock: Lock, news: News): Today {
     },
     stats,
     assumedStats,
-    newBests: missionBests(assumedHistory.morning(date), assumedHistory.on(date, 'session'), mission.targets),
+    newBests: bestsSetIn(assumedHistory, mission),
     challenges: challengesOfWeek(history, stats.date),
     badges: history.on(null, 'badge'),
     uncelebratedRanks: stats.promotions

@@ -4,8 +4,8 @@ import { localState } from '@/lib/db/local-state';
 import { Account } from '@/lib/rules/account';
 import { isStillOpen, lockOf, type Lock } from '@/lib/rules/lock';
 import type { Context } from '@/lib/rules/mission';
-import { addNews, NO_NEWS, type News } from '@/lib/rules/news';
-import { rewardOf, todayOf, type Today } from '@/lib/rules/today';
+import { addNews, NO_NEWS, type Completion, type News } from '@/lib/rules/news';
+import { bestsSetIn, rewardOf, todayOf, type Today } from '@/lib/rules/today';
 import { localDate } from '@/lib/rules/zones';
 import type { IsoDate } from '@/types/records';
 
@@ -33,12 +33,26 @@ interface Options {
   readOnly?: boolean;
 }
 
+/** The last exercise goes on after the mission is completed, so its bests are kept current until they are shown. */
+function completionAfter(account: Account, held: Completion | null): Completion | null {
+  const mission = account.justCompleted ?? held?.mission;
+  if (!mission) return null;
+  const { assumedHistory } = account;
+  // An unshown one may be older than what is loaded, or have proved to be of another date.
+  if (assumedHistory.get('mission', mission.date)?.status !== 'completed') return held;
+  return {
+    mission,
+    reward: rewardOf(assumedHistory, mission),
+    newBests: bestsSetIn(assumedHistory, mission),
+  };
+}
+
 function newsAfter(account: Account, held: News): News {
-  const { history, justCompleted: mission } = account;
+  const { history } = account;
   return addNews(
     { ...held, badgeIds: held.badgeIds.filter((id) => history.get('badge', id)) },
     history.changes.flatMap(({ record, origin }) => (origin === 'local' ? [record] : [])),
-    mission ? { mission, reward: rewardOf(account.assumedHistory, mission) } : null,
+    completionAfter(account, held.completion),
   );
 }
 

@@ -64,10 +64,10 @@ export function createTraining({ database, clock, isProAt, newId }: TrainingDepe
 
   /** The wait in the queue adds to the work's age. */
   async function saveProgress(progress: SessionProgress): Promise<Today | null> {
-    const asked = clock.read();
-    const saved = change(async (sql, context) => {
+    const asked = await clock.read();
+    return change((sql, context) => {
       const { uptimeMs, trustedMs, timeZone } = context.now;
-      const ageMs = (progress.ageMs ?? 0) + uptimeMs - (await asked).uptimeMs;
+      const ageMs = (progress.ageMs ?? 0) + uptimeMs - asked.uptimeMs;
       const save = (account: Account) => {
         account.catchUp(ageMs);
         account.saveProgress({ ...progress, ageMs });
@@ -77,7 +77,6 @@ export function createTraining({ database, clock, isProAt, newId }: TrainingDepe
         dates: [localDate(trustedMs - ageMs, timeZone)],
       });
     });
-    return (await Promise.all([saved, asked]))[0];
   }
 
   /** The present follows from the history and the time, so it can be read when nothing can be saved. */

@@ -86,6 +86,20 @@ describe('a best', () => {
   );
 });
 
+test('a best set after the last required rep is still in the news the next day, and weeks later', async () => {
+  const phone = await onboardedPhone(MONDAY);
+  await completeMission(phone.training);
+  phone.pass(HOUR_MS);
+  await phone.training.saveProgress(sessionProgress('pushup', 13));
+  for (const days of [1, 30, 1]) {
+    phone.pass(days * DAY_MS);
+    expect((await phone.today()).news.completion).toMatchObject({
+      reward: { amount: 44 },
+      newBests: [{ exerciseId: 'pushup', count: 13, previous: 10 }],
+    });
+  }
+});
+
 describe('work counted at 23:31 on Sunday and saved after midnight', () => {
   const CASES = [true, false].flatMap((confirmed) => [true, false].map((turned) => ({ confirmed, turned })));
 
