@@ -10,6 +10,10 @@ import { version } from './package.json';
 const bundleId = process.env.APP_BUNDLE_ID ?? 'com.example.workoutblocker';
 const appGroup = `group.${bundleId}`;
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const operator = {
+  name: process.env.OPERATOR_NAME?.trim() || undefined,
+  email: process.env.OPERATOR_EMAIL?.trim() || undefined,
+};
 const cameraReason = 'The camera counts your reps. Its pictures stay on this phone and are never saved.';
 
 /** Xcode and Gradle make a release build's bundle with `export:embed`, and `expo run` makes it for them. */
@@ -20,6 +24,23 @@ const isPhoneRelease =
 if (isPhoneRelease && !apiUrl?.startsWith('https://')) {
   throw new Error("A release build needs EXPO_PUBLIC_API_URL set to the server's https:// address.");
 }
+
+if (isPhoneRelease && !(operator.name && operator.email?.includes('@'))) {
+  throw new Error(
+    'A release build needs OPERATOR_NAME and OPERATOR_EMAIL, for its privacy page and its help.',
+  );
+}
+
+/** What leaves the phone, as the privacy page lists it. A session notes Pro, and "other" is age and time zone. */
+const COLLECTED_DATA = [
+  'EmailAddress',
+  'UserID',
+  'DeviceID',
+  'Fitness',
+  'PurchaseHistory',
+  'CrashData',
+  'OtherDataTypes',
+];
 
 /** The app and its extensions share the selection through their app group. */
 const SHARED_DEFAULTS = {
@@ -34,14 +55,27 @@ const config: ExpoConfig = {
   version,
   icon: './assets/images/icon.png',
   userInterfaceStyle: 'automatic',
+  extra: { operator },
   ios: {
     bundleIdentifier: bundleId,
     appleTeamId: process.env.APPLE_TEAM_ID,
+    buildNumber: process.env.APP_BUILD_NUMBER ?? '1',
+    // The app uses only the system's own HTTPS, keychain and passkeys. Unless told so, TestFlight holds each build.
+    config: { usesNonExemptEncryption: false },
+    // Lets the shield's notification through a Focus.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     // Passkeys belong to the server's domain, which must be served over HTTPS.
     associatedDomains: apiUrl?.startsWith('https:')
       ? [`webcredentials:${new URL(apiUrl).hostname}`]
       : undefined,
     privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA.map((kind) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${kind}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
       NSPrivacyAccessedAPITypes: [
         // The trusted clock measures the time between events in the app.
         {

@@ -3,7 +3,7 @@
  * `expo export --platform all --output-dir dist/all` and `expo prebuild --no-install`.
  */
 import assert from 'node:assert/strict';
-import { execFileSync, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
@@ -12,7 +12,9 @@ import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 
 import config from '@/app.config';
+import notices from '@/assets/notices.json';
 
+import { autolinked, BUNDLES, shippedPackages } from './shipped-packages';
 import { bundledFolders, xcodeBuilds } from './xcode-builds';
 
 const EXTENSIONS = {
@@ -36,15 +38,11 @@ const builds = xcodeBuilds();
 const readPlist = (path: string) =>
   structuredClone(plist.parse(readFileSync(join('ios', path), 'utf8'))) as Record<string, unknown>;
 
-function autolinked(platform: string): string {
-  const command = ['expo-modules-autolinking', 'resolve', '--json', '--platform', platform];
-  return execFileSync('npx', ['--no', '--', ...command], { encoding: 'utf8' });
-}
-
 /** Hermes bytecode keeps its strings as they are. */
 function bundleOf(platform: string): string {
-  const folder = join('dist/all/_expo/static/js', platform);
+  const folder = join(BUNDLES, platform);
   return readdirSync(folder)
+    .filter((file) => !file.endsWith('.map'))
     .map((file) => readFileSync(join(folder, file), 'latin1'))
     .join();
 }
@@ -68,10 +66,12 @@ void test('all four share one iOS version, team and app group', () => {
 
 void test('all four hold Family Controls and the app group, and no entitlement that is not used', () => {
   for (const { CODE_SIGN_ENTITLEMENTS = '', PRODUCT_BUNDLE_IDENTIFIER } of builds) {
-    const passkeys = PRODUCT_BUNDLE_IDENTIFIER === bundleIdentifier && associatedDomains;
+    const isApp = PRODUCT_BUNDLE_IDENTIFIER === bundleIdentifier;
+    const passkeys = isApp && associatedDomains;
     assert.deepEqual(readPlist(CODE_SIGN_ENTITLEMENTS), {
       'com.apple.developer.family-controls': true,
       'com.apple.security.application-groups': [appGroup],
+      ...(isApp && { 'com.apple.developer.usernotifications.time-sensitive': true }),
       ...(passkeys && { 'com.apple.developer.associated-domains': passkeys }),
     });
   }
@@ -95,6 +95,25 @@ void test('the privacy manifest gives the reason for reading the time since boot
     JSON.stringify(readPlist('WorkoutBlocker/PrivacyInfo.xcprivacy')),
     /SystemBootTime[^}]*35F9\.1/,
   );
+});
+
+void test('the privacy manifest declares what leaves the phone, and no tracking', () => {
+  const manifest = readPlist('WorkoutBlocker/PrivacyInfo.xcprivacy');
+  const collected = manifest.NSPrivacyCollectedDataTypes as Record<string, unknown>[];
+  assert.deepEqual(
+    collected.map((kind) =>
+      String(kind.NSPrivacyCollectedDataType).replace('NSPrivacyCollectedDataType', ''),
+    ),
+    ['EmailAddress', 'UserID', 'DeviceID', 'Fitness', 'PurchaseHistory', 'CrashData', 'OtherDataTypes'],
+  );
+  assert.ok(collected.every((kind) => kind.NSPrivacyCollectedDataTypeTracking === false));
+  assert.equal(manifest.NSPrivacyTracking, false);
+});
+
+void test('About has a notice for each package in the app', () => {
+  const listed = notices.works.map(({ name }) => name);
+  const missing = [...shippedPackages().keys()].filter((name) => !listed.includes(name));
+  assert.deepEqual(missing, [], `Run "npx tsx scripts/notices.ts" to add ${missing.join(', ')}.`);
 });
 
 void test('each extension bundles a privacy manifest with the reason for reading UserDefaults', () => {
@@ -124,15 +143,19 @@ void test("the camera's packages are the versions that its stand-in was written 
   }
 });
 
-void test("a release build's bundle is refused without the server's HTTPS address", () => {
-  for (const [platform, url] of Object.entries({ ios: '', android: 'http://localhost:8787' })) {
+void test("a release build's bundle is refused without the server's HTTPS address or the operator", () => {
+  for (const [platform, url, needed] of [
+    ['ios', '', /needs EXPO_PUBLIC_API_URL/],
+    ['android', 'http://localhost:8787', /needs EXPO_PUBLIC_API_URL/],
+    ['ios', 'https://localhost', /needs OPERATOR_NAME/],
+  ] as const) {
     const bundle = ['--platform', platform, '--dev', 'false', '--bundle-output', 'dist/refused.js'];
     const { status, stderr } = spawnSync('npx', ['--no', '--', 'expo', 'export:embed', ...bundle], {
-      env: { ...process.env, EXPO_PUBLIC_API_URL: url },
+      env: { ...process.env, EXPO_PUBLIC_API_URL: url, OPERATOR_NAME: '' },
       encoding: 'utf8',
     });
     assert.equal(status, 1);
-    assert.match(stderr, /needs EXPO_PUBLIC_API_URL/);
+    assert.match(stderr, needed);
   }
 });
 

@@ -16,6 +16,7 @@ import { createSessions } from './auth/sessions';
 import { wellKnown } from './auth/well-known';
 import type { Context } from './context';
 import { networkReader } from './network';
+import { privacyPage } from './privacy-page';
 import { createRouter, replyWithError } from './router';
 import { isDevelopmentOrigin } from './settings';
 
@@ -58,7 +59,8 @@ export function createApp(context: Context, webRoot?: string): Hono {
   const app = new Hono()
     // HSTS binds the whole domain, so it is left to whatever ends TLS.
     .use(secureHeaders({ xFrameOptions: 'DENY', strictTransportSecurity: false }))
-    .route('/.well-known', wellKnown(settings));
+    .route('/.well-known', wellKnown(settings))
+    .get('/privacy', (c) => c.html(privacyPage(settings.operator)));
   if (!settings.production) {
     app.use(
       cors({ origin: (origin) => (isDevelopmentOrigin(settings, origin) ? origin : null), maxAge: 3600 }),

@@ -20,6 +20,8 @@ const variables = z.object({
     .optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an https:// address' }).optional(),
   PROXY_HOPS: z.coerce.number('must be a whole number').int().min(0).optional(),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_EMAIL: z.email({ pattern: z.regexes.unicodeEmail, error: 'must be an e-mail address' }).optional(),
   APP_BUNDLE_ID: z.string().default('com.example.workoutblocker'),
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_CERT_SHA256: z
@@ -58,6 +60,7 @@ export function readSettings(environment: Record<string, string | undefined>) {
     publicUrl,
     // The server speaks plain HTTP, so in production something stands in front of it.
     proxyHops: env.PROXY_HOPS ?? (production ? ('auto' as const) : 0),
+    operator: { name: env.OPERATOR_NAME, email: env.OPERATOR_EMAIL },
     bundleId: env.APP_BUNDLE_ID,
     appleTeamId: env.APPLE_TEAM_ID,
     androidFingerprints: env.ANDROID_CERT_SHA256,

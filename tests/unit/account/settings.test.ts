@@ -15,6 +15,7 @@ test.each([
   [{ AUTH_SECRET: 'short' }, 'AUTH_SECRET: must have at least 32 characters'],
   [{ SMTP_URL: 'mail.example.com' }, 'SMTP_URL: must be an smtp://'],
   [{ DATABASE_URL: 'mysql://localhost' }, 'DATABASE_URL: must start with postgres://'],
+  [{ OPERATOR_EMAIL: 'example.com/help' }, 'OPERATOR_EMAIL: must be an e-mail address'],
   [{ ANDROID_CERT_SHA256: 'AB:CD' }, 'ANDROID_CERT_SHA256: must be fingerprints'],
   [{ NODE_ENV: 'production', SMTP_URL: 'smtp://localhost' }, 'In production, set AUTH_SECRET.'],
   [{ NODE_ENV: 'production', AUTH_SECRET: 's'.repeat(32) }, 'In production, set SMTP_URL.'],
