@@ -1,2 +1,2 @@
-export { shareFile } from './share-file';
+export { removeSharedFiles, shareFile } from './share-file';
 export type { SharedFile } from './shared-file';

@@ -11,3 +11,6 @@ export async function shareFile(shared: SharedFile) {
   Object.assign(document.createElement('a'), { href, download: shared.name }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_MS);
 }
+
+/** A download leaves no copy with the app. */
+export function removeSharedFiles(): void {}

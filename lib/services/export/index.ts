@@ -1,0 +1,5 @@
+import { database } from '@/lib/db';
+
+import { createExports } from './export';
+
+export const exportAs = createExports(database);
