@@ -5,6 +5,7 @@ import { useToday } from '@/lib/hooks/use-today';
 
 import { Benefits } from './Benefits';
 import { OfferCard } from './OfferCard';
+import { RestoreButton } from './RestoreButton';
 
 export function PaywallScreen() {
   const { isPro } = useToday();
@@ -18,7 +19,7 @@ export function PaywallScreen() {
         />
       )}
       <Benefits />
-      {!isPro && <OfferCard />}
+      {isPro ? <RestoreButton /> : <OfferCard />}
     </Screen>
   );
 }

@@ -1,51 +1,94 @@
-import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import CircleUser from 'lucide-react-native/icons/circle-user';
 import Crown from 'lucide-react-native/icons/crown';
+import Download from 'lucide-react-native/icons/download';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Info from 'lucide-react-native/icons/info';
 import Shield from 'lucide-react-native/icons/shield';
+import Target from 'lucide-react-native/icons/target';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 
-import { AccountCard } from '@/components/account/AccountCard';
 import { RankSummary } from '@/components/ladder/RankSummary';
-import { RestoreButton } from '@/components/paywall/RestoreButton';
-import { Card } from '@/components/ui/Card';
-import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
-import { SoundCard } from '@/components/workout/SoundCard';
 import { useCanBlock } from '@/lib/hooks/use-can-block';
+import { useShieldStatus } from '@/lib/hooks/use-shield';
 import { useToday } from '@/lib/hooks/use-today';
+import { availableExercises } from '@/lib/rules/exercises';
+import { programExercises } from '@/lib/rules/rotation';
+import { describeSelection } from '@/lib/services/shield/selection';
+import { version } from '@/package.json';
+import { useSession } from '@/stores/session';
+import { useWorkoutPreferences } from '@/stores/workout-preferences';
+import { readableAddress } from '@/types/input';
 
-import { ExercisesCard } from './ExercisesCard';
-import { ProgramCard } from './ProgramCard';
-import { ReminderCard } from './ReminderCard';
+import { SettingRows } from './SettingRows';
+
+const capitalized = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);
+
+function TrainingRows() {
+  const { profile, stats, isPro } = useToday();
+  const about = capitalized(`${profile.level}, ${profile.goal}`);
+  const kept = programExercises(profile.excludedExercises ?? [], isPro);
+  const exercises = `${kept.length} of ${availableExercises(isPro).length}`;
+  return (
+    <SettingRows
+      rows={[
+        { icon: Gauge, label: 'Program', value: `Difficulty ${stats.difficulty}`, href: '/program' },
+        { icon: Target, label: 'About you', value: about, href: '/program-settings' },
+        { icon: Dumbbell, label: 'Exercises', value: exercises, href: '/program-exercises' },
+      ]}
+    />
+  );
+}
+
+function PhoneRows() {
+  const { reminderTime } = useToday().profile;
+  const canBlock = useCanBlock();
+  const selection = useShieldStatus()?.selection;
+  const apps = selection ? describeSelection(selection) : 'None';
+  const sound = useWorkoutPreferences(({ muted, sound }) => capitalized(muted ? 'silence' : sound));
+  return (
+    <SettingRows
+      rows={[
+        canBlock && { icon: Shield, label: 'Blocked apps', value: apps, href: '/blocked-apps' },
+        { icon: Bell, label: 'Reminder', value: reminderTime ?? 'Off', href: '/reminder' },
+        { icon: Volume2, label: 'Sound', value: sound, href: '/sound' },
+      ]}
+    />
+  );
+}
+
+function AccountRows() {
+  const { isPro } = useToday();
+  const account = useSession(({ email, sync }) =>
+    sync.phase === 'failed' ? 'Sync is waiting' : readableAddress(email ?? ''),
+  );
+  return (
+    <SettingRows
+      rows={[
+        { icon: CircleUser, label: 'Account', value: account, href: '/account' },
+        { icon: Crown, label: 'Subscription', value: isPro ? 'Pro plan' : 'Free plan', href: '/paywall' },
+        { icon: Download, label: 'Export', value: 'CSV or JSON', href: '/export' },
+      ]}
+    />
+  );
+}
 
 export function ProfileScreen() {
-  const { isPro } = useToday();
-  const canBlock = useCanBlock();
   return (
     <Screen title="Profile" inTabs>
       <RankSummary />
-      {canBlock && (
-        <Card>
-          <LinkRow
-            icon={Shield}
-            label="Blocked apps"
-            detail="What stays locked until you train"
-            onPress={() => router.push('/blocked-apps')}
-          />
-        </Card>
-      )}
-      <ReminderCard />
-      <SoundCard />
-      <ProgramCard />
-      <ExercisesCard />
-      <Card title="Subscription">
-        <LinkRow
-          icon={Crown}
-          label={isPro ? 'Pro plan' : 'Free plan'}
-          detail={isPro ? 'All nine exercises and weekly challenges' : 'Four exercises. See what Pro adds'}
-          onPress={() => router.push('/paywall')}
-        />
-        <RestoreButton />
-      </Card>
-      <AccountCard />
+      <TrainingRows />
+      <PhoneRows />
+      <AccountRows />
+      <SettingRows
+        rows={[
+          { icon: EyeOff, label: 'Privacy', href: '/your-privacy' },
+          { icon: Info, label: 'About and help', value: `Version ${version}`, href: '/about' },
+        ]}
+      />
     </Screen>
   );
 }

@@ -17,13 +17,18 @@ export function ReminderStatus({ time, onAllow }: { time: string; onAllow: () =>
     case undefined:
       return null;
     case 'granted':
-      return <Notice tone="success" message={`You'll be reminded every day at ${time}.`} />;
+      return (
+        <Notice tone="success" message={`You'll be reminded at ${time} on days that are not done yet.`} />
+      );
     case 'unsupported':
       return <Notice message={`${time} is saved for the phone app. A browser can't show reminders.`} />;
     case 'askable':
       return (
-        <Notice tone="warning" message="The reminder stays silent until you allow notifications.">
-          <Button label="Allow notifications" variant="outline" onPress={onAllow} />
+        <Notice
+          tone="warning"
+          message="The reminder needs notifications. Your phone will ask about them next."
+        >
+          <Button label="Continue" variant="outline" onPress={onAllow} />
         </Notice>
       );
     case 'refused':

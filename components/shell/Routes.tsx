@@ -4,16 +4,19 @@ import { useEffect, useState } from 'react';
 
 import { Announcements } from '@/components/ladder/Announcements';
 import { OverlayHost } from '@/components/ui/overlay/Overlay';
+import { useSharedFilesRemoved } from '@/lib/hooks/use-export';
 import { useOpenFailure } from '@/lib/hooks/use-open-failure';
 import { useStartup } from '@/lib/hooks/use-startup';
 import { TodayContext, useTodayQuery } from '@/lib/hooks/use-today';
 import { useSession } from '@/stores/session';
 
+import { NotificationTaps } from './NotificationTaps';
 import { OpenFailure } from './OpenFailure';
 
 /** Which screens exist follows from two facts: whether the member is signed in, and onboarded. */
 export function Routes() {
   useStartup();
+  useSharedFilesRemoved();
   const status = useSession((session) => session.status);
   const today = useTodayQuery().data;
   const error = useOpenFailure();
@@ -49,9 +52,11 @@ export function Routes() {
           <Stack.Protected guard={onboarded}>
             <Stack.Screen name="(workout)" options={{ gestureEnabled: false }} />
           </Stack.Protected>
+          <Stack.Screen name="your-privacy" />
         </Stack>
       </OverlayHost>
       {onboarded && <Announcements />}
+      {onboarded && <NotificationTaps />}
     </TodayContext>
   );
 }

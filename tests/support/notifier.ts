@@ -23,6 +23,7 @@ export function createRecordingNotifier(permission: NotificationPermission = 'as
       calls.push('cancel');
       device.scheduled = null;
     },
+    onTap: () => () => undefined,
   };
   return { notifier, device, calls };
 }

@@ -1,6 +1,10 @@
+import { deviceTime } from '@/lib/services/clock/device';
+
 import { localNotifier } from './local-notifier';
 import { createReminder } from './reminder';
 
-export const reminder = createReminder(localNotifier);
+export const notifier = localNotifier;
 
-export const canNotify = async (): Promise<boolean> => (await localNotifier.permission()) === 'granted';
+export const reminder = createReminder(notifier, deviceTime);
+
+export const canNotify = async (): Promise<boolean> => (await notifier.permission()) === 'granted';

@@ -1,9 +1,10 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import type { NotificationPermission, Notifier } from './notifier';
+import { planRings, type Ring } from './rings';
 
-/** Scheduling under the same identifier replaces the reminder, so there is never more than one. */
-const REMINDER_ID = 'daily-reminder';
+const CHANNEL_ID = 'daily-reminder';
 
 function permissionOf({
   granted,
@@ -19,31 +20,58 @@ const permission = async () => permissionOf(await Notifications.getPermissionsAs
 
 /** Android shows its permission question only once a channel exists. On iOS this does nothing. */
 const createChannel = () =>
-  Notifications.setNotificationChannelAsync(REMINDER_ID, {
+  Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Daily reminder',
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 
+/** A calendar trigger without a zone follows the phone's, also while the app is closed. Android has none. */
+const triggerOf = ({ atMs, wallTime }: Ring): Notifications.NotificationTriggerInput =>
+  wallTime && Platform.OS === 'ios'
+    ? { type: Notifications.SchedulableTriggerInputTypes.CALENDAR, ...wallTime }
+    : { type: Notifications.SchedulableTriggerInputTypes.DATE, date: atMs, channelId: CHANNEL_ID };
+
+/** Replaces the notification that has the same id. */
+const schedule = (ring: Ring) =>
+  Notifications.scheduleNotificationAsync({
+    identifier: ring.id,
+    content: { title: ring.title, body: ring.body, sound: true },
+    trigger: triggerOf(ring),
+  });
+
+/** Those that stay are never cancelled, so a kill midway leaves the member reminded. */
+async function cancelAllBut(rings: Ring[]): Promise<void> {
+  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (!rings.some(({ id }) => id === identifier))
+      await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+}
+
 export const localNotifier: Notifier = {
   permission,
   async requestPermission() {
+    // Even a request that shows nothing sends an Android app to the background.
+    const held = await permission();
+    if (held !== 'askable') return held;
     await createChannel();
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
-  async scheduleDaily(time) {
+  async scheduleDaily(time, first) {
     if ((await permission()) !== 'granted') return;
+    const rings = planRings(time, first);
     await createChannel();
-    await Notifications.scheduleNotificationAsync({
-      identifier: REMINDER_ID,
-      // A daily schedule cannot skip a day that is already done, so the words must suit both.
-      content: { title: 'Time to move', body: "Take a look at today's mission.", sound: true },
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DAILY,
-        channelId: REMINDER_ID,
-        hour: Number(time.slice(0, 2)),
-        minute: Number(time.slice(3)),
-      },
-    });
+    await cancelAllBut(rings);
+    await Promise.all(rings.map(schedule));
   },
-  cancel: () => Notifications.cancelScheduledNotificationAsync(REMINDER_ID),
+  cancel: () => Notifications.cancelAllScheduledNotificationsAsync(),
+  onTap(listener) {
+    const deliver = () => {
+      Notifications.clearLastNotificationResponse();
+      listener();
+    };
+    // The tap that launches the app comes before any listener.
+    if (Notifications.getLastNotificationResponse()) deliver();
+    const subscription = Notifications.addNotificationResponseReceivedListener(deliver);
+    return () => subscription.remove();
+  },
 };

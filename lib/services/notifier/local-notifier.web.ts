@@ -6,4 +6,5 @@ export const localNotifier: Notifier = {
   requestPermission: async () => 'unsupported',
   scheduleDaily: async () => undefined,
   cancel: async () => undefined,
+  onTap: () => () => undefined,
 };

@@ -6,7 +6,7 @@ import { useEffect } from 'react';
 
 import { ChallengesScreen } from '@/components/challenges/ChallengesScreen';
 import { PaywallScreen } from '@/components/paywall/PaywallScreen';
-import { ReminderCard } from '@/components/profile/ReminderCard';
+import { ReminderScreen } from '@/components/profile/ReminderScreen';
 import { queryClient } from '@/lib/hooks/queries';
 import { useProChecks } from '@/lib/hooks/use-billing';
 import { useErrorReports } from '@/lib/hooks/use-error-reports';
@@ -66,7 +66,8 @@ async function setUp(permission?) {
     isProAt: subscription.isProAt,
     newId: () => 'id',
   });
-  mockApp = { training, subscription, reminder: createReminder(notifications.notifier) };
+  const device = { nowMs: () => phone.now.deviceMs, timeZone: () => 'UTC' };
+  mockApp = { training, subscription, reminder: createReminder(notifications.notifier, device) };
   await training.openAccount('member', []);
   await training.begin(PROGRAM_SETTINGS);
   return { phone, store, notifications, training };
@@ -98,9 +99,20 @@ async function comeBack() {
   focusManager.setFocused(true);
   await pass(1);
 }
-async function setReminder(typed) {
-  fireEvent.changeText(await screen.findByLabelText('Reminder time'), typed);
-  await press('Set reminder');
+const wheels = () => screen.findByLabelText('Reminder time');
+const onWheels = async () => new Date((await wheels()).props.date).toISOString().slice(11, 16);
+async function toggleReminder() {
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Remind me each day' }));
+  await pass(1);
+}
+async function setReminder(time) {
+  await toggleReminder();
+  // The wheels keep the date that they were given, and show it in their zone.
+  const { date, timeZoneName, onChange } = (await wheels()).props;
+  expect(timeZoneName).toBe('UTC');
+  const timestamp = Date.parse(`${new Date(date).toISOString().slice(0, 11)}${time}Z`);
+  act(() => onChange({ nativeEvent: { timestamp } }));
+  await pass(1);
 }
 
 beforeEach(() => {
@@ -215,40 +227,41 @@ describe('Challenges', () => {
 });
 
 describe('reminder', () => {
-  test('permission is asked for when a time is set, not at launch; Turn off cancels', async () => {
+  test('permission is asked for when it is turned on, not at launch; turning it off cancels', async () => {
     const { notifications } = await setUp();
-    show(<ReminderCard />);
+    show(<ReminderScreen />);
     await pass(1);
     expect(notifications.calls).not.toContain('requestPermission');
-    await setReminder('7pm');
-    await screen.findByText("You'll be reminded every day at 19:00.");
-    expect(notifications.device.scheduled).toBe('19:00');
-    await press('Turn off');
+    await setReminder('18:45');
+    await screen.findByText("You'll be reminded at 18:45 on days that are not done yet.");
+    expect(notifications.device.scheduled).toBe('18:45');
+    await toggleReminder();
     await waitFor(() => expect(notifications.device.scheduled).toBeNull());
   });
 
   test('a refusal schedules nothing and shows the hint; allowing it in Settings is enough', async () => {
     const { notifications } = await setUp();
     notifications.device.answer = 'refused';
-    show(<ReminderCard />);
-    await setReminder('7:30');
+    show(<ReminderScreen />);
+    await setReminder('07:30');
     await press('Open Settings');
     expect(openSettings).toHaveBeenCalled();
     expect(notifications.calls).not.toContain('scheduleDaily 07:30');
     notifications.device.permission = 'granted';
     await comeBack();
-    await screen.findByText(/every day at 07:30/);
+    await screen.findByText(/reminded at 07:30/);
     expect(notifications.device.scheduled).toBe('07:30');
   });
 
   test('it follows an edit made on another phone, and ends with the account', async () => {
     const { notifications, training } = await setUp('granted');
-    show(<ReminderCard />);
-    await setReminder('7:30');
-    await screen.findByText(/every day at 07:30/);
+    show(<ReminderScreen />);
+    await setReminder('07:30');
+    await screen.findByText(/reminded at 07:30/);
     const body = { time: '21:15', editedAt: '2026-03-02T10:00:00.000Z', deviceId: 'other' };
     await act(() => training.mergeRemote('member', [{ kind: 'reminder', body }]));
-    await screen.findByDisplayValue('21:15');
+    await pass(1);
+    expect(await onWheels()).toBe('21:15');
     await waitFor(() => expect(notifications.device.scheduled).toBe('21:15'));
     await act(() => training.eraseAccount('member'));
     await waitFor(() => expect(notifications.device.scheduled).toBeNull());
@@ -259,26 +272,29 @@ describe('reminder', () => {
     const scheduleDaily = jest
       .spyOn(notifications.notifier, 'scheduleDaily')
       .mockRejectedValue(new Error('No alarms'));
-    show(<ReminderCard />);
-    await setReminder('7:30');
+    show(<ReminderScreen />);
+    await setReminder('07:30');
     await screen.findByText(/could not be scheduled/);
     scheduleDaily.mockRestore();
     await press('Try again');
-    await screen.findByText(/every day at 07:30/);
+    await screen.findByText(/reminded at 07:30/);
   });
 });
 
 describe('error reports', () => {
-  test('a failed save is shown and reported, and the typed time stays', async () => {
+  test('a failed save is shown and reported, and the picked time stays for another try', async () => {
     const { phone } = await setUp();
-    show(<ReminderCard />);
+    show(<ReminderScreen />);
     await pass(1);
     const failure = new Error('disk I/O error');
-    jest.spyOn(phone.sql, 'runAsync').mockRejectedValue(failure);
-    await setReminder('7pm');
+    const disk = jest.spyOn(phone.sql, 'runAsync').mockRejectedValue(failure);
+    await setReminder('18:45');
     await screen.findByText(failure.message);
-    screen.getByDisplayValue('7pm');
-    expect(jest.mocked(reportError).mock.calls).toEqual([[failure]]);
+    expect(await onWheels()).toBe('18:45');
+    expect(jest.mocked(reportError).mock.calls).toEqual([[failure], [failure]]);
+    disk.mockRestore();
+    await press('Try again');
+    await screen.findByText(/reminded at 18:45/);
   });
 
   test('a refusal is shown but not reported', async () => {

@@ -1,0 +1,1 @@
+export { ProgramSettingsScreen as default } from '@/components/profile/card-screens';

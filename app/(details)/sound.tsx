@@ -1,0 +1,1 @@
+export { SoundScreen as default } from '@/components/profile/card-screens';
