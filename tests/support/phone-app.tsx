@@ -6,6 +6,7 @@ import { newSystem } from '@/lib/services/shield/simulator/system';
 
 import { film, SETS } from './bodies';
 import { createFakeBackend } from './fake-backend';
+import { notificationCentre } from './notification-centre';
 
 /**
  * The whole app on React Native's renderer, with its phone files in place of the browser's and only native
@@ -15,9 +16,9 @@ import { createFakeBackend } from './fake-backend';
 
 const mockPhone = {
   bootMs: 0,
-  notifications: 'undetermined',
-  /** What the member answers when asked about notifications. */
-  notificationsAnswer: 'granted',
+  notifications: notificationCentre,
+  /** The files that were handed to the share sheet. */
+  shared: [] as string[],
   cameraRequests: 0,
   spoken: [] as string[],
   camera: null as any,
@@ -50,23 +51,7 @@ jest.mock('expo-speech', () => ({
   isSpeakingAsync: async () => false,
   getAvailableVoicesAsync: async () => [{ identifier: 'local', language: 'en-US' }],
 }));
-jest.mock('expo-notifications', () => {
-  const read = async (status = mockPhone.notifications) => ({
-    status,
-    granted: status === 'granted',
-    canAskAgain: status !== 'denied',
-  });
-  return {
-    PermissionStatus: { GRANTED: 'granted' },
-    AndroidImportance: {},
-    SchedulableTriggerInputTypes: {},
-    setNotificationChannelAsync: async () => null,
-    scheduleNotificationAsync: async () => undefined,
-    cancelScheduledNotificationAsync: async () => undefined,
-    getPermissionsAsync: () => read(),
-    requestPermissionsAsync: () => read((mockPhone.notifications = mockPhone.notificationsAnswer)),
-  };
-});
+jest.mock('expo-sharing', () => ({ shareAsync: async (uri: string) => void mockPhone.shared.push(uri) }));
 jest.mock('react-native-passkeys', () => ({ isSupported: () => false }));
 jest.mock('@sentry/react-native', () => ({ init() {}, setUser() {}, captureException() {} }));
 jest.mock('@react-native-community/netinfo', () =>
@@ -94,6 +79,11 @@ export const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms))
 
 export async function press(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await pass(1000);
+}
+
+export async function tick(name: string) {
+  fireEvent.press(await screen.findByRole('checkbox', { name }));
   await pass(1000);
 }
 

@@ -1,5 +1,6 @@
-import { pass, perform, phone, press, readToday, startApp } from '@/tests/support/phone-app';
+import { pass, perform, phone, press, readToday, startApp, tick } from '@/tests/support/phone-app';
 
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 const mockPhone = phone;
@@ -87,6 +88,29 @@ test('on Android no screen, dialog or spoken line says that apps lock', async ()
   await read(/Restore/);
   await press('Back');
   await openTab('Profile');
+  for (const [row, landmark] of [
+    [/^About and help/, 'Notices'],
+    [/^Export/, 'Export CSV'],
+  ] as const) {
+    await press(row);
+    await read(landmark);
+    await press('Back');
+  }
+
+  // The time comes from Android's dialog, which keeps the date that it was given.
+  jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(({ value, onValueChange }) => {
+    const timestamp = new Date(value).setUTCHours(6, 45);
+    onValueChange!({ nativeEvent: { timestamp, utcOffset: 0 } }, new Date(timestamp));
+  });
+  await press(/^Reminder/);
+  await tick('Remind me each day');
+  await press(/^Reminder time/);
+  await read(/reminded at 06:45/);
+  for (const { content } of phone.notifications.pending.values())
+    expect(`${content.title} ${content.body}`).not.toMatch(ABOUT_A_LOCK);
+  await press('Back');
+
+  await press(/^Account/);
   await press('Delete account');
   await read(/can't be undone/);
   await press('Cancel');

@@ -1,25 +1,14 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { colorScheme } from 'nativewind';
-import { cssToReactNativeRuntimeOptions } from 'nativewind/dist/metro/common';
-import { execFileSync } from 'node:child_process';
 import { processColor, StyleSheet } from 'react-native';
-import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 
 import { AlwaysDark } from '@/components/ui/AlwaysDark';
 import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
 import { PALETTES } from '@/lib/theme/palette';
+import { styleAsOnAPhone, styleFaults } from '@/tests/support/native-styles';
 
-/** A phone has no CSS: NativeWind compiles the classes to style objects, which the browser build never exercises. */
-const css = execFileSync('node_modules/.bin/tailwindcss', ['--input', 'global.css'], {
-  env: { ...process.env, NATIVEWIND_OS: 'ios' },
-  encoding: 'utf8',
-  stdio: 'pipe',
-});
-
-beforeEach(() => {
-  setupAllComponents();
-  registerCSS(css, { ...cssToReactNativeRuntimeOptions, inlineRem: 16 });
-});
+beforeEach(styleAsOnAPhone);
 
 const styleOf = (text: string) => StyleSheet.flatten(screen.getByText(text).props.style);
 
@@ -41,4 +30,12 @@ test.each(['light', 'dark'] as const)('classes give a phone the %s palette', (sc
 test('digits keep one width on a phone', () => {
   render(<Text className="tabular-nums">10</Text>);
   expect(styleOf('10').fontVariant).toBe('tabular-nums');
+});
+
+test("a field's text has its size but no line height, which a named size would add", () => {
+  render(<TextField label="Age" />);
+  expect(StyleSheet.flatten(screen.getByLabelText('Age').props.style).fontSize).toBe(16);
+  expect(styleFaults(screen.toJSON())).toEqual([]);
+  render(<TextField label="Age" className="text-base" />);
+  expect(styleFaults(screen.toJSON())).toEqual([expect.stringMatching('off centre')]);
 });
