@@ -11,11 +11,14 @@ test("Home's reminder leads to the prompt by Continue alone, and a refusal shows
   await press('Create my program');
 
   await press('Remind me at 19:00');
-  expect(phone.notifications).toBe('undetermined');
+  expect(phone.notifications.permission).toBe('undetermined');
   expect(screen.queryByRole('button', { name: /^Dismiss/ })).toBeNull();
 
-  phone.notificationsAnswer = 'denied';
+  phone.notifications.answer = 'denied';
   await press('Continue');
   await screen.findByRole('button', { name: 'Open Settings' });
-  expect([phone.notifications, (await readToday()).profile.reminderTime]).toEqual(['denied', '19:00']);
+  expect([phone.notifications.permission, (await readToday()).profile.reminderTime]).toEqual([
+    'denied',
+    '19:00',
+  ]);
 });
