@@ -4,13 +4,13 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { CameraFailure } from '@/lib/services/camera/camera';
 import { initialState, isRunning, reduceWorkout, skipTarget } from '@/lib/services/workout/reducer';
 import { createSaveQueue, type WorkoutTraining } from '@/lib/services/workout/save-queue';
-import { trackSession, type SessionReport } from '@/lib/services/workout/session-tracker';
+import { trackSession } from '@/lib/services/workout/session-tracker';
 import type { Plan, WorkoutDisplay, WorkoutEvent, WorkoutState } from '@/lib/services/workout/state';
 import type { Counter, CounterReading } from '@/types/counting';
 import type { ExerciseId } from '@/types/exercise';
 import type { Pose } from '@/types/pose';
 
-import { useMissionReports } from './mission-reports';
+import { forgetReports, keepReport } from './mission-reports';
 
 const TICK_MS = 250;
 
@@ -19,26 +19,34 @@ export interface WorkoutOptions {
   training: WorkoutTraining;
   createCounter: (exerciseId: ExerciseId) => Counter;
   newId: () => string;
+  elapsedMs: () => number;
   reportError: (error: unknown) => void;
 }
 
-type FrameListener = (pose: Pose, reading: CounterReading) => void;
+type Frame = [pose: Pose, reading: CounterReading];
 
 const displayOf = ({ tracking: _tracking, ...display }: WorkoutState): WorkoutDisplay => display;
 
 /** One visit to the Workout screen. It joins the reducer to the counter, the clock and storage. */
-export function createWorkout({ plan, training, createCounter, newId, reportError }: WorkoutOptions) {
+export function createWorkout({
+  plan,
+  training,
+  createCounter,
+  newId,
+  elapsedMs,
+  reportError,
+}: WorkoutOptions) {
   const saves = createSaveQueue(training, {
+    elapsedMs,
     onChange: () => dispatch(...saveEvents()),
     onFault: reportError,
   });
-  const frameListeners = new Set<FrameListener>();
+  const latestFrame = createStore<{ frame?: Frame }>(() => ({}));
   const newSession = (exerciseId: ExerciseId) =>
     trackSession({ id: newId(), exerciseId, forMission: plan.kind === 'mission' }, createCounter(exerciseId));
 
   let state = initialState(plan);
   let session = newSession(state.exerciseId);
-  const earlierReports: SessionReport[] = [];
   const store = createStore<WorkoutDisplay>(() => displayOf(state));
   const frameIntervalMs = createStore<number>(() => 0);
 
@@ -49,8 +57,10 @@ export function createWorkout({ plan, training, createCounter, newId, reportErro
     return events;
   }
 
-  function save() {
-    if (plan.kind !== 'trial' && session.totals.count > 0) saves.saveProgress({ ...session.totals });
+  function save({ tracking: { date } } = state) {
+    if (plan.kind === 'trial' || session.totals.count === 0) return;
+    saves.saveProgress({ ...session.totals });
+    if (date) keepReport(date, session.report());
   }
 
   /** Applies the events as one change, which React hears of only if it shows. */
@@ -58,18 +68,11 @@ export function createWorkout({ plan, training, createCounter, newId, reportErro
     const before = state;
     state = events.reduce(reduceWorkout, before);
     if (state.tracking.sessionNumber !== before.tracking.sessionNumber) {
-      save();
-      earlierReports.push(session.report());
+      save(before);
       session = newSession(state.exerciseId);
     } else if (isRunning(before) && !isRunning(state)) {
       session.interrupt();
       save();
-    }
-    if (state.outcome === 'completed' && !before.outcome) {
-      useMissionReports.setState({
-        date: state.tracking.date,
-        reports: [...earlierReports, session.report()],
-      });
     }
     const display = displayOf(state);
     if (!shallow(store.getState(), display)) store.setState(display);
@@ -78,9 +81,9 @@ export function createWorkout({ plan, training, createCounter, newId, reportErro
   function onPose(pose: Pose) {
     if (!isRunning(state)) return;
     const countBefore = session.totals.count;
-    const reading = session.push(pose, state.stage === 'rest');
+    const reading = session.push(pose, state.stage);
     frameIntervalMs.setState(reading.frameIntervalMs);
-    for (const listener of frameListeners) listener(pose, reading);
+    latestFrame.setState({ frame: [pose, reading] });
 
     const frame: WorkoutEvent = { type: 'frame', reading, width: pose.width, height: pose.height };
     if (reading.count === countBefore) return dispatch(frame);
@@ -97,6 +100,8 @@ export function createWorkout({ plan, training, createCounter, newId, reportErro
     retrySave: saves.retry,
     pause: () => dispatch({ type: 'paused' }),
     resume: () => dispatch({ type: 'resumed' }),
+    /** Moves on from a met target without waiting. */
+    stop: () => dispatch({ type: 'stopped' }),
     leave: () => dispatch({ type: 'left' }),
     warnOfMidnight: (minutesLeft: number | null) => dispatch({ type: 'midnightNeared', minutesLeft }),
 
@@ -110,10 +115,8 @@ export function createWorkout({ plan, training, createCounter, newId, reportErro
     report: () => session.report(),
 
     /** For what moves with every frame, outside React. Returns the way to stop. */
-    onFrame: (listener: FrameListener): (() => void) => {
-      frameListeners.add(listener);
-      return () => frameListeners.delete(listener);
-    },
+    onFrame: (listener: (...frame: Frame) => void): (() => void) =>
+      latestFrame.subscribe(({ frame }) => frame && listener(...frame)),
 
     /** Lets time pass, from the moment that the camera may be used. Returns the way to stop. */
     run: (): (() => void) => {
@@ -124,6 +127,8 @@ export function createWorkout({ plan, training, createCounter, newId, reportErro
 
     /** Starts following the account. Returns the way to stop, which saves the last of the duration. */
     open: (): (() => void) => {
+      // What was seen of this date may have been another account's.
+      if (plan.kind === 'mission' && plan.mission.status === 'pending') forgetReports();
       const unfollow = saves.follow();
       return () => {
         unfollow();

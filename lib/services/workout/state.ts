@@ -1,39 +1,52 @@
+import type { Bests, NewBest } from '@/lib/rules/bests';
 import type { CameraFailure } from '@/lib/services/camera/camera';
 import type { BodyArea, CounterReading, Hint } from '@/types/counting';
 import type { ExerciseId } from '@/types/exercise';
 import type { IsoDate, Mission, Target } from '@/types/records';
 
 export type Plan =
-  | { kind: 'mission'; mission: Mission }
-  /** `best` is the member's highest count in one session of the exercise, or 0. */
-  | { kind: 'extra'; exerciseId: ExerciseId; best: number }
+  | { kind: 'mission'; mission: Mission; bests: Bests }
+  | { kind: 'extra'; exerciseId: ExerciseId; bests: Bests }
   /** Onboarding's three squats, which are not saved. */
   | { kind: 'trial' };
 
-/** What stands between the member and a count. Without a hint, the camera sees nothing wrong. */
+/** What has long stood between the member and a count. */
 export interface Help {
-  hint: Hint | null;
+  hint: Hint;
   outOfView: BodyArea | null;
 }
 
-/** What the screen shows and the voice says. It changes with a rep or a hint, never with a mere frame. */
+/** What the screen shows and the voice says. It changes with a rep, a hint or a second of rest, never with a mere frame. */
 export interface WorkoutDisplay {
   kind: Plan['kind'];
   exerciseId: ExerciseId;
-  /** A `rest` comes before `exerciseId`. `saving` waits for the mission's last rep to be stored. */
-  stage: 'rest' | 'setup' | 'counting' | 'saving' | 'met';
+  /**
+   * A `rest` comes before `exerciseId`. Once the target is `met`, counting goes on until the member stops.
+   * `saving` then waits for the mission's last rep to be stored.
+   */
+  stage: 'rest' | 'setup' | 'counting' | 'met' | 'saving';
+  /** In a mission, it includes what was done earlier that day. */
   count: number;
   /** Null in an extra session. */
   target: number | null;
   /** The mission's targets, saved or not. Empty outside a mission. */
   targets: Target[];
-  /** The count to beat in an extra session, or 0. */
-  best: number;
+  /** The mission is done, and stored as done. Nothing, not even midnight, takes that back. */
+  isWon: boolean;
+  /** The member's bests as the workout began. */
+  bests: Bests;
+  /** Those that this session has passed, and for a moment the latest. */
+  newBests: NewBest[];
+  justPassed: NewBest | null;
+  /** What is left of the rest before an exercise. */
   restSecLeft: number;
+  /** How long the rest between two sets has lasted, or null outside one. */
+  restedSec: number | null;
   hint: Hint | null;
   /** Advice on the last rep, which counted. */
   tip: Hint | null;
   help: Help | null;
+  offersHelp: boolean;
   phase: CounterReading['phase'];
   breath: 'in' | 'out' | null;
   paused: boolean;
@@ -55,12 +68,17 @@ export interface WorkoutTracking {
   /** Rises whenever an exercise begins, and so needs a new counter. */
   sessionNumber: number;
   sessionCount: number;
+  isInSet: boolean;
   date: IsoDate | null;
   stageMs: number;
   sinceCountMs: number;
+  sinceBestMs: number;
   sinceFrameMs: number;
   isInStartPose: boolean;
   startPoseMs: number;
+  /** How long hints have kept coming without a count. */
+  troubleMs: number;
+  sinceHintMs: number;
   /** The latest of each since the last count. */
   refusal: Hint | null;
   outOfView: BodyArea | null;
@@ -70,14 +88,32 @@ export interface WorkoutState extends WorkoutDisplay {
   tracking: WorkoutTracking;
 }
 
+export function change(
+  state: WorkoutState,
+  shown: Partial<WorkoutDisplay>,
+  tracked?: Partial<WorkoutTracking>,
+): WorkoutState {
+  return { ...state, ...shown, tracking: { ...state.tracking, ...tracked } };
+}
+
+export interface SessionReading extends CounterReading {
+  isInSet: boolean;
+  longestSet: number;
+}
+
 /** The stored mission, with the reps that are still to be stored added to its targets. */
-export type MissionProgress = Pick<Mission, 'date' | 'status' | 'targets'>;
+export interface MissionProgress extends Pick<Mission, 'date' | 'status' | 'targets'> {
+  /** Reps from before this mission's day are still to be stored. */
+  hasEarlierWork: boolean;
+  /** The latest date whose mission is known to be stored as completed. A late save can complete yesterday's. */
+  completedOn: IsoDate | null;
+}
 
 export type WorkoutEvent =
-  | { type: 'frame'; reading: CounterReading; width: number; height: number }
+  | { type: 'frame'; reading: SessionReading; width: number; height: number }
   | { type: 'timePassed'; ms: number }
   | { type: 'missionChanged'; mission: MissionProgress }
   | { type: 'saveErrorChanged'; saveError: string | null }
   | { type: 'midnightNeared'; minutesLeft: number | null }
   | { type: 'cameraFailed'; failure: CameraFailure }
-  | { type: 'cameraRestarted' | 'paused' | 'resumed' | 'skipped' | 'left' };
+  | { type: 'cameraRestarted' | 'paused' | 'resumed' | 'skipped' | 'stopped' | 'left' };

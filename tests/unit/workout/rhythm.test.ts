@@ -1,5 +1,5 @@
 import { diagnose } from '@/components/workout/coaching';
-import { TARGET_MET_MS } from '@/lib/services/workout/timing';
+import { STALL_MS } from '@/lib/services/workout/timing';
 
 import { rig, settle } from './rig';
 
@@ -13,7 +13,7 @@ describe('the rest', () => {
   async function resting() {
     const it = await rig({ done: { squat: 19 } });
     it.rep();
-    await settle(TARGET_MET_MS);
+    await settle(STALL_MS);
     return it;
   }
 
@@ -93,15 +93,24 @@ describe('help', () => {
     expect(state().help).toEqual({ hint: 'more_light', outOfView: null });
   });
 
-  test('recalls why the reps were refused, and blames nobody for a breather', async () => {
+  test('clears as soon as its cause has, and does not come back with the next slip', async () => {
+    const { watch, see, state } = await rig();
+    await watch(20_100, ON_THE_FLOOR);
+    see({ hint: null });
+    expect(state().help).toBeNull();
+    await watch(6000);
+    await watch(3000, { hint: 'move_closer' });
+    expect(state()).toMatchObject({ hint: 'move_closer', help: null });
+  });
+
+  test('comes after a count too, if the attempts keep failing', async () => {
     const { watch, attempt, rep, state } = await rig();
     rep();
-    attempt({ isCounted: false, hint: 'go_lower' });
-    await watch(20_100);
+    for (let tries = 0; tries < 7; tries++) {
+      attempt({ isCounted: false, hint: 'go_lower' });
+      await watch(3000, { hint: 'go_lower' });
+    }
     expect(state().help).toMatchObject({ hint: 'go_lower' });
-    rep();
-    await watch(20_100);
-    expect(state().help).toMatchObject({ hint: null });
   });
 
   test('does not ask for a tilt where the body lies across the picture', () => {

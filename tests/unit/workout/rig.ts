@@ -3,7 +3,7 @@ import type { Plan } from '@/lib/services/workout/state';
 import { createWorkout } from '@/stores/workout';
 import { sessionProgress, createPhone, PROGRAM_SETTINGS } from '@/tests/support/phone';
 import type { Attempt, CounterReading } from '@/types/counting';
-import type { ExerciseId } from '@/types/exercise';
+import { EXERCISE_IDS, type ExerciseId } from '@/types/exercise';
 import type { Target } from '@/types/records';
 
 const FRAME_MS = 100;
@@ -19,7 +19,9 @@ export const settle = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 export async function rig({
   at = '2026-03-04T12:00:00Z',
   extra = null as ExerciseId | null,
+  /** The member's best session and longest set, in every exercise. */
   best = 0,
+  longestSet = 0,
   trial = false,
   first = null as Pick<Target, 'exerciseId' | 'target'> | null,
   done = {} as Partial<Record<ExerciseId, number>>,
@@ -35,9 +37,11 @@ export async function rig({
   for (const [exerciseId, count] of Object.entries(done))
     await phone.training.saveProgress(sessionProgress(exerciseId, count));
 
-  const disk = { failure: null as string | null };
+  const disk = { failure: null as string | Error | null };
   const unlessFailing = (write) => (value) =>
-    disk.failure ? Promise.reject(new Error(disk.failure)) : write(value);
+    disk.failure
+      ? Promise.reject(typeof disk.failure === 'string' ? new Error(disk.failure) : disk.failure)
+      : write(value);
   const training = {
     ...phone.training,
     saveProgress: unlessFailing(phone.training.saveProgress),
@@ -63,15 +67,29 @@ export async function rig({
     });
     return { push: () => ({ ...own }) };
   };
+  const tableOf = (count: number) =>
+    Object.fromEntries(
+      EXERCISE_IDS.flatMap((id) => (count > 0 ? [[id, { count, date: '2026-03-01' }]] : [])),
+    );
+  const bests = { bests: tableOf(best), longestSets: tableOf(longestSet) };
   const open = async () => {
     const { mission } = await phone.today();
     const plan: Plan = trial
       ? { kind: 'trial' }
       : extra
-        ? { kind: 'extra', exerciseId: extra, best }
-        : { kind: 'mission', mission };
-    const workout = createWorkout({ plan, training, createCounter, newId: () => `go${++ids}`, reportError });
+        ? { kind: 'extra', exerciseId: extra, bests }
+        : { kind: 'mission', mission, bests };
+    const workout = createWorkout({
+      plan,
+      training,
+      createCounter,
+      newId: () => `go${++ids}`,
+      elapsedMs: () => phone.now.uptimeMs,
+      reportError,
+    });
     const stops = [workout.open(), workout.run()];
+    // The screen reads the time as it opens.
+    await phone.today();
     return { ...workout, close: () => stops.forEach((stop) => stop()) };
   };
 
