@@ -2,27 +2,28 @@ import { useEffect } from 'react';
 
 import { haptics } from '@/lib/services/haptics';
 import { playTone, type Tone } from '@/lib/services/tones';
-import { createVoice } from '@/lib/services/voice';
+import { createVoice, lacksVoice } from '@/lib/services/voice';
 import type { Workout } from '@/stores/workout';
-import { useWorkoutPreferences } from '@/stores/workout-preferences';
+import { useWorkoutPreferences, wantsVoice } from '@/stores/workout-preferences';
+import type { ExerciseId } from '@/types/exercise';
 
 import { announce } from './announcer';
+import { lessonOf } from './forms';
 
 const VIBRATIONS: Record<Tone, () => void> = {
   tick: haptics.rep,
   done: haptics.success,
   alert: haptics.warning,
+  inhale: haptics.firm,
+  exhale: haptics.soft,
 };
 
-function isVoiceOff(): boolean {
-  const { muted, sound } = useWorkoutPreferences.getState();
-  return muted || sound !== 'voice';
-}
+const isVoiceOff = () => !wantsVoice(useWorkoutPreferences.getState());
 
 function signal(tone: Tone) {
   const preferences = useWorkoutPreferences.getState();
   if (preferences.haptics) VIBRATIONS[tone]();
-  if (!preferences.muted && preferences.sound === 'tick') playTone(tone);
+  if (!preferences.muted && (preferences.sound === 'tick' || lacksVoice.getState())) playTone(tone);
 }
 
 /** Speaks, ticks and vibrates along with a workout, as the member has chosen. */
@@ -30,8 +31,10 @@ export function useAnnouncer({ store }: Workout, hasCamera: boolean, withGentleF
   useEffect(() => {
     if (!hasCamera) return;
     const voice = createVoice(isVoiceOff);
+    const lesson = (id: ExerciseId) =>
+      lessonOf(id, withGentleForms, useWorkoutPreferences.getState().forms[id]);
     const stops = [
-      announce(store, { voice, signal }, withGentleForms),
+      announce(store, { voice, signal }, lesson),
       useWorkoutPreferences.subscribe(() => isVoiceOff() && voice.hush()),
     ];
     return () => stops.forEach((stop) => stop());

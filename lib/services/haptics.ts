@@ -5,6 +5,8 @@ const ignore = () => undefined;
 
 export const haptics = {
   rep: () => void impactAsync(ImpactFeedbackStyle.Medium).catch(ignore),
+  firm: () => void impactAsync(ImpactFeedbackStyle.Heavy).catch(ignore),
+  soft: () => void impactAsync(ImpactFeedbackStyle.Light).catch(ignore),
   success: () => void notificationAsync(NotificationFeedbackType.Success).catch(ignore),
   warning: () => void notificationAsync(NotificationFeedbackType.Warning).catch(ignore),
 };

@@ -2,9 +2,11 @@ import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-aud
 
 import alert from '@/assets/sounds/alert.wav';
 import done from '@/assets/sounds/done.wav';
+import exhale from '@/assets/sounds/exhale.wav';
+import inhale from '@/assets/sounds/inhale.wav';
 import tick from '@/assets/sounds/tick.wav';
 
-const FILES = { tick, done, alert };
+const FILES = { tick, done, alert, inhale, exhale };
 
 export type Tone = keyof typeof FILES;
 

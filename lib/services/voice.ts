@@ -1,14 +1,22 @@
 import * as Speech from 'expo-speech';
+import { createStore } from 'zustand/vanilla';
 
+/** Speaks one thing at a time. Only an explanation is cut off by what follows, unless that is an alert. */
 export interface Voice {
-  /** Speaks at once, and to the end: whatever is said meanwhile waits. */
+  /** Speaks at once, or after another alert. */
   alert(text: string): void;
-  /** Speaks at once, cutting off whatever is being said, other than an alert. */
   say(text: string): void;
-  /** Speaks after whatever is being said. */
-  sayNext(text: string): void;
-  isSpeaking(): Promise<boolean>;
+  /** Is dropped if there is something newer to say before its turn comes. */
+  sayWhileTrue(text: string): void;
+  /** Is long, and gives way to whatever follows. */
+  explain(text: string): void;
+  isSpeaking(): boolean;
   hush(): void;
+}
+
+interface Line {
+  kind: 'alert' | 'say' | 'sayWhileTrue' | 'explain';
+  text: string;
 }
 
 /** Browsers flag the voices that speak from a server; Android names them `-network`, or `-language` if they may. Those of iOS are all local. */
@@ -27,72 +35,66 @@ export function chooseVoice(voices: Speech.Voice[], locale: string): Speech.Voic
   return speaking(locale) ?? speaking('en-US') ?? usable[0];
 }
 
-/** Long enough for a phone's engine to have started on an alert. */
-const ALERT_CHECK_MS = 700;
+/** A browser with no voices never answers. */
+const SEARCH_LIMIT_MS = 3000;
+
+/** Whether the latest search found no such voice. */
+export const lacksVoice = createStore<boolean>(() => false);
+
+export async function findVoice(): Promise<Speech.Voice | undefined> {
+  const limit = setTimeout(() => lacksVoice.setState(true), SEARCH_LIMIT_MS);
+  const voice = await Speech.getAvailableVoicesAsync()
+    .then((voices) => chooseVoice(voices, Intl.DateTimeFormat().resolvedOptions().locale))
+    .catch(() => undefined);
+  clearTimeout(limit);
+  lacksVoice.setState(!voice);
+  return voice;
+}
+
+/** The engine is asked, because `onDone` never comes for words that were not spoken. */
+const SILENCE_CHECK_MS = 100;
 
 /** Silent while muted, and on a device with no such voice. */
 export function createVoice(isMuted: () => boolean): Voice {
-  const chosen = Speech.getAvailableVoicesAsync().then(
-    (voices) => chooseVoice(voices, Intl.DateTimeFormat().resolvedOptions().locale),
-    () => undefined,
-  );
-  // Voices can take seconds to load. What was cut off meanwhile is never said.
-  let turn = 0;
-  /** What waits for an alert to end, or null while there is none. */
-  let afterAlert: string[] | null = null;
+  const chosen = findVoice();
+  /** The first is being spoken, once the voice has been found. */
+  let lines: Line[] = [];
 
-  const isSpeaking = () => chosen.then(Speech.isSpeakingAsync).catch(() => false);
-
-  function speak(text: string) {
-    const ownTurn = turn;
-    void chosen.then((voice) => {
-      if (!voice || ownTurn !== turn || isMuted()) return;
+  async function speakFirst() {
+    const [line] = lines;
+    const voice = await chosen;
+    if (!line || line !== lines[0]) return;
+    if (voice && !isMuted()) {
       // In its own audio session iOS lowers the member's music instead of stopping it.
-      Speech.speak(text, {
-        voice: voice.identifier,
-        language: voice.language,
-        useApplicationAudioSession: false,
-      });
-    });
+      const { identifier, language } = voice;
+      Speech.speak(line.text, { voice: identifier, language, useApplicationAudioSession: false });
+      do await new Promise((resolve) => setTimeout(resolve, SILENCE_CHECK_MS));
+      while (line === lines[0] && (await Speech.isSpeakingAsync().catch(() => false)));
+    }
+    if (line !== lines[0]) return;
+    lines.shift();
+    void speakFirst();
   }
 
-  function hush() {
-    turn++;
-    afterAlert = null;
-    Speech.stop().catch(() => undefined);
+  function replaceLines(next: Line[]) {
+    const [speaking] = lines;
+    lines = next;
+    if (next[0] === speaking) return;
+    if (speaking) Speech.stop().catch(() => undefined);
+    void speakFirst();
   }
 
-  /** Asks the engine rather than trust `onDone`, which never comes for words that were not spoken. */
-  async function awaitAlert() {
-    const ownTurn = turn;
-    do await new Promise((resolve) => setTimeout(resolve, ALERT_CHECK_MS));
-    while (ownTurn === turn && (await isSpeaking()));
-    if (ownTurn !== turn) return;
-    afterAlert?.forEach(speak);
-    afterAlert = null;
-  }
+  const adding = (kind: Line['kind'], keeps: (line: Line, index: number) => boolean) => (text: string) =>
+    replaceLines([...lines.filter(keeps), { kind, text }]);
+  const isOwed = ({ kind }: Line, index: number) =>
+    kind === 'sayWhileTrue' ? index === 0 : kind !== 'explain';
 
   return {
-    alert(text) {
-      if (!afterAlert) {
-        hush();
-        afterAlert = [];
-        void awaitAlert();
-      }
-      speak(text);
-    },
-    say(text) {
-      if (afterAlert) afterAlert = [text];
-      else {
-        hush();
-        speak(text);
-      }
-    },
-    sayNext(text) {
-      if (afterAlert) afterAlert.push(text);
-      else speak(text);
-    },
-    isSpeaking: async () => afterAlert !== null || isSpeaking(),
-    hush,
+    alert: adding('alert', ({ kind }) => kind === 'alert'),
+    say: adding('say', isOwed),
+    sayWhileTrue: adding('sayWhileTrue', isOwed),
+    explain: adding('explain', isOwed),
+    isSpeaking: () => lines.length > 0,
+    hush: () => replaceLines([]),
   };
 }

@@ -11,7 +11,7 @@ function speakNext() {
 
 /** Stands in for expo-speech: words take time, `speak` queues, and `stop` cuts off and empties the queue. */
 export const engine = {
-  getAvailableVoicesAsync: async () => [{ identifier: 'Samantha', language: 'en-US' }],
+  getAvailableVoicesAsync: jest.fn(async () => [{ identifier: 'Samantha', language: 'en-US' }]),
   isSpeakingAsync: async () => queue.length > 0,
   speak(text: string) {
     if (queue.push(text) === 1) speakNext();

@@ -1,12 +1,10 @@
-import * as Speech from 'expo-speech';
+import type * as Speech from 'expo-speech';
 
-import { chooseVoice, createVoice } from '@/lib/services/voice';
+import { chooseVoice, createVoice, lacksVoice } from '@/lib/services/voice';
 
-jest.mock('expo-speech', () => ({
-  getAvailableVoicesAsync: jest.fn(),
-  speak: jest.fn(),
-  stop: async () => {},
-}));
+import { engine } from './speech-engine';
+
+jest.mock('expo-speech', () => jest.requireActual('./speech-engine').engine);
 
 const voice = (identifier: string, language = 'en-US', more = {}) =>
   ({ identifier, language, ...more }) as Speech.Voice;
@@ -27,26 +25,40 @@ test.each([
 });
 
 describe('speaking', () => {
-  async function spoken(voices: Speech.Voice[], muted: boolean) {
-    jest.mocked(Speech.speak).mockClear();
-    jest.mocked(Speech.getAvailableVoicesAsync).mockResolvedValue(voices);
+  beforeEach(() => jest.useFakeTimers());
+
+  async function spoken(voices: Promise<Speech.Voice[]> | Speech.Voice[], muted = false) {
+    engine.getAvailableVoicesAsync.mockReturnValueOnce(Promise.resolve(voices));
     const speaker = createVoice(() => muted);
-    speaker.say('1');
-    speaker.say('2');
-    speaker.sayNext('Go lower');
-    await new Promise((resolve) => setTimeout(resolve));
-    return jest.mocked(Speech.speak).mock.calls.map(([text, options]) => `${options!.voice}: ${text}`);
+    speaker.explain('A long way round');
+    await jest.advanceTimersByTimeAsync(100);
+    for (const count of ['1', '2', '3']) speaker.sayWhileTrue(count);
+    await jest.advanceTimersByTimeAsync(500);
+    speaker.say('Go lower');
+    speaker.sayWhileTrue('4');
+    await jest.advanceTimersByTimeAsync(5000);
+    return { heard: engine.take(), lacksVoice: lacksVoice.getState() };
   }
 
-  test('drops a count that a later one has overtaken', async () => {
-    expect(await spoken([voice('Samantha')], false)).toEqual(['Samantha: 2', 'Samantha: Go lower']);
+  test('cuts off only an explanation, and drops a count that a later one has overtaken', async () => {
+    expect(await spoken([voice('Samantha')])).toEqual({
+      heard: ['cut off: A long way round', '1', '3', 'Go lower', '4'],
+      lacksVoice: false,
+    });
+  });
+
+  test('tells that there is no voice rather than use one on a network', async () => {
+    expect(await spoken([voice('Cloud', 'en-US', { localService: false })])).toEqual({
+      heard: [],
+      lacksVoice: true,
+    });
   });
 
   test('says nothing while muted', async () => {
-    expect(await spoken([voice('Samantha')], true)).toEqual([]);
+    expect(await spoken([voice('Samantha')], true)).toEqual({ heard: [], lacksVoice: false });
   });
 
-  test('says nothing rather than use a network voice', async () => {
-    expect(await spoken([voice('Cloud', 'en-US', { localService: false })], false)).toEqual([]);
+  test('tells that there is no voice when the list never comes', async () => {
+    expect(await spoken(new Promise(() => {}))).toEqual({ heard: [], lacksVoice: true });
   });
 });
