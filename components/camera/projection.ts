@@ -13,17 +13,12 @@ export interface Projection extends Size {
   top: number;
 }
 
-/** A 4:3 picture on the tallest phones keeps 57%. A laptop's webcam in an upright window would keep a third. */
-const MIN_VISIBLE_SHARE = 0.55;
-/** A body may fill the picture from end to end, so next to nothing of that length may be cut off. */
-const MIN_BODY_SHARE = 0.96;
-
-/** Fills the view, unless that would hide too much of the picture, or cut across a body that lies `along` it. */
-export function project(picture: Size, view: Size, along: keyof Size): Projection {
+/** Fills the view, unless that would leave less than the `needed` share of the picture's width or height. */
+export function project(picture: Size, view: Size, needed: Size): Projection {
   const scales = [view.width / picture.width, view.height / picture.height];
   const [contain, cover] = [Math.min(...scales), Math.max(...scales)];
-  const cutsBody = view[along] / (picture[along] * cover) < MIN_BODY_SHARE;
-  const fit = cutsBody || contain / cover < MIN_VISIBLE_SHARE ? 'contain' : 'cover';
+  const cuts = (side: keyof Size) => view[side] / (picture[side] * cover) < needed[side];
+  const fit = cuts('width') || cuts('height') ? 'contain' : 'cover';
   const scale = fit === 'cover' ? cover : contain;
   const [width, height] = [picture.width * scale, picture.height * scale];
   return { fit, scale, width, height, left: (view.width - width) / 2, top: (view.height - height) / 2 };

@@ -1,40 +1,55 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Pause from 'lucide-react-native/icons/pause';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
+import { Pressable, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
+import { Icon } from '@/components/ui/Icon';
+import { isMet } from '@/lib/rules/program';
 import { skipTarget } from '@/lib/services/workout/reducer';
 import type { WorkoutDisplay } from '@/lib/services/workout/state';
 import type { Workout } from '@/stores/workout';
 
-interface Props {
-  workout: Workout;
-  state: WorkoutDisplay;
+import { FarText } from './FarText';
+import { CONTROL_WIDTH } from './layout';
+
+interface Action {
+  label: string;
+  icon: LucideIcon;
+  onPress: () => void;
 }
 
-/** Finishes an extra session, gives up a trial, or skips to the mission's next exercise if there is one. */
-function onwardAction({ workout, state }: Props) {
+export const pauseAction = (workout: Workout): Action => ({
+  label: 'Pause',
+  icon: Pause,
+  onPress: workout.pause,
+});
+
+/** Finishes an extra session, gives up a trial, or goes to the mission's next exercise if there is one. */
+export function onwardAction(workout: Workout, state: WorkoutDisplay): Action | undefined {
   if (state.kind === 'extra') return { label: 'Finish', icon: Check, onPress: workout.leave };
   if (state.kind === 'trial') return { label: 'Skip', icon: SkipForward, onPress: workout.leave };
-  return skipTarget(state) && { label: 'Skip', icon: SkipForward, onPress: workout.skip };
+  if (state.stage !== 'met')
+    return skipTarget(state) && { label: 'Skip', icon: SkipForward, onPress: workout.skip };
+  return { label: state.targets.every(isMet) ? 'Finish' : 'Next', icon: Check, onPress: workout.stop };
 }
 
-export function OnwardButton({ className, ...props }: Props & { className: string }) {
-  const action = onwardAction(props);
-  return action && <Button {...action} variant="outline" className={className} />;
-}
+const SIZE = { width: CONTROL_WIDTH, height: CONTROL_WIDTH };
 
-/** Pause and the way on: with words where they have a row of their own, and as icons in the top bar. */
-export function Controls({ look, ...props }: Props & { look: 'buttons' | 'icons' }) {
-  const pause = { label: 'Pause', icon: Pause, onPress: props.workout.pause };
-  return [onwardAction(props), pause].map(
-    (action) =>
-      action &&
-      (look === 'icons' ? (
-        <IconButton key={action.label} {...action} color="accent-ink" />
-      ) : (
-        <Button key={action.label} {...action} variant="outline" className="flex-1 px-1" />
-      )),
+/** A button in a corner of the picture. Without an action it only keeps its place. */
+export function Control({ action }: { action: Action | undefined }) {
+  if (!action) return <View style={SIZE} />;
+  return (
+    <Pressable
+      role="button"
+      className="items-center justify-center gap-1 rounded-2xl border border-white/20 bg-muted/80 active:opacity-60"
+      style={SIZE}
+      onPress={action.onPress}
+    >
+      <Icon of={action.icon} color="foreground" size={24} />
+      <FarText size={13} className="font-semibold">
+        {action.label}
+      </FarText>
+    </Pressable>
   );
 }

@@ -11,32 +11,31 @@ import type { Size } from '@/components/camera/projection';
 import { unitOf } from '@/lib/rules/exercises';
 import type { WorkoutDisplay } from '@/lib/services/workout/state';
 
+import { BEST_TITLES, countText } from './coaching';
 import { FarText } from './FarText';
 import { fitText } from './fit-text';
+import { useReadOut } from './use-read-out';
 
-interface Props extends Pick<WorkoutDisplay, 'exerciseId' | 'count' | 'target'> {
-  box: Size;
-  color: string;
+const DIGIT_WIDTH = 0.66;
+const CAPTION_SIZE = 30;
+const CAPTION_HEIGHT = 40;
+
+function captionOf({ exerciseId, count, target, bests, newBests }: WorkoutDisplay): string {
+  if (newBests.some(({ kind }) => kind === 'session')) return BEST_TITLES.session;
+  if (target !== null) return count > target ? `${count - target} extra` : `of ${target}`;
+  const best = bests.bests[exerciseId];
+  return best ? `Best: ${best.count}` : unitOf(exerciseId, count);
 }
 
-const DIGIT_WIDTH = 0.62;
-const CAPTION_SIZE = 25;
-export const CAPTION_HEIGHT = 28;
-
-/** One line under the count or the figure, as large as its width allows. */
-export function Caption({ text, width }: { text: string; width: number }) {
-  const { titleSize } = fitText(text, undefined, { width, height: CAPTION_HEIGHT }, CAPTION_SIZE);
-  return (
-    <FarText size={titleSize} className="text-center font-semibold">
-      {text}
-    </FarText>
+export function Count({ state, box, color }: { state: WorkoutDisplay; box: Size; color: string }) {
+  const { count } = state;
+  const [label, caption] = [countText(state), captionOf(state)];
+  const size = Math.min(
+    box.height - CAPTION_HEIGHT,
+    box.width / (Math.max(2, String(count).length) * DIGIT_WIDTH),
   );
-}
-
-export function Count({ exerciseId, count, target, box, color }: Props) {
-  const unit = unitOf(exerciseId, target ?? count);
-  const label = target === null ? `${count} ${unit}` : `${count} of ${target} ${unit}`;
-  const size = Math.min(box.height - CAPTION_HEIGHT, box.width / (String(count).length * DIGIT_WIDTH));
+  const { titleSize } = fitText(caption, undefined, { ...box, height: CAPTION_HEIGHT }, CAPTION_SIZE);
+  useReadOut(label);
 
   // A swell is noticed from the corner of an eye, where a changed digit is not.
   const scale = useSharedValue(1);
@@ -53,7 +52,9 @@ export function Count({ exerciseId, count, target, box, color }: Props) {
           {count}
         </FarText>
       </Animated.View>
-      <Caption text={target === null ? unit : `of ${target}`} width={box.width} />
+      <FarText size={titleSize} className="-mt-1 font-semibold">
+        {caption}
+      </FarText>
     </View>
   );
 }

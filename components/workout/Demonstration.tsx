@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/lib/hooks/use-today';
 import { EXERCISES } from '@/lib/rules/exercises';
@@ -8,8 +9,8 @@ import type { ExerciseId } from '@/types/exercise';
 
 import { MovementFigure } from './figure/MovementFigure';
 import { FormPicker } from './FormPicker';
-import { FORMS, formsOf, needsGentleForms, SAFETY, type Form } from './forms';
-import { Placement } from './Placement';
+import { needsGentleForms, SAFETY } from './forms';
+import { useLesson } from './use-lesson';
 
 /** How an exercise is done and where the phone goes, to be read with the phone in the hand. */
 export function FormGuide({
@@ -19,9 +20,8 @@ export function FormGuide({
   exerciseId: ExerciseId;
   withGentleForms: boolean;
 }) {
-  const forms = formsOf(exerciseId, withGentleForms);
-  const [picked, setPicked] = useState<Form>();
-  const form = forms.find((one) => one === picked) ?? FORMS[exerciseId][0];
+  const lesson = useLesson(exerciseId, withGentleForms);
+  const { form } = lesson;
   return (
     <View className="gap-2">
       <View className="items-center">
@@ -30,12 +30,15 @@ export function FormGuide({
       <Text>
         {form.move} {SAFETY}
       </Text>
-      <Placement phone={form.phone}>
-        <Text variant="small" tone="accent">
+      <View className="flex-row items-center gap-2">
+        <View style={{ transform: [{ rotate: form.phone === 'upright' ? '0deg' : '90deg' }] }}>
+          <Icon of={Smartphone} color="accent-ink" size={28} />
+        </View>
+        <Text variant="small" tone="accent" className="flex-1">
           {form.place}
         </Text>
-      </Placement>
-      <FormPicker forms={forms} shown={form} onShow={setPicked} />
+      </View>
+      <FormPicker {...lesson} />
     </View>
   );
 }

@@ -4,7 +4,6 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { usePalette } from '@/lib/theme/use-palette';
 import type { Workout } from '@/stores/workout';
 
-import { GAUGE_WIDTH } from './layout';
 import { depthOf, useLiveValue } from './use-live-value';
 
 const DEEP_ENOUGH = 0.98;
@@ -20,8 +19,7 @@ export function DepthGauge({ onFrame }: { onFrame: Workout['onFrame'] }) {
   return (
     <View
       aria-hidden
-      className="self-stretch overflow-hidden rounded-full bg-muted"
-      style={{ width: GAUGE_WIDTH }}
+      className="h-40 w-5 shrink overflow-hidden rounded-full border border-white/40 bg-black/50"
     >
       <Animated.View style={[{ flex: 1, transformOrigin: 'bottom' }, fill]} />
     </View>

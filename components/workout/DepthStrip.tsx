@@ -26,7 +26,15 @@ function Key({ swatch, label }: { swatch: string; label: string }) {
 }
 
 /** One bar for each attempt, in order, as tall as it was deep. */
-export function DepthStrip({ attempts, label }: { attempts: readonly Attempt[]; label: string }) {
+export function DepthStrip({
+  attempts,
+  unit,
+  label,
+}: {
+  attempts: readonly Attempt[];
+  unit: string;
+  label: string;
+}) {
   const palette = usePalette();
   const slots = Math.max(MIN_SLOTS, attempts.length);
   const bars = (counted: boolean) =>
@@ -38,6 +46,9 @@ export function DepthStrip({ attempts, label }: { attempts: readonly Attempt[]; 
   const lineY = HEIGHT_PX - heightOf(1);
   return (
     <View accessible role="img" aria-label={label} className="gap-2">
+      <Text variant="caption" tone="muted">
+        How far each {unit} went
+      </Text>
       <Svg width="100%" height={HEIGHT_PX} viewBox={`0 0 ${slots} ${HEIGHT_PX}`} preserveAspectRatio="none">
         <Path d={`M0 0${bars(true)}`} fill={palette.accent} />
         <Path d={`M0 0${bars(false)}`} fill={palette['warning-ink']} />
@@ -48,7 +59,7 @@ export function DepthStrip({ attempts, label }: { attempts: readonly Attempt[]; 
         {attempts.some(({ isCounted }) => !isCounted) && (
           <Key swatch="h-2.5 w-2.5 rounded-sm bg-warning-ink" label="Not counted" />
         )}
-        <Key swatch="h-px w-3 bg-foreground" label="Far enough" />
+        <Key swatch="h-px w-3 bg-foreground" label="The least that counts" />
       </View>
     </View>
   );

@@ -6,10 +6,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
 import { figureIcon } from './figure/figure-icon';
-import type { Form } from './forms';
+import type { Form, Lesson } from './forms';
 
 const tileVariants = cva(
-  'min-h-12 grow items-center justify-center rounded-lg border px-1 py-1 active:opacity-70',
+  'min-h-12 grow items-center justify-center rounded-lg border px-0.5 py-1 active:opacity-70',
   {
     variants: { selected: { true: 'border-accent bg-accent-soft', false: 'border-border' } },
   },
@@ -27,25 +27,19 @@ function Tile({ form: { id, label }, selected }: { form: Form; selected: boolean
   );
 }
 
-interface Props {
-  forms: readonly Form[];
-  shown: Form;
-  onShow: (form: Form) => void;
-}
-
 /** Chooses which form is demonstrated. It has no say in what counts. */
-export function FormPicker({ forms, shown, onShow }: Props) {
+export function FormPicker({ forms, form: shown, choose }: Lesson & { choose: (formId: string) => void }) {
   if (forms.length < 2) return null;
   return (
     <>
-      <Text variant="caption" tone="muted">
-        {forms.length === 2 ? 'Both count, for the same XP' : 'All of these count, for the same XP'}
+      <Text variant="caption">
+        Do it {forms.length === 2 ? 'either way' : 'any of these ways'}. Each counts the same.
       </Text>
       <RadioGroup.Root
         aria-label="Form to demonstrate"
         value={shown.id}
-        onValueChange={(value) => onShow(forms.find(({ id }) => id === value) ?? shown)}
-        className="flex-row flex-wrap gap-1.5"
+        onValueChange={choose}
+        className="flex-row flex-wrap gap-1"
       >
         {forms.map((form) => (
           <Tile key={form.id} form={form} selected={form === shown} />

@@ -6,40 +6,41 @@ import Play from 'lucide-react-native/icons/play';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { unitOf } from '@/lib/rules/exercises';
 import type { CameraFailure } from '@/lib/services/camera/camera';
 import { openSettings } from '@/lib/services/settings';
 import type { WorkoutDisplay } from '@/lib/services/workout/state';
 import type { Workout } from '@/stores/workout';
 
-import { FAILURES } from './coaching';
-import { OnwardButton } from './Controls';
+import { countText, FAILURES, OTHER_VIEWS } from './coaching';
+import { onwardAction } from './Controls';
 import { FormGuide } from './Demonstration';
 import { ACTION, Panel } from './Panel';
 import { SoundCard } from './SoundCard';
 import { switchCamera } from './TopBar';
 
-interface PausedProps {
-  workout: Workout;
-  state: WorkoutDisplay;
-  withGentleForms: boolean;
-}
-
-export function Paused({ workout, state, withGentleForms }: PausedProps) {
-  const { exerciseId, count, target } = state;
-  const done = `${count}${target === null ? '' : ` of ${target}`} ${unitOf(exerciseId, target ?? count)}`;
+export function Paused({ workout, state }: { workout: Workout; state: WorkoutDisplay }) {
+  const { exerciseId } = state;
+  const onward = onwardAction(workout, state);
   const actions = (
     <>
+      {onward && <Button {...onward} variant="outline" className={ACTION} />}
       <Button label="Resume" icon={Play} className={ACTION} onPress={workout.resume} />
-      <OnwardButton workout={workout} state={state} className={ACTION} />
     </>
   );
   return (
-    <Panel icon={Pause} title="Paused" message={`${done} done. The camera is off.`} actions={actions}>
-      <SoundCard />
+    <Panel
+      icon={Pause}
+      title="Paused"
+      message={`${countText(state)} done. The camera is off.`}
+      actions={actions}
+    >
       <Card>
-        <FormGuide exerciseId={exerciseId} withGentleForms={withGentleForms} />
+        <FormGuide exerciseId={exerciseId} withGentleForms />
+        <Text variant="small" tone="muted">
+          Not counting? {OTHER_VIEWS[exerciseId]}
+        </Text>
       </Card>
+      <SoundCard />
     </Panel>
   );
 }
@@ -77,6 +78,14 @@ export function Failed({
   );
 }
 
+const WHY_THE_CAMERA =
+  'Only the camera can count your reps. Its pictures stay on this phone and are never saved.';
+
+export function CameraRequest({ onAsk }: { onAsk: () => void }) {
+  const actions = <Button label="Continue" className={ACTION} onPress={onAsk} />;
+  return <Panel icon={Camera} title="Camera" message={WHY_THE_CAMERA} actions={actions} />;
+}
+
 export function CameraDenied({ canAsk, onAsk }: { canAsk: boolean; onAsk: () => void }) {
   const actions = (
     <>
@@ -88,7 +97,7 @@ export function CameraDenied({ canAsk, onAsk }: { canAsk: boolean; onAsk: () => 
     <Panel
       icon={Camera}
       title="Camera access is off"
-      message="Only the camera can count your reps. Its pictures stay on this phone and are never saved. Open Settings and turn on Camera."
+      message={`${WHY_THE_CAMERA} Open Settings and turn on Camera.`}
       actions={actions}
     />
   );

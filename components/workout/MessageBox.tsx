@@ -7,21 +7,17 @@ import type { Size } from '@/components/camera/projection';
 import { FarText } from './FarText';
 import { fitText } from './fit-text';
 import type { Message } from './message';
+import { PLATE } from './Scrim';
+import { useReadOut } from './use-read-out';
 
-const PADDING = 8;
-const ALERT_SIZE = 48;
+const PADDING = { paddingHorizontal: 14, paddingVertical: 8 };
+const ALERT_SIZE = 46;
 /** The ordinary message must not compete with the count. */
 const QUIET_SIZE = 38;
 
-const boxVariants = cva('flex-1 self-stretch rounded-2xl', {
+const boxVariants = cva('max-w-full rounded-2xl', {
   variants: {
-    tone: {
-      quiet: 'border border-border bg-card',
-      plain: 'bg-muted',
-      tip: 'bg-primary',
-      warning: 'bg-warning',
-      success: 'bg-success',
-    },
+    tone: { quiet: PLATE, plain: PLATE, tip: 'bg-primary', warning: 'bg-warning', success: 'bg-success' },
   },
 });
 
@@ -31,33 +27,38 @@ const textVariants = cva('text-center', {
   },
 });
 
-/** Fills the room that it is given, so that nothing moves when the message changes. Its colour carries furthest. */
-export function MessageBox({ tone, title, detail }: Message) {
-  const [box, setBox] = useState<Size>({ width: 200, height: 110 });
-  const inside = { width: box.width - 2 * PADDING, height: box.height - PADDING };
-  const { titleSize, detailSize } = fitText(
-    title,
-    detail,
-    inside,
-    tone === 'quiet' ? QUIET_SIZE : ALERT_SIZE,
-  );
+function Banner({ tone, title, detail, room }: Message & { room: Size }) {
+  const { titleSize, detailSize } = fitText(title, detail, room, tone === 'quiet' ? QUIET_SIZE : ALERT_SIZE);
+  useReadOut(tone === 'quiet' ? null : title, true);
   return (
-    <View className={boxVariants({ tone })} onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}>
-      <View
-        accessible
-        role={tone === 'quiet' ? undefined : 'alert'}
-        className="absolute inset-0 justify-center"
-        style={{ paddingHorizontal: PADDING }}
-      >
-        <FarText size={titleSize} className={textVariants({ tone })}>
-          {title}
+    <View
+      accessible
+      role={tone === 'quiet' ? undefined : 'alert'}
+      className={boxVariants({ tone })}
+      style={PADDING}
+    >
+      <FarText size={titleSize} className={textVariants({ tone })}>
+        {title}
+      </FarText>
+      {detail !== undefined && (
+        <FarText size={detailSize} className={`font-medium ${textVariants({ tone })}`}>
+          {detail}
         </FarText>
-        {detail !== undefined && (
-          <FarText size={detailSize} className={`font-medium ${textVariants({ tone })}`}>
-            {detail}
-          </FarText>
-        )}
-      </View>
+      )}
+    </View>
+  );
+}
+
+/** Sets the message as large as its room allows, and covers no more of the picture than that. Its colour carries furthest. */
+export function MessageBox({ message, maxHeight }: { message: Message | null; maxHeight: number }) {
+  const [width, setWidth] = useState(200);
+  const room = {
+    width: width - 2 * PADDING.paddingHorizontal,
+    height: maxHeight - 2 * PADDING.paddingVertical,
+  };
+  return (
+    <View className="items-center" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {message && <Banner {...message} room={room} />}
     </View>
   );
 }

@@ -4,17 +4,21 @@ import type { IsoDate } from '@/types/records';
 
 import { RepReview } from './RepReview';
 
-/** A card for each exercise of the workout that completed this date's mission, if the app has stayed open since. */
+/** A card for each exercise of this date's mission, as far as it was done since the app was opened. */
 export function MissionReps({ date }: { date: IsoDate }) {
   const last = useMissionReports();
   if (last.date !== date) return null;
-  // An exercise that was skipped and taken up again has two reports.
-  return [...new Set(last.reports.map(({ exerciseId }) => exerciseId))].map((id) => (
-    <RepReview
-      key={id}
-      title={EXERCISES[id].name}
-      exerciseId={id}
-      attempts={last.reports.flatMap(({ exerciseId, attempts }) => (exerciseId === id ? attempts : []))}
-    />
-  ));
+  return [...new Set(last.reports.map(({ exerciseId }) => exerciseId))].map((id) => {
+    // An exercise that was left and taken up again has several reports.
+    const reports = last.reports.filter(({ exerciseId }) => exerciseId === id);
+    return (
+      <RepReview
+        key={id}
+        title={EXERCISES[id].name}
+        exerciseId={id}
+        attempts={reports.flatMap(({ attempts }) => attempts)}
+        sets={reports.flatMap(({ sets }) => sets)}
+      />
+    );
+  });
 }

@@ -1,11 +1,11 @@
 import type { Projection, Size } from '@/components/camera/projection';
 import { Skeleton } from '@/components/camera/Skeleton';
+import { isTargetMet } from '@/lib/services/workout/reducer';
 import type { WorkoutDisplay } from '@/lib/services/workout/state';
 import { usePalette } from '@/lib/theme/use-palette';
 import type { Workout } from '@/stores/workout';
 
-import { FramingGuide } from './FramingGuide';
-import { isPreparing } from './layout';
+import { StartPose } from './StartPose';
 
 interface Props {
   workout: Workout;
@@ -15,31 +15,19 @@ interface Props {
   skeletonColor: string;
 }
 
-function guideState({ phase, hint }: WorkoutDisplay) {
-  if (hint === 'step_in') return 'posing';
-  return phase === 'counting' && !hint ? 'ready' : 'adjusting';
-}
-
-/** The only things drawn on the picture: the skeleton, and a guide until the member stands in it. */
+/** What lies on the body: the skeleton, or the start pose while nobody is there. */
 export function PictureOverlay({ workout, state, projection, view, skeletonColor }: Props) {
   const { success } = usePalette();
-  const { left, top, width, height } = projection;
-  const shown = {
-    left: Math.max(0, left),
-    top: Math.max(0, top),
-    width: Math.min(width, view.width),
-    height: Math.min(height, view.height),
-  };
+  const { exerciseId, stage, phase, hint } = state;
+  const isReady = stage === 'setup' && phase === 'counting' && !hint;
   return (
     <>
-      {(isPreparing(state) || state.phase === 'away') && (
-        <FramingGuide exerciseId={state.exerciseId} state={guideState(state)} style={shown} />
-      )}
+      {hint === 'step_in' && <StartPose exerciseId={exerciseId} />}
       <Skeleton
         onFrame={workout.onFrame}
         projection={projection}
         view={view}
-        color={state.stage === 'met' ? success : skeletonColor}
+        color={isReady || isTargetMet(state) ? success : skeletonColor}
       />
     </>
   );

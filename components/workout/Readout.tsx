@@ -1,22 +1,25 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useState } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { EXERCISES } from '@/lib/rules/exercises';
+import { isPreparing, isTargetMet } from '@/lib/services/workout/reducer';
 import type { WorkoutDisplay } from '@/lib/services/workout/state';
+import { usePalette } from '@/lib/theme/use-palette';
 import type { Workout } from '@/stores/workout';
 
 import { BreathingCircle } from './BreathingCircle';
-import { amountText, otherView } from './coaching';
-import { Caption, CAPTION_HEIGHT, Count } from './Count';
+import { Control, onwardAction, pauseAction } from './Controls';
+import { Count } from './Count';
 import { DepthGauge } from './DepthGauge';
-import { MovementFigure } from './figure/MovementFigure';
-import { FarText } from './FarText';
-import { FORMS, formsOf, type Form } from './forms';
-import { isPreparing, type StageLayout } from './layout';
+import type { StageLayout } from './layout';
 import { messageFor } from './message';
 import { MessageBox } from './MessageBox';
+import { Notices } from './Notices';
+import { RestClock } from './RestClock';
+import { PLATE, Scrim } from './Scrim';
 import { SetupCard } from './SetupCard';
+import { TOP_BAR_HEIGHT, TopBar } from './TopBar';
 
 interface Props {
   workout: Workout;
@@ -26,47 +29,78 @@ interface Props {
   withGentleForms: boolean;
 }
 
-/** All that there is to read while the camera runs. It stands beside the picture, never on it. */
+/** All that floats at the picture's edges while the camera runs. */
 export function Readout({ workout, state, layout, countColor, withGentleForms }: Props) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const { exerciseId, help } = state;
-  const { name, kind } = EXERCISES[exerciseId];
-  const { countBox, isColumn, hasCard } = layout;
-  const forms = formsOf(exerciseId, withGentleForms || help !== null);
-  const [picked, setPicked] = useState<Form>();
-  const form = forms.find((one) => one === picked) ?? FORMS[exerciseId][0];
+  const palette = usePalette();
+  const { isWide, margins, countBox } = layout;
+  const isBreathing = EXERCISES[state.exerciseId].kind === 'cycles';
+  const isCounting = !isPreparing(state);
 
-  const message = <MessageBox {...messageFor(state)} />;
-  const figure = (height: number) => (
-    <MovementFigure formId={form.id} name={name} width={countBox.width} height={height} />
+  const message = <MessageBox message={messageFor(state)} maxHeight={layout.messageHeight} />;
+  const notices = <Notices workout={workout} state={state} />;
+  const onward = <Control action={onwardAction(workout, state)} />;
+  const pause = <Control action={pauseAction(workout)} />;
+  const gauge = isCounting && !isBreathing && <DepthGauge onFrame={workout.onFrame} />;
+  const count = isCounting && (
+    <Count state={state} box={countBox} color={isTargetMet(state) ? palette['success-ink'] : countColor} />
   );
-  const circle = kind === 'cycles' && !hasCard && (
-    <BreathingCircle onFrame={workout.onFrame} size={layout.circleSize} />
+  const guide = !isCounting ? (
+    <SetupCard state={state} width={layout.cardWidth} withGentleForms={withGentleForms} />
+  ) : isBreathing ? (
+    <BreathingCircle onFrame={workout.onFrame} breath={state.breath} size={layout.circleSize} />
+  ) : (
+    <RestClock state={state} size={countBox.height * (isWide ? 0.18 : 0.24)} />
   );
+  // The pause shows every form, and another view to try.
+  const offer = state.offersHelp && (
+    <Button label="Not counting?" variant="outline" onPress={workout.pause} />
+  );
+
   return (
     <>
-      <View className="flex-row items-center justify-center gap-2" style={{ height: countBox.height }}>
-        {isPreparing(state) ? (
-          <View>
-            {figure(countBox.height - (state.target === null ? 0 : CAPTION_HEIGHT))}
-            {state.target !== null && <Caption text={amountText(state)} width={countBox.width} />}
+      <Scrim edge="top" height={margins.paddingTop + TOP_BAR_HEIGHT} fade={48} />
+      {!isWide && isCounting && (
+        <Scrim edge="bottom" height={margins.paddingBottom + Math.round(countBox.height * 0.75)} fade={96} />
+      )}
+      <View className="flex-1 gap-2" style={margins}>
+        <TopBar workout={workout} state={state} />
+        {isWide ? (
+          <View className="flex-1 flex-row gap-2">
+            <View className="items-start gap-2">
+              {count && <View className={PLATE}>{count}</View>}
+              {guide}
+            </View>
+            <View className="flex-1 gap-2">
+              {message}
+              <View className="flex-1 justify-end gap-2">
+                <View className="self-end">{offer}</View>
+                {notices}
+              </View>
+            </View>
+            <View className="items-end justify-between gap-3">
+              {onward}
+              {gauge}
+              {pause}
+            </View>
           </View>
         ) : (
-          <Count {...state} box={countBox} color={countColor} />
+          <>
+            {notices}
+            {message}
+            <View className="flex-1 items-center justify-end gap-2">
+              <View className="absolute inset-y-2 right-0 justify-end">{gauge}</View>
+              {offer}
+              {guide}
+            </View>
+            <View className="flex-row items-end justify-between">
+              {onward}
+              {count}
+              {pause}
+            </View>
+          </>
         )}
-        {isColumn ? circle : message}
-        {!hasCard && kind !== 'cycles' && <DepthGauge onFrame={workout.onFrame} />}
       </View>
-      {isColumn && message}
-      {!isColumn && circle && (
-        <View className="flex-row items-center gap-2">
-          {circle}
-          <FarText size={20} className="flex-1 text-center font-medium text-muted-foreground">
-            The white ring is your shoulders
-          </FarText>
-        </View>
-      )}
-      {hasCard && <SetupCard forms={forms} shown={form} onShow={setPicked} otherView={otherView(state)} />}
     </>
   );
 }

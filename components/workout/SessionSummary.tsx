@@ -4,13 +4,14 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { NewAwards } from '@/components/ladder/NewAwards';
+import { NewBests } from '@/components/ladder/NewBests';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EXERCISE_ICONS } from '@/components/ui/exercise-icons';
 import { Icon } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { goBack, Screen } from '@/components/ui/Screen';
+import { TapGuard } from '@/components/ui/TapGuard';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/lib/hooks/use-today';
 import { EXERCISES, unitOf } from '@/lib/rules/exercises';
@@ -18,10 +19,9 @@ import { isOpen } from '@/lib/rules/mission';
 import { formatClock } from '@/lib/utils/format';
 import type { Workout } from '@/stores/workout';
 
-import { isNewBest } from './coaching';
 import { SaveFailure } from './Notices';
+import { ACTION } from './Panel';
 import { RepReview } from './RepReview';
-import { TapGuard } from './TapGuard';
 
 function Figure({ icon, value, label }: { icon: LucideIcon; value: string; label: string }) {
   return (
@@ -38,27 +38,27 @@ function Figure({ icon, value, label }: { icon: LucideIcon; value: string; label
 /** How an extra session ends. */
 export function SessionSummary({ workout }: { workout: Workout }) {
   const { challenges, mission } = useToday();
-  const { saveError, best } = useStore(workout.store);
-  const { exerciseId, count, durationSec, attempts } = workout.report();
+  const { saveError, newBests } = useStore(workout.store);
+  const { exerciseId, count, durationSec, attempts, sets } = workout.report();
   const challenge = challenges.find((one) => one.joined && one.exerciseId === exerciseId);
+  const footer = (
+    <View className="flex-row flex-wrap gap-3">
+      <Button label="Keep going" variant="outline" className={ACTION} onPress={workout.resume} />
+      <Button label="Done" className={ACTION} onPress={goBack} />
+    </View>
+  );
   return (
     <View className="flex-1">
-      <Screen title="Session complete" footer={<Button label="Done" onPress={goBack} />}>
+      <Screen title="Session complete" footer={footer}>
         <SaveFailure advice={saveError} onRetry={workout.retrySave} />
+        <NewBests bests={newBests} />
         <Text variant="heading">{EXERCISES[exerciseId].name}</Text>
         <View className="flex-row flex-wrap gap-4">
           <Figure icon={EXERCISE_ICONS[exerciseId]} value={String(count)} label={unitOf(exerciseId, count)} />
-          <Figure icon={Clock} value={formatClock(Math.round(durationSec))} label="active time" />
+          <Figure icon={Clock} value={formatClock(Math.round(durationSec))} label="time, with rests" />
         </View>
-        {isNewBest({ count, best }) && (
-          <Notice
-            tone="success"
-            title="New best"
-            message={`Your best was ${best} ${unitOf(exerciseId, best)}.`}
-          />
-        )}
         <NewAwards />
-        <RepReview title={`Each ${unitOf(exerciseId, 1)}`} exerciseId={exerciseId} attempts={attempts} />
+        <RepReview title="Sets" exerciseId={exerciseId} attempts={attempts} sets={sets} />
         {challenge && (
           <Card title="Weekly challenge">
             <ProgressBar label="Weekly challenge" value={challenge.progress} max={challenge.goal} />

@@ -1,34 +1,53 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useLacksVoice } from '@/lib/hooks/use-lacks-voice';
+import { EXERCISES } from '@/lib/rules/exercises';
+import type { WorkoutDisplay } from '@/lib/services/workout/state';
 
+import { amountText, NO_VOICE } from './coaching';
 import { FarText } from './FarText';
+import { MovementFigure } from './figure/MovementFigure';
 import { FormPicker } from './FormPicker';
-import { SAFETY, type Form } from './forms';
-import { Placement } from './Placement';
+import { SAFETY } from './forms';
+import { useLesson } from './use-lesson';
 
 interface Props {
-  forms: readonly Form[];
-  shown: Form;
-  onShow: (form: Form) => void;
-  /** Another view to try, for someone who is not being counted. */
-  otherView: string | null;
+  state: WorkoutDisplay;
+  width: number;
+  withGentleForms: boolean;
 }
 
-/** Where the phone goes, to be read from afar, and below it the movement and its forms, to be read in the hand. */
-export function SetupCard({ forms, shown, onShow, otherView }: Props) {
+/** The movement, where the phone goes, and the forms that count. Someone who needs help is shown them all. */
+export function SetupCard({ state, width, withGentleForms }: Props) {
+  const { exerciseId, target, help } = state;
+  const lesson = useLesson(exerciseId, withGentleForms || help !== null);
+  const lacksVoice = useLacksVoice();
+  const figureSize = width * 0.3;
   return (
-    <ScrollView tabIndex={0} className="shrink grow-0" contentContainerClassName="gap-1.5">
-      <Placement phone={shown.phone}>
-        <FarText size={22} className="font-semibold text-accent-ink">
-          {otherView ?? shown.place}
-        </FarText>
-      </Placement>
-      <Text variant="small">
-        {otherView !== null && `${shown.place}. `}
-        {shown.move} {SAFETY}
-      </Text>
-      <FormPicker forms={forms} shown={shown} onShow={onShow} />
+    <ScrollView
+      tabIndex={0}
+      className="shrink grow-0 rounded-2xl border border-white/20 bg-card/90"
+      style={{ width }}
+      contentContainerClassName="gap-2 p-3"
+    >
+      <View className="flex-row items-center gap-3">
+        <MovementFigure
+          formId={lesson.form.id}
+          name={EXERCISES[exerciseId].name}
+          width={figureSize}
+          height={figureSize}
+        />
+        <View className="flex-1 gap-0.5">
+          {target !== null && <FarText size={width * 0.09}>{amountText(state)}</FarText>}
+          <FarText size={Math.max(18, width * 0.058)} className="font-semibold text-accent-ink">
+            {lesson.form.place}
+          </FarText>
+          <Text variant="caption">{SAFETY}</Text>
+        </View>
+      </View>
+      <FormPicker {...lesson} />
+      {lacksVoice && <Text variant="caption">{NO_VOICE}</Text>}
     </ScrollView>
   );
 }

@@ -2,7 +2,6 @@ import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -22,20 +21,16 @@ export function switchCamera(workout: Workout): void {
   workout.restartCamera();
 }
 
-interface Props {
-  workout: Workout;
-  state: WorkoutDisplay;
-  /** Further controls, at the far end. */
-  children?: ReactNode;
-}
+export const TOP_BAR_HEIGHT = 44;
 
-export function TopBar({ workout, state: { exerciseId, targets }, children }: Props) {
+export function TopBar({ workout, state }: { workout: Workout; state: WorkoutDisplay }) {
+  const { exerciseId, targets } = state;
   const { muted, facing } = useWorkoutPreferences();
   return (
     <View>
       <View className="-mx-2.5 flex-row items-center">
         <IconButton label="Leave workout" icon={X} onPress={workout.leave} />
-        <FarText role="heading" aria-level={1} size={18} className="flex-1">
+        <FarText role="heading" aria-level={1} size={19} className="flex-1">
           {EXERCISES[exerciseId].name}
         </FarText>
         <IconButton
@@ -50,11 +45,10 @@ export function TopBar({ workout, state: { exerciseId, targets }, children }: Pr
           icon={muted ? VolumeX : Volume2}
           onPress={() => useWorkoutPreferences.setState({ muted: !muted })}
         />
-        {children}
       </View>
       <View className="flex-row gap-1.5">
         {targets.map(({ exerciseId: id, done, target }) => (
-          <View key={id} className="flex-1">
+          <View key={id} className="flex-1 rounded-full border border-white/25">
             <ProgressBar label={EXERCISES[id].name} value={done} max={target} />
           </View>
         ))}

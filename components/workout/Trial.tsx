@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { useStore } from 'zustand';
 
 import { metalOfRank } from '@/components/ladder/insignia/rank-metal';
+import { useBack } from '@/lib/hooks/use-back';
 import { useWorkout } from '@/lib/hooks/use-workout';
 
 import { WorkoutStage } from './WorkoutStage';
@@ -19,14 +19,7 @@ export function Trial({ onEnd }: { onEnd: (result: TrialResult) => void }) {
     else if (outcome) onEnd(isUnsupported ? 'unsupported' : 'abandoned');
   }, [outcome, isUnsupported, onEnd]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      workout.leave();
-      return true;
-    });
-    return () => back.remove();
-  }, [workout]);
+  useBack(workout.leave);
 
   return <WorkoutStage workout={workout} metal={metalOfRank(0)} withGentleForms />;
 }

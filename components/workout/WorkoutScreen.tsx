@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { metalOfRank } from '@/components/ladder/insignia/rank-metal';
 import { goBack } from '@/components/ui/Screen';
+import { useBack } from '@/lib/hooks/use-back';
 import { useMinutesLeft } from '@/lib/hooks/use-minutes-left';
 import { useToday } from '@/lib/hooks/use-today';
 import { useWorkout } from '@/lib/hooks/use-workout';
@@ -20,16 +21,17 @@ function Leave() {
 }
 
 function Session({ extra }: { extra: ExerciseId | null }) {
-  const { isPro, mission, profile, progress, stats } = useToday();
+  const { isPro, mission, profile, progress, assumedStats: bests } = useToday();
   // Pro that lapses during a session does not end it, and a promotion waits for its ceremony.
   const [allowed] = useState(!extra || isPro || !EXERCISES[extra].proOnly);
   const [metal] = useState(() => metalOfRank(progress.rankIndex));
   const workout = useWorkout(
-    extra
-      ? { kind: 'extra', exerciseId: extra, best: stats.bests[extra]?.count ?? 0 }
-      : { kind: 'mission', mission },
+    extra ? { kind: 'extra', exerciseId: extra, bests } : { kind: 'mission', mission, bests },
   );
   const outcome = useStore(workout.store, (state) => state.outcome);
+  // Back from an extra session leads to its summary.
+  const hasCounted = useStore(workout.store, (state) => state.count > 0);
+  useBack(extra && hasCounted && !outcome ? workout.leave : null);
   const minutesLeft = useMinutesLeft();
   useEffect(() => workout.warnOfMidnight(minutesLeft), [workout, minutesLeft]);
 

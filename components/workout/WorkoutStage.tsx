@@ -8,20 +8,21 @@ import { PoseCamera } from '@/components/camera/PoseCamera';
 import { turn, type Size } from '@/components/camera/projection';
 import type { Metal } from '@/components/ladder/insignia/metals';
 import { AlwaysDark } from '@/components/ui/AlwaysDark';
+import { TapGuard } from '@/components/ui/TapGuard';
 import { useWorkoutCamera } from '@/lib/hooks/use-workout-camera';
-import { classes } from '@/lib/theme/classes';
+import { isPreparing } from '@/lib/services/workout/reducer';
+import type { WorkoutDisplay } from '@/lib/services/workout/state';
 import type { Workout } from '@/stores/workout';
 import { useWorkoutPreferences } from '@/stores/workout-preferences';
 
-import { Controls } from './Controls';
-import { CameraDenied, Failed, Paused } from './Interruptions';
-import { layOutStage, previewInsets, projectPicture } from './layout';
-import { DayNotice, SaveFailure } from './Notices';
+import { CameraDenied, CameraRequest, Failed, Paused } from './Interruptions';
+import { layOutStage, projectPicture } from './layout';
+import { Notices } from './Notices';
 import { PictureOverlay } from './PictureOverlay';
 import { Readout } from './Readout';
-import { TapGuard } from './TapGuard';
 import { TopBar } from './TopBar';
 import { useAnnouncer } from './use-announcer';
+import { useLesson } from './use-lesson';
 
 interface Props {
   workout: Workout;
@@ -30,117 +31,93 @@ interface Props {
   withGentleForms: boolean;
 }
 
-/** The camera, and around it everything else, turned upright by gravity. */
+/** Where the picture lies. It goes by the form chosen during set-up, so that it keeps its size through the exercise. */
+function useProjection(state: WorkoutDisplay, { width, height }: Size) {
+  const { exerciseId, picture } = state;
+  const { form: chosen } = useLesson(exerciseId, true);
+  const [form, setForm] = useState(chosen);
+  if (form !== chosen && isPreparing(state)) setForm(chosen);
+  return useMemo(
+    () => projectPicture(picture, { width, height }, exerciseId, form),
+    [picture, width, height, exerciseId, form],
+  );
+}
+
+/** The camera on the whole screen, and over it everything else, turned upright by gravity. */
 export function WorkoutStage({ workout, metal, withGentleForms }: Props) {
   const state = useStore(workout.store);
-  const { exerciseId, picture, paused, failure } = state;
+  const { exerciseId, paused, failure } = state;
   const facing = useWorkoutPreferences((preferences) => preferences.facing);
   const access = useWorkoutCamera(workout);
   useAnnouncer(workout, access.allowed, withGentleForms);
 
   const [rotation, setRotation] = useState(0);
-  // A failed camera no longer reports how the phone is held.
-  const degrees = failure ? 0 : rotation;
-  // Both are measured, because the skeleton must share the preview's size exactly.
+  const hasCamera = access.allowed && !failure;
+  // Only the camera reports how the phone is held.
+  const degrees = hasCamera ? rotation : 0;
+  // It is measured, because the skeleton must share the preview's size exactly.
   const [screen, setScreen] = useState<Size>(useWindowDimensions());
-  const [view, setView] = useState(screen);
   const { size, insets } = turn({ width: screen.width, height: screen.height }, useSafeAreaInsets(), degrees);
-  const layout = layOutStage(size, insets, state);
-  const projection = useMemo(
-    () => picture && projectPicture(picture, view, exerciseId),
-    [picture, view, exerciseId],
-  );
+  const layout = layOutStage(size, insets);
+  const projection = useProjection(state, size);
 
-  const interruption = access.refused ? (
+  const interruption = access.isUnasked ? (
+    <CameraRequest onAsk={access.ask} />
+  ) : access.isOff ? (
     <CameraDenied canAsk={access.canAsk} onAsk={access.ask} />
   ) : failure ? (
     <Failed workout={workout} failure={failure} />
   ) : (
-    paused && <Paused workout={workout} state={state} withGentleForms={withGentleForms} />
-  );
-  const notices = (
-    <>
-      <SaveFailure advice={state.saveError} onRetry={workout.retrySave} />
-      <DayNotice {...state} />
-    </>
-  );
-  const hasNotice = state.saveError !== null || state.newDay || state.minutesLeft !== null;
-
-  const running = (
-    <View className={classes('flex-1', layout.isWide && 'flex-row')}>
-      <View className="gap-2" style={layout.readoutStyle}>
-        <TopBar workout={workout} state={state}>
-          {!layout.isColumn && <Controls workout={workout} state={state} look="icons" />}
-        </TopBar>
-        <Readout
-          workout={workout}
-          state={state}
-          layout={layout}
-          countColor={metal.shine}
-          withGentleForms={withGentleForms}
-        />
-        {layout.isColumn && (
-          <View className="flex-row gap-2">
-            <Controls workout={workout} state={state} look="buttons" />
-          </View>
-        )}
-      </View>
-      <View className={layout.isWide ? 'flex-1' : 'grow'}>
-        {hasNotice && (
-          <View className="gap-2 pb-2" style={layout.noticesStyle}>
-            {notices}
-          </View>
-        )}
-        <View
-          className="grow"
-          style={{ minHeight: layout.pictureMinHeight }}
-          onLayout={({ nativeEvent }) => setView(nativeEvent.layout)}
-        >
-          {projection && state.camera === 'live' && (
-            <PictureOverlay
-              workout={workout}
-              state={state}
-              projection={projection}
-              view={view}
-              skeletonColor={metal.light}
-            />
-          )}
-        </View>
-      </View>
-    </View>
+    paused && <Paused workout={workout} state={state} />
   );
 
   return (
     <AlwaysDark>
       <StatusBar style="light" />
       <View
-        className="flex-1 items-center justify-center overflow-hidden"
+        className="flex-1 items-center justify-center overflow-hidden bg-black"
         onLayout={({ nativeEvent }) => setScreen(nativeEvent.layout)}
       >
-        {access.allowed && !failure && (
-          <View className="absolute overflow-hidden" style={previewInsets(size, view, degrees)}>
-            <PoseCamera
-              facing={facing}
-              active={!paused}
-              fit={projection?.fit ?? 'cover'}
-              intervalMs={workout.frameIntervalMs}
-              onPose={workout.onPose}
-              onFailure={workout.onFailure}
-              onRotation={setRotation}
-            />
-          </View>
+        {hasCamera && (
+          <PoseCamera
+            facing={facing}
+            active={!paused}
+            fit={projection.fit}
+            intervalMs={workout.frameIntervalMs}
+            onPose={workout.onPose}
+            onFailure={workout.onFailure}
+            onRotation={setRotation}
+          />
         )}
         <View
           style={degrees ? { ...size, transform: [{ rotate: `${degrees}deg` }] } : StyleSheet.absoluteFill}
         >
           {interruption ? (
             <View className="flex-1 gap-2 bg-background" style={layout.margins}>
-              <TopBar workout={workout} state={state} />
-              {notices}
+              {/* App Review allows no way round a system prompt from the screen that leads to it. */}
+              {!access.isUnasked && <TopBar workout={workout} state={state} />}
+              <Notices workout={workout} state={state} />
               {interruption}
             </View>
           ) : (
-            running
+            <>
+              {state.camera === 'live' && (
+                <PictureOverlay
+                  workout={workout}
+                  state={state}
+                  projection={projection}
+                  view={size}
+                  skeletonColor={metal.light}
+                />
+              )}
+              <Readout
+                workout={workout}
+                state={state}
+                layout={layout}
+                countColor={metal.shine}
+                withGentleForms={withGentleForms}
+              />
+            </>
           )}
         </View>
         <TapGuard key={`${paused} ${failure?.source} ${exerciseId}`} />

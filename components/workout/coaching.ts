@@ -1,3 +1,4 @@
+import type { NewBest } from '@/lib/rules/bests';
 import { EXERCISES, unitOf } from '@/lib/rules/exercises';
 import type { CameraFailure } from '@/lib/services/camera/camera';
 import type { Help, WorkoutDisplay } from '@/lib/services/workout/state';
@@ -85,7 +86,6 @@ const PROBLEMS: Partial<Record<Hint, string>> = {
 
 /** The particular words for someone who has gone a long time without a count. */
 export function diagnose(exerciseId: ExerciseId, { hint, outOfView }: Help): Diagnosis {
-  if (hint === null) return { problem: 'Nothing to count yet', remedy: 'Rest, or try another way' };
   if (outOfView) {
     // A body on the floor leaves the picture at its sides, where tilting is no help.
     const isLying = EXERCISES[exerciseId].position === 'floor';
@@ -96,12 +96,13 @@ export function diagnose(exerciseId: ExerciseId, { hint, outOfView }: Help): Dia
   );
 }
 
-const HALF_TURN = 'Try it half-turned toward the phone.';
+const HALF_TURN = 'Try it turned a little toward the phone.';
 
-const OTHER_VIEWS: Record<ExerciseId, string> = {
+/** Another view, for a member who is not being counted. */
+export const OTHER_VIEWS: Record<ExerciseId, string> = {
   squat: 'Try it side-on, or facing the phone.',
   pushup: HALF_TURN,
-  jumping_jack: 'Try it square to the phone, with room above your head.',
+  jumping_jack: 'Try it facing the phone, with room above your head.',
   breathing: 'Try it closer to the phone, with your shoulders uncovered.',
   crunch: 'Try it with the phone raised on a chair.',
   plank: HALF_TURN,
@@ -110,9 +111,9 @@ const OTHER_VIEWS: Record<ExerciseId, string> = {
   shadow_boxing: 'Try it with your other side to the phone.',
 };
 
-/** Another view for a member who needs help. One who is not in the picture at all has no use for it. */
-export const otherView = ({ exerciseId, help }: WorkoutDisplay): string | null =>
-  help && help.hint !== 'step_in' ? OTHER_VIEWS[exerciseId] : null;
+/** "3 of 20 reps", or "3 reps" without a target. */
+export const countText = ({ exerciseId, count, target }: WorkoutDisplay): string =>
+  `${count}${target === null ? '' : ` of ${target}`} ${unitOf(exerciseId, target ?? count)}`;
 
 /** "20 reps", "3 to go", or nothing without a target. */
 export function amountText({ exerciseId, count, target }: WorkoutDisplay): string {
@@ -120,9 +121,11 @@ export function amountText({ exerciseId, count, target }: WorkoutDisplay): strin
   return count > 0 ? `${target - count} to go` : `${target} ${unitOf(exerciseId, target)}`;
 }
 
-/** A first session has no best to pass. */
-export const isNewBest = ({ count, best }: Pick<WorkoutDisplay, 'count' | 'best'>): boolean =>
-  best > 0 && count > best;
+export const BEST_TITLES: Record<NewBest['kind'], string> = { session: 'New best', set: 'Longest set yet' };
+
+/** What follows a met target. */
+export const invitation = (exerciseId: ExerciseId): string =>
+  EXERCISES[exerciseId].kind === 'hold' ? 'Hold on if you can' : 'One more?';
 
 export const BREATH_CUES = {
   in: { title: 'Breathe in', detail: 'Lift your shoulders' },
@@ -147,5 +150,7 @@ export const FAILURES: Record<CameraFailure['source'], { title: string; advice: 
 
 export const midnightWarning = (minutes: number): string =>
   `Mission ends at midnight, in ${pluralize(minutes, 'minute')}.`;
+
+export const NO_VOICE = 'This phone has no English voice installed, so you hear ticks instead.';
 
 export const NEW_DAY = "It is past midnight. Reps now count toward today's mission.";

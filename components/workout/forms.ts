@@ -1,3 +1,4 @@
+import type { Size } from '@/components/camera/projection';
 import type { ExerciseId } from '@/types/exercise';
 import type { ProgramSettings } from '@/types/records';
 
@@ -9,6 +10,8 @@ export interface Form {
   label: string;
   /** How the phone stands. Either way counts; this one fits the body best. */
   phone: 'upright' | 'sideways';
+  /** The share of the picture's width and height that the movement may take. */
+  span: Size;
   /** Where the phone goes, short enough to read from two metres. */
   place: string;
   /** The start pose and the movement. */
@@ -19,11 +22,21 @@ export interface Form {
   isGentle?: boolean;
 }
 
+/** Filling the tallest phone's screen leaves 57% of a 4:3 picture. */
+const TALL = { width: 0.55, height: 0.96 };
+const LONG = { width: 0.96, height: 0.55 };
+const ARMS_OUT = { width: 0.74, height: 0.96 };
+
 const STANDING = {
   phone: 'upright',
+  span: TALL,
   place: 'Phone upright, 2\u00a0to\u00a03\u00a0metres\u00a0away',
 } as const;
-const LYING = { phone: 'sideways', place: 'Phone on its side on the floor, 2\u00a0metres away' } as const;
+const LYING = {
+  phone: 'sideways',
+  span: LONG,
+  place: 'Phone on its side on the floor, 2\u00a0metres\u00a0away',
+} as const;
 
 /** The usual form comes first. */
 export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
@@ -60,6 +73,7 @@ export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
       id: 'head_on_pushup',
       label: 'Head-on',
       phone: 'upright',
+      span: TALL,
       place: 'Phone upright on the floor, a metre ahead',
       move: 'For a small room. Face the phone, with both hands in view. Lower your chest and press up.',
       offer: 'face an upright phone in a small room',
@@ -86,12 +100,14 @@ export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
       id: 'jumping_jack',
       label: 'Jumping',
       ...STANDING,
+      span: ARMS_OUT,
       move: 'Face the phone. Jump your feet wide with your arms overhead, and back.',
     },
     {
       id: 'step_jack',
       label: 'Stepping',
       ...STANDING,
+      span: ARMS_OUT,
       move: 'Face the phone. Step one foot wide with your arms overhead, and back. Change sides.',
       offer: 'step in place of jumping',
     },
@@ -101,8 +117,9 @@ export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
       id: 'breathing',
       label: 'Standard',
       phone: 'upright',
+      span: TALL,
       place: 'Phone upright at chest height, a metre away',
-      move: 'Sit facing the phone. Lift your shoulders as you breathe in, and drop them as you breathe out.',
+      move: 'Sit facing the phone. Lift your shoulders as you breathe in, and drop them as you breathe out. The white ring follows them.',
     },
   ],
   crunch: [
@@ -149,6 +166,7 @@ export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
       id: 'shadow_boxing',
       label: 'Standard',
       phone: 'upright',
+      span: TALL,
       place: 'Phone upright at chest height, 2\u00a0metres away',
       move: 'Side-on, fists at your chin. Punch straight out and pull back.',
     },
@@ -160,8 +178,16 @@ const GENTLE_FROM_AGE = 60;
 export const needsGentleForms = ({ level, ageYears }: Pick<ProgramSettings, 'level' | 'ageYears'>): boolean =>
   level === 'beginner' || ageYears >= GENTLE_FROM_AGE;
 
-export const formsOf = (exerciseId: ExerciseId, withGentle: boolean): Form[] =>
-  FORMS[exerciseId].filter(({ isGentle }) => withGentle || !isGentle);
+/** The forms that a member is taught, and the one that is demonstrated. */
+export interface Lesson {
+  forms: Form[];
+  form: Form;
+}
+
+export function lessonOf(exerciseId: ExerciseId, withGentle: boolean, chosenId?: string): Lesson {
+  const form = FORMS[exerciseId].find(({ id }) => id === chosenId) ?? FORMS[exerciseId][0];
+  return { form, forms: FORMS[exerciseId].filter((one) => withGentle || !one.isGentle || one === form) };
+}
 
 /** "You can also squat to a chair.", or nothing for an exercise with one form. */
 export function offerOf(forms: readonly Form[]): string {

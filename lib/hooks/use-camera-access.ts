@@ -7,7 +7,7 @@ const queryKey = queryKeys.device('camera-access');
 
 /** The camera permission, read again on each return from Settings. */
 export function useCameraAccess() {
-  const { data, isFetched } = useQuery({
+  const { data, isFetched, refetch } = useQuery({
     queryKey,
     queryFn: Camera.getCameraPermissionsAsync,
     refetchOnMount: 'always',
@@ -23,5 +23,6 @@ export function useCameraAccess() {
     refused: data?.status === PermissionStatus.DENIED,
     canAsk: !data || (!data.granted && data.canAskAgain),
     request,
+    reread: refetch,
   };
 }

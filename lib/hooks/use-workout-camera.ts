@@ -1,21 +1,23 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useStore } from 'zustand';
 
 import type { Workout } from '@/stores/workout';
 
 import { useCameraAccess } from './use-camera-access';
 
 /**
- * Asks for the camera once, as soon as it is known to be missing, and runs the workout while it is allowed.
- * Android reports any request for a permission as leaving the app, so none is made needlessly, and only a
- * workout that has the camera is paused.
+ * Runs the workout while the camera is allowed. Android reports any request for a permission as leaving the app,
+ * so only a workout that has the camera is paused.
  */
 export function useWorkoutCamera(workout: Workout) {
-  const { known, granted, refused, canAsk, request } = useCameraAccess();
-  const { isIdle, isPending, mutate: ask } = request;
+  const { known, granted, refused, canAsk, request, reread } = useCameraAccess();
+
+  // To the camera, a withdrawn permission is a failure like any other.
+  const hasFailed = useStore(workout.store, ({ failure }) => failure?.source === 'camera');
   useEffect(() => {
-    if (known && !granted && isIdle) ask();
-  }, [known, granted, isIdle, ask]);
+    if (hasFailed) void reread();
+  }, [hasFailed, reread]);
 
   // Some browsers allow the camera for this visit only, and go on reporting it as unasked.
   const allowed = granted || (request.data?.granted === true && !refused);
@@ -30,5 +32,6 @@ export function useWorkoutCamera(workout: Workout) {
     };
   }, [allowed, workout]);
 
-  return { allowed, refused: !allowed && !isPending && !isIdle, canAsk, ask: () => ask() };
+  const isOff = !allowed && (refused || hasFailed || request.isSuccess || request.isError);
+  return { allowed, isOff, isUnasked: known && !allowed && !isOff, canAsk, ask: () => request.mutate() };
 }

@@ -49,17 +49,23 @@ test('Camera counting, on real video and through a whole mission', needsClips, a
   await countShows(page, /^(19|20) of/, 120_000);
   assert.ok(performance.now() - firstRepMs > 33_000, 'the count ran ahead of the person');
 
+  // The person in a loop never stops, and so is counted past the target.
+  await countShows(page, '21 of 20 reps');
+  assert.deepEqual(
+    (await counts()).filter((count) => ONE_TO_TWENTY.includes(count)),
+    ONE_TO_TWENTY,
+  );
+  await press(page, 'Next');
   await assertBarIsFull(page);
-  assert.deepEqual((await counts()).slice(-20), ONE_TO_TWENTY);
 
-  for (const [clip, next] of [
-    ['jumping_jack-02', 'Push-ups'],
-    ['pushup-06', 'Mission complete'],
+  for (const [clip, onward] of [
+    ['jumping_jack-02', 'Next'],
+    ['pushup-06', 'Finish'],
   ]) {
     await press(page, 'Pause');
     loadClip(camera, clip);
     await press(page, 'Resume');
-    await page.getByRole('heading', { name: next }).waitFor({ timeout: 120_000 });
+    await page.getByRole('button', { name: onward }).click({ timeout: 120_000 });
   }
   await page.getByText('+44 XP').filter({ visible: true }).first().waitFor();
   await press(page, 'Done');

@@ -6,19 +6,21 @@ import { JOINT } from '@/lib/pose';
 
 const PHONE = { width: 390, height: 844 };
 const UPRIGHT = { width: 480, height: 640 };
+const TALL = { width: 0.55, height: 0.96 };
+const LONG = { width: 0.96, height: 0.55 };
 
 describe('the picture', () => {
   test("fills a phone's screen", () => {
-    expect(project(UPRIGHT, PHONE, 'height')).toMatchObject({ fit: 'cover', top: 0, height: 844 });
-    expect(project({ width: 640, height: 480 }, { width: 844, height: 390 }, 'width').fit).toBe('cover');
+    expect(project(UPRIGHT, PHONE, TALL)).toMatchObject({ fit: 'cover', top: 0, height: 844 });
+    expect(project({ width: 640, height: 480 }, { width: 844, height: 390 }, LONG).fit).toBe('cover');
   });
 
   test('is shown whole when filling would cut across a lying body', () => {
-    expect(project(UPRIGHT, PHONE, 'width')).toMatchObject({ fit: 'contain', left: 0, width: 390 });
+    expect(project(UPRIGHT, PHONE, LONG)).toMatchObject({ fit: 'contain', left: 0, width: 390 });
   });
 
   test("is shown whole when it is a laptop's, in an upright window", () => {
-    expect(project({ width: 1280, height: 720 }, PHONE, 'height').fit).toBe('contain');
+    expect(project({ width: 1280, height: 720 }, PHONE, TALL).fit).toBe('contain');
   });
 
   test('is centred, undistorted and touches two edges, at any aspect ratio', () => {
@@ -27,8 +29,8 @@ describe('the picture', () => {
       height: fc.integer({ min: 100, max: 3000 }),
     });
     fc.assert(
-      fc.property(size, size, fc.constantFrom('width', 'height'), (picture, view, along) => {
-        const { fit, scale, left, top } = project(picture, view, along);
+      fc.property(size, size, fc.constantFrom(LONG, TALL), (picture, view, needed) => {
+        const { fit, scale, left, top } = project(picture, view, needed);
         expect(left + (picture.width / 2) * scale).toBeCloseTo(view.width / 2);
         expect(top + (picture.height / 2) * scale).toBeCloseTo(view.height / 2);
         expect(fit === 'cover' ? Math.max(left, top) : Math.min(left, top)).toBeCloseTo(0);
@@ -48,7 +50,7 @@ test.each([
 });
 
 describe('the skeleton', () => {
-  const projection = project(UPRIGHT, { width: 960, height: 1280 }, 'height');
+  const projection = project(UPRIGHT, { width: 960, height: 1280 }, TALL);
   const body = (change: Record<number, number[]> = {}) =>
     Array.from({ length: 17 }, (_, joint) => change[joint] ?? [joint * 10, joint * 20, 0.9]).flat();
   const leg = [JOINT.leftHip, JOINT.leftKnee];

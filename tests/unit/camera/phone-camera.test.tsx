@@ -158,7 +158,7 @@ test.each(WAYS)(
     // Under each joint of the skeleton, the preview shows that joint.
     const screen = interfaceDegrees % 180 ? { width: 852, height: 393 } : { width: 393, height: 852 };
     const overlay = turn(screen, NO_INSETS, overlayDegrees).size;
-    const { fit, left, top, scale } = project(pose, overlay, 'height');
+    const { fit, left, top, scale } = project(pose, overlay, { width: 0.55, height: 0.96 });
     await change({ fit });
     const beneathOverlay = turned(phone.preview(screen), -overlayDegrees);
     const inPreview = found.map(([x, y]) =>

@@ -1,4 +1,4 @@
-import { formsOf, needsGentleForms } from '@/components/workout/forms';
+import { lessonOf, needsGentleForms } from '@/components/workout/forms';
 import { reviewAttempts } from '@/components/workout/rep-review';
 
 test.each([
@@ -6,7 +6,15 @@ test.each([
   ['advanced', 60, ['Standard', 'Knees', 'Head-on', 'Counter', 'Wall']],
   ['intermediate', 59, ['Standard', 'Knees', 'Head-on']],
 ] as const)('the push-ups taught to a %s of %i', (level, ageYears, labels) => {
-  expect(formsOf('pushup', needsGentleForms({ level, ageYears })).map(({ label }) => label)).toEqual(labels);
+  expect(lessonOf('pushup', needsGentleForms({ level, ageYears })).forms.map(({ label }) => label)).toEqual(
+    labels,
+  );
+});
+
+test('a chosen form is demonstrated, gentle or not, and an unknown one gives way to the usual', () => {
+  const { form, forms } = lessonOf('pushup', false, 'wall_pushup');
+  expect([form.label, forms.at(-1)]).toEqual(['Wall', form]);
+  expect(lessonOf('pushup', false, 'chair_squat').form.label).toBe('Standard');
 });
 
 test('a review gives the median pace, through a breather, and the commonest refusal first', () => {
