@@ -7,7 +7,7 @@ import { refusePasskey, registrationOptions } from '@/server/auth/passkeys';
 import { RATE_LIMITS, tooManyTries } from '@/server/auth/rate-limits';
 import { accountDeleted, signInAgain, TOKEN_LIFE_SEC } from '@/server/auth/sessions';
 import { createRouter, type SignedInUser } from '@/server/router';
-import { ApiError, RECORDS_PER_REQUEST, SYNC_VERSION } from '@/types/api';
+import { RECORDS_PER_REQUEST, SYNC_VERSION } from '@/types/api';
 import type { AccountRecord } from '@/types/records';
 
 import { membersOf } from './backend';
