@@ -41,7 +41,7 @@ export function AccountCard() {
   const unsent = sync.phase === 'synced' ? '' : " What hasn't synced yet is sent when you next sign in here.";
 
   return (
-    <Card title="Account" aside={<Tag {...SYNC_TAGS[sync.phase]} />}>
+    <Card title="Signed in" aside={<Tag {...SYNC_TAGS[sync.phase]} />}>
       <Text tone="muted" selectable>
         {readableAddress(email ?? '')}
       </Text>

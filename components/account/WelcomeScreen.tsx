@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useKeyboardShown } from '@/lib/hooks/use-keyboard-shown';
@@ -37,6 +39,7 @@ export function WelcomeScreen() {
       )}
       {isBack && !typing && <SignedOutMission today={today ?? null} />}
       <AddressForm email={email} onSent={(address) => setStep({ email: address, sent: true })} />
+      <Button label="Privacy" variant="ghost" onPress={() => router.push('/your-privacy')} />
     </Screen>
   );
 }

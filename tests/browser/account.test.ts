@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, test, type TestContext } from 'node:test';
 
-import { signOut } from '../support/account-screens';
+import { openAccount, signOut } from '../support/account-screens';
 import { DEFAULT_DATE, openApp, signInByCode, type PhoneOptions } from '../support/app';
 import { launchChromium, needsChromium } from '../support/chromium';
 import { historyBefore } from '../support/history';
@@ -50,13 +50,14 @@ describe('accounts', needsChromium, () => {
 
     await signInByCode(page, ' Member@Example.com ', () => ` ${mailbox.codeFor('member@example.com')} `);
     await onboard(page);
-    await openTab(page, 'Profile');
+    await openAccount(page);
     await press(page, 'Add a passkey');
     await see(page, /^Passkey added/);
+    await press(page, 'Back');
     await signOut(page);
 
     await press(page, 'Use a passkey');
-    await openTab(page, 'Profile');
+    await openAccount(page);
     await press(page, 'Add a passkey');
     await see(page, 'This phone already has a passkey for your account.');
     await page.reload();
@@ -100,7 +101,7 @@ describe('accounts', needsChromium, () => {
     assert.equal(await meetsShield(app.page), false);
 
     const page = await app.relaunch();
-    await openTab(page, 'Profile');
+    await openAccount(page);
     await see(page, 'Sync is waiting');
     await app.context.unrouteAll();
     const member = await app.backend.signIn(app.email);
@@ -200,7 +201,7 @@ describe('accounts', needsChromium, () => {
     const app = await open(t);
     const { page, context } = app;
     await pickApps(page);
-    await openTab(page, 'Profile');
+    await openAccount(page);
     await press(page, 'Delete account');
     await see(page, /One that is signed out keeps its copy and its lock until you sign in on it/);
     await context.setOffline(true);

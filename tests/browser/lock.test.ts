@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
+import { RETRY_MS } from '@/lib/services/sync/scheduler';
 import { DEFAULT_DATE, openApp } from '@/tests/support/app';
 import { needsChromium } from '@/tests/support/chromium';
 import { historyBefore } from '@/tests/support/history';
@@ -85,7 +86,7 @@ describe('the lock', needsChromium, () => {
     await see(page, '2 apps blocked');
 
     await app.context.unroute('**/time');
-    await app.passTime(30_000);
+    await app.passTime(RETRY_MS.longest);
     await see(page, 'Unlocked until midnight');
     await see(page, '2 apps open');
   });
