@@ -31,7 +31,7 @@ describe('The promotion ceremony', needsChromium, () => {
   });
 
   test('takes a double tap on Continue as one, over the next ceremony and over Done', async (t) => {
-    const history = historyBefore(shiftDate(DEFAULT_DATE, 1), 'C'.repeat(8)).filter(
+    const history = historyBefore(shiftDate(DEFAULT_DATE, 1), 'C'.repeat(10)).filter(
       ({ kind }) => kind !== 'ceremony',
     );
     const { page, context, backend, close } = await openApp({ history, reducedMotion: true });

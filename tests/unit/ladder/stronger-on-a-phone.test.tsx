@@ -1,16 +1,12 @@
 import { pass, press, readToday, startApp } from '@/tests/support/phone-app';
 
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { NativeModules } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { shareFile } from '@/lib/services/share';
 import { historyBefore } from '@/tests/support/history';
 
-/** As `RNSVGSvgViewModule.mm`, it answers with nothing where it could not draw. */
-const mockToDataUrl = jest.fn((_tag, _size, answer) => answer('cGljdHVyZQ=='));
-jest.mock('react-native-svg/src/fabric/NativeSvgViewModule', () => ({
-  default: { toDataURL: mockToDataUrl },
-}));
 jest.mock('@/lib/services/share', () => ({ shareFile: jest.fn() }));
 jest.mock('@/components/camera/PoseCamera', () => ({ PoseCamera: () => null }));
 
@@ -37,7 +33,11 @@ test('on an iPhone, a member sets a best past the last target, finds it on its p
   await press(/^Progress, tab/);
   await press(/^Cadet/);
   await press('Share');
-  mockToDataUrl.mockImplementationOnce((_tag, _size, answer) => answer());
+  // `RNSVGSvgViewModule.mm` answers with nothing where it could not draw.
+  const toDataUrl = jest
+    .spyOn(NativeModules.RNSVGSvgViewModule, 'toDataURL')
+    .mockImplementationOnce((_tag, _size, answer) => answer())
+    .mockImplementationOnce((_tag, _size, answer) => answer('cGljdHVyZQ=='));
   await press('Share picture');
   await screen.findByText('The picture could not be made. Try again.');
   await press('Share picture');
@@ -46,7 +46,7 @@ test('on an iPhone, a member sets a best past the last target, finds it on its p
   ]);
   // Any other size would crop the picture, or leave it in a corner.
   const { width, height } = screen.getByRole('img', { name: /Cadet/ }).findByType(Svg).props;
-  expect(mockToDataUrl.mock.lastCall[1]).toEqual({ width, height });
+  expect(toDataUrl.mock.lastCall[1]).toEqual({ width, height });
   await press('Close');
   await press('Close');
 
