@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
-import { Demonstration } from '@/components/workout/Demonstration';
+import { Demonstration } from '@/components/workout/lesson/Demonstration';
 import { useTodayInView } from '@/lib/hooks/use-forecast';
 import { useMinutesLeft } from '@/lib/hooks/use-minutes-left';
 import { EXERCISES } from '@/lib/rules/exercises';

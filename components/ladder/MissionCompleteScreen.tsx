@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { MissionReps } from '@/components/workout/MissionReps';
+import { MissionReps } from '@/components/workout/summary/MissionReps';
 import { useLocksApps } from '@/lib/hooks/use-locks-apps';
 import { useNewsOnScreen } from '@/lib/hooks/use-news';
 import { useToday, useTodayQuery } from '@/lib/hooks/use-today';

@@ -6,7 +6,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Failure, Notice } from '@/components/ui/Notice';
-import { FAILURES } from '@/components/workout/coaching';
+import { FAILURES } from '@/components/workout/coach/coaching';
 import { Trial } from '@/components/workout/Trial';
 import { useCameraAccess } from '@/lib/hooks/use-camera-access';
 

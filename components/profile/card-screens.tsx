@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 
 import { AccountCard } from '@/components/account/AccountCard';
 import { Screen } from '@/components/ui/Screen';
-import { SoundCard } from '@/components/workout/SoundCard';
+import { SoundCard } from '@/components/workout/coach/SoundCard';
 
 import { ExercisesCard } from './ExercisesCard';
 import { ProgramCard } from './ProgramCard';

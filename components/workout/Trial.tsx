@@ -5,7 +5,7 @@ import { metalOfRank } from '@/components/ladder/insignia/rank-metal';
 import { useBack } from '@/lib/hooks/use-back';
 import { useWorkout } from '@/lib/hooks/use-workout';
 
-import { WorkoutStage } from './WorkoutStage';
+import { WorkoutStage } from './stage/WorkoutStage';
 
 export type TrialResult = 'succeeded' | 'abandoned' | 'unsupported';
 

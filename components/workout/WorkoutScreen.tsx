@@ -11,9 +11,9 @@ import { useWorkout } from '@/lib/hooks/use-workout';
 import { EXERCISES } from '@/lib/rules/exercises';
 import { EXERCISE_IDS, type ExerciseId } from '@/types/exercise';
 
-import { needsGentleForms } from './forms';
-import { SessionSummary } from './SessionSummary';
-import { WorkoutStage } from './WorkoutStage';
+import { needsGentleForms } from './lesson/forms';
+import { SessionSummary } from './summary/SessionSummary';
+import { WorkoutStage } from './stage/WorkoutStage';
 
 function Leave() {
   useEffect(goBack, []);

@@ -9,7 +9,7 @@ import { ScrollColumn } from '@/components/ui/ScrollColumn';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { TopTabs } from '@/components/ui/TopTabs';
-import { Demonstration } from '@/components/workout/Demonstration';
+import { Demonstration } from '@/components/workout/lesson/Demonstration';
 import { useTodayInView } from '@/lib/hooks/use-forecast';
 import { EXERCISES } from '@/lib/rules/exercises';
 import { isOpen } from '@/lib/rules/mission';

@@ -1,5 +1,5 @@
-import { announce } from '@/components/workout/announcer';
-import { lessonOf } from '@/components/workout/forms';
+import { announce } from '@/components/workout/coach/announcer';
+import { lessonOf } from '@/components/workout/lesson/forms';
 import { createVoice } from '@/lib/services/voice';
 import { SET_GAP_MS } from '@/lib/services/workout/timing';
 

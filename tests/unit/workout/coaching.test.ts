@@ -1,5 +1,5 @@
-import { lessonOf, needsGentleForms } from '@/components/workout/forms';
-import { reviewAttempts } from '@/components/workout/rep-review';
+import { lessonOf, needsGentleForms } from '@/components/workout/lesson/forms';
+import { reviewAttempts } from '@/components/workout/summary/rep-review';
 
 test.each([
   ['beginner', 30, ['Standard', 'Knees', 'Head-on', 'Counter', 'Wall']],

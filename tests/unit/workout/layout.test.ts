@@ -1,5 +1,5 @@
-import { lessonOf } from '@/components/workout/forms';
-import { projectPicture } from '@/components/workout/layout';
+import { lessonOf } from '@/components/workout/lesson/forms';
+import { projectPicture } from '@/components/workout/stage/layout';
 
 const SCREENS = { upright: { width: 390, height: 844 }, 'on its side': { width: 844, height: 390 } };
 

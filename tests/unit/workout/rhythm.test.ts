@@ -1,4 +1,4 @@
-import { diagnose } from '@/components/workout/coaching';
+import { diagnose } from '@/components/workout/coach/coaching';
 import { STALL_MS } from '@/lib/services/workout/timing';
 
 import { rig, settle } from './rig';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { messageFor } from '@/components/workout/message';
+import { messageFor } from '@/components/workout/coach/message';
 import { SET_GAP_MS, SLOWEST_REP_MS, TARGET_MET_MS } from '@/lib/services/workout/timing';
 
 import { rig, settle } from './rig';

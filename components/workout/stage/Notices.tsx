@@ -5,9 +5,9 @@ import { Notice } from '@/components/ui/Notice';
 import type { WorkoutDisplay } from '@/lib/services/workout/state';
 import type { Workout } from '@/stores/workout';
 
-import { midnightWarning, NEW_DAY } from './coaching';
-import { FarText } from './FarText';
-import { useReadOut } from './use-read-out';
+import { midnightWarning, NEW_DAY } from '../coach/coaching';
+import { FarText } from '../readout/FarText';
+import { useReadOut } from '../coach/use-read-out';
 
 export function SaveFailure({ advice, onRetry }: { advice: string | null; onRetry: () => void }) {
   if (advice === null) return null;

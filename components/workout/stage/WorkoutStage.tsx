@@ -19,10 +19,10 @@ import { CameraDenied, CameraRequest, Failed, Paused } from './Interruptions';
 import { layOutStage, projectPicture } from './layout';
 import { Notices } from './Notices';
 import { PictureOverlay } from './PictureOverlay';
-import { Readout } from './Readout';
+import { Readout } from '../readout/Readout';
 import { TopBar } from './TopBar';
-import { useAnnouncer } from './use-announcer';
-import { useLesson } from './use-lesson';
+import { useAnnouncer } from '../coach/use-announcer';
+import { useLesson } from '../lesson/use-lesson';
 
 interface Props {
   workout: Workout;

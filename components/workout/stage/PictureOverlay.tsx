@@ -5,7 +5,7 @@ import type { WorkoutDisplay } from '@/lib/services/workout/state';
 import { usePalette } from '@/lib/theme/use-palette';
 import type { Workout } from '@/stores/workout';
 
-import { StartPose } from './StartPose';
+import { StartPose } from '../lesson/StartPose';
 
 interface Props {
   workout: Workout;

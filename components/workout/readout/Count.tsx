@@ -11,10 +11,10 @@ import type { Size } from '@/components/camera/projection';
 import { unitOf } from '@/lib/rules/exercises';
 import type { WorkoutDisplay } from '@/lib/services/workout/state';
 
-import { BEST_TITLES, countText } from './coaching';
+import { BEST_TITLES, countText } from '../coach/coaching';
 import { FarText } from './FarText';
 import { fitText } from './fit-text';
-import { useReadOut } from './use-read-out';
+import { useReadOut } from '../coach/use-read-out';
 
 const DIGIT_WIDTH = 0.66;
 const CAPTION_SIZE = 30;

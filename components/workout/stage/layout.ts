@@ -1,7 +1,7 @@
 import { project, type Insets, type Projection, type Size } from '@/components/camera/projection';
 import type { ExerciseId } from '@/types/exercise';
 
-import { FORMS, type Form } from './forms';
+import { FORMS, type Form } from '../lesson/forms';
 
 const MARGIN = 12;
 const GAP = 8;

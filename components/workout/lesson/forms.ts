@@ -2,7 +2,7 @@ import type { Size } from '@/components/camera/projection';
 import type { ExerciseId } from '@/types/exercise';
 import type { ProgramSettings } from '@/types/records';
 
-import type { FormId } from './figure/movements';
+import type { FormId } from '../figure/movements';
 
 /** One way to do an exercise. The counter accepts them all without being told which. */
 export interface Form {

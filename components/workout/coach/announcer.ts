@@ -19,7 +19,7 @@ import {
   NEW_DAY,
   OTHER_VIEWS,
 } from './coaching';
-import { FORMS, offerOf, type Lesson } from './forms';
+import { FORMS, offerOf, type Lesson } from '../lesson/forms';
 
 /** These come faster than a number can be said, or too steadily to be worth saying each time. */
 const COUNTED_IN_FIVES: ExerciseId[] = ['plank', 'wall_sit', 'mountain_climber', 'shadow_boxing'];

@@ -12,14 +12,14 @@ import { BreathingCircle } from './BreathingCircle';
 import { Control, onwardAction, pauseAction } from './Controls';
 import { Count } from './Count';
 import { DepthGauge } from './DepthGauge';
-import type { StageLayout } from './layout';
-import { messageFor } from './message';
+import type { StageLayout } from '../stage/layout';
+import { messageFor } from '../coach/message';
 import { MessageBox } from './MessageBox';
-import { Notices } from './Notices';
+import { Notices } from '../stage/Notices';
 import { RestClock } from './RestClock';
 import { PLATE, Scrim } from './Scrim';
-import { SetupCard } from './SetupCard';
-import { TOP_BAR_HEIGHT, TopBar } from './TopBar';
+import { SetupCard } from '../lesson/SetupCard';
+import { TOP_BAR_HEIGHT, TopBar } from '../stage/TopBar';
 
 interface Props {
   workout: Workout;

@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
-import { figureIcon } from './figure/figure-icon';
+import { figureIcon } from '../figure/figure-icon';
 import type { Form, Lesson } from './forms';
 
 const tileVariants = cva(

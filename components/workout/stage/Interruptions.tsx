@@ -11,11 +11,11 @@ import { openSettings } from '@/lib/services/settings';
 import type { WorkoutDisplay } from '@/lib/services/workout/state';
 import type { Workout } from '@/stores/workout';
 
-import { countText, FAILURES, OTHER_VIEWS } from './coaching';
-import { onwardAction } from './Controls';
-import { FormGuide } from './Demonstration';
+import { countText, FAILURES, OTHER_VIEWS } from '../coach/coaching';
+import { onwardAction } from '../readout/Controls';
+import { FormGuide } from '../lesson/Demonstration';
 import { ACTION, Panel } from './Panel';
-import { SoundCard } from './SoundCard';
+import { SoundCard } from '../coach/SoundCard';
 import { switchCamera } from './TopBar';
 
 export function Paused({ workout, state }: { workout: Workout; state: WorkoutDisplay }) {

@@ -11,7 +11,7 @@ import type { WorkoutDisplay } from '@/lib/services/workout/state';
 import type { Workout } from '@/stores/workout';
 import { useWorkoutPreferences } from '@/stores/workout-preferences';
 
-import { FarText } from './FarText';
+import { FarText } from '../readout/FarText';
 
 const OTHER_WAY = { front: 'back', back: 'front' } as const;
 

@@ -19,8 +19,8 @@ import { isOpen } from '@/lib/rules/mission';
 import { formatClock } from '@/lib/utils/format';
 import type { Workout } from '@/stores/workout';
 
-import { SaveFailure } from './Notices';
-import { ACTION } from './Panel';
+import { SaveFailure } from '../stage/Notices';
+import { ACTION } from '../stage/Panel';
 import { RepReview } from './RepReview';
 
 function Figure({ icon, value, label }: { icon: LucideIcon; value: string; label: string }) {

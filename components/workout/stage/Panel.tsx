@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 
-import { FarText } from './FarText';
+import { FarText } from '../readout/FarText';
 
 interface Props {
   icon: LucideIcon;

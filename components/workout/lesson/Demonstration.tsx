@@ -7,7 +7,7 @@ import { useToday } from '@/lib/hooks/use-today';
 import { EXERCISES } from '@/lib/rules/exercises';
 import type { ExerciseId } from '@/types/exercise';
 
-import { MovementFigure } from './figure/MovementFigure';
+import { MovementFigure } from '../figure/MovementFigure';
 import { FormPicker } from './FormPicker';
 import { needsGentleForms, SAFETY } from './forms';
 import { useLesson } from './use-lesson';

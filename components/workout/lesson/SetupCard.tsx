@@ -5,9 +5,9 @@ import { useLacksVoice } from '@/lib/hooks/use-lacks-voice';
 import { EXERCISES } from '@/lib/rules/exercises';
 import type { WorkoutDisplay } from '@/lib/services/workout/state';
 
-import { amountText, NO_VOICE } from './coaching';
-import { FarText } from './FarText';
-import { MovementFigure } from './figure/MovementFigure';
+import { amountText, NO_VOICE } from '../coach/coaching';
+import { FarText } from '../readout/FarText';
+import { MovementFigure } from '../figure/MovementFigure';
 import { FormPicker } from './FormPicker';
 import { SAFETY } from './forms';
 import { useLesson } from './use-lesson';

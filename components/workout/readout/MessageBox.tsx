@@ -6,9 +6,9 @@ import type { Size } from '@/components/camera/projection';
 
 import { FarText } from './FarText';
 import { fitText } from './fit-text';
-import type { Message } from './message';
+import type { Message } from '../coach/message';
 import { PLATE } from './Scrim';
-import { useReadOut } from './use-read-out';
+import { useReadOut } from '../coach/use-read-out';
 
 const PADDING = { paddingHorizontal: 14, paddingVertical: 8 };
 const ALERT_SIZE = 46;

@@ -8,7 +8,7 @@ import { useWorkoutPreferences, wantsVoice } from '@/stores/workout-preferences'
 import type { ExerciseId } from '@/types/exercise';
 
 import { announce } from './announcer';
-import { lessonOf } from './forms';
+import { lessonOf } from '../lesson/forms';
 
 const VIBRATIONS: Record<Tone, () => void> = {
   tick: haptics.rep,

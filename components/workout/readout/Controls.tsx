@@ -11,7 +11,7 @@ import type { WorkoutDisplay } from '@/lib/services/workout/state';
 import type { Workout } from '@/stores/workout';
 
 import { FarText } from './FarText';
-import { CONTROL_WIDTH } from './layout';
+import { CONTROL_WIDTH } from '../stage/layout';
 
 interface Action {
   label: string;

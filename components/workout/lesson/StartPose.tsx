@@ -4,7 +4,7 @@ import Svg, { G, Path } from 'react-native-svg';
 
 import type { ExerciseId } from '@/types/exercise';
 
-import { drawMovement, STROKE_WIDTHS } from './figure/drawing';
+import { drawMovement, STROKE_WIDTHS } from '../figure/drawing';
 import { useLesson } from './use-lesson';
 
 /** The shape to step into, over a dimmed picture that has nobody in it. */

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { WorkoutDisplay } from '@/lib/services/workout/state';
 import { formatClock } from '@/lib/utils/format';
 
-import { amountText } from './coaching';
+import { amountText } from '../coach/coaching';
 import { FarText } from './FarText';
 import { PLATE } from './Scrim';
 

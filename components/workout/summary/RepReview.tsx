@@ -4,7 +4,7 @@ import { unitOf } from '@/lib/rules/exercises';
 import type { SessionReport } from '@/lib/services/workout/session-tracker';
 import { pluralize } from '@/lib/utils/format';
 
-import { hintText } from './coaching';
+import { hintText } from '../coach/coaching';
 import { DepthStrip } from './DepthStrip';
 import { reviewAttempts } from './rep-review';
 
