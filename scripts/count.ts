@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 
-import { unitOf } from '@/lib/rules/exercises';
+import { unitOf } from '@/lib/rules/program/exercises';
 import { EXERCISE_IDS, type ExerciseId } from '@/types/exercise';
 
 import { exerciseNamed } from './names';

@@ -1,4 +1,4 @@
-import { EXERCISES } from '@/lib/rules/exercises';
+import { EXERCISES } from '@/lib/rules/program/exercises';
 import { EXERCISE_IDS, type ExerciseId } from '@/types/exercise';
 
 /** A name without what people vary in typing it: capitals, spaces, hyphens and underscores. */

@@ -1,10 +1,10 @@
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
-import { daysBetween, shiftDate } from '@/lib/rules/dates';
-import type { AccountHistory } from '@/lib/rules/account-history';
-import { isEarned } from '@/lib/rules/mission';
-import { rankOf, RANKS } from '@/lib/rules/ranks';
+import { daysBetween, shiftDate } from '@/lib/rules/time/dates';
+import type { AccountHistory } from '@/lib/rules/history/account-history';
+import { isEarned } from '@/lib/rules/missions/mission';
+import { rankOf, RANKS } from '@/lib/rules/ladder/ranks';
 import { parseWholeNumber } from '@/types/input';
 import { LEVELS, programSettingsSchema, type IsoDate, type Mission } from '@/types/records';
 

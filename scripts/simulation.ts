@@ -1,6 +1,6 @@
-import { shiftDate } from '@/lib/rules/dates';
-import { AccountHistory } from '@/lib/rules/account-history';
-import { Account, type LocalDays } from '@/lib/rules/account';
+import { shiftDate } from '@/lib/rules/time/dates';
+import { AccountHistory } from '@/lib/rules/history/account-history';
+import { Member, type LocalDays } from '@/lib/rules/member';
 import type { IsoDate, Mission, ProgramSettings } from '@/types/records';
 
 /** Complete, joker or miss. */
@@ -14,12 +14,12 @@ export interface Script extends ProgramSettings {
 
 const MISSION_SEC = 300;
 
-function play(account: Account, move: Move): void {
-  if (move === 'J' && account.joker === 'available') account.spendJoker();
+function play(member: Member, move: Move): void {
+  if (move === 'J' && member.joker === 'available') member.spendJoker();
   if (move !== 'C') return;
-  const { date, targets } = account.mission;
+  const { date, targets } = member.mission;
   for (const { exerciseId, target } of targets) {
-    account.saveProgress({
+    member.saveProgress({
       id: `${date}-${exerciseId}`,
       exerciseId,
       forMission: true,
@@ -47,11 +47,11 @@ export function simulate({ start, moves, isPro = false, ...settings }: Script): 
     const ms = Date.parse(`${shiftDate(start, day)}T12:00:00Z`);
     const times = { trustedMs: ms, assumedMs: ms, deviceMs: ms, uptimeMs: 0 };
     const now = { ...times, confirmed: true, relocked: false, timeZone: 'UTC', boot: 0 };
-    const account = new Account(history, local, { now, isPro, deviceId: 'simulator' });
-    account.catchUp();
-    account.begin(settings, 'simulated');
-    play(account, move);
-    return account.mission;
+    const member = new Member(history, local, { now, isPro, deviceId: 'simulator' });
+    member.catchUp();
+    member.begin(settings, 'simulated');
+    play(member, move);
+    return member.mission;
   });
   return { history, missions };
 }

@@ -9,10 +9,10 @@ import { extname, join } from 'node:path';
 
 import { ApiError, ENDPOINTS } from '@/types/api';
 
-import { accountHandlers } from './account';
+import { syncHandlers } from './sync';
 import { codeHandlers } from './auth/codes';
 import { passkeyHandlers } from './auth/passkeys';
-import { createSessions } from './auth/sessions';
+import { createSignIns } from './auth/sign-ins';
 import { wellKnown } from './auth/well-known';
 import type { Context } from './context';
 import { networkReader } from './network';
@@ -24,19 +24,19 @@ import { isDevelopmentOrigin } from './settings';
 const COMPRESS_FROM_BYTES = 4096;
 
 function createApi(context: Context): Hono {
-  const sessions = createSessions(context);
+  const signIns = createSignIns(context);
   const readNetwork = networkReader(context.settings, console.warn);
   return createRouter({
-    authenticate: sessions.authenticate,
+    authenticate: signIns.authenticate,
     networkOf: (c) => readNetwork(getConnInfo(c).remote.address ?? '', c.req.header('X-Forwarded-For')),
     handlers: {
       health: () => context.db.execute(sql`SELECT 1`).then(() => ({ ok: true })),
       time: async () => ({ now: new Date(context.now()).toISOString() }),
-      refresh: ({ refreshToken }) => sessions.refresh(refreshToken),
-      signOut: ({ refreshToken }) => sessions.close(refreshToken).then(() => ({})),
-      ...codeHandlers(context, sessions),
-      ...passkeyHandlers(context, sessions),
-      ...accountHandlers(context),
+      refresh: ({ refreshToken }) => signIns.refresh(refreshToken),
+      signOut: ({ refreshToken }) => signIns.close(refreshToken).then(() => ({})),
+      ...codeHandlers(context, signIns),
+      ...passkeyHandlers(context, signIns),
+      ...syncHandlers(context),
     },
   });
 }

@@ -9,10 +9,10 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Failure, Notice } from '@/components/ui/Notice';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { passkeysAvailable, useAddPasskey, useDeleteAccount, useSignOut } from '@/lib/hooks/use-account';
+import { passkeysAvailable, useAddPasskey, useDeleteAccount, useSignOut } from '@/lib/hooks/use-auth';
 import { useCanBlock } from '@/lib/hooks/use-can-block';
 import { useLocksApps } from '@/lib/hooks/use-locks-apps';
-import { useSession } from '@/stores/session';
+import { useAuth } from '@/stores/auth';
 import { readableAddress } from '@/types/input';
 
 const SYNC_TAGS = {
@@ -23,7 +23,7 @@ const SYNC_TAGS = {
 } as const;
 
 export function AccountCard() {
-  const { email, sync, scheduler } = useSession();
+  const { email, sync, scheduler } = useAuth();
   const locksApps = useLocksApps();
   const canBlock = useCanBlock();
   const addPasskey = useAddPasskey();

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Failure, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { passkeysAvailable, useAddressForm, usePasskeySignIn, useSendCode } from '@/lib/hooks/use-account';
+import { passkeysAvailable, useAddressForm, usePasskeySignIn, useSendCode } from '@/lib/hooks/use-auth';
 import { readableAddress } from '@/types/input';
 
 interface Props {

@@ -5,7 +5,7 @@ import { Failure, Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useCodeForm, useCodeSignIn, useSendCode } from '@/lib/hooks/use-account';
+import { useCodeForm, useCodeSignIn, useSendCode } from '@/lib/hooks/use-auth';
 import { codeSchema, readableAddress } from '@/types/input';
 
 const codeIn = (text: string) => codeSchema.safeParse(text).data;

@@ -5,7 +5,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Failure } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useChooseOldHistory } from '@/lib/hooks/use-account';
+import { useChooseOldHistory } from '@/lib/hooks/use-auth';
 import { useLocksApps } from '@/lib/hooks/use-locks-apps';
 import { readableAddress } from '@/types/input';
 

@@ -8,10 +8,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useOwnerAddress } from '@/lib/hooks/use-account';
+import { useOwnerAddress } from '@/lib/hooks/use-auth';
 import { useLocksApps } from '@/lib/hooks/use-locks-apps';
 import { useShieldStatus } from '@/lib/hooks/use-shield';
-import { isOpen } from '@/lib/rules/mission';
+import { isOpen } from '@/lib/rules/missions/mission';
 import type { Today } from '@/lib/rules/today';
 import { readableAddress } from '@/types/input';
 

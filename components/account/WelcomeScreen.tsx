@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useKeyboardShown } from '@/lib/hooks/use-keyboard-shown';
 import { useShieldStatus } from '@/lib/hooks/use-shield';
 import { useTodayQuery } from '@/lib/hooks/use-today';
-import { useSession } from '@/stores/session';
+import { useAuth } from '@/stores/auth';
 
 import { AddressForm } from './AddressForm';
 import { CodeScreen } from './CodeScreen';
@@ -17,8 +17,8 @@ import { SignedOutMission } from './SignedOutMission';
 
 export function WelcomeScreen() {
   const today = useTodayQuery().data;
-  const reason = useSession((session) => session.reason);
-  const oldHistoryOf = useSession((session) => session.oldHistoryOf);
+  const reason = useAuth((state) => state.reason);
+  const oldHistoryOf = useAuth((state) => state.oldHistoryOf);
   const hasApps = Boolean(useShieldStatus()?.selection);
   const isBack = Boolean(today) || hasApps;
   const [{ email, sent }, setStep] = useState({ email: '', sent: false });

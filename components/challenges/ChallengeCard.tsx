@@ -12,8 +12,8 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useJoinChallenge } from '@/lib/hooks/use-today';
-import type { Challenge } from '@/lib/rules/challenges';
-import { EXERCISES } from '@/lib/rules/exercises';
+import type { Challenge } from '@/lib/rules/ladder/challenges';
+import { EXERCISES } from '@/lib/rules/program/exercises';
 import { formatNumber } from '@/lib/utils/format';
 
 interface Props {

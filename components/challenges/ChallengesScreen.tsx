@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/lib/hooks/use-today';
-import { daysBetween, mondayOf } from '@/lib/rules/dates';
+import { daysBetween, mondayOf } from '@/lib/rules/time/dates';
 
 import { ChallengeCard } from './ChallengeCard';
 

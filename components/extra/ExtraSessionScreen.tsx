@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/lib/hooks/use-today';
-import { EXERCISES, unitOf } from '@/lib/rules/exercises';
+import { EXERCISES, unitOf } from '@/lib/rules/program/exercises';
 import { EXERCISE_IDS } from '@/types/exercise';
 
 import { openExercise } from './open-exercise';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { availableExercises } from '@/lib/rules/exercises';
+import { availableExercises } from '@/lib/rules/program/exercises';
 import type { ExerciseId } from '@/types/exercise';
 
 /** Starts an extra session, or opens the Paywall for an exercise that needs Pro. */

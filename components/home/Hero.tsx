@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { useCanBlock } from '@/lib/hooks/use-can-block';
 import { useLocksApps } from '@/lib/hooks/use-locks-apps';
 import { useShieldStatus } from '@/lib/hooks/use-shield';
-import { isOpen } from '@/lib/rules/mission';
+import { isOpen } from '@/lib/rules/missions/mission';
 import type { Today } from '@/lib/rules/today';
 import { PALETTES } from '@/lib/theme/palette';
 import type { ExerciseId } from '@/types/exercise';

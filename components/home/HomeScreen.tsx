@@ -12,7 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Demonstration } from '@/components/workout/lesson/Demonstration';
 import { useTodayInView } from '@/lib/hooks/use-forecast';
 import { useMinutesLeft } from '@/lib/hooks/use-minutes-left';
-import { EXERCISES } from '@/lib/rules/exercises';
+import { EXERCISES } from '@/lib/rules/program/exercises';
 import type { Today } from '@/lib/rules/today';
 import type { ExerciseId } from '@/types/exercise';
 

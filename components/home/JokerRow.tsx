@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { JokerState } from '@/lib/rules/account';
+import type { JokerState } from '@/lib/rules/member';
 import type { Today } from '@/lib/rules/today';
 
 import { useJokerQuestion } from './use-joker-question';

@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { EXERCISES } from '@/lib/rules/exercises';
+import { EXERCISES } from '@/lib/rules/program/exercises';
 import type { Today } from '@/lib/rules/today';
 import type { ExerciseId } from '@/types/exercise';
 

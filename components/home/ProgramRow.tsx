@@ -3,7 +3,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 
 import { programSummary } from '@/components/program/wording';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { mondayOutlook } from '@/lib/rules/outlook';
+import { mondayOutlook } from '@/lib/rules/program/outlook';
 import type { Today } from '@/lib/rules/today';
 
 export function ProgramRow({ today }: { today: Today }) {

@@ -8,7 +8,7 @@ import { Failure } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useAllowNotifications, useReminderSchedule } from '@/lib/hooks/use-reminder';
 import { useEditProfile } from '@/lib/hooks/use-today';
-import { daysBetween } from '@/lib/rules/dates';
+import { daysBetween } from '@/lib/rules/time/dates';
 import type { Today } from '@/lib/rules/today';
 import { useDismissal } from '@/stores/dismissed-cards';
 

@@ -3,8 +3,8 @@ import { Pressable, View } from 'react-native';
 import { ExerciseTile } from '@/components/ladder/ExerciseTile';
 import { amountOf } from '@/components/ladder/wording';
 import { Text } from '@/components/ui/Text';
-import { EXERCISES } from '@/lib/rules/exercises';
-import { minutesFor } from '@/lib/rules/forecast';
+import { EXERCISES } from '@/lib/rules/program/exercises';
+import { minutesFor } from '@/lib/rules/ladder/forecast';
 import type { ExerciseId } from '@/types/exercise';
 import type { Target } from '@/types/records';
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useLocksApps } from '@/lib/hooks/use-locks-apps';
 import { useSpendJoker } from '@/lib/hooks/use-today';
-import { isOpen } from '@/lib/rules/mission';
+import { isOpen } from '@/lib/rules/missions/mission';
 import type { Today } from '@/lib/rules/today';
 import type { IsoDate } from '@/types/records';
 

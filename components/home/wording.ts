@@ -1,11 +1,11 @@
-import { isMonday } from '@/lib/rules/dates';
-import { EXERCISES, unitOf } from '@/lib/rules/exercises';
-import { minutesFor } from '@/lib/rules/forecast';
-import { isOpen } from '@/lib/rules/mission';
-import { adjustDifficulty, targetOf } from '@/lib/rules/program';
-import type { WeekReview } from '@/lib/rules/stats';
+import { isMonday } from '@/lib/rules/time/dates';
+import { EXERCISES, unitOf } from '@/lib/rules/program/exercises';
+import { minutesFor } from '@/lib/rules/ladder/forecast';
+import { isOpen } from '@/lib/rules/missions/mission';
+import { adjustDifficulty, targetOf } from '@/lib/rules/program/program';
+import type { WeekReview } from '@/lib/rules/history/stats';
 import type { Today } from '@/lib/rules/today';
-import { streakBonus } from '@/lib/rules/xp';
+import { streakBonus } from '@/lib/rules/ladder/xp';
 import type { ShieldStatus } from '@/lib/services/shield/reconcile';
 import { describeSelection } from '@/lib/services/shield/selection';
 import { formatDeadline, formatNumber, formatXp, pluralize } from '@/lib/utils/format';

@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Overlay } from '@/components/ui/overlay/Overlay';
 import { SheetPanel } from '@/components/ui/Sheet';
 import { useCelebrate, useCelebrateStar, useMarkShown, useToday } from '@/lib/hooks/use-today';
-import { hasAwards, NO_NEWS, type News } from '@/lib/rules/news';
-import { MASTER_INDEX } from '@/lib/rules/ranks';
+import { hasAwards, NO_NEWS, type News } from '@/lib/rules/ladder/news';
+import { MASTER_INDEX } from '@/lib/rules/ladder/ranks';
 
 import { Awards } from './Awards';
 import { MasterCeremony } from './ceremony/MasterCeremony';

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { BADGES } from '@/lib/rules/badges';
-import { EXERCISES } from '@/lib/rules/exercises';
-import type { News } from '@/lib/rules/news';
+import { BADGES } from '@/lib/rules/ladder/badges';
+import { EXERCISES } from '@/lib/rules/program/exercises';
+import type { News } from '@/lib/rules/ladder/news';
 import type { Today } from '@/lib/rules/today';
 
 import { BadgeMedal } from './BadgeMedal';

@@ -10,8 +10,8 @@ import { View } from 'react-native';
 
 import { EXERCISE_ICONS } from '@/components/ui/exercise-icons';
 import { Icon } from '@/components/ui/Icon';
-import type { Badge } from '@/lib/rules/badges';
-import { rankIndexOf } from '@/lib/rules/ranks';
+import type { Badge } from '@/lib/rules/ladder/badges';
+import { rankIndexOf } from '@/lib/rules/ladder/ranks';
 import { formatNumber } from '@/lib/utils/format';
 
 import { medal } from './insignia/designs';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { EXERCISE_ICONS } from '@/components/ui/exercise-icons';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { EXERCISES } from '@/lib/rules/exercises';
+import { EXERCISES } from '@/lib/rules/program/exercises';
 import type { ExerciseId } from '@/types/exercise';
 
 import { amountOf } from './wording';

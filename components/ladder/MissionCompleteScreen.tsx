@@ -14,11 +14,11 @@ import { MissionReps } from '@/components/workout/summary/MissionReps';
 import { useLocksApps } from '@/lib/hooks/use-locks-apps';
 import { useNewsOnScreen } from '@/lib/hooks/use-news';
 import { useToday, useTodayQuery } from '@/lib/hooks/use-today';
-import { hasAwards, type Completion, type News } from '@/lib/rules/news';
+import { hasAwards, type Completion, type News } from '@/lib/rules/ladder/news';
 import type { Today } from '@/lib/rules/today';
 import { usePalette } from '@/lib/theme/use-palette';
 import { formatClock, formatNumber } from '@/lib/utils/format';
-import { useSession } from '@/stores/session';
+import { useAuth } from '@/stores/auth';
 
 import { Ceremonies } from './Announcements';
 import { Awards } from './Awards';
@@ -140,7 +140,7 @@ export function MissionCompleteScreen() {
   const inContext = useToday();
   const today = useTodayQuery().data ?? inContext;
   const news = useNewsOnScreen(today.news);
-  const signedIn = useSession(({ status }) => status === 'signed_in');
+  const signedIn = useAuth(({ status }) => status === 'signed_in');
   const leave = useCallback(() => router.dismissTo(signedIn ? '/' : '/welcome'), [signedIn]);
 
   const completion = today.mission.status === 'completed' ? today : news.completion;

@@ -1,6 +1,6 @@
 import { useNewsOnScreen } from '@/lib/hooks/use-news';
 import { useToday } from '@/lib/hooks/use-today';
-import { hasAwards } from '@/lib/rules/news';
+import { hasAwards } from '@/lib/rules/ladder/news';
 
 import { Awards } from './Awards';
 

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { EXERCISE_ICONS } from '@/components/ui/exercise-icons';
 import { Text } from '@/components/ui/Text';
-import type { NewBest } from '@/lib/rules/bests';
-import { EXERCISES } from '@/lib/rules/exercises';
+import type { NewBest } from '@/lib/rules/ladder/bests';
+import { EXERCISES } from '@/lib/rules/program/exercises';
 import { formatNumber } from '@/lib/utils/format';
 
 import { Medal } from './BadgeMedal';

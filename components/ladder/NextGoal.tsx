@@ -1,7 +1,7 @@
 import { Text } from '@/components/ui/Text';
 import { useMissionsToReach } from '@/lib/hooks/use-forecast';
-import { isOpen } from '@/lib/rules/mission';
-import { rankSpanOf } from '@/lib/rules/ranks';
+import { isOpen } from '@/lib/rules/missions/mission';
+import { rankSpanOf } from '@/lib/rules/ladder/ranks';
 import type { Today } from '@/lib/rules/today';
 import { formatXp } from '@/lib/utils/format';
 

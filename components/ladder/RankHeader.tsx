@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { rankIndexOf, RANKS, starsOf } from '@/lib/rules/ranks';
+import { rankIndexOf, RANKS, starsOf } from '@/lib/rules/ladder/ranks';
 import { formatXp, pluralize } from '@/lib/utils/format';
 
 import { Insignia } from './insignia/Insignia';

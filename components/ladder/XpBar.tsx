@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { rankSpanOf } from '@/lib/rules/ranks';
+import { rankSpanOf } from '@/lib/rules/ladder/ranks';
 import { usePalette } from '@/lib/theme/use-palette';
 import { formatNumber, formatXp } from '@/lib/utils/format';
 

@@ -1,6 +1,6 @@
-import type { NewBest } from '@/lib/rules/bests';
-import { EXERCISES } from '@/lib/rules/exercises';
-import { totalReps, type Stats } from '@/lib/rules/stats';
+import type { NewBest } from '@/lib/rules/ladder/bests';
+import { EXERCISES } from '@/lib/rules/program/exercises';
+import { totalReps, type Stats } from '@/lib/rules/history/stats';
 import { formatOrdinal, pluralize } from '@/lib/utils/format';
 import type { ExerciseId } from '@/types/exercise';
 import type { Mission, Target } from '@/types/records';

@@ -1,4 +1,4 @@
-import type { Completion, News } from '@/lib/rules/news';
+import type { Completion, News } from '@/lib/rules/ladder/news';
 import type { Today } from '@/lib/rules/today';
 import type { JoinedChallenge, LedgerEntry } from '@/types/records';
 

@@ -1,9 +1,9 @@
-import { BADGES, type Badge } from '@/lib/rules/badges';
-import type { NewBest } from '@/lib/rules/bests';
-import { daysBetween, mondayOf } from '@/lib/rules/dates';
-import { EXERCISES, unitOf } from '@/lib/rules/exercises';
-import { MASTER_INDEX, RANKS, rankSpanOf, starsOf, xpOfStar, type RankSpan } from '@/lib/rules/ranks';
-import type { Stats } from '@/lib/rules/stats';
+import { BADGES, type Badge } from '@/lib/rules/ladder/badges';
+import type { NewBest } from '@/lib/rules/ladder/bests';
+import { daysBetween, mondayOf } from '@/lib/rules/time/dates';
+import { EXERCISES, unitOf } from '@/lib/rules/program/exercises';
+import { MASTER_INDEX, RANKS, rankSpanOf, starsOf, xpOfStar, type RankSpan } from '@/lib/rules/ladder/ranks';
+import type { Stats } from '@/lib/rules/history/stats';
 import type { Today } from '@/lib/rules/today';
 import {
   formatDate,

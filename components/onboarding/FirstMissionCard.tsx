@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import type { FirstProgram } from '@/lib/hooks/use-first-program';
-import { minutesFor } from '@/lib/rules/forecast';
+import { minutesFor } from '@/lib/rules/ladder/forecast';
 
 export const ASK_A_DOCTOR = 'If in doubt about an injury or your health, ask a doctor first.';
 

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Failure } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useSignOut } from '@/lib/hooks/use-account';
-import { useSession } from '@/stores/session';
+import { useSignOut } from '@/lib/hooks/use-auth';
+import { useAuth } from '@/stores/auth';
 import { readableAddress } from '@/types/input';
 
 /** The way out for someone who meant another of their addresses. Nothing has been saved yet. */
 export function SignedInAs() {
-  const email = useSession((session) => session.email);
+  const email = useAuth((state) => state.email);
   const signOut = useSignOut();
   return (
     <>

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { BADGES } from '@/lib/rules/badges';
+import { BADGES } from '@/lib/rules/ladder/badges';
 
 const BENEFITS = [
   {

@@ -3,7 +3,7 @@ import { Card } from '@/components/ui/Card';
 import { Failure, Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useEditProfile, useToday } from '@/lib/hooks/use-today';
-import { programExercises } from '@/lib/rules/rotation';
+import { programExercises } from '@/lib/rules/program/rotation';
 
 /** Lets a member leave out what their body can't do. Each tick is saved at once. */
 export function ExercisesCard() {

@@ -15,11 +15,11 @@ import { Screen } from '@/components/ui/Screen';
 import { useCanBlock } from '@/lib/hooks/use-can-block';
 import { useShieldStatus } from '@/lib/hooks/use-shield';
 import { useToday } from '@/lib/hooks/use-today';
-import { availableExercises } from '@/lib/rules/exercises';
-import { programExercises } from '@/lib/rules/rotation';
+import { availableExercises } from '@/lib/rules/program/exercises';
+import { programExercises } from '@/lib/rules/program/rotation';
 import { describeSelection } from '@/lib/services/shield/selection';
 import { version } from '@/package.json';
-import { useSession } from '@/stores/session';
+import { useAuth } from '@/stores/auth';
 import { useWorkoutPreferences } from '@/stores/workout-preferences';
 import { readableAddress } from '@/types/input';
 
@@ -62,7 +62,7 @@ function PhoneRows() {
 
 function AccountRows() {
   const { isPro } = useToday();
-  const account = useSession(({ email, sync }) =>
+  const account = useAuth(({ email, sync }) =>
     sync.phase === 'failed' ? 'Sync is waiting' : readableAddress(email ?? ''),
   );
   return (

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import type { WeekDifficulty } from '@/lib/hooks/use-history';
-import { mondayOf } from '@/lib/rules/dates';
-import { MAX_DIFFICULTY } from '@/lib/rules/program';
+import type { WeekDifficulty } from '@/lib/hooks/use-past';
+import { mondayOf } from '@/lib/rules/time/dates';
+import { MAX_DIFFICULTY } from '@/lib/rules/program/program';
 import type { Today } from '@/lib/rules/today';
 import { classes } from '@/lib/theme/classes';
 import { formatDate } from '@/lib/utils/format';

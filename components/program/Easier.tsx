@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Failure, Notice } from '@/components/ui/Notice';
 import { useEditProfile } from '@/lib/hooks/use-today';
-import { tomorrowOf } from '@/lib/rules/outlook';
+import { tomorrowOf } from '@/lib/rules/program/outlook';
 import type { Today } from '@/lib/rules/today';
 
 import { EasierSheet } from './EasierSheet';

@@ -9,10 +9,10 @@ import { Failure } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useEditProfile } from '@/lib/hooks/use-today';
-import { EXERCISES } from '@/lib/rules/exercises';
-import { tomorrowOf } from '@/lib/rules/outlook';
-import { targetOf } from '@/lib/rules/program';
-import { programExercises } from '@/lib/rules/rotation';
+import { EXERCISES } from '@/lib/rules/program/exercises';
+import { tomorrowOf } from '@/lib/rules/program/outlook';
+import { targetOf } from '@/lib/rules/program/program';
+import { programExercises } from '@/lib/rules/program/rotation';
 import type { Today } from '@/lib/rules/today';
 
 /** Shows the targets of the level's start, and asks before going back to them. */

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { CheckRow } from '@/components/ui/CheckRow';
 import { Notice } from '@/components/ui/Notice';
-import { availableExercises, EXERCISES } from '@/lib/rules/exercises';
-import { programExercises, programProblem } from '@/lib/rules/rotation';
+import { availableExercises, EXERCISES } from '@/lib/rules/program/exercises';
+import { programExercises, programProblem } from '@/lib/rules/program/rotation';
 import type { ExerciseId } from '@/types/exercise';
 
 /** Only so many can be left out, so the others name their gentler way. */

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { mondayOutlook, type MondayOutcome } from '@/lib/rules/outlook';
+import { mondayOutlook, type MondayOutcome } from '@/lib/rules/program/outlook';
 import type { Today } from '@/lib/rules/today';
 
 import { conditionOf, mondayReason, mondaySentence, moveOf } from './wording';

@@ -7,7 +7,7 @@ import { LinkRow } from '@/components/ui/LinkRow';
 import { Failure, Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useTodayInView } from '@/lib/hooks/use-forecast';
-import { usePastDifficulty } from '@/lib/hooks/use-history';
+import { usePastDifficulty } from '@/lib/hooks/use-past';
 
 import { DifficultyCard } from './DifficultyCard';
 import { MondayCard } from './MondayCard';

@@ -7,10 +7,10 @@ import { EXERCISE_ICONS } from '@/components/ui/exercise-icons';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { availableExercises, EXERCISES } from '@/lib/rules/exercises';
-import { tomorrowOf } from '@/lib/rules/outlook';
-import { targetOf } from '@/lib/rules/program';
-import { programExercises, type Tailoring } from '@/lib/rules/rotation';
+import { availableExercises, EXERCISES } from '@/lib/rules/program/exercises';
+import { tomorrowOf } from '@/lib/rules/program/outlook';
+import { targetOf } from '@/lib/rules/program/program';
+import { programExercises, type Tailoring } from '@/lib/rules/program/rotation';
 import type { Today } from '@/lib/rules/today';
 import type { ExerciseId } from '@/types/exercise';
 

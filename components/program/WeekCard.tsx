@@ -4,9 +4,9 @@ import { DAY_LOOKS } from '@/components/ladder/day-looks';
 import { ExerciseTile } from '@/components/ladder/ExerciseTile';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { minutesFor } from '@/lib/rules/forecast';
-import { isEarned } from '@/lib/rules/mission';
-import { restOfWeek } from '@/lib/rules/outlook';
+import { minutesFor } from '@/lib/rules/ladder/forecast';
+import { isEarned } from '@/lib/rules/missions/mission';
+import { restOfWeek } from '@/lib/rules/program/outlook';
 import type { Today } from '@/lib/rules/today';
 import { formatDate } from '@/lib/utils/format';
 

@@ -1,8 +1,8 @@
-import type { WeekDifficulty } from '@/lib/hooks/use-history';
-import { daysBetween, mondayOf } from '@/lib/rules/dates';
-import type { MondayOutcome, MondayOutlook } from '@/lib/rules/outlook';
-import { LONG_MISSION_SEC, MAX_DIFFICULTY, missionsToRise } from '@/lib/rules/program';
-import type { Stats } from '@/lib/rules/stats';
+import type { WeekDifficulty } from '@/lib/hooks/use-past';
+import { daysBetween, mondayOf } from '@/lib/rules/time/dates';
+import type { MondayOutcome, MondayOutlook } from '@/lib/rules/program/outlook';
+import { LONG_MISSION_SEC, MAX_DIFFICULTY, missionsToRise } from '@/lib/rules/program/program';
+import type { Stats } from '@/lib/rules/history/stats';
 import { pluralize } from '@/lib/utils/format';
 
 const COUNTS = ['no', 'one', 'two', 'three', 'four', 'five', 'six', 'seven'];

@@ -8,7 +8,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { BADGES, type Badge } from '@/lib/rules/badges';
+import { BADGES, type Badge } from '@/lib/rules/ladder/badges';
 import type { Today } from '@/lib/rules/today';
 import { formatDay } from '@/lib/utils/format';
 

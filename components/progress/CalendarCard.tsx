@@ -5,7 +5,7 @@ import { DAY_LOOKS, waitingLook } from '@/components/ladder/day-looks';
 import { Card } from '@/components/ui/Card';
 import { Failure } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useDayStatuses } from '@/lib/hooks/use-history';
+import { useDayStatuses } from '@/lib/hooks/use-past';
 import type { Today } from '@/lib/rules/today';
 import { classes } from '@/lib/theme/classes';
 import { formatDate, pluralize } from '@/lib/utils/format';

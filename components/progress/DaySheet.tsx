@@ -5,7 +5,7 @@ import { ExerciseTile } from '@/components/ladder/ExerciseTile';
 import { Failure } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useActivity } from '@/lib/hooks/use-history';
+import { useActivity } from '@/lib/hooks/use-past';
 import { formatDate } from '@/lib/utils/format';
 import type { IsoDate, MissionStatus } from '@/types/records';
 

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useRankDates } from '@/lib/hooks/use-forecast';
-import { SHORTEST_PACE_DAYS } from '@/lib/rules/forecast';
-import { MASTER_INDEX, RANKS, type Rank } from '@/lib/rules/ranks';
+import { SHORTEST_PACE_DAYS } from '@/lib/rules/ladder/forecast';
+import { MASTER_INDEX, RANKS, type Rank } from '@/lib/rules/ladder/ranks';
 import type { Today } from '@/lib/rules/today';
 import type { IsoDate } from '@/types/records';
 

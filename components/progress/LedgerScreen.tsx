@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useLedger } from '@/lib/hooks/use-history';
+import { useLedger } from '@/lib/hooks/use-past';
 import { useToday } from '@/lib/hooks/use-today';
 import type { LedgerEntry } from '@/types/records';
 

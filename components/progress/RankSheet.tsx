@@ -8,7 +8,7 @@ import { ShareButton } from '@/components/ladder/picture/ShareButton';
 import { effortTo } from '@/components/ladder/wording';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { MASTER_INDEX, rankIndexOf, starsOf, type Rank } from '@/lib/rules/ranks';
+import { MASTER_INDEX, rankIndexOf, starsOf, type Rank } from '@/lib/rules/ladder/ranks';
 import type { Today } from '@/lib/rules/today';
 import { formatDay, formatNumber, formatXp } from '@/lib/utils/format';
 import type { IsoDate } from '@/types/records';

@@ -5,7 +5,7 @@ import { amountOf } from '@/components/ladder/wording';
 import { Card } from '@/components/ui/Card';
 import { EXERCISE_ICONS } from '@/components/ui/exercise-icons';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { availableExercises, EXERCISES } from '@/lib/rules/exercises';
+import { availableExercises, EXERCISES } from '@/lib/rules/program/exercises';
 import type { Today } from '@/lib/rules/today';
 import { formatNumber } from '@/lib/utils/format';
 import { EXERCISE_IDS } from '@/types/exercise';

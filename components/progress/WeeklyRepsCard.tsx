@@ -6,11 +6,11 @@ import { amountOf } from '@/components/ladder/wording';
 import { Card } from '@/components/ui/Card';
 import { Failure } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useActivity } from '@/lib/hooks/use-history';
-import { weekOf } from '@/lib/rules/calendar';
-import { mondayOf, shiftDate } from '@/lib/rules/dates';
-import { EXERCISES } from '@/lib/rules/exercises';
-import type { Stats } from '@/lib/rules/stats';
+import { useActivity } from '@/lib/hooks/use-past';
+import { weekOf } from '@/lib/rules/history/calendar';
+import { mondayOf, shiftDate } from '@/lib/rules/time/dates';
+import { EXERCISES } from '@/lib/rules/program/exercises';
+import type { Stats } from '@/lib/rules/history/stats';
 import { usePalette } from '@/lib/theme/use-palette';
 import { formatDay } from '@/lib/utils/format';
 

@@ -4,8 +4,8 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Failure } from '@/components/ui/Notice';
-import { useXpCurve } from '@/lib/hooks/use-history';
-import type { Stats } from '@/lib/rules/stats';
+import { useXpCurve } from '@/lib/hooks/use-past';
+import type { Stats } from '@/lib/rules/history/stats';
 
 import { XpChart } from './XpChart';
 

@@ -4,9 +4,9 @@ import Svg, { Circle, Line, Path } from 'react-native-svg';
 
 import { formatDay, formatXp } from '@/lib/utils/format';
 import { Text } from '@/components/ui/Text';
-import type { XpPoint } from '@/lib/hooks/use-history';
-import { daysBetween } from '@/lib/rules/dates';
-import type { Stats } from '@/lib/rules/stats';
+import type { XpPoint } from '@/lib/hooks/use-past';
+import { daysBetween } from '@/lib/rules/time/dates';
+import type { Stats } from '@/lib/rules/history/stats';
 import { usePalette } from '@/lib/theme/use-palette';
 
 import { chartLines } from './chart-scale';

@@ -1,5 +1,5 @@
 import { formatOrdinal } from '@/lib/utils/format';
-import { RANKS, rankSpanOf } from '@/lib/rules/ranks';
+import { RANKS, rankSpanOf } from '@/lib/rules/ladder/ranks';
 
 export interface ChartLine {
   name: string;

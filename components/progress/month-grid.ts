@@ -2,7 +2,7 @@ import { utc } from '@date-fns/utc';
 import { format } from 'date-fns/format';
 import { subMonths } from 'date-fns/subMonths';
 
-import { datesOfWeek, mondayOf, shiftDate } from '@/lib/rules/dates';
+import { datesOfWeek, mondayOf, shiftDate } from '@/lib/rules/time/dates';
 import type { IsoDate } from '@/types/records';
 
 /** As YYYY-MM. */

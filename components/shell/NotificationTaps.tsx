@@ -3,7 +3,7 @@ import { router, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useToday } from '@/lib/hooks/use-today';
-import { isOpen } from '@/lib/rules/mission';
+import { isOpen } from '@/lib/rules/missions/mission';
 import { notifier } from '@/lib/services/notifier';
 import { training } from '@/lib/services/training';
 

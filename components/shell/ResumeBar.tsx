@@ -3,8 +3,8 @@ import Play from 'lucide-react-native/icons/play';
 
 import { Button } from '@/components/ui/Button';
 import { useToday } from '@/lib/hooks/use-today';
-import { EXERCISES } from '@/lib/rules/exercises';
-import { isMet } from '@/lib/rules/program';
+import { EXERCISES } from '@/lib/rules/program/exercises';
+import { isMet } from '@/lib/rules/program/program';
 
 /** Leads back to a mission in progress from the tabs that have no button for it. */
 export function ResumeBar() {

@@ -8,7 +8,7 @@ import { useSharedFilesRemoved } from '@/lib/hooks/use-export';
 import { useOpenFailure } from '@/lib/hooks/use-open-failure';
 import { useStartup } from '@/lib/hooks/use-startup';
 import { TodayContext, useTodayQuery } from '@/lib/hooks/use-today';
-import { useSession } from '@/stores/session';
+import { useAuth } from '@/stores/auth';
 
 import { NotificationTaps } from './NotificationTaps';
 import { OpenFailure } from './OpenFailure';
@@ -17,7 +17,7 @@ import { OpenFailure } from './OpenFailure';
 export function Routes() {
   useStartup();
   useSharedFilesRemoved();
-  const status = useSession((session) => session.status);
+  const status = useAuth((state) => state.status);
   const today = useTodayQuery().data;
   const error = useOpenFailure();
 

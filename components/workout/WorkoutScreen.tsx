@@ -8,7 +8,7 @@ import { useBack } from '@/lib/hooks/use-back';
 import { useMinutesLeft } from '@/lib/hooks/use-minutes-left';
 import { useToday } from '@/lib/hooks/use-today';
 import { useWorkout } from '@/lib/hooks/use-workout';
-import { EXERCISES } from '@/lib/rules/exercises';
+import { EXERCISES } from '@/lib/rules/program/exercises';
 import { EXERCISE_IDS, type ExerciseId } from '@/types/exercise';
 
 import { needsGentleForms } from './lesson/forms';

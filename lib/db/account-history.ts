@@ -1,7 +1,7 @@
-import type { LocalDays } from '@/lib/rules/account';
-import { AccountHistory } from '@/lib/rules/account-history';
-import { recordDate, recordKey } from '@/lib/rules/merge';
-import type { Stats } from '@/lib/rules/stats';
+import type { LocalDays } from '@/lib/rules/member';
+import { AccountHistory } from '@/lib/rules/history/account-history';
+import { recordDate, recordKey } from '@/lib/rules/merging/merge';
+import type { Stats } from '@/lib/rules/history/stats';
 import type { AccountRecord, IsoDate } from '@/types/records';
 
 import { activeOwner } from './accounts';
@@ -36,7 +36,7 @@ const LOAD = `
   ), phone (date) AS (
     SELECT COALESCE(value ->> '$.day.heldSkips[0]', value ->> '$.day.mission.date')
     FROM local_state WHERE owner = (SELECT id FROM shown) AND name = '${daysState.name}'
-  ), past AS (
+  ), base AS (
     SELECT sunday, stats FROM weeks
     WHERE owner = (SELECT id FROM shown) AND sunday < date(MIN(?1, COALESCE((SELECT date FROM phone), ?1)), '-7 days')
     ORDER BY sunday DESC LIMIT 1
@@ -44,11 +44,11 @@ const LOAD = `
   SELECT
     (SELECT id FROM shown) AS owner,
     (SELECT json_group_array(json_array(owner, name, value)) FROM local_state) AS local,
-    COALESCE((SELECT stats FROM past), 'null') AS past,
+    COALESCE((SELECT stats FROM base), 'null') AS base,
     COALESCE((SELECT MAX(sunday) FROM weeks WHERE owner = (SELECT id FROM shown)), '') AS lastSunday,
     json_group_array(json_array(json_object('kind', kind, 'body', json(body)), change)) AS records
   FROM (
-    SELECT * FROM owned WHERE date > COALESCE((SELECT sunday FROM past), '')
+    SELECT * FROM owned WHERE date > COALESCE((SELECT sunday FROM base), '')
     UNION ALL SELECT * FROM owned WHERE date IS NULL
     UNION ALL SELECT * FROM owned WHERE kind = 'session' AND key BETWEEN ?2 || '.' AND ?2 || '/')`;
 
@@ -58,14 +58,14 @@ const LOAD = `
  * reward can be dated in the week after it. The parts of the session `progressId` come too, however old.
  */
 export async function loadHistory(sql: Sql, from: IsoDate, progressId = ''): Promise<Loaded> {
-  type Row = Record<'owner' | 'local' | 'past' | 'lastSunday' | 'records', string>;
-  const { owner, local, past, lastSunday, records } = (await sql.getFirstAsync<Row>(LOAD, [
+  type Row = Record<'owner' | 'local' | 'base' | 'lastSunday' | 'records', string>;
+  const { owner, local, base, lastSunday, records } = (await sql.getFirstAsync<Row>(LOAD, [
     from,
     progressId,
   ]))!;
   const rows = JSON.parse(records) as [AccountRecord, change: number][];
   const history = new AccountHistory(
-    JSON.parse(past) as Stats | null,
+    JSON.parse(base) as Stats | null,
     rows.map(([record]) => record),
     rows.flatMap(([record, change]) => (change === 0 ? [] : record)),
   );

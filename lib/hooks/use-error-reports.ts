@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
-import { Refusal } from '@/lib/rules/account';
+import { Refusal } from '@/lib/rules/member';
 import { StoreFailure } from '@/lib/services/billing/billing';
 import { reportError, setCrashUser } from '@/lib/services/crash';
-import { useSession } from '@/stores/session';
+import { useAuth } from '@/stores/auth';
 import { ApiError } from '@/types/api';
 
 import { queryClient } from './queries';
@@ -17,7 +17,7 @@ function reportUnexpected(error: unknown): void {
 
 /** Reports failed reads and saves, which screens catch and show, and so no global handler sees. */
 export function useErrorReports(): void {
-  const userId = useSession((session) => session.userId);
+  const userId = useAuth((state) => state.userId);
   useEffect(() => setCrashUser(userId), [userId]);
 
   useEffect(() => {

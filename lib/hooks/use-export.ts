@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { exportAs } from '@/lib/services/export';
 import { removeSharedFiles, shareFile } from '@/lib/services/share';
-import { useSession } from '@/stores/session';
+import { useAuth } from '@/stores/auth';
 
 import { useToday } from './use-today';
 
@@ -16,7 +16,7 @@ export function useExport() {
 
 /** An export holds a whole history, so the app's copy outlasts neither the launch nor the sign-in that made it. */
 export function useSharedFilesRemoved(): void {
-  const userId = useSession((session) => session.userId);
+  const userId = useAuth((state) => state.userId);
   const { mutate: remove } = useMutation({ mutationFn: async () => removeSharedFiles() });
   useEffect(() => remove(), [remove, userId]);
 }

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { START_DIFFICULTY } from '@/lib/rules/program';
-import { missionTargets } from '@/lib/rules/rotation';
+import { START_DIFFICULTY } from '@/lib/rules/program/program';
+import { missionTargets } from '@/lib/rules/program/rotation';
 import { isProAt } from '@/lib/services/billing';
 import { clock } from '@/lib/services/clock';
 import type { ExerciseId } from '@/types/exercise';

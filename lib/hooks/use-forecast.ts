@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 
-import { missionsToReach, rankDates } from '@/lib/rules/forecast';
+import { missionsToReach, rankDates } from '@/lib/rules/ladder/forecast';
 import type { Today } from '@/lib/rules/today';
 
 import { useToday } from './use-today';

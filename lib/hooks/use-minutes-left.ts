@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { isOpen } from '@/lib/rules/mission';
+import { isOpen } from '@/lib/rules/missions/mission';
 import { training } from '@/lib/services/training';
 
 import { useToday } from './use-today';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { hasNews, joinNews, withoutNews, type News } from '@/lib/rules/news';
+import { hasNews, joinNews, withoutNews, type News } from '@/lib/rules/ladder/news';
 
 import { useMarkShown } from './use-today';
 

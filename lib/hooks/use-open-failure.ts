@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { database } from '@/lib/db';
 import { StorageFull } from '@/lib/db/database';
 import { NewerDatabase } from '@/lib/db/migrations';
-import { account } from '@/lib/services/account';
+import { auth } from '@/lib/services/auth';
 
 import { queryClient, queryKeys } from './queries';
 import { useTodayQuery } from './use-today';
@@ -29,4 +29,4 @@ export function openAgain(): void {
   void queryClient.refetchQueries({ queryKey: queryKeys.today });
 }
 
-export const useSetDataAside = () => useMutation({ mutationFn: account.setDataAside });
+export const useSetDataAside = () => useMutation({ mutationFn: auth.setDataAside });

@@ -1,6 +1,6 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 
-import { isEarned } from '@/lib/rules/mission';
+import { isEarned } from '@/lib/rules/missions/mission';
 import type { Today } from '@/lib/rules/today';
 import { reminder } from '@/lib/services/notifier';
 

@@ -3,7 +3,7 @@ import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 
-import { account } from '@/lib/services/account';
+import { auth } from '@/lib/services/auth';
 import { subscription } from '@/lib/services/billing';
 import { watchPro } from '@/lib/services/billing/pro-watch';
 import { clock } from '@/lib/services/clock';
@@ -13,7 +13,7 @@ import { shield } from '@/lib/services/shield';
 import { keepInSync } from '@/lib/services/sync';
 import type { SyncState } from '@/lib/services/sync/scheduler';
 import { training } from '@/lib/services/training';
-import { NOBODY, useSession } from '@/stores/session';
+import { NOBODY, useAuth } from '@/stores/auth';
 import { ApiError } from '@/types/api';
 
 import { useProChecks } from './use-billing';
@@ -43,7 +43,7 @@ function startServices(): () => void {
       dayWatch.refresh();
       void shield.reconcile();
     }
-    if (state !== 'inactive') useSession.getState().scheduler?.now();
+    if (state !== 'inactive') useAuth.getState().scheduler?.now();
   }
 
   const listener = AppState.addEventListener('change', onAppStateChange);
@@ -52,7 +52,7 @@ function startServices(): () => void {
     dayWatch.stop,
     shield.watch(),
     watchPro(subscription, clock, training),
-    account.subscribe((state) => useSession.setState({ ...NOBODY, ...state })),
+    auth.subscribe((state) => useAuth.setState({ ...NOBODY, ...state })),
     () => listener.remove(),
   ];
   return () => stops.forEach((stop) => stop());
@@ -61,27 +61,27 @@ function startServices(): () => void {
 function useRestoredSignIn(): void {
   const isDatabaseOpen = useTodayQuery().data !== undefined;
   useEffect(() => {
-    if (isDatabaseOpen) account.restore().catch(() => useSession.setState({ status: 'signed_out' }));
+    if (isDatabaseOpen) auth.restore().catch(() => useAuth.setState({ status: 'signed_out' }));
   }, [isDatabaseOpen]);
 }
 
 /** A sync is also what asks for the time, so that nothing is settled ahead of a pull. */
 function useSync(): void {
-  const userId = useSession((session) => session.userId);
-  const isKnown = useSession((session) => session.status !== 'loading');
+  const userId = useAuth((state) => state.userId);
+  const isKnown = useAuth((state) => state.status !== 'loading');
   useEffect(() => {
     if (!isKnown) return;
-    const scheduler = keepInSync(account.sync, showSync);
-    useSession.setState({ scheduler });
+    const scheduler = keepInSync(auth.sync, showSync);
+    useAuth.setState({ scheduler });
     return scheduler.stop;
   }, [isKnown, userId]);
 
   // Reps are saved several times a second, and counting makes no request.
   const isCounting = usePathname() === '/workout';
-  useEffect(() => useSession.getState().scheduler?.hold(isCounting), [isCounting, isKnown, userId]);
+  useEffect(() => useAuth.getState().scheduler?.hold(isCounting), [isCounting, isKnown, userId]);
 }
 
 function showSync(sync: SyncState): void {
-  useSession.setState({ sync });
+  useAuth.setState({ sync });
   if (sync.phase === 'failed' && !(sync.error instanceof ApiError)) reportError(sync.error);
 }

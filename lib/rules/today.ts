@@ -1,19 +1,19 @@
 import type { BadgeAward, IsoDate, LedgerEntry, Mission, Target } from '@/types/records';
 import type { ClockReading } from '@/types/time';
 
-import type { AccountHistory } from './account-history';
-import { missionBests, type NewBest } from './bests';
-import { challengesOfWeek, type Challenge } from './challenges';
-import type { JokerState, Account } from './account';
-import { shiftDate } from './dates';
-import type { Lock } from './lock';
-import { isEarned, targetsOfDay } from './mission';
-import type { News } from './news';
-import { newestProfile, type Profile } from './profile';
-import { RANKS, starsOf } from './ranks';
-import { nextMorning, type Stats } from './stats';
-import { missionEntryId, missionReward } from './xp';
-import { localDate } from './zones';
+import type { AccountHistory } from './history/account-history';
+import { missionBests, type NewBest } from './ladder/bests';
+import { challengesOfWeek, type Challenge } from './ladder/challenges';
+import type { JokerState, Member } from './member';
+import { shiftDate } from './time/dates';
+import type { Lock } from './missions/lock';
+import { isEarned, targetsOfDay } from './missions/mission';
+import type { News } from './ladder/news';
+import { newestProfile, type Profile } from './program/profile';
+import { RANKS, starsOf } from './ladder/ranks';
+import { nextMorning, type Stats } from './history/stats';
+import { missionEntryId, missionReward } from './ladder/xp';
+import { localDate } from './time/zones';
 
 export interface Progress {
   totalXp: number;
@@ -79,8 +79,8 @@ export function rewardOf(assumed: AccountHistory, mission: Mission): LedgerEntry
 export const bestsSetIn = (assumed: AccountHistory, { date, targets }: Mission): NewBest[] =>
   missionBests(assumed.morning(date), assumed.on(date, 'session'), targets);
 
-export function todayOf(account: Account, lock: Lock, news: News): Today {
-  const { history, assumedHistory, mission, stats, local, context } = account;
+export function todayOf(member: Member, lock: Lock, news: News): Today {
+  const { history, assumedHistory, mission, stats, local, context } = member;
   const { now, isPro } = context;
   const { date } = mission;
   const deadlineMs = Date.parse(mission.deadline);
@@ -104,7 +104,7 @@ export function todayOf(account: Account, lock: Lock, news: News): Today {
       waiting.filter(isEarned).map((day) => [day.date, day.status === 'joker' ? 'joker' : 'completed']),
     ),
     tomorrow: targetsOfDay(nextMorning(assumedStats, profile), shiftDate(date, 1), isPro),
-    joker: account.joker,
+    joker: member.joker,
     reward: rewardOf(assumedHistory, mission),
     profile,
     isPro,

@@ -1,4 +1,4 @@
-import { EXERCISES } from '@/lib/rules/exercises';
+import { EXERCISES } from '@/lib/rules/program/exercises';
 import { EXERCISE_IDS, type ExerciseId } from '@/types/exercise';
 
 import { oneLine } from '../terminal';

@@ -8,7 +8,7 @@ import { digest, secondsAhead, type Context } from '../context';
 import { codes, users } from '../db/schema';
 import type { Handlers } from '../router';
 import { limit } from './rate-limits';
-import type { Sessions } from './sessions';
+import type { SignIns } from './sign-ins';
 
 export const CODE_LIFE_SEC = 10 * 60;
 export const CODE_TRIES = 5;
@@ -67,7 +67,7 @@ async function giveUpOnMail(): Promise<never> {
 /** Neither call looks at whether the address has an account until a code has proved it to be the caller's. */
 export const codeHandlers = (
   context: Context,
-  sessions: Sessions,
+  signIns: SignIns,
 ): Pick<Handlers, 'startCode' | 'verifyCode'> => ({
   async startCode({ email }, { network }) {
     await limit(context, 'codesFromNetwork', network);
@@ -97,6 +97,6 @@ export const codeHandlers = (
       .values({ email })
       .onConflictDoUpdate({ target: users.email, set: { email } })
       .returning();
-    return sessions.open({ userId: user!.id, email });
+    return signIns.open({ userId: user!.id, email });
   },
 });

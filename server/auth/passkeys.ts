@@ -11,7 +11,7 @@ import { challenges, passkeys, users } from '../db/schema';
 import type { Handlers, SignedInUser } from '../router';
 import { isDevelopmentOrigin, type Settings } from '../settings';
 import { limit } from './rate-limits';
-import type { Sessions } from './sessions';
+import type { SignIns } from './sign-ins';
 
 const CHALLENGE_LIFE_SEC = 5 * 60;
 /** ES256 and RS256. */
@@ -54,7 +54,7 @@ export const registrationOptions = (domain: string, { userId, email }: SignedInU
 /** Passkeys are discoverable, so signing in asks for no address and reveals none. */
 export function passkeyHandlers(
   context: Context,
-  sessions: Sessions,
+  signIns: SignIns,
 ): Pick<Handlers, Extract<EndpointName, `${string}Passkey${string}`>> {
   const { db, settings } = context;
 
@@ -141,7 +141,7 @@ export function passkeyHandlers(
         .update(passkeys)
         .set({ counter: authenticationInfo.newCounter })
         .where(eq(passkeys.id, passkey.id));
-      return sessions.open({ userId: user.id, email: user.email });
+      return signIns.open({ userId: user.id, email: user.email });
     },
   };
 }

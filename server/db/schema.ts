@@ -55,7 +55,7 @@ export const deletedAccounts = pgTable('deleted_accounts', {
   idDigest: text('id_digest').primaryKey(),
 });
 
-export const sessions = pgTable(
+export const signIns = pgTable(
   'sessions',
   {
     id: uuid().primaryKey().defaultRandom(),

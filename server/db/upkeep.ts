@@ -2,7 +2,7 @@ import { lt } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
 
 import type { Db } from './open';
-import { challenges, codes, generated, rateLimits, sessions } from './schema';
+import { challenges, codes, generated, rateLimits, signIns } from './schema';
 
 /** Kept in the database, so that restarts and other copies accept the same tokens. */
 export async function generatedSecret(db: Db): Promise<string> {
@@ -16,7 +16,7 @@ export async function generatedSecret(db: Db): Promise<string> {
 }
 
 export async function removeExpired(db: Db, nowMs: number): Promise<void> {
-  for (const table of [challenges, codes, rateLimits, sessions]) {
+  for (const table of [challenges, codes, rateLimits, signIns]) {
     await db.delete(table).where(lt(table.expiresAt, new Date(nowMs)));
   }
 }

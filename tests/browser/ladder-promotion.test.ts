@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { describe, test } from 'node:test';
 
-import { shiftDate } from '@/lib/rules/dates';
+import { shiftDate } from '@/lib/rules/time/dates';
 
 import { DEFAULT_DATE, openApp } from '../support/app';
 import { needsChromium } from '../support/chromium';

@@ -11,7 +11,7 @@ const eslint = new ESLint({ overrideConfig: typescript.configs.disableTypeChecke
 const FAULTS = [
   [
     'a rule that imports a service',
-    'lib/rules/xp.ts',
+    'lib/rules/ladder/xp.ts',
     "export { clock } from '@/lib/services/clock';",
     'import/no-restricted-paths',
   ],
@@ -21,7 +21,12 @@ const FAULTS = [
     "export { database } from '@/lib/db';",
     'import/no-restricted-paths',
   ],
-  ['React in a pure folder', 'lib/rules/xp.ts', "export { useState } from 'react';", 'no-restricted-imports'],
+  [
+    'React in a pure folder',
+    'lib/rules/ladder/xp.ts',
+    "export { useState } from 'react';",
+    'no-restricted-imports',
+  ],
   [
     'the device date outside the clock',
     'lib/hooks/queries.ts',

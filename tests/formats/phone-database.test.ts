@@ -6,11 +6,11 @@ import { toRecord } from '@/lib/db/account-history';
 import { readOwner } from '@/lib/db/accounts';
 import { DATABASE_VERSION, migrate } from '@/lib/db/migrations';
 import { readOutbox } from '@/lib/db/outbox';
-import { recordKey } from '@/lib/rules/merge';
+import { recordKey } from '@/lib/rules/merging/merge';
 import type { Today } from '@/lib/rules/today';
-import { createHistory } from '@/lib/services/history/history';
+import { createPast } from '@/lib/services/past/past';
 import { createWorld } from '@/tests/support/services-rig';
-import { createPhone, sessionProgress, stored } from '@/tests/support/phone';
+import { createPhone, sessionProgress, stored } from '@/tests/support/training-rig';
 import { sessionRecord } from '@/tests/support/records';
 import { dumpOf, openSqlite } from '@/tests/support/sqlite';
 import { recordSchema } from '@/types/records';
@@ -100,7 +100,7 @@ test('one of version 1 with two provisional days opens whole, before and after t
     provisional: false,
   });
   assert.deepEqual((await today()).mission.targets, targets);
-  const marks = await createHistory(database).dayMarks({ from: '2026-12-29', to: '2027-01-02' });
+  const marks = await createPast(database).dayMarks({ from: '2026-12-29', to: '2027-01-02' });
   assert.deepEqual(marks, { '2026-12-29': 'completed', '2026-12-30': 'joker', '2027-01-02': 'completed' });
 });
 

@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { describe, test, type TestContext } from 'node:test';
 import { Client } from 'pg';
 
-import { keyOf } from '@/server/account';
+import { keyOf } from '@/server/sync';
 import { openPglite, openPostgres } from '@/server/db/open';
 import { generatedSecret } from '@/server/db/upkeep';
 import { startBackend } from '@/tests/support/backend';

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
 import { createFakeBackend } from '@/tests/support/fake-backend';
-import { completeMission, stored } from '@/tests/support/phone';
+import { completeMission, stored } from '@/tests/support/training-rig';
 import { sorted } from '@/tests/support/records';
 import { createWorld } from '@/tests/support/services-rig';
 import { SYNC_VERSION } from '@/types/api';
@@ -41,7 +41,7 @@ test('a sync payload from a newer release is refused, and neither side is touche
   const newer = { version: SYNC_VERSION + 1, records: [{ kind: 'new' }], cursor: 999, more: false };
   phone.network.through = async (request, send) =>
     request === 'GET /profile' ? Response.json(newer) : send();
-  await assert.rejects(phone.app.account.sync(), /Update the app/);
+  await assert.rejects(phone.app.auth.sync(), /Update the app/);
   assert.deepEqual(dumpOf(phone.device.sql), before);
   assert.deepEqual(await member.records(), sent);
 });

@@ -2,7 +2,7 @@ import { eq, getTableName, sql } from 'drizzle-orm';
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe, test, type TestContext } from 'node:test';
 
-import { RECORDS_PER_ACCOUNT } from '@/server/account';
+import { RECORDS_PER_ACCOUNT } from '@/server/sync';
 import { RATE_LIMITS } from '@/server/auth/rate-limits';
 import type { Store } from '@/server/db/open';
 import * as schema from '@/server/db/schema';

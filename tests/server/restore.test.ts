@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import assert from 'node:assert/strict';
 import { describe, test, type TestContext } from 'node:test';
 
-import { receipts, records, sessions, users } from '@/server/db/schema';
+import { receipts, records, signIns, users } from '@/server/db/schema';
 
 import { backendFor, newAddress } from '../support/backend';
 import { sharedPglite } from '../support/stores';
@@ -27,7 +27,7 @@ async function member(t: TestContext) {
 
   async function backUp() {
     const [user] = await db.select().from(users).where(eq(users.email, email));
-    const tables = user ? [records, receipts, sessions] : [];
+    const tables = user ? [records, receipts, signIns] : [];
     const rows = await Promise.all(
       tables.map((table) => db.select().from(table).where(eq(table.userId, user.id))),
     );
@@ -51,7 +51,7 @@ describe('after the server is restored from a backup', () => {
     const restore = await backUp();
     const progress = await trainFor(phone, 5);
     await restore();
-    await phone.app.account.sync();
+    await phone.app.auth.sync();
     assert.deepEqual(await onNewPhone(), progress);
   });
 
@@ -64,7 +64,7 @@ describe('after the server is restored from a backup', () => {
     await trainFor(phone, 2);
     await restore();
     await trainFor(other, 4);
-    await phone.app.account.sync();
+    await phone.app.auth.sync();
     const { progress } = await phone.today();
     assert.deepEqual([progress.currentStreak, await onNewPhone()], [7, progress]);
   });
@@ -75,9 +75,9 @@ describe('after the server is restored from a backup', () => {
     const phone = await newPhone();
     const progress = await trainFor(phone, 3);
     await restore();
-    await assert.rejects(phone.app.account.sync(), { code: 'unauthorized' });
+    await assert.rejects(phone.app.auth.sync(), { code: 'unauthorized' });
     await phone.signIn(email);
-    await phone.app.account.chooseOldHistory('keep');
+    await phone.app.auth.chooseOldHistory('keep');
     await phone.sync();
     assert.deepEqual([phone.blocks(), await onNewPhone()], [true, progress]);
   });

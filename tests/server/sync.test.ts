@@ -7,7 +7,7 @@ import { SYNC_VERSION } from '@/types/api';
 
 import { newAddress, startBackend } from '../support/backend';
 import { historyBefore } from '../support/history';
-import { sessionProgress, completeMission, PROGRAM_SETTINGS } from '../support/phone';
+import { sessionProgress, completeMission, PROGRAM_SETTINGS } from '../support/training-rig';
 import { sessionRecord, sorted } from '../support/records';
 import { dumpOf } from '../support/sqlite';
 import { createWorld, DAY, type Phone } from '../support/services-rig';
@@ -29,7 +29,7 @@ async function member(realBackend?) {
   const email = newAddress();
   const phone = await newPhone().setUp(email);
   const onServer = async () => sorted(await (await backend.signIn(email)).records());
-  return { backend, email, phone, userId: phone.session!.userId, onServer };
+  return { backend, email, phone, userId: phone.authState!.userId, onServer };
 }
 
 const MOVES = {
@@ -38,7 +38,7 @@ const MOVES = {
   P: async (phone) =>
     phone.app.training.saveProgress(sessionProgress((await phone.today()).mission.targets[0].exerciseId, 3)),
   E: (phone) => phone.app.training.editProfile({ ageYears: 45 }),
-  S: (phone) => phone.app.account.sync(),
+  S: (phone) => phone.app.auth.sync(),
   '-': (phone) => phone.today(),
 };
 
@@ -52,7 +52,7 @@ async function playApart(days: string[][], backend?) {
     one.world.pass(DAY);
   }
   const apart = [await one.today(), await two.today()];
-  for (const phone of [one, two, one, two]) await phone.app.account.sync();
+  for (const phone of [one, two, one, two]) await phone.app.auth.sync();
   assert.deepEqual(stored(one), stored(two));
   assert.deepEqual(stored(one), await onServer());
   assert.deepEqual(await shown(one), await shown(two));
@@ -97,11 +97,11 @@ describe('two phones', () => {
     await one.app.training.editProfile({ ageYears: 45 });
     await two.app.training.spendJoker();
     one.network.through = async (request, send) => {
-      if (request === 'PUT /profile') await two.app.account.sync();
+      if (request === 'PUT /profile') await two.app.auth.sync();
       return send();
     };
-    await one.app.account.sync();
-    await one.app.account.sync();
+    await one.app.auth.sync();
+    await one.app.auth.sync();
     assert.equal((await one.today()).mission.status, 'joker');
   });
 });
@@ -116,11 +116,11 @@ describe('a reinstall', () => {
       phone.world.pass(DAY);
     }
     const before = await shown(phone);
-    await phone.app.account.sync();
+    await phone.app.auth.sync();
 
     const reinstalled = Object.assign(phone.world.newPhone(), { keychain: phone.keychain });
     await reinstalled.open();
-    assert.deepEqual([reinstalled.session, reinstalled.keychain], [{ status: 'signed_out' }, null]);
+    assert.deepEqual([reinstalled.authState, reinstalled.keychain], [{ status: 'signed_out' }, null]);
     await reinstalled.signIn(email);
     assert.deepEqual(await shown(reinstalled), before);
     assert.deepEqual(stored(reinstalled), stored(phone));
@@ -140,9 +140,9 @@ describe('a reinstall', () => {
     phone.network.through = (request, send) =>
       request === 'GET /profile' && ++pages === 2 ? Promise.reject(new TypeError('offline')) : send();
     await assert.rejects(phone.signIn(email), { code: 'unavailable' });
-    assert.deepEqual([phone.session, stored(phone)], [{ status: 'signed_out' }, []]);
+    assert.deepEqual([phone.authState, stored(phone)], [{ status: 'signed_out' }, []]);
 
-    await phone.app.account.signInWithCode({ email, code: backend.codeFor(email) });
+    await phone.app.auth.signInWithCode({ email, code: backend.codeFor(email) });
     assert.equal((await phone.today()).progress.currentStreak, 250);
   });
 });
@@ -152,16 +152,16 @@ describe('the queue', () => {
     const { phone, userId, onServer } = await member();
     await completeMission(phone.app.training);
     phone.link = 'offline';
-    await assert.rejects(phone.app.account.sync(), { code: 'unavailable' });
+    await assert.rejects(phone.app.auth.sync(), { code: 'unavailable' });
     phone.link = 'online';
     phone.network.through = async () => new Response('Bad gateway', { status: 502 });
-    await assert.rejects(phone.app.account.sync(), { code: 'unavailable' });
+    await assert.rejects(phone.app.auth.sync(), { code: 'unavailable' });
 
     phone.network.mend();
     phone.network.log.length = 0;
-    await phone.launch().account.restore();
-    assert.deepEqual([phone.session!.status, phone.network.log], ['signed_in', []]);
-    await phone.app.account.sync();
+    await phone.launch().auth.restore();
+    assert.deepEqual([phone.authState!.status, phone.network.log], ['signed_in', []]);
+    await phone.app.auth.sync();
     assert.deepEqual(await onServer(), stored(phone));
     assert.deepEqual(await phone.unsent(userId), []);
   });
@@ -171,9 +171,9 @@ describe('the queue', () => {
     const { progress } = await completeMission(phone.app.training);
     const written = stored(phone);
     phone.network.dropReplyTo('PUT /profile');
-    await assert.rejects(phone.app.account.sync());
+    await assert.rejects(phone.app.auth.sync());
     assert.notDeepEqual(await phone.unsent(userId), []);
-    await phone.app.account.sync();
+    await phone.app.auth.sync();
     assert.deepEqual([await onServer(), stored(phone), await phone.unsent(userId)], [written, written, []]);
     assert.deepEqual((await phone.today()).progress, progress);
   });
@@ -185,9 +185,9 @@ describe('the queue', () => {
       if (request === 'PUT /profile') await completeMission(phone.app.training);
       return send();
     };
-    await phone.app.account.sync();
+    await phone.app.auth.sync();
     phone.network.mend();
-    await phone.app.account.sync();
+    await phone.app.auth.sync();
     assert.deepEqual(await onServer(), stored(phone));
   });
 
@@ -195,24 +195,24 @@ describe('the queue', () => {
     const { phone, userId, onServer } = await member();
     await phone.app.training.saveProgress(sessionProgress('squat', 2_000_000, { forMission: false }));
     await completeMission(phone.app.training);
-    await phone.app.account.sync();
-    await phone.app.account.sync();
+    await phone.app.auth.sync();
+    await phone.app.auth.sync();
     const valid = stored(phone).filter(({ body }) => body.count !== 2_000_000);
     assert.deepEqual([await onServer(), await phone.unsent(userId)], [valid, []]);
     assert.deepEqual([phone.refused.length, stored(phone).length], [1, valid.length + 1]);
 
-    await phone.launch().account.restore();
-    await phone.app.account.sync();
+    await phone.launch().auth.restore();
+    await phone.app.auth.sync();
     assert.match(phone.refused[1].message, /records\.0\.body\.count/);
   });
 
   test("is sent at launch without reading through the account's whole history", async (t) => {
     const { phone } = await member();
     await completeMission(phone.app.training);
-    await phone.launch().account.restore();
+    await phone.launch().auth.restore();
     const { sql } = phone.device;
     const spies = ['runAsync', 'getAllAsync', 'getFirstAsync'].map((name) => t.mock.method(sql, name));
-    await phone.app.account.sync();
+    await phone.app.auth.sync();
     const steps = spies
       .flatMap(({ mock }) => mock.calls)
       .flatMap(({ arguments: [query, params] }) => sql.raw.all(`EXPLAIN QUERY PLAN ${query}`, params))
@@ -228,7 +228,7 @@ describe('the queue', () => {
       await completeMission(phone.app.training);
       phone.world.pass(DAY);
     }
-    await phone.app.account.sync();
+    await phone.app.auth.sync();
     assert.deepEqual(await onServer(), stored(phone));
 
     const pulled: unknown[] = [];
@@ -237,7 +237,7 @@ describe('the queue', () => {
       pulled.push(...((await response.clone().json()).records ?? []));
       return response;
     };
-    await phone.app.account.sync();
+    await phone.app.auth.sync();
     assert.deepEqual(pulled, []);
   });
 });
@@ -258,7 +258,7 @@ describe('a pull', () => {
       const { phone } = await member();
       const before = dumpOf(phone.device.sql);
       pulling(phone, [session, unknown]);
-      await assert.rejects(phone.app.account.sync(), /Update the app/);
+      await assert.rejects(phone.app.auth.sync(), /Update the app/);
       assert.deepEqual(dumpOf(phone.device.sql), before);
     });
   }
@@ -267,7 +267,7 @@ describe('a pull', () => {
     const { phone } = await member();
     const [profile] = stored(phone);
     pulling(phone, [{ ...profile, body: { ...profile.body, appliesFrom: '0001-01-01' } }, session]);
-    await phone.app.account.sync();
+    await phone.app.auth.sync();
     assert.deepEqual(stored(phone), [profile, session]);
   });
 });
@@ -280,7 +280,7 @@ describe('a sign-in', () => {
     const { phone } = await member();
     authRequests(phone);
     phone.world.pass(DAY);
-    await Promise.all([phone.app.account.sync(), phone.app.account.sync()]);
+    await Promise.all([phone.app.auth.sync(), phone.app.auth.sync()]);
     assert.deepEqual(authRequests(phone), ['POST /auth/refresh']);
   });
 
@@ -288,12 +288,12 @@ describe('a sign-in', () => {
     const { phone } = await member();
     phone.world.pass(DAY);
     phone.network.dropReplyTo('POST /auth/refresh');
-    await assert.rejects(phone.app.account.sync(), { code: 'unavailable' });
-    await phone.app.account.sync();
+    await assert.rejects(phone.app.auth.sync(), { code: 'unavailable' });
+    await phone.app.auth.sync();
     phone.world.pass(DAY);
-    await phone.launch().account.restore();
-    await phone.app.account.sync();
-    assert.equal(phone.session!.status, 'signed_in');
+    await phone.launch().auth.restore();
+    await phone.app.auth.sync();
+    assert.equal(phone.authState!.status, 'signed_in');
   });
 
   test('ends after one refused refresh, keeping the data, the queue and the shield', async () => {
@@ -301,16 +301,16 @@ describe('a sign-in', () => {
     const { progress } = await completeMission(phone.app.training);
     authRequests(phone);
     phone.world.pass(181 * DAY);
-    await assert.rejects(phone.app.account.sync(), { code: 'unauthorized' });
+    await assert.rejects(phone.app.auth.sync(), { code: 'unauthorized' });
     assert.deepEqual(authRequests(phone), ['POST /auth/refresh']);
-    assert.deepEqual(phone.session, { status: 'signed_out', reason: 'expired' });
+    assert.deepEqual(phone.authState, { status: 'signed_out', reason: 'expired' });
     assert.deepEqual(
       [(await phone.open()).progress.totalXp, phone.blocks(), phone.keychain],
       [progress.totalXp, true, null],
     );
 
     await phone.signIn(email);
-    await phone.app.account.sync();
+    await phone.app.auth.sync();
     assert.deepEqual(await onServer(), stored(phone));
   });
 
@@ -319,11 +319,11 @@ describe('a sign-in', () => {
     phone.world.pass(DAY);
     phone.network.through = async (request, send) => {
       if (request === 'POST /auth/signout') throw new TypeError('offline');
-      if (request === 'POST /auth/refresh') await phone.app.account.signOut();
+      if (request === 'POST /auth/refresh') await phone.app.auth.signOut();
       return send();
     };
-    await phone.app.account.sync();
-    assert.deepEqual([phone.session!.status, phone.keychain], ['signed_out', null]);
+    await phone.app.auth.sync();
+    assert.deepEqual([phone.authState!.status, phone.keychain], ['signed_out', null]);
   });
 
   test("of another account sees none of the first one's history, and sends none of its queue", async () => {
@@ -332,12 +332,12 @@ describe('a sign-in', () => {
     phone.world.pass(DAY);
     await phone.app.training.spendJoker();
     const queued = await phone.unsent(userId);
-    await phone.app.account.signOut();
+    await phone.app.auth.signOut();
 
     const other = await backend.signIn();
     await phone.signIn(other.email);
     const { progress, joker, mission } = (await phone.app.training.begin(PROGRAM_SETTINGS))!;
-    await phone.app.account.sync();
+    await phone.app.auth.sync();
     assert.deepEqual([progress.totalXp, joker, mission.status], [0, 'available', 'pending']);
     assert.deepEqual((await other.records()).map(({ kind }) => kind).sort(), ['profile']);
     assert.deepEqual(await phone.unsent(userId), queued);
@@ -348,19 +348,19 @@ describe('deleting the account', () => {
   async function assertWiped(phone: Phone, userId: string) {
     assert.deepEqual([stored(phone), phone.status().selection, phone.keychain], [[], null, null]);
     assert.ok(!JSON.stringify(phone.device.sql.raw.all('SELECT * FROM local_state')).includes(userId));
-    assert.equal(phone.session!.status, 'signed_out');
+    assert.equal(phone.authState!.status, 'signed_out');
   }
 
   test('waits for the server, then wipes the phone and lifts the shield', async () => {
     const { phone, userId, onServer } = await member();
     phone.link = 'offline';
-    await assert.rejects(phone.app.account.deleteAccount(), { code: 'unavailable' });
+    await assert.rejects(phone.app.auth.deleteAccount(), { code: 'unavailable' });
     phone.link = 'online';
-    await phone.app.account.sync();
-    assert.deepEqual([phone.session!.status, phone.blocks(), stored(phone).length], ['signed_in', true, 1]);
+    await phone.app.auth.sync();
+    assert.deepEqual([phone.authState!.status, phone.blocks(), stored(phone).length], ['signed_in', true, 1]);
 
     await completeMission(phone.app.training);
-    await Promise.allSettled([phone.app.account.sync(), phone.app.account.deleteAccount()]);
+    await Promise.allSettled([phone.app.auth.sync(), phone.app.auth.deleteAccount()]);
     await assertWiped(phone, userId);
     assert.deepEqual(await onServer(), []);
   });
@@ -369,9 +369,9 @@ describe('deleting the account', () => {
     test(`whose reply was lost is finished by the next ${next}, after a restart`, async () => {
       const { phone, userId } = await member();
       phone.network.dropReplyTo('DELETE /account');
-      await assert.rejects(phone.app.account.deleteAccount());
-      await phone.launch().account.restore();
-      await phone.app.account[next]().catch(() => undefined);
+      await assert.rejects(phone.app.auth.deleteAccount());
+      await phone.launch().auth.restore();
+      await phone.app.auth[next]().catch(() => undefined);
       await assertWiped(phone, userId);
     });
   }
@@ -379,8 +379,8 @@ describe('deleting the account', () => {
   test('wipes a second phone at its next sync', async () => {
     const { email, phone, userId } = await member();
     const second = await phone.world.newPhone().setUp(email);
-    await phone.app.account.deleteAccount();
-    await assert.rejects(second.app.account.sync());
+    await phone.app.auth.deleteAccount();
+    await assert.rejects(second.app.auth.sync());
     await assertWiped(second, userId);
   });
 });

@@ -1,11 +1,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
 import { createApi } from '@/lib/services/api/client';
-import { keyOf, winners } from '@/server/account';
+import { keyOf, winners } from '@/server/sync';
 import { CODE_LIFE_SEC, CODE_TRIES, inboxOf, wrongCode } from '@/server/auth/codes';
 import { refusePasskey, registrationOptions } from '@/server/auth/passkeys';
 import { RATE_LIMITS, tooManyTries } from '@/server/auth/rate-limits';
-import { accountDeleted, signInAgain, TOKEN_LIFE_SEC } from '@/server/auth/sessions';
+import { accountDeleted, signInAgain, TOKEN_LIFE_SEC } from '@/server/auth/sign-ins';
 import { createRouter, type SignedInUser } from '@/server/router';
 import { RECORDS_PER_REQUEST, SYNC_VERSION } from '@/types/api';
 import type { AccountRecord } from '@/types/records';
@@ -21,7 +21,7 @@ interface Account {
   receipts: string[];
 }
 
-interface Session {
+interface SignIn {
   account: Account;
   generation: number;
   open: boolean;
@@ -36,7 +36,7 @@ export function createFakeBackend({ now = Date.now } = {}) {
   const deletedIds = new Set<string>();
   const mailbox = new Map<string, string>();
   const codes = new Map<string, { code: string; tries: number; endsMs: number }>();
-  const tokens = new Map<string, { purpose: string; session: Session; generation: number; endsMs: number }>();
+  const tokens = new Map<string, { purpose: string; signIn: SignIn; generation: number; endsMs: number }>();
   const uses = new Map<string, { count: number; endsMs: number }>();
   const challenges = new Set<string>();
   const passkeys = new Map<string, Account>();
@@ -51,24 +51,24 @@ export function createFakeBackend({ now = Date.now } = {}) {
     if (++window.count > most) throw tooManyTries(Math.ceil((window.endsMs - now()) / 1000));
   }
 
-  function issue(session: Session, generation: number) {
+  function issue(signIn: SignIn, generation: number) {
     const token = (purpose: 'access' | 'refresh') => {
       const text = randomUUID();
-      tokens.set(text, { purpose, session, generation, endsMs: now() + TOKEN_LIFE_SEC[purpose] * 1000 });
+      tokens.set(text, { purpose, signIn, generation, endsMs: now() + TOKEN_LIFE_SEC[purpose] * 1000 });
       return text;
     };
-    return { accessToken: token('access'), refreshToken: token('refresh'), ...session.account.user };
+    return { accessToken: token('access'), refreshToken: token('refresh'), ...signIn.account.user };
   }
 
-  const openSession = (account: Account) => issue({ account, generation: 0, open: true }, 0);
+  const openSignIn = (account: Account) => issue({ account, generation: 0, open: true }, 0);
 
   function accept(text: string, purpose: string) {
     const token = tokens.get(text);
     if (token?.purpose !== purpose || token.endsMs <= now()) throw signInAgain();
-    const { account, open } = token.session;
+    const { account, open } = token.signIn;
     if (deletedIds.has(account.user.userId)) throw accountDeleted();
     if (!exists(account) || !open) throw signInAgain();
-    token.session.generation = Math.max(token.session.generation, token.generation);
+    token.signIn.generation = Math.max(token.signIn.generation, token.generation);
     return token;
   }
 
@@ -85,7 +85,7 @@ export function createFakeBackend({ now = Date.now } = {}) {
 
   const router = createRouter({
     networkOf: () => '',
-    authenticate: async (token) => accept(token, 'access').session.account.user,
+    authenticate: async (token) => accept(token, 'access').signIn.account.user,
     handlers: {
       health: async () => ({ ok: true }),
       time: async () => ({ now: new Date(now()).toISOString() }),
@@ -112,16 +112,16 @@ export function createFakeBackend({ now = Date.now } = {}) {
             receipts: [],
           });
         }
-        return openSession(accounts.get(email)!);
+        return openSignIn(accounts.get(email)!);
       },
       async refresh({ refreshToken }) {
-        const { session, generation } = accept(refreshToken, 'refresh');
-        if (generation < session.generation) throw signInAgain();
-        return issue(session, generation + 1);
+        const { signIn, generation } = accept(refreshToken, 'refresh');
+        if (generation < signIn.generation) throw signInAgain();
+        return issue(signIn, generation + 1);
       },
       async signOut({ refreshToken }) {
         const token = tokens.get(refreshToken);
-        if (token?.purpose === 'refresh') token.session.open = false;
+        if (token?.purpose === 'refresh') token.signIn.open = false;
         return {};
       },
 
@@ -138,7 +138,7 @@ export function createFakeBackend({ now = Date.now } = {}) {
       startPasskeySignIn: async () => ({ rpId: 'localhost', userVerification: 'required', ...ask() }),
       async verifyPasskeySignIn({ id, response }) {
         spendChallenge(response);
-        return exists(passkeys.get(id)) ? openSession(passkeys.get(id)!) : refusePasskey();
+        return exists(passkeys.get(id)) ? openSignIn(passkeys.get(id)!) : refusePasskey();
       },
 
       async pull({ since: asked, receipt }, { user }) {

@@ -1,5 +1,5 @@
-import { shiftDate } from '@/lib/rules/dates';
-import { rankIndexOf, starsOf } from '@/lib/rules/ranks';
+import { shiftDate } from '@/lib/rules/time/dates';
+import { rankIndexOf, starsOf } from '@/lib/rules/ladder/ranks';
 import { simulate, type Move, type Script } from '@/scripts/simulation';
 import type { AccountRecord } from '@/types/records';
 

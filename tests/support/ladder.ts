@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { mondayOf } from '@/lib/rules/dates';
+import { mondayOf } from '@/lib/rules/time/dates';
 import type { AccountRecord } from '@/types/records';
 
 import { confirm, openTab, press } from './page';

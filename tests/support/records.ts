@@ -1,4 +1,4 @@
-import { keyOf } from '@/server/account';
+import { keyOf } from '@/server/sync';
 import type { AccountRecord } from '@/types/records';
 
 /** A workout session's record. Of two with one id, the higher count wins. */

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { createDatabase } from '@/lib/db/database';
 import { readOutbox } from '@/lib/db/outbox';
-import { createAccount, type AccountState } from '@/lib/services/account/account';
+import { createAuth, type AuthState } from '@/lib/services/auth/auth';
 import { createApi } from '@/lib/services/api/client';
 import { watchPro } from '@/lib/services/billing/pro-watch';
 import { createSubscription } from '@/lib/services/billing/subscription';
@@ -20,7 +20,7 @@ import { createTraining } from '@/lib/services/training/training';
 import { createFlags, createScriptedBilling } from './billing';
 import { createFakeBackend } from './fake-backend';
 import { createPasskey } from './passkey';
-import { completeMission, PROGRAM_SETTINGS } from './phone';
+import { completeMission, PROGRAM_SETTINGS } from './training-rig';
 import { killableFile, openSqlite, sqliteFile } from './sqlite';
 
 /**
@@ -174,7 +174,7 @@ function createPhone(world: World, options: PhoneOptions) {
     const training = createTraining({ database, clock, isProAt, newId: () => `id${++ids}` });
     const shield = createShield({ screenTime, training, canNotify: async () => true });
     const onRefused = (error: Error) => phone.refused.push(error);
-    const account = createAccount({
+    const auth = createAuth({
       api,
       database,
       flags,
@@ -185,7 +185,7 @@ function createPhone(world: World, options: PhoneOptions) {
       tokenStore: { read: async () => phone.keychain, write: async (text) => void (phone.keychain = text) },
       syncClient: createSyncClient({ database, clock, training, onRefused }),
     });
-    account.subscribe((state) => (phone.session = state));
+    auth.subscribe((state) => (phone.authState = state));
     clock.onConfirmed(() => void training.refresh().catch(() => undefined));
     watchPro(subscription, clock, training);
     const stops = [shield.watch(), file.kill];
@@ -194,7 +194,7 @@ function createPhone(world: World, options: PhoneOptions) {
       clock,
       training,
       shield,
-      account,
+      auth,
       subscription,
       stop: () => stops.forEach((stop) => stop()),
     };
@@ -209,7 +209,7 @@ function createPhone(world: World, options: PhoneOptions) {
     store: createScriptedBilling(() => world.trueMs),
     link: 'online' as Link,
     keychain: null as string | null,
-    session: undefined as AccountState | undefined,
+    authState: undefined as AuthState | undefined,
     /** The server's refusals of single records. */
     refused: [] as Error[],
     /** The member's answer to the Screen Time prompt. */
@@ -255,14 +255,14 @@ function createPhone(world: World, options: PhoneOptions) {
     async open() {
       await phone.use();
       if (running) void running.shield.reconcile();
-      else await phone.launch().account.restore();
+      else await phone.launch().auth.restore();
       await phone.today();
       return phone.sync();
     },
 
     /** A server that cannot be reached, or that ends the sign-in, is no failure here. */
     async sync() {
-      const sync = phone.app.account.sync().catch((error) => {
+      const sync = phone.app.auth.sync().catch((error) => {
         if (!['unavailable', 'unauthorized', 'account_deleted'].includes(error.code)) throw error;
       });
       if (phone.link === 'slow') slowSyncs.push(sync);
@@ -304,10 +304,10 @@ function createPhone(world: World, options: PhoneOptions) {
 
     async signIn(email: string) {
       if (!running) await phone.open();
-      const { account } = phone.app;
-      if (phone.session?.status === 'signed_in') await account.signOut();
-      await account.sendCode(email);
-      await account.signInWithCode({ email, code: await world.backend.codeFor(email) });
+      const { auth } = phone.app;
+      if (phone.authState?.status === 'signed_in') await auth.signOut();
+      await auth.sendCode(email);
+      await auth.signInWithCode({ email, code: await world.backend.codeFor(email) });
       return phone.sync();
     },
 

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { shiftDate } from '@/lib/rules/dates';
+import { shiftDate } from '@/lib/rules/time/dates';
 import { createIphone } from '@/lib/services/shield/simulator/iphone';
 
 import type { App } from './app';

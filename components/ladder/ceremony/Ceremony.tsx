@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { TapGuard } from '@/components/ui/TapGuard';
 import { Text } from '@/components/ui/Text';
-import type { Stats } from '@/lib/rules/stats';
+import type { Stats } from '@/lib/rules/history/stats';
 
 import type { Picture } from '../picture/pictures';
 import { ShareButton } from '../picture/ShareButton';

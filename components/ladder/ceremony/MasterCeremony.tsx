@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withDelay, withSpring } fro
 
 import { AlwaysDark } from '@/components/ui/AlwaysDark';
 import { Text } from '@/components/ui/Text';
-import { MASTER_INDEX, RANKS } from '@/lib/rules/ranks';
+import { MASTER_INDEX, RANKS } from '@/lib/rules/ladder/ranks';
 import { formatNumber } from '@/lib/utils/format';
 
 import { Figure } from '../Figure';

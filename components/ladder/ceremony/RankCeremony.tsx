@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { RANKS } from '@/lib/rules/ranks';
+import { RANKS } from '@/lib/rules/ladder/ranks';
 import { usePalette } from '@/lib/theme/use-palette';
 import { formatXp, pluralize } from '@/lib/utils/format';
 

@@ -1,7 +1,7 @@
 import { Text } from '@/components/ui/Text';
-import { daysBetween } from '@/lib/rules/dates';
-import { MASTER_INDEX, xpOfStar } from '@/lib/rules/ranks';
-import { totalReps } from '@/lib/rules/stats';
+import { daysBetween } from '@/lib/rules/time/dates';
+import { MASTER_INDEX, xpOfStar } from '@/lib/rules/ladder/ranks';
+import { totalReps } from '@/lib/rules/history/stats';
 import { formatOrdinal, formatXp, pluralize } from '@/lib/utils/format';
 
 import { Insignia } from '../insignia/Insignia';

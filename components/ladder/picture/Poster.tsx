@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import Svg, { Defs, G, Line, LinearGradient, Path, Rect, Stop, Text, type TextProps } from 'react-native-svg';
 
-import { RANKS } from '@/lib/rules/ranks';
+import { RANKS } from '@/lib/rules/ladder/ranks';
 import { PALETTES } from '@/lib/theme/palette';
 
 import { Rays } from '../Burst';

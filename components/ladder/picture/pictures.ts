@@ -1,6 +1,6 @@
-import { daysBetween } from '@/lib/rules/dates';
-import { MASTER_INDEX, rankIndexOf, RANKS, starsOf } from '@/lib/rules/ranks';
-import { totalReps, type Stats } from '@/lib/rules/stats';
+import { daysBetween } from '@/lib/rules/time/dates';
+import { MASTER_INDEX, rankIndexOf, RANKS, starsOf } from '@/lib/rules/ladder/ranks';
+import { totalReps, type Stats } from '@/lib/rules/history/stats';
 import { formatDate, formatNumber, formatOrdinal } from '@/lib/utils/format';
 
 import { effortTo, titleAt } from '../wording';

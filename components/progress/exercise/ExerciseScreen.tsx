@@ -11,8 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { TopTabs } from '@/components/ui/TopTabs';
 import { Demonstration } from '@/components/workout/lesson/Demonstration';
 import { useTodayInView } from '@/lib/hooks/use-forecast';
-import { EXERCISES } from '@/lib/rules/exercises';
-import { isOpen } from '@/lib/rules/mission';
+import { EXERCISES } from '@/lib/rules/program/exercises';
+import { isOpen } from '@/lib/rules/missions/mission';
 import { EXERCISE_IDS, type ExerciseId } from '@/types/exercise';
 
 import { Growth, NotTried } from './Growth';

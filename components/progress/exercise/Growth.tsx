@@ -6,9 +6,9 @@ import { EXERCISE_ICONS } from '@/components/ui/exercise-icons';
 import { Icon } from '@/components/ui/Icon';
 import { Failure } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useExerciseWeeks, type ExerciseRange } from '@/lib/hooks/use-history';
-import { weekOf } from '@/lib/rules/calendar';
-import { mondayOf, shiftDate } from '@/lib/rules/dates';
+import { useExerciseWeeks, type ExerciseRange } from '@/lib/hooks/use-past';
+import { weekOf } from '@/lib/rules/history/calendar';
+import { mondayOf, shiftDate } from '@/lib/rules/time/dates';
 import { formatNumber } from '@/lib/utils/format';
 import type { ExerciseId } from '@/types/exercise';
 

@@ -5,8 +5,8 @@ import { amountOf } from '@/components/ladder/wording';
 import { Card } from '@/components/ui/Card';
 import { Failure } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useExerciseWeeks, type ExerciseRange, type ExerciseWeek } from '@/lib/hooks/use-history';
-import { shiftDate } from '@/lib/rules/dates';
+import { useExerciseWeeks, type ExerciseRange, type ExerciseWeek } from '@/lib/hooks/use-past';
+import { shiftDate } from '@/lib/rules/time/dates';
 import { formatDay } from '@/lib/utils/format';
 
 import { Pager } from '../Pager';

@@ -1,4 +1,4 @@
-import { mondayOf, shiftDate } from '@/lib/rules/dates';
+import { mondayOf, shiftDate } from '@/lib/rules/time/dates';
 import type { IsoDate } from '@/types/records';
 
 export const CHART_WEEKS = 12;

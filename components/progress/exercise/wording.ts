@@ -1,8 +1,8 @@
 import { amountOf } from '@/components/ladder/wording';
-import type { ExerciseWeek } from '@/lib/hooks/use-history';
-import { availableExercises } from '@/lib/rules/exercises';
-import { isMet, targetOf } from '@/lib/rules/program';
-import { programExercises } from '@/lib/rules/rotation';
+import type { ExerciseWeek } from '@/lib/hooks/use-past';
+import { availableExercises } from '@/lib/rules/program/exercises';
+import { isMet, targetOf } from '@/lib/rules/program/program';
+import { programExercises } from '@/lib/rules/program/rotation';
 import type { Today } from '@/lib/rules/today';
 import { formatNumber } from '@/lib/utils/format';
 import type { ExerciseId } from '@/types/exercise';

@@ -1,5 +1,5 @@
-import { EXERCISES } from '@/lib/rules/exercises';
-import { isMet } from '@/lib/rules/program';
+import { EXERCISES } from '@/lib/rules/program/exercises';
+import { isMet } from '@/lib/rules/program/program';
 import type { Tone } from '@/lib/services/tones';
 import type { Voice } from '@/lib/services/voice';
 import { countsPastTarget, isPreparing, isRunning, isTargetMet } from '@/lib/services/workout/reducer';

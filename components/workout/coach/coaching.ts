@@ -1,5 +1,5 @@
-import type { NewBest } from '@/lib/rules/bests';
-import { EXERCISES, unitOf } from '@/lib/rules/exercises';
+import type { NewBest } from '@/lib/rules/ladder/bests';
+import { EXERCISES, unitOf } from '@/lib/rules/program/exercises';
 import type { CameraFailure } from '@/lib/services/camera/camera';
 import type { Help, WorkoutDisplay } from '@/lib/services/workout/state';
 import { pluralize } from '@/lib/utils/format';

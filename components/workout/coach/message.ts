@@ -1,4 +1,4 @@
-import { EXERCISES } from '@/lib/rules/exercises';
+import { EXERCISES } from '@/lib/rules/program/exercises';
 import { countsPastTarget } from '@/lib/services/workout/reducer';
 import type { WorkoutDisplay } from '@/lib/services/workout/state';
 import { formatClock } from '@/lib/utils/format';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/lib/hooks/use-today';
-import { EXERCISES } from '@/lib/rules/exercises';
+import { EXERCISES } from '@/lib/rules/program/exercises';
 import type { ExerciseId } from '@/types/exercise';
 
 import { MovementFigure } from '../figure/MovementFigure';

@@ -2,7 +2,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useLacksVoice } from '@/lib/hooks/use-lacks-voice';
-import { EXERCISES } from '@/lib/rules/exercises';
+import { EXERCISES } from '@/lib/rules/program/exercises';
 import type { WorkoutDisplay } from '@/lib/services/workout/state';
 
 import { amountText, NO_VOICE } from '../coach/coaching';

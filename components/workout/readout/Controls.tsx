@@ -5,7 +5,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { isMet } from '@/lib/rules/program';
+import { isMet } from '@/lib/rules/program/program';
 import { skipTarget } from '@/lib/services/workout/reducer';
 import type { WorkoutDisplay } from '@/lib/services/workout/state';
 import type { Workout } from '@/stores/workout';

@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { Size } from '@/components/camera/projection';
-import { unitOf } from '@/lib/rules/exercises';
+import { unitOf } from '@/lib/rules/program/exercises';
 import type { WorkoutDisplay } from '@/lib/services/workout/state';
 
 import { BEST_TITLES, countText } from '../coach/coaching';

@@ -2,7 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { EXERCISES } from '@/lib/rules/exercises';
+import { EXERCISES } from '@/lib/rules/program/exercises';
 import { isPreparing, isTargetMet } from '@/lib/services/workout/reducer';
 import type { WorkoutDisplay } from '@/lib/services/workout/state';
 import { usePalette } from '@/lib/theme/use-palette';

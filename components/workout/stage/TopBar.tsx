@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { EXERCISES } from '@/lib/rules/exercises';
+import { EXERCISES } from '@/lib/rules/program/exercises';
 import type { WorkoutDisplay } from '@/lib/services/workout/state';
 import type { Workout } from '@/stores/workout';
 import { useWorkoutPreferences } from '@/stores/workout-preferences';

@@ -1,4 +1,4 @@
-import { EXERCISES } from '@/lib/rules/exercises';
+import { EXERCISES } from '@/lib/rules/program/exercises';
 import { useMissionReports } from '@/stores/mission-reports';
 import type { IsoDate } from '@/types/records';
 

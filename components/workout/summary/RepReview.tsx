@@ -1,6 +1,6 @@
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { unitOf } from '@/lib/rules/exercises';
+import { unitOf } from '@/lib/rules/program/exercises';
 import type { SessionReport } from '@/lib/services/workout/session-tracker';
 import { pluralize } from '@/lib/utils/format';
 

@@ -14,8 +14,8 @@ import { goBack, Screen } from '@/components/ui/Screen';
 import { TapGuard } from '@/components/ui/TapGuard';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/lib/hooks/use-today';
-import { EXERCISES, unitOf } from '@/lib/rules/exercises';
-import { isOpen } from '@/lib/rules/mission';
+import { EXERCISES, unitOf } from '@/lib/rules/program/exercises';
+import { isOpen } from '@/lib/rules/missions/mission';
 import { formatClock } from '@/lib/utils/format';
 import type { Workout } from '@/stores/workout';
 

@@ -3,8 +3,8 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Database } from '@/lib/db/database';
 import { localState } from '@/lib/db/local-state';
-import { toInstant } from '@/lib/rules/dates';
-import { usableZone } from '@/lib/rules/zones';
+import { toInstant } from '@/lib/rules/time/dates';
+import { usableZone } from '@/lib/rules/time/zones';
 import { ApiError } from '@/types/api';
 import { isInThisCentury } from '@/types/records';
 import type { ClockReading } from '@/types/time';

@@ -1,6 +1,6 @@
 import { unparse } from 'papaparse';
 
-import { EXERCISES, unitOf } from '@/lib/rules/exercises';
+import { EXERCISES, unitOf } from '@/lib/rules/program/exercises';
 import type { WorkoutSession } from '@/types/records';
 
 /** Without it, Excel reads the file in the computer's own code page. */

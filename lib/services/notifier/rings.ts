@@ -1,8 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { shiftDate } from '@/lib/rules/dates';
-import { skipsNextDate } from '@/lib/rules/day';
-import { isEarned } from '@/lib/rules/mission';
+import { shiftDate } from '@/lib/rules/time/dates';
+import { skipsNextDate } from '@/lib/rules/time/day';
+import { isEarned } from '@/lib/rules/missions/mission';
 import type { Today } from '@/lib/rules/today';
 import { formatNumber } from '@/lib/utils/format';
 import type { IsoDate } from '@/types/records';

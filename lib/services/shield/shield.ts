@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { Refusal, UNCONFIRMED } from '@/lib/rules/account';
+import { Refusal, UNCONFIRMED } from '@/lib/rules/member';
 import type { Training } from '@/lib/services/training/training';
 import { createSerialQueue } from '@/lib/utils/serial-queue';
 

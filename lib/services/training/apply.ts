@@ -1,12 +1,12 @@
 import { daysState, loadHistory, saveHistory } from '@/lib/db/account-history';
 import type { Sql } from '@/lib/db/database';
 import { localState } from '@/lib/db/local-state';
-import { Account } from '@/lib/rules/account';
-import { isStillOpen, lockOf, type Lock } from '@/lib/rules/lock';
-import type { Context } from '@/lib/rules/mission';
-import { addNews, NO_NEWS, type Completion, type News } from '@/lib/rules/news';
+import { Member } from '@/lib/rules/member';
+import { isStillOpen, lockOf, type Lock } from '@/lib/rules/missions/lock';
+import type { Context } from '@/lib/rules/missions/mission';
+import { addNews, NO_NEWS, type Completion, type News } from '@/lib/rules/ladder/news';
 import { bestsSetIn, rewardOf, todayOf, type Today } from '@/lib/rules/today';
-import { localDate } from '@/lib/rules/zones';
+import { localDate } from '@/lib/rules/time/zones';
 import type { IsoDate } from '@/types/records';
 
 const deviceIdState = localState<string>('device');
@@ -34,10 +34,10 @@ interface Options {
 }
 
 /** The last exercise goes on after the mission is completed, so its bests are kept current until they are shown. */
-function completionAfter(account: Account, held: Completion | null): Completion | null {
-  const mission = account.justCompleted ?? held?.mission;
+function completionAfter(member: Member, held: Completion | null): Completion | null {
+  const mission = member.justCompleted ?? held?.mission;
   if (!mission) return null;
-  const { assumedHistory } = account;
+  const { assumedHistory } = member;
   // An unshown one may be older than what is loaded, or have proved to be of another date.
   if (assumedHistory.get('mission', mission.date)?.status !== 'completed') return held;
   return {
@@ -47,12 +47,12 @@ function completionAfter(account: Account, held: Completion | null): Completion 
   };
 }
 
-function newsAfter(account: Account, held: News): News {
-  const { history } = account;
+function newsAfter(member: Member, held: News): News {
+  const { history } = member;
   return addNews(
     { ...held, badgeIds: held.badgeIds.filter((id) => history.get('badge', id)) },
     history.changes.flatMap(({ record, origin }) => (origin === 'local' ? [record] : [])),
-    completionAfter(account, held.completion),
+    completionAfter(member, held.completion),
   );
 }
 
@@ -60,7 +60,7 @@ function newsAfter(account: Account, held: News): News {
 export async function apply(
   sql: Sql,
   { now, isPro, newId }: Surroundings,
-  action: (account: Account) => void,
+  action: (member: Member) => void,
   { dates = [], progressId, readOnly }: Options = {},
 ): Promise<Outcome> {
   const from = dates.reduce((a, b) => (a < b ? a : b), localDate(now.trustedMs, now.timeZone));
@@ -68,15 +68,15 @@ export async function apply(
   const { owner, history, values } = loaded;
   const deviceId = values.get(deviceIdState) ?? newId();
   const local = values.get(daysState, owner) ?? { day: null, provisional: [] };
-  const account = new Account(history, local, { now, isPro, deviceId });
-  action(account);
+  const member = new Member(history, local, { now, isPro, deviceId });
+  action(member);
 
   const leftOpen = values.get(leftOpenState);
   const leftOpenUntilMs = leftOpen !== null && isStillOpen(leftOpen, now) ? leftOpen : null;
-  const lock = lockOf(account.onboarded ? account.mission : null, leftOpenUntilMs, now);
+  const lock = lockOf(member.onboarded ? member.mission : null, leftOpenUntilMs, now);
   const heldNews = values.get(newsState, owner) ?? NO_NEWS;
-  const news = readOnly ? heldNews : newsAfter(account, heldNews);
-  const today = account.onboarded ? todayOf(account, lock, news) : null;
+  const news = readOnly ? heldNews : newsAfter(member, heldNews);
+  const today = member.onboarded ? todayOf(member, lock, news) : null;
   if (readOnly) return { today, wrote: false, lock };
 
   values.set(deviceIdState, deviceId);

@@ -2,13 +2,13 @@ import { createStore } from 'zustand/vanilla';
 
 import { eraseOwner, readOwner, writeOwner } from '@/lib/db/accounts';
 import type { Database, Sql } from '@/lib/db/database';
-import type { Account, FirstSettings, SessionProgress } from '@/lib/rules/account';
-import type { Lock } from '@/lib/rules/lock';
-import { recordDate } from '@/lib/rules/merge';
-import { NO_NEWS, withoutNews, type News } from '@/lib/rules/news';
-import type { ProfileEdit } from '@/lib/rules/profile';
+import type { Member, FirstSettings, SessionProgress } from '@/lib/rules/member';
+import type { Lock } from '@/lib/rules/missions/lock';
+import { recordDate } from '@/lib/rules/merging/merge';
+import { NO_NEWS, withoutNews, type News } from '@/lib/rules/ladder/news';
+import type { ProfileEdit } from '@/lib/rules/program/profile';
 import type { Today } from '@/lib/rules/today';
-import { localDate } from '@/lib/rules/zones';
+import { localDate } from '@/lib/rules/time/zones';
 import type { Clock } from '@/lib/services/clock/clock';
 import { createSerialQueue } from '@/lib/utils/serial-queue';
 import type { ExerciseId } from '@/types/exercise';
@@ -26,10 +26,10 @@ export interface TrainingDependencies {
 /** Told after each transaction. `today` is null before onboarding; `wrote` says that the outbox grew. */
 export type TrainingListener = (today: Today | null, wrote: boolean, lock: Lock) => void;
 
-const catchUp = (account: Account) => account.catchUp();
+const catchUp = (member: Member) => member.catchUp();
 
 const applyPull = (sql: Sql, context: Surroundings, records: readonly AccountRecord[]): Promise<Outcome> =>
-  apply(sql, context, (account) => account.mergeRemote(records), {
+  apply(sql, context, (member) => member.mergeRemote(records), {
     dates: records.flatMap((record) => recordDate(record) ?? []),
   });
 
@@ -54,11 +54,11 @@ export function createTraining({ database, clock, isProAt, newId }: TrainingDepe
 
   const change = async (task: Parameters<typeof transact>[0]) => (await transact(task)).today;
 
-  const act = (action: (account: Account) => void) =>
+  const act = (action: (member: Member) => void) =>
     change((sql, context) =>
-      apply(sql, context, (account) => {
-        account.catchUp();
-        action(account);
+      apply(sql, context, (member) => {
+        member.catchUp();
+        action(member);
       }),
     );
 
@@ -68,9 +68,9 @@ export function createTraining({ database, clock, isProAt, newId }: TrainingDepe
     return change((sql, context) => {
       const { uptimeMs, trustedMs, timeZone } = context.now;
       const ageMs = (progress.ageMs ?? 0) + uptimeMs - asked.uptimeMs;
-      const save = (account: Account) => {
-        account.catchUp(ageMs);
-        account.saveProgress({ ...progress, ageMs });
+      const save = (member: Member) => {
+        member.catchUp(ageMs);
+        member.saveProgress({ ...progress, ageMs });
       };
       return apply(sql, context, save, {
         progressId: progress.id,
@@ -89,15 +89,15 @@ export function createTraining({ database, clock, isProAt, newId }: TrainingDepe
     /** Turns any midnights that have passed, and reads the present. */
     refresh: async () => (await readPresent()).today,
     readLock: async () => (await readPresent()).lock,
-    begin: (settings: FirstSettings) => act((account) => account.begin(settings, newId())),
-    editProfile: (edit: ProfileEdit) => act((account) => account.editProfile(edit)),
+    begin: (settings: FirstSettings) => act((member) => member.begin(settings, newId())),
+    editProfile: (edit: ProfileEdit) => act((member) => member.editProfile(edit)),
     saveProgress,
-    skip: (exerciseId: ExerciseId) => act((account) => account.skip(exerciseId)),
-    spendJoker: () => act((account) => account.spendJoker()),
-    joinChallenge: (challengeId: string) => act((account) => account.joinChallenge(challengeId)),
-    celebrate: (rankIndex: number) => act((account) => account.celebrate(rankIndex)),
-    celebrateStar: (star: number) => act((account) => account.celebrateStar(star)),
-    restorePro: () => act((account) => account.restorePro()),
+    skip: (exerciseId: ExerciseId) => act((member) => member.skip(exerciseId)),
+    spendJoker: () => act((member) => member.spendJoker()),
+    joinChallenge: (challengeId: string) => act((member) => member.joinChallenge(challengeId)),
+    celebrate: (rankIndex: number) => act((member) => member.celebrate(rankIndex)),
+    celebrateStar: (star: number) => act((member) => member.celebrateStar(star)),
+    restorePro: () => act((member) => member.restorePro()),
 
     markShown: (shown: News) =>
       change(async (sql, context) => {

@@ -1,4 +1,4 @@
-import { EXERCISES } from '@/lib/rules/exercises';
+import { EXERCISES } from '@/lib/rules/program/exercises';
 import type { CounterReading, Hint } from '@/types/counting';
 
 import { change, type WorkoutState } from './state';

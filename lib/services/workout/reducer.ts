@@ -1,9 +1,9 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { CUE_MS, INHALE_MS } from '@/lib/counting';
-import { newBestsOf } from '@/lib/rules/bests';
-import { EXERCISES } from '@/lib/rules/exercises';
-import { isMet } from '@/lib/rules/program';
+import { newBestsOf } from '@/lib/rules/ladder/bests';
+import { EXERCISES } from '@/lib/rules/program/exercises';
+import { isMet } from '@/lib/rules/program/program';
 import type { CameraFailure } from '@/lib/services/camera/camera';
 import type { ExerciseId } from '@/types/exercise';
 import type { Target } from '@/types/records';

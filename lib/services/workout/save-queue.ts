@@ -1,5 +1,5 @@
 import { StorageFull } from '@/lib/db/database';
-import { Refusal, type SessionProgress } from '@/lib/rules/account';
+import { Refusal, type SessionProgress } from '@/lib/rules/member';
 import type { Today } from '@/lib/rules/today';
 import type { Training } from '@/lib/services/training/training';
 import type { ExerciseId } from '@/types/exercise';

@@ -1,5 +1,5 @@
-import type { SessionProgress } from '@/lib/rules/account';
-import { EXERCISES } from '@/lib/rules/exercises';
+import type { SessionProgress } from '@/lib/rules/member';
+import { EXERCISES } from '@/lib/rules/program/exercises';
 import type { Attempt, Counter, CounterReading } from '@/types/counting';
 import type { Pose } from '@/types/pose';
 

@@ -1,4 +1,4 @@
-import type { Bests, NewBest } from '@/lib/rules/bests';
+import type { Bests, NewBest } from '@/lib/rules/ladder/bests';
 import type { CameraFailure } from '@/lib/services/camera/camera';
 import type { BodyArea, CounterReading, Hint } from '@/types/counting';
 import type { ExerciseId } from '@/types/exercise';

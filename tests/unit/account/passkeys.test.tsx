@@ -1,7 +1,7 @@
 import * as Passkeys from 'react-native-passkeys';
 
-import { Refusal } from '@/lib/rules/account';
-import { authenticator, passkeysAvailable } from '@/lib/services/account/passkeys';
+import { Refusal } from '@/lib/rules/member';
+import { authenticator, passkeysAvailable } from '@/lib/services/auth/passkeys';
 
 jest.mock('react-native-passkeys', () => ({ create: jest.fn(), get: jest.fn(), isSupported: () => true }));
 

@@ -1,4 +1,4 @@
-import { PROGRAM_SETTINGS, stored } from '@/tests/support/phone';
+import { PROGRAM_SETTINGS, stored } from '@/tests/support/training-rig';
 import { DAY, worlds, type Phone } from '@/tests/support/services-rig';
 
 const newWorld = worlds();
@@ -9,8 +9,8 @@ test('sign-in succeeds when only /time fails, and the sync asks to be tried agai
   const phone = newWorld(NOON).newPhone();
   phone.link = 'no_time';
   await phone.signIn(ME);
-  expect(phone.session?.status).toBe('signed_in');
-  await expect(phone.app.account.sync()).rejects.toThrow("not confirmed today's date");
+  expect(phone.authState?.status).toBe('signed_in');
+  await expect(phone.app.auth.sync()).rejects.toThrow("not confirmed today's date");
 });
 
 test('after a sign-in that failed past its code, that code works again and no other does', async () => {
@@ -19,10 +19,10 @@ test('after a sign-in that failed past its code, that code works again and no ot
   phone.network.dropReplyTo('GET /profile');
   await expect(phone.signIn(ME)).rejects.toMatchObject({ code: 'unavailable' });
 
-  const signIn = (code: string) => phone.app.account.signInWithCode({ email: ME, code });
+  const signIn = (code: string) => phone.app.auth.signInWithCode({ email: ME, code });
   await expect(signIn('000000')).rejects.toMatchObject({ code: 'wrong_code' });
   await signIn(backend.codeFor(ME));
-  expect(phone.session?.status).toBe('signed_in');
+  expect(phone.authState?.status).toBe('signed_in');
 });
 
 describe('when an address comes back under a new id, and the server knows of no deletion', () => {
@@ -40,19 +40,22 @@ describe('when an address comes back under a new id, and the server knows of no 
 
   test('nothing is sent or erased before the member chooses, also after giving up or a kill', async () => {
     const { phone, totalXp } = await asked({ daysLater: 1 });
-    expect(phone.session).toEqual({ status: 'signed_out', oldHistoryOf: ME });
-    await phone.app.account.chooseOldHistory(null);
-    expect(phone.session).toEqual({ status: 'signed_out' });
+    expect(phone.authState).toEqual({ status: 'signed_out', oldHistoryOf: ME });
+    await phone.app.auth.chooseOldHistory(null);
+    expect(phone.authState).toEqual({ status: 'signed_out' });
     phone.kill();
     expect((await phone.signIn(ME)).progress.totalXp).toBe(totalXp);
-    expect([phone.session, await onServer(phone)]).toEqual([{ status: 'signed_out', oldHistoryOf: ME }, []]);
+    expect([phone.authState, await onServer(phone)]).toEqual([
+      { status: 'signed_out', oldHistoryOf: ME },
+      [],
+    ]);
   });
 
   test('keeping it sends the whole history, also on a second try', async () => {
     const { phone, totalXp } = await asked({ daysLater: 1 });
     phone.network.dropReplyTo('GET /profile');
-    await expect(phone.app.account.chooseOldHistory('keep')).rejects.toThrow("can't be reached");
-    await phone.app.account.chooseOldHistory('keep');
+    await expect(phone.app.auth.chooseOldHistory('keep')).rejects.toThrow("can't be reached");
+    await phone.app.auth.chooseOldHistory('keep');
     await phone.sync();
     expect((await phone.world.newPhone().signIn(ME)).progress.totalXp).toBe(totalXp);
   });
@@ -62,7 +65,7 @@ describe('when an address comes back under a new id, and the server knows of no 
     ['an earned day open', 0, false],
   ])('erasing it sends none, and leaves %s', async (_, daysLater, blocks) => {
     const { phone } = await asked({ daysLater });
-    await phone.app.account.chooseOldHistory('erase');
+    await phone.app.auth.chooseOldHistory('erase');
     expect([await phone.sync(), stored(phone.device, 'ledger'), await onServer(phone)]).toEqual([
       null,
       [],

@@ -1,4 +1,4 @@
-import { stored } from '@/tests/support/phone';
+import { stored } from '@/tests/support/training-rig';
 import { DAY, worlds } from '@/tests/support/services-rig';
 
 const newWorld = worlds();

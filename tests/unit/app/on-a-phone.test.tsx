@@ -8,7 +8,7 @@ import {
   readToday,
   startApp,
   tick,
-} from '@/tests/support/phone-app';
+} from '@/tests/support/screens-rig';
 
 import { File } from 'expo-file-system';
 import { act, fireEvent, screen } from 'expo-router/testing-library';

@@ -1,4 +1,4 @@
-import { pass, perform, phone, press, readToday, startApp, tick } from '@/tests/support/phone-app';
+import { pass, perform, phone, press, readToday, startApp, tick } from '@/tests/support/screens-rig';
 
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from 'expo-router/testing-library';

@@ -16,10 +16,10 @@ import { createSubscription } from '@/lib/services/billing/subscription';
 import { reportError, setCrashUser } from '@/lib/services/crash';
 import { createReminder } from '@/lib/services/notifier/reminder';
 import { createTraining } from '@/lib/services/training/training';
-import { useSession } from '@/stores/session';
+import { useAuth } from '@/stores/auth';
 import { createFlags, createScriptedBilling } from '@/tests/support/billing';
 import { createRecordingNotifier } from '@/tests/support/notifier';
-import { sessionProgress, createPhone, PROGRAM_SETTINGS } from '@/tests/support/phone';
+import { sessionProgress, createPhone, PROGRAM_SETTINGS } from '@/tests/support/training-rig';
 
 // The real screens, hooks, rules and SQLite, over the scriptable store and the recording notifier.
 let mockApp;
@@ -312,7 +312,7 @@ describe('error reports', () => {
     await setUp();
     show(null);
     for (const userId of ['member', null]) {
-      await act(async () => useSession.setState({ userId }));
+      await act(async () => useAuth.setState({ userId }));
       expect(setCrashUser).toHaveBeenLastCalledWith(userId);
     }
   });

@@ -4,7 +4,7 @@ import { StoreFailure } from '@/lib/services/billing/billing';
 import { createLocalBilling } from '@/lib/services/billing/local-billing';
 import { createSubscription } from '@/lib/services/billing/subscription';
 import { createFlags, createScriptedBilling } from '@/tests/support/billing';
-import { createPhone } from '@/tests/support/phone';
+import { createPhone } from '@/tests/support/training-rig';
 
 const DAY = 86_400_000;
 

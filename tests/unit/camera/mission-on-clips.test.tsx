@@ -7,7 +7,7 @@ import {
   press,
   readToday,
   startApp,
-} from '@/tests/support/phone-app';
+} from '@/tests/support/screens-rig';
 
 import { screen } from 'expo-router/testing-library';
 import { execFileSync } from 'node:child_process';

@@ -3,7 +3,12 @@ import { parse } from 'papaparse';
 
 import { createExports } from '@/lib/services/export/export';
 import { historyBefore } from '@/tests/support/history';
-import { completeMission, createPhone, PROGRAM_SETTINGS, sessionProgress } from '@/tests/support/phone';
+import {
+  completeMission,
+  createPhone,
+  PROGRAM_SETTINGS,
+  sessionProgress,
+} from '@/tests/support/training-rig';
 import { SYNC_VERSION } from '@/types/api';
 import { recordSchema } from '@/types/records';
 

@@ -2,7 +2,7 @@ import { render } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { Announcements } from '@/components/ladder/Announcements';
-import { NO_NEWS } from '@/lib/rules/news';
+import { NO_NEWS } from '@/lib/rules/ladder/news';
 
 const mockApp = { path: '/', news: NO_NEWS };
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { DESIGNS, MOST_STARS_DRAWN, starredMaster } from '@/components/ladder/insignia/designs';
 import { chartLines } from '@/components/progress/chart-scale';
 import { monthBefore, weeksOfMonth } from '@/components/progress/month-grid';
-import { RANKS, rankSpanOf } from '@/lib/rules/ranks';
+import { RANKS, rankSpanOf } from '@/lib/rules/ladder/ranks';
 
 test('each rank and row of stars has an insignia of its own, which stays inside its square with its edge', () => {
   const starred = Array.from({ length: MOST_STARS_DRAWN }, (_, i) => starredMaster(i + 1));

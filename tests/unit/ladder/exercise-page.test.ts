@@ -2,10 +2,10 @@ import fc from 'fast-check';
 
 import { barLabel, CHART_WEEKS, chartMondays } from '@/components/progress/exercise/chart-weeks';
 import { growthSentence, standingIn, targetToday } from '@/components/progress/exercise/wording';
-import { mondayOf, shiftDate } from '@/lib/rules/dates';
-import { createHistory } from '@/lib/services/history/history';
+import { mondayOf, shiftDate } from '@/lib/rules/time/dates';
+import { createPast } from '@/lib/services/past/past';
 import { historyBefore } from '@/tests/support/history';
-import { createPhone, sessionProgress } from '@/tests/support/phone';
+import { createPhone, sessionProgress } from '@/tests/support/training-rig';
 
 const SUNDAY = '2027-03-07';
 const ALWAYS = { from: '2000-01-01', to: '2099-01-01' };
@@ -14,7 +14,7 @@ async function memberWith(days: string, time = '12:00') {
   const records = historyBefore(SUNDAY, days);
   const phone = createPhone(`${SUNDAY}T${time}:00Z`);
   const today = await phone.training.openAccount('member', records);
-  return { phone, today, records, history: createHistory(phone.database) };
+  return { phone, today, records, past: createPast(phone.database) };
 }
 
 test("an exercise's weeks hold exactly its sessions, and agree with its total and its best", async () => {
@@ -29,7 +29,7 @@ test("an exercise's weeks hold exactly its sessions, and agree with its total an
         const counts = squats.filter(({ date }) => mondayOf(date) === monday).map(({ count }) => count);
         return { monday, total: counts.reduce((sum, count) => sum + count), best: Math.max(...counts) };
       });
-      const weeks = await history.exerciseWeeks({ exerciseId: 'squat', ...ALWAYS });
+      const weeks = await past.exerciseWeeks({ exerciseId: 'squat', ...ALWAYS });
       expect(weeks).toMatchObject(expected);
       expect(weeks.reduce((sum, { total }) => sum + total, 0)).toBe(today.stats.totals.squat);
       expect(standingIn(weeks)?.best).toBe(today.stats.bests.squat?.count);
@@ -39,12 +39,12 @@ test("an exercise's weeks hold exactly its sessions, and agree with its total an
 });
 
 test('a session that runs from Sunday into Monday is one best, and its reps stay in their own weeks', async () => {
-  const { phone, history } = await memberWith('', '23:59');
+  const { phone, past } = await memberWith('', '23:59');
   const go = sessionProgress('pushup', 12, { forMission: false, longestSet: 7 });
   await phone.training.saveProgress(go);
   phone.passTo('2027-03-08T00:01:00Z');
   await phone.training.saveProgress({ ...go, count: 30, longestSet: 18 });
-  expect(await history.exerciseWeeks({ exerciseId: 'pushup', ...ALWAYS })).toEqual([
+  expect(await past.exerciseWeeks({ exerciseId: 'pushup', ...ALWAYS })).toEqual([
     { monday: '2027-03-01', total: 12, best: 12, longestSet: 7 },
     { monday: '2027-03-08', total: 18, best: 30, longestSet: 18 },
   ]);

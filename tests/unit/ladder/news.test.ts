@@ -1,8 +1,14 @@
 import { paymentsOf, sumOf } from '@/components/ladder/payments';
 import { completionSentence } from '@/components/ladder/wording';
-import { NO_NEWS } from '@/lib/rules/news';
+import { NO_NEWS } from '@/lib/rules/ladder/news';
 import { historyBefore } from '@/tests/support/history';
-import { completeMission, createPhone, DAY_MS, onboardedPhone, sessionProgress } from '@/tests/support/phone';
+import {
+  completeMission,
+  createPhone,
+  DAY_MS,
+  onboardedPhone,
+  sessionProgress,
+} from '@/tests/support/training-rig';
 
 const MONDAY = '2027-01-04T12:00:00Z';
 

@@ -1,5 +1,5 @@
 import { present } from '@/tests/support/presentation';
-import { pass, press, startApp } from '@/tests/support/phone-app';
+import { pass, press, startApp } from '@/tests/support/screens-rig';
 
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
@@ -18,7 +18,7 @@ test('on an iPhone, a ceremony that a sync brings is shown whatever was open', a
   const earnElsewhere = async (amount: number) => {
     const body = { id: `challenge:${amount}`, date: '2027-01-06', cause: 'challenge', amount, parts: [] };
     await otherPhone.put([{ kind: 'ledger', body }]);
-    await act(() => jest.requireActual('@/lib/services/account').account.sync());
+    await act(() => jest.requireActual('@/lib/services/auth').auth.sync());
     await pass(1000);
   };
 

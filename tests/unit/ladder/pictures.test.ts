@@ -1,8 +1,8 @@
 import { describePicture, rankPicture, starPicture } from '@/components/ladder/picture/pictures';
-import { totalReps } from '@/lib/rules/stats';
+import { totalReps } from '@/lib/rules/history/stats';
 import { formatNumber } from '@/lib/utils/format';
 import { historyBefore } from '@/tests/support/history';
-import { createPhone } from '@/tests/support/phone';
+import { createPhone } from '@/tests/support/training-rig';
 
 const TODAY = '2027-03-08';
 

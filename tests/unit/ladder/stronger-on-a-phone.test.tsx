@@ -1,4 +1,4 @@
-import { pass, press, readToday, startApp } from '@/tests/support/phone-app';
+import { pass, press, readToday, startApp } from '@/tests/support/screens-rig';
 
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { NativeModules } from 'react-native';

@@ -18,13 +18,13 @@ import {
   reachedSentence,
   titleAt,
 } from '@/components/ladder/wording';
-import { BADGES } from '@/lib/rules/badges';
-import { shiftDate } from '@/lib/rules/dates';
-import { rankDates } from '@/lib/rules/forecast';
-import { rankOf, starsOf } from '@/lib/rules/ranks';
+import { BADGES } from '@/lib/rules/ladder/badges';
+import { shiftDate } from '@/lib/rules/time/dates';
+import { rankDates } from '@/lib/rules/ladder/forecast';
+import { rankOf, starsOf } from '@/lib/rules/ladder/ranks';
 import { formatDay, formatMinutes, formatOrdinal } from '@/lib/utils/format';
 import { historyBefore } from '@/tests/support/history';
-import { completeMission, createPhone, sessionProgress } from '@/tests/support/phone';
+import { completeMission, createPhone, sessionProgress } from '@/tests/support/training-rig';
 
 const MONDAY = '2027-03-08';
 

@@ -1,12 +1,18 @@
 import fc from 'fast-check';
 
 import { mondayReason, mondaySentence, trendSentence } from '@/components/program/wording';
-import { shiftDate } from '@/lib/rules/dates';
-import { isOpen } from '@/lib/rules/mission';
-import { mondayOutlook, restOfWeek, tomorrowOf } from '@/lib/rules/outlook';
-import { createHistory } from '@/lib/services/history/history';
+import { shiftDate } from '@/lib/rules/time/dates';
+import { isOpen } from '@/lib/rules/missions/mission';
+import { mondayOutlook, restOfWeek, tomorrowOf } from '@/lib/rules/program/outlook';
+import { createPast } from '@/lib/services/past/past';
 import { historyBefore } from '@/tests/support/history';
-import { completeMission, createPhone, DAY_MS, onboardedPhone, sessionProgress } from '@/tests/support/phone';
+import {
+  completeMission,
+  createPhone,
+  DAY_MS,
+  onboardedPhone,
+  sessionProgress,
+} from '@/tests/support/training-rig';
 import { GOALS } from '@/types/records';
 
 const MONDAY = '2027-03-08';
@@ -123,7 +129,7 @@ test('the week that is then lived brings the missions and the Monday that were f
 test('the trend reads the last eleven weeks, however many there are', async () => {
   const pastAfter = async (days: string) => {
     const { phone, today } = await morningAfter(days);
-    return createHistory(phone.database).pastDifficulty(today.stats.date);
+    return createPast(phone.database).pastDifficulty(today.stats.date);
   };
   expect(await pastAfter('CCCCCC')).toEqual([]);
   const weeks = await pastAfter(`${'C'.repeat(14)}${'M'.repeat(14)}`);

@@ -1,4 +1,4 @@
-import { passAboutAndCamera, phone, press, readToday, startApp } from '@/tests/support/phone-app';
+import { passAboutAndCamera, phone, press, readToday, startApp } from '@/tests/support/screens-rig';
 
 import { screen } from 'expo-router/testing-library';
 

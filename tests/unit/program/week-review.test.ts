@@ -1,7 +1,7 @@
 import { adjustmentSentence, targetChange } from '@/components/home/wording';
-import { shiftDate } from '@/lib/rules/dates';
+import { shiftDate } from '@/lib/rules/time/dates';
 import { historyBefore } from '@/tests/support/history';
-import { completeMission, createPhone } from '@/tests/support/phone';
+import { completeMission, createPhone } from '@/tests/support/training-rig';
 
 const MONDAY = '2027-03-08';
 

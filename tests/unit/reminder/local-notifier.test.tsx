@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { localNotifier } from '@/lib/services/notifier/local-notifier';
 import { createReminder } from '@/lib/services/notifier/reminder';
 import { historyBefore } from '@/tests/support/history';
-import { completeMission, createPhone, sessionProgress } from '@/tests/support/phone';
+import { completeMission, createPhone, sessionProgress } from '@/tests/support/training-rig';
 
 const HOUR_MS = 3_600_000;
 const MOVE = 'Time to move';

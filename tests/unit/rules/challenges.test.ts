@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { challengesOfWeek } from '@/lib/rules/challenges';
-import { shiftDate } from '@/lib/rules/dates';
-import { programProblem } from '@/lib/rules/rotation';
+import { challengesOfWeek } from '@/lib/rules/ladder/challenges';
+import { shiftDate } from '@/lib/rules/time/dates';
+import { programProblem } from '@/lib/rules/program/rotation';
 import { simulate } from '@/scripts/simulation';
 import {
   completeMission,
@@ -12,7 +12,7 @@ import {
   PROGRAM_SETTINGS,
   sessionProgress,
   stored,
-} from '@/tests/support/phone';
+} from '@/tests/support/training-rig';
 import { historyBefore } from '@/tests/support/history';
 import { EXERCISE_IDS } from '@/types/exercise';
 

@@ -5,7 +5,7 @@ import {
   HOUR_MS,
   onboardedPhone,
   stored,
-} from '@/tests/support/phone';
+} from '@/tests/support/training-rig';
 
 const MONDAY = '2027-01-04T12:00:00Z';
 

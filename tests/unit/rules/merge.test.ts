@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import { markSent, readOutbox } from '@/lib/db/outbox';
-import { mergeRecord, recordKey } from '@/lib/rules/merge';
+import { mergeRecord, recordKey } from '@/lib/rules/merging/merge';
 import { historyBefore } from '@/tests/support/history';
-import { sessionProgress, completeMission, createPhone, DAY_MS, stored } from '@/tests/support/phone';
+import { sessionProgress, completeMission, createPhone, DAY_MS, stored } from '@/tests/support/training-rig';
 import { LEVELS, type AccountRecord } from '@/types/records';
 
 const NOON = '2027-01-06T12:00:00Z';

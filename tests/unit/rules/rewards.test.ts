@@ -1,6 +1,6 @@
-import { BADGES } from '@/lib/rules/badges';
-import { missionsToReach, rankDates } from '@/lib/rules/forecast';
-import { RANKS } from '@/lib/rules/ranks';
+import { BADGES } from '@/lib/rules/ladder/badges';
+import { missionsToReach, rankDates } from '@/lib/rules/ladder/forecast';
+import { RANKS } from '@/lib/rules/ladder/ranks';
 import { simulate } from '@/scripts/simulation';
 import { historyBefore } from '@/tests/support/history';
 import {
@@ -11,7 +11,7 @@ import {
   onboardedPhone,
   stored,
   PROGRAM_SETTINGS,
-} from '@/tests/support/phone';
+} from '@/tests/support/training-rig';
 import { LEVELS } from '@/types/records';
 
 const MONDAY = '2027-01-04T12:00:00Z';

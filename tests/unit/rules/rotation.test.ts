@@ -1,8 +1,13 @@
 import fc from 'fast-check';
 
-import { availableExercises, EXERCISES } from '@/lib/rules/exercises';
-import { exercisesOfDay, missionTargets, programExercises, programProblem } from '@/lib/rules/rotation';
-import { DAY_MS, onboardedPhone } from '@/tests/support/phone';
+import { availableExercises, EXERCISES } from '@/lib/rules/program/exercises';
+import {
+  exercisesOfDay,
+  missionTargets,
+  programExercises,
+  programProblem,
+} from '@/lib/rules/program/rotation';
+import { DAY_MS, onboardedPhone } from '@/tests/support/training-rig';
 import { EXERCISE_IDS } from '@/types/exercise';
 import { GOALS } from '@/types/records';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { newBestsOf } from '@/lib/rules/bests';
+import { newBestsOf } from '@/lib/rules/ladder/bests';
 import {
   completeMission,
   DAY_MS,
@@ -8,7 +8,7 @@ import {
   onboardedPhone,
   sessionProgress,
   stored,
-} from '@/tests/support/phone';
+} from '@/tests/support/training-rig';
 import { dumpOf } from '@/tests/support/sqlite';
 
 const MONDAY = '2027-01-04T12:00:00Z';

@@ -1,8 +1,14 @@
 import fc from 'fast-check';
 
-import { mondayOf } from '@/lib/rules/dates';
-import { rankIndexOf } from '@/lib/rules/ranks';
-import { sessionProgress, completeMission, HOUR_MS, onboardedPhone, stored } from '@/tests/support/phone';
+import { mondayOf } from '@/lib/rules/time/dates';
+import { rankIndexOf } from '@/lib/rules/ladder/ranks';
+import {
+  sessionProgress,
+  completeMission,
+  HOUR_MS,
+  onboardedPhone,
+  stored,
+} from '@/tests/support/training-rig';
 import { runs } from '@/tests/support/runs';
 import { LEVELS, recordSchema } from '@/types/records';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { Refusal } from '@/lib/rules/account';
-import { localDate } from '@/lib/rules/zones';
+import { Refusal } from '@/lib/rules/member';
+import { localDate } from '@/lib/rules/time/zones';
 import { createWorld, DAY, HOUR, type Phone } from '@/tests/support/services-rig';
 import { runs } from '@/tests/support/runs';
 

@@ -1,5 +1,5 @@
 import { DAY, HOUR, worlds } from '@/tests/support/services-rig';
-import { sessionProgress } from '@/tests/support/phone';
+import { sessionProgress } from '@/tests/support/training-rig';
 import { createShield } from '@/lib/services/shield/shield';
 
 const newWorld = worlds();

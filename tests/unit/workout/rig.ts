@@ -1,7 +1,7 @@
 import { readOwner } from '@/lib/db/accounts';
 import type { Plan } from '@/lib/services/workout/state';
 import { createWorkout } from '@/stores/workout';
-import { sessionProgress, createPhone, PROGRAM_SETTINGS } from '@/tests/support/phone';
+import { sessionProgress, createPhone, PROGRAM_SETTINGS } from '@/tests/support/training-rig';
 import type { Attempt, CounterReading } from '@/types/counting';
 import { EXERCISE_IDS, type ExerciseId } from '@/types/exercise';
 import type { Target } from '@/types/records';

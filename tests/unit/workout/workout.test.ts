@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { StorageFull } from '@/lib/db/database';
 import { STALL_MS } from '@/lib/services/workout/timing';
 import { forgetReports, useMissionReports } from '@/stores/mission-reports';
-import { DAY_MS, sessionProgress } from '@/tests/support/phone';
+import { DAY_MS, sessionProgress } from '@/tests/support/training-rig';
 
 import { rig, settle } from './rig';
 

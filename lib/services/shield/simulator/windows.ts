@@ -1,6 +1,6 @@
 import type { DateComponents, DeviceActivitySchedule } from 'react-native-device-activity';
 
-import { localDate, usableZone } from '@/lib/rules/zones';
+import { localDate, usableZone } from '@/lib/rules/time/zones';
 
 const SHORTEST_SEC = 15 * 60;
 

@@ -1,0 +1,5 @@
+import { database } from '@/lib/db';
+
+import { createPast } from './past';
+
+export const past = createPast(database);
