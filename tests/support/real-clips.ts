@@ -1,9 +1,9 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-export const CLIPS = path.resolve('../shared/clips');
+/** A folder of labelled clips, which are not part of the project. */
+export const CLIPS = path.resolve(process.env.CLIPS_DIR ?? '');
 
 /** Why tests on real video are left out, or false when they run. */
 export const WITHOUT_CLIPS =
   (!process.env.TEST_ALL && 'real video runs in `npm run test:all`') ||
-  (!existsSync(CLIPS) && `there are no real clips in ${CLIPS}`);
+  (!process.env.CLIPS_DIR && 'CLIPS_DIR names no folder of real clips');

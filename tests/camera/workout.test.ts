@@ -4,7 +4,6 @@ import { test, type TestContext } from 'node:test';
 import type { Page } from 'playwright-core';
 
 import { DEFAULT_DATE, openApp, type PhoneOptions } from '@/tests/support/app';
-import { takeCameraTurn } from '@/tests/support/camera-turn';
 import { needsChromium } from '@/tests/support/chromium';
 import { bodyAt, placement, SIDEWAYS, UPRIGHT, type Picture } from '@/tests/support/figure';
 import { puppetCamera } from '@/tests/support/figure-camera';
@@ -24,7 +23,6 @@ import { PROBES, readProbes, setHidden } from '@/tests/support/workout-probes';
 /** Home on the first mission, with the probes in place and the drawn figure for a camera. */
 async function openWatched(t: TestContext, options?: PhoneOptions) {
   const app = await openMission(t, { ...options, initScript: PROBES });
-  await takeCameraTurn(t);
   return { app, page: app.page, member: await puppetCamera(app.page) };
 }
 
@@ -357,7 +355,6 @@ test(
 test('onboarding offers three squats, which can be skipped', needsChromium, async (t) => {
   const { page, close } = await openApp();
   t.after(close);
-  await takeCameraTurn(t);
   const member = await puppetCamera(page);
   await page.getByLabel('Age', { exact: true }).fill('30');
   await press(page, 'Continue');

@@ -3,7 +3,6 @@ import { describe, test } from 'node:test';
 
 import { signOut } from '../support/account-screens';
 import { openApp } from '../support/app';
-import { takeCameraTurn } from '../support/camera-turn';
 import { needsChromium } from '../support/chromium';
 import { puppetCamera } from '../support/figure-camera';
 import { press, see } from '../support/page';
@@ -21,7 +20,6 @@ describe('the workout from Welcome', needsChromium, () => {
     await pickApps(page);
     await signOut(page);
     await see(page, 'Locked');
-    await takeCameraTurn(t);
     const body = await puppetCamera(page);
     await press(page, "Do today's mission");
     await body.pose('squat');

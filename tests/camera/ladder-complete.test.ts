@@ -3,7 +3,6 @@ import { describe, test } from 'node:test';
 
 import { signOut } from '../support/account-screens';
 import { DEFAULT_DATE, openApp } from '../support/app';
-import { takeCameraTurn } from '../support/camera-turn';
 import { needsChromium } from '../support/chromium';
 import { figureCamera } from '../support/figure-camera';
 import { historyBefore } from '../support/history';
@@ -27,7 +26,6 @@ describe('Mission complete', needsChromium, () => {
     await buyPro(page);
     const xpBefore = await shownXp(page);
 
-    await takeCameraTurn(t);
     await press(page, 'Resume');
     await heading(page, 'Mission complete').waitFor();
     await heading(page, 'Mission complete').click();
@@ -69,7 +67,6 @@ describe('Mission complete', needsChromium, () => {
       const repeat = setInterval;
       window.setInterval = (tick, ms) => repeat(() => ${isWon} || tick(), ms);
     }`);
-    await takeCameraTurn(t);
     await press(app.page, 'Resume');
     await app.page.waitForFunction(isWon);
     assert.match(app.page.url(), /workout$/);
@@ -89,7 +86,6 @@ describe('Mission complete', needsChromium, () => {
     await heading(page, "Today's mission").waitFor();
 
     await signOut(page);
-    await takeCameraTurn(t);
     await page.getByRole('button', { name: /mission/ }).click();
     await heading(page, 'Mission complete').waitFor();
     await press(page, 'Done');
@@ -107,7 +103,6 @@ test(
     await buyPro(page);
     await page.evaluate('window.buzzes = []; navigator.vibrate = (pattern) => buzzes.push(pattern); 0');
     await page.getByRole('button', { name: /^Extra session/ }).click();
-    await takeCameraTurn(t);
     await page.getByRole('button', { name: /^Squats/ }).click();
     await page.waitForFunction('buzzes.length >= 3');
     assert.equal(await ceremony(page).count(), 0);

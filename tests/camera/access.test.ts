@@ -4,7 +4,6 @@ import { test } from 'node:test';
 import { source as axeSource } from 'axe-core';
 import type { Page } from 'playwright-core';
 
-import { takeCameraTurn } from '../support/camera-turn';
 import { needsChromium } from '../support/chromium';
 import { tourAsMember, tourAsNewcomer } from '../support/tour';
 
@@ -75,7 +74,6 @@ for (const [who, tour] of Object.entries({ newcomer: tourAsNewcomer, member: tou
     `a ${who}'s screens pass axe in both themes, and hold doubled text at 320 px`,
     { skip: needsChromium.skip || (!process.env.TEST_ALL && 'axe runs in `npm run test:all`') },
     async (t) => {
-      await takeCameraTurn(t);
       const faults: string[] = [];
       await tour(
         async (screen, page) => faults.push(...(await faultsOf(page)).map((fault) => `${screen}: ${fault}`)),

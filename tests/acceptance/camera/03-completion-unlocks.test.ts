@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { takeCameraTurn } from '@/tests/support/camera-turn';
 import { needsChromium } from '@/tests/support/chromium';
 import { puppetCamera } from '@/tests/support/figure-camera';
 import { press } from '@/tests/support/page';
@@ -14,7 +13,6 @@ test('Completion unlocks', needsChromium, async (t) => {
   await pickApps(page);
   assert.equal(await meetsShield(page), true);
 
-  await takeCameraTurn(t);
   const member = await puppetCamera(page);
   await startWorkout(page);
   // The browser build fetches its model once. From the first picture on, nothing needs the network.

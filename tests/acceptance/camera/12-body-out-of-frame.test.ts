@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { takeCameraTurn } from '@/tests/support/camera-turn';
 import { needsChromium } from '@/tests/support/chromium';
 import { clipCamera, needsClips } from '@/tests/support/clip-camera';
 import { puppetCamera } from '@/tests/support/figure-camera';
@@ -16,7 +15,6 @@ import {
 
 test('Body out of frame', needsChromium, async (t) => {
   const { page } = await openMission(t);
-  await takeCameraTurn(t);
   const member = await puppetCamera(page);
   await startWorkout(page);
   await member.pose('squat');
@@ -40,7 +38,6 @@ test('Body out of frame, on real video', needsClips, async (t) => {
   // After seven seconds the picture slides until the person is out of it, and stays so until the loop restarts.
   const slideAway = "trim=0:15,pad=2*iw:ih:0:0:gray,crop=iw/2:ih:'min(iw/2,max(0,t-7)*iw)':0";
   const { page } = await openMission(t, { camera: clipCamera(t, 'squat-01', slideAway) });
-  await takeCameraTurn(t);
   await startWorkout(page);
   await countShows(page, /^[1-9]\d* of/);
 

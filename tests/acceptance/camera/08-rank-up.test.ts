@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { openApp } from '../support/app';
-import { takeCameraTurn } from '../support/camera-turn';
-import { needsChromium } from '../support/chromium';
-import { figureCamera } from '../support/figure-camera';
-import { historyBefore } from '../support/history';
-import { ceremony, promotedTo, shownXp, withSquatsLeft } from '../support/ladder';
-import { exactly, press } from '../support/page';
+import { openApp } from '@/tests/support/app';
+import { needsChromium } from '@/tests/support/chromium';
+import { figureCamera } from '@/tests/support/figure-camera';
+import { historyBefore } from '@/tests/support/history';
+import { ceremony, promotedTo, shownXp, withSquatsLeft } from '@/tests/support/ladder';
+import { exactly, press } from '@/tests/support/page';
 
 const TODAY = '2026-03-06';
 
@@ -24,7 +23,6 @@ test('Rank up', needsChromium, async (t) => {
   await page.getByRole('heading', { name: 'Recruit' }).waitFor();
   assert.equal(await shownXp(page), 190);
 
-  await takeCameraTurn(t);
   await page.evaluate(RECORD_RANK_CARDS);
   await press(page, 'Resume');
   await promotedTo(page, 'Trainee').waitFor();

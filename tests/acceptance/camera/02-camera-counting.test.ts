@@ -3,7 +3,6 @@ import { test } from 'node:test';
 
 import type { Page } from 'playwright-core';
 
-import { takeCameraTurn } from '@/tests/support/camera-turn';
 import { needsChromium } from '@/tests/support/chromium';
 import { clipCamera, loadClip, needsClips } from '@/tests/support/clip-camera';
 import { puppetCamera } from '@/tests/support/figure-camera';
@@ -21,7 +20,6 @@ async function assertBarIsFull(page: Page) {
 
 test('Camera counting', needsChromium, async (t) => {
   const { page } = await openMission(t);
-  await takeCameraTurn(t);
   const member = await puppetCamera(page);
   const counts = await watch(page, '[role=status][aria-label$=reps]', 'aria-label');
   await startWorkout(page);
@@ -41,7 +39,6 @@ test('Camera counting, on real video and through a whole mission', needsClips, a
   // 19 squats in 41 seconds, played in a loop.
   const camera = clipCamera(t, 'squat-01');
   const { page } = await openMission(t, { camera });
-  await takeCameraTurn(t);
   const counts = await watch(page, '[role=status][aria-label$=reps]', 'aria-label');
   await startWorkout(page);
   await countShows(page, /^[1-9]\d* of/);
