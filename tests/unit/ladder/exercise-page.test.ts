@@ -21,7 +21,7 @@ test("an exercise's weeks hold exactly its sessions, and agree with its total an
   const days = fc.string({ unit: fc.constantFrom(...'CCJMM'), maxLength: 100, size: 'max' });
   await fc.assert(
     fc.asyncProperty(days, async (moves) => {
-      const { history, today, records } = await memberWith(moves);
+      const { past, today, records } = await memberWith(moves);
       const squats = records.flatMap(({ kind, body }) =>
         kind === 'session' && body.exerciseId === 'squat' ? [body] : [],
       );

@@ -23,7 +23,7 @@ const challengeEntry = (date: string, exerciseId: string) => ({
   body: { id: `challenge:${mondayOf(date)}:${exerciseId}`, date, cause: 'challenge', amount: 20, parts: [] },
 });
 
-async function wholeLedger(history) {
+async function wholeLedger(past) {
   const entries = [];
   for (let page = await past.ledgerPage(null); page.length > 0;) {
     expect(page.length).toBeLessThanOrEqual(LEDGER_PAGE_SIZE);
@@ -37,7 +37,7 @@ test('each point of the XP curve is the sum of the ledger through its date', asy
   const days = fc.string({ unit: fc.constantFrom(...'CCCJM'), maxLength: 400, size: 'max' });
   await fc.assert(
     fc.asyncProperty(days, async (moves) => {
-      const { history, today, ledger } = await memberWith(moves);
+      const { past, today, ledger } = await memberWith(moves);
       const curve = await past.xpCurve(today.stats);
       const dates = curve.map(({ date }) => date);
 
@@ -110,10 +110,10 @@ test("a week's totals take in missions and extra sessions of that week alone", a
 test('the pages of the ledger hold every entry once, newest first, also when one ends within a date', async () => {
   const lastOfFirstPage = '2027-02-09';
   const more = ['squat', 'plank'].map((exerciseId) => challengeEntry(lastOfFirstPage, exerciseId));
-  const { history, today, ledger } = await memberWith('C'.repeat(70), more);
+  const { past, today, ledger } = await memberWith('C'.repeat(70), more);
   expect((await past.ledgerPage(null)).at(-1).date).toBe(lastOfFirstPage);
 
-  const entries = await wholeLedger(history);
+  const entries = await wholeLedger(past);
   const dates = entries.map(({ date }) => date);
   expect(entries.map(({ id }) => id).sort()).toEqual(ledger.map(({ id }) => id).sort());
   expect(dates).toEqual([...dates].sort().reverse());
@@ -131,7 +131,7 @@ test("another account on the phone sees none of the first one's past", async () 
 });
 
 test('every read finds its rows by a date or a key, and never walks a whole history', async () => {
-  const { history, phone, today } = await memberWith('C'.repeat(60));
+  const { past, phone, today } = await memberWith('C'.repeat(60));
   const reads = jest.spyOn(phone.sql, 'getAllAsync');
   await past.xpCurve(today.stats);
   await past.xpCurve({ ...today.stats, startedOn: '2027-03-01' });

@@ -89,7 +89,7 @@ test('whichever page is zeroed, the mission opens the apps, or the data can be s
   expect(phones.offered.length + phones.unlocked.length).toBeGreaterThan(30);
   expect(phones.stuck.length).toBe(0);
 
-  const opened = phones.offered.find(({ session }) => session?.status === 'signed_in');
+  const opened = phones.offered.find(({ authState }) => authState?.status === 'signed_in');
   await opened.app.auth.setDataAside();
   expect([await opened.goOnline(), opened.authState.status, opened.blocks()]).toEqual([
     null,
