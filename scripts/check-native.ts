@@ -1,10 +1,10 @@
 /**
  * Checks what can be known of the phone builds without building them. Run it after
- * `expo export --platform all --output-dir dist/all` and `expo prebuild --no-install`.
+ * `expo export --platform all --source-maps --output-dir dist/all` and `expo prebuild --no-install`.
  */
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
@@ -13,8 +13,9 @@ import { AndroidConfig } from 'expo/config-plugins';
 
 import config from '@/app.config';
 import notices from '@/assets/notices.json';
+import packageJson from '@/package.json';
 
-import { autolinked, BUNDLES, shippedPackages } from './shipped-packages';
+import { autolinked, BUNDLES, linkedInRelease, shippedPackages } from './shipped-packages';
 import { bundledFolders, xcodeBuilds } from './xcode-builds';
 
 const EXTENSIONS = {
@@ -88,6 +89,30 @@ void test('autolinking finds the clock on both platforms, and Screen Time on iOS
   const apple = autolinked('apple');
   assert.ok(apple.includes('"ElapsedTimeModule"') && apple.includes('"ReactNativeDeviceActivityModule"'));
   assert.ok(autolinked('android').includes('"expo.modules.elapsedtime.ElapsedTimeModule"'));
+});
+
+// Most of them are devDependencies, which Expo's autolinking follows in the app's own package.json.
+void test('every package with native code is linked in a release build', () => {
+  const packages = Object.keys({ ...packageJson.dependencies, ...packageJson.devDependencies });
+  for (const [platform, buildFile] of [
+    ['ios', /\.podspec$/],
+    ['android', /^build\.gradle/],
+  ] as const) {
+    const native = packages.filter((name) =>
+      [join('node_modules', name), join('node_modules', name, platform)].some(
+        (folder) => existsSync(folder) && readdirSync(folder).some((file) => buildFile.test(file)),
+      ),
+    );
+    const linked = linkedInRelease(platform);
+    // The native projects name React Native themselves.
+    assert.deepEqual(
+      native.filter((name) => !linked.includes(name)),
+      ['react-native'],
+      platform,
+    );
+  }
+  assert.match(readFileSync('ios/Podfile', 'utf8'), /expo-modules-autolinking'[^\]]*'react-native-config'/);
+  assert.match(readFileSync('android/settings.gradle', 'utf8'), /expoAutolinking\.rnConfigCommand/);
 });
 
 void test('the privacy manifest gives the reason for reading the time since boot', () => {

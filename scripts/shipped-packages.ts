@@ -9,6 +9,20 @@ export function autolinked(platform: string, command = 'resolve'): string {
   return execFileSync('npx', args, { encoding: 'utf8' });
 }
 
+/** The packages whose native code is in a release build: Expo's modules, and React Native's. */
+export function linkedInRelease(platform: 'ios' | 'android'): string[] {
+  const { modules } = JSON.parse(autolinked(platform === 'ios' ? 'apple' : platform)) as {
+    modules: { packageName: string; debugOnly?: boolean }[];
+  };
+  const { dependencies } = JSON.parse(autolinked(platform, 'react-native-config')) as {
+    dependencies: object;
+  };
+  return [
+    ...modules.filter(({ debugOnly }) => !debugOnly).map(({ packageName }) => packageName),
+    ...Object.keys(dependencies),
+  ];
+}
+
 function bundledFiles(): string[] {
   const maps = readdirSync(BUNDLES, { recursive: true, encoding: 'utf8' }).filter((file) =>
     file.endsWith('.map'),

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, describe, test } from 'node:test';
+import { z } from 'zod';
 
-import { RECORDS_PER_REQUEST, SYNC_VERSION, type Credentials } from '@/types/api';
+import { ENDPOINTS, RECORDS_PER_REQUEST, SYNC_VERSION, type Credentials } from '@/types/api';
 
 import { newAddress, runningClock, startBackend } from '../support/backend';
 import { createFakeBackend } from '../support/fake-backend';
@@ -397,7 +398,11 @@ for (const { name, options, start } of BACKENDS) {
       const good = sessionRecord('good');
       const history = historyBefore('2026-03-04', 'C');
       /** A case in which a good record is followed by one with this value in one field. */
-      function absurd(kind: string, field: string, value: string): [string, string, unknown, number, RegExp] {
+      function absurd(
+        kind: string,
+        field: string,
+        value: unknown,
+      ): [string, string, unknown, number, RegExp] {
         const { body } = history.find((record) => record.kind === kind)!;
         const records = [good, { kind, body: { ...body, [field]: value } }];
         const named = new RegExp(`^records\\.1\\.body\\.${field}: `);
@@ -422,6 +427,7 @@ for (const { name, options, start } of BACKENDS) {
         absurd('session', 'date', '9999-12-31'),
         absurd('ledger', 'date', '0001-01-01'),
         absurd('session', 'startedAt', '2026-03-03T12:00:00.0123456789Z'),
+        absurd('profile', 'excludedExercises', Array(10).fill('squat')),
         [
           'an older version',
           'PUT /profile',
@@ -476,3 +482,18 @@ for (const { name, options, start } of BACKENDS) {
     });
   });
 }
+
+test('no text or number in any request is without a limit', () => {
+  const isEndless = (pattern = '.*') => /[+*]|,}/.test(pattern.replace(/\\.|\[.*?]/g, ''));
+  function unlimited(schema: any, path: string): string[] {
+    if (typeof schema !== 'object' || (schema.enum ?? schema.const ?? schema.maxLength ?? schema.maximum))
+      return [];
+    if (schema.type === 'number' || (schema.type === 'string' && isEndless(schema.pattern))) return [path];
+    return Object.entries(schema).flatMap(([key, part]) => unlimited(part, `${path}.${key}`));
+  }
+  const inputs = Object.entries(ENDPOINTS);
+  assert.deepEqual(
+    inputs.flatMap(([name, { input }]) => unlimited(z.toJSONSchema(input), name)),
+    [],
+  );
+});

@@ -1,14 +1,19 @@
 import assert from 'node:assert/strict';
+import { appendFileSync, cpSync } from 'node:fs';
+import { join } from 'node:path';
 import { describe, test, type TestContext } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Client } from 'pg';
 
+import { openPostgres } from '@/server/db/open';
 import { DEADLINE_MS, POOL_SIZE } from '@/server/db/pool';
+import { users } from '@/server/db/schema';
 
 import { sessionRecord } from '../support/records';
 import { startRelay } from '../support/relay';
 import { serverFor, until } from '../support/server-process';
-import { emptyPostgres, needsPostgres } from '../support/stores';
+import { emptyPostgres, MIGRATIONS, needsPostgres } from '../support/stores';
+import { tempFolder } from '../support/temp-folder';
 
 const SERVER_CONNECTIONS =
   "pg_stat_activity WHERE datname = current_database() AND application_name = 'server'";
@@ -133,14 +138,13 @@ describe('when PostgreSQL', { ...needsPostgres, concurrency: true }, () => {
     assert.equal(await stuck, false);
   });
 
-  test('holds up a migration for longer than a query may take, the server still starts', async (t) => {
-    const database = await openDatabase(t);
-    await (await serverFor(t, database.env)).stop();
-    await database.lock('drizzle.__drizzle_migrations');
-    const starting = serverFor(t, database.env);
-    await until(database.waiting);
-    await sleep(DEADLINE_MS + 1000);
-    await database.unlock();
-    assert.deepEqual(await (await starting).api.call('health', {}), { ok: true });
+  test('takes longer over a migration than a query may take, the server still starts', async (t) => {
+    const { env } = await openDatabase(t);
+    const migrations = tempFolder();
+    cpSync(MIGRATIONS, migrations, { recursive: true });
+    const slow = `--> statement-breakpoint\nSELECT pg_sleep(${DEADLINE_MS / 1000 + 1})`;
+    appendFileSync(join(migrations, '0000_accounts.sql'), slow);
+    const { db, close } = await openPostgres(env.DATABASE_URL, migrations);
+    assert.equal(await db.$count(users).finally(close), 0);
   });
 });
