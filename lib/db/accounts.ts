@@ -45,9 +45,10 @@ export async function renameOwner(sql: Sql, from: string, to: string): Promise<v
   if ((await readOwner(sql)) === from) await activeOwner.write(sql, to);
 }
 
+/** If it was the account shown, the phone shows none afterwards, and does not go back to the one before. */
 export async function eraseOwner(sql: Sql, owner: string): Promise<void> {
   for (const table of TABLES) await sql.runAsync(`DELETE FROM ${table} WHERE owner = ?`, [owner]);
-  for (const state of [activeOwner, previousOwner]) {
-    if ((await state.read(sql)) === owner) await state.write(sql, null);
-  }
+  const wasShown = (await readOwner(sql)) === owner;
+  if (wasShown) await activeOwner.write(sql, null);
+  if (wasShown || (await previousOwner.read(sql)) === owner) await previousOwner.write(sql, null);
 }

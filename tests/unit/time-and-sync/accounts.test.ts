@@ -196,6 +196,15 @@ describe('after a deletion', () => {
     expect(await kindsOnServer(world, ME)).toEqual(['profile']);
   });
 
+  test("a shared phone shows nobody's mission, and still holds the other account's unsent work", async () => {
+    const phone = await newWorld(NOON).newPhone().setUp(FRIEND);
+    const { progress } = await phone.complete();
+    await phone.setUp(ME);
+    await phone.app.auth.deleteAccount();
+    expect([await phone.today(), await phone.app.auth.ownerAddress()]).toEqual([null, null]);
+    expect((await phone.signIn(FRIEND)).progress).toEqual(progress);
+  });
+
   test('nothing of the account is readable in the database file', async () => {
     const folder = mkdtempSync(join(tmpdir(), 'phone-'));
     const file = join(folder, 'phone.db');
