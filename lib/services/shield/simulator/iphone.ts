@@ -2,6 +2,7 @@ import { AUTHORIZATION, SELECTION_LIMIT, type ScreenTime } from '../library';
 import { KINDS } from '../selection';
 import {
   announceAuthorization,
+  newProcess,
   simulatedLibrary,
   type Process,
   type Surroundings,
@@ -26,7 +27,7 @@ export function createIphone(system: System, surroundings: Surroundings) {
       if (device.nowMs() >= notBeforeMs) addToBlocklist(system, selectionId);
     }
     system.defaults.events = { ...system.defaults.events, [actionsKey(callback)]: device.nowMs() };
-    for (const listener of process?.monitorListeners ?? []) listener({ callbackName: callback.callbackName });
+    process?.monitorEvents.emit({ callbackName: callback.callbackName });
   }
 
   /** iOS looks at the schedules only while the phone is in use. */
@@ -53,11 +54,7 @@ export function createIphone(system: System, surroundings: Surroundings) {
 
     /** The status reads "undetermined" until it is polled. */
     launch(): ScreenTime {
-      process = {
-        authorization: AUTHORIZATION.undetermined,
-        statusListeners: new Set(),
-        monitorListeners: new Set(),
-      };
+      process = newProcess();
       return simulatedLibrary(system, process, surroundings);
     },
 
