@@ -4,6 +4,12 @@ import type { ClockReading } from '@/types/time';
 
 import { openSqlite, sqliteFile } from './sqlite';
 
+/**
+ * The rig for a rule of the program or the ladder, and the smallest of three: the real training service on real
+ * SQLite, with a clock and a Pro flag that the test sets. Take `services-rig` for restarts, the shield, a sign-in
+ * or sync, and `screens-rig` for what a phone's screens show.
+ */
+
 export const PROGRAM_SETTINGS = { ageYears: 30, level: 'beginner', goal: 'general' } as const;
 
 export const HOUR_MS = 3_600_000;
@@ -11,7 +17,6 @@ export const DAY_MS = 24 * HOUR_MS;
 
 let phones = 0;
 
-/** The real training service on real SQLite, with a clock and a Pro flag that the test sets. */
 export function createPhone(startAt: string, { timeZone = 'UTC', sql = openSqlite(), isPro = false } = {}) {
   const name = `phone${++phones}`;
   const startMs = Date.parse(startAt);
