@@ -149,7 +149,7 @@ export const ENDPOINTS = {
       cursor,
       more: z.boolean(),
       receipt,
-      restored: z.boolean().default(false),
+      restored: z.boolean(),
     }),
   ),
   /** A caller whose cursor was `previousCursor` has missed nothing, and may move it to `cursor`. */

@@ -4,11 +4,11 @@ import { test } from 'node:test';
 
 import { createFakeBackend } from '@/tests/support/fake-backend';
 import { completeMission, stored } from '@/tests/support/training-rig';
-import { sorted } from '@/tests/support/records';
+import { sessionRecord, sorted } from '@/tests/support/records';
 import { createWorld } from '@/tests/support/services-rig';
 import { SYNC_VERSION } from '@/types/api';
 import { recordSchema } from '@/types/records';
-import { dumpOf } from '../support/sqlite';
+import { dumpOf } from '@/tests/support/sqlite';
 
 /** An earlier payload's sample is what the server's sample of that version holds, and is tested with it. */
 async function phoneWithSample() {
@@ -34,14 +34,19 @@ test('a sync payload with every kind of record opens whole on the server and the
   assert.deepEqual(sorted(onPhone), sorted(sent));
 });
 
-test('a sync payload from a newer release is refused, and neither side is touched', async () => {
-  const { phone, member, sent } = await phoneWithSample();
-  await completeMission(phone.app.training);
-  const before = dumpOf(phone.device.sql);
-  const newer = { version: SYNC_VERSION + 1, records: [{ kind: 'new' }], cursor: 999, more: false };
-  phone.network.through = async (request, send) =>
-    request === 'GET /profile' ? Response.json(newer) : send();
-  await assert.rejects(phone.app.auth.sync(), /Update the app/);
-  assert.deepEqual(dumpOf(phone.device.sql), before);
-  assert.deepEqual(await member.records(), sent);
-});
+for (const [release, payload, message] of [
+  ['a newer', { version: SYNC_VERSION + 1, records: [{ kind: 'new' }] }, /Update the app/],
+  ['an older', { version: SYNC_VERSION - 1, records: [sessionRecord('old')] }, /server is older/],
+] as const) {
+  test(`a sync payload from ${release} release is refused, and neither side is touched`, async () => {
+    const { phone, member, sent } = await phoneWithSample();
+    await completeMission(phone.app.training);
+    const before = dumpOf(phone.device.sql);
+    const page = { ...payload, cursor: 999, more: false, restored: false };
+    phone.network.through = async (request, send) =>
+      request === 'GET /profile' ? Response.json(page) : send();
+    await assert.rejects(phone.app.auth.sync(), message);
+    assert.deepEqual(dumpOf(phone.device.sql), before);
+    assert.deepEqual(await member.records(), sent);
+  });
+}

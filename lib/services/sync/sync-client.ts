@@ -10,6 +10,8 @@ import { recordSchema, type AccountRecord } from '@/types/records';
 /** Small enough to upload within the timeout on a poor connection. */
 const RECORDS_PER_PUSH = 250;
 
+const OLDER_SERVER = 'The server is older than this app. Sync goes on once it has been updated.';
+
 /** How far this phone has read the account on the server. */
 interface Position {
   cursor: number;
@@ -63,6 +65,8 @@ export function createSyncClient({ database, clock, training, onRefused }: SyncC
     for (let more = true; more;) {
       const { cursor, receipt } = pull.position;
       const page = await call('pull', { since: cursor, ...(receipt && { receipt }) });
+      // Its records would be stored in their old shape, and the server's migration sends none again.
+      if (page.version < SYNC_VERSION) throw new ApiError('unavailable', OLDER_SERVER);
       pull.records.push(...page.records.flatMap(readRecord));
       pull.position = { cursor: page.cursor, receipt: page.receipt };
       pull.restored ||= page.restored;

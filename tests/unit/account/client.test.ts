@@ -31,7 +31,7 @@ test.each([
 });
 
 test('the address may end in a slash, and the token goes in the header', async () => {
-  const fetch = jest.fn(replying(200, '{"version":1,"records":[],"cursor":7,"more":false}'));
+  const fetch = jest.fn(replying(200, '{"version":3,"records":[],"cursor":7,"more":false,"restored":false}'));
   await createApi(' https://api.example.com/ ', fetch).call('pull', { since: 7 }, 'token');
   expect(fetch).toHaveBeenCalledWith(
     'https://api.example.com/profile?since=7',
