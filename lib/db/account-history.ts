@@ -1,7 +1,7 @@
-import type { LocalDays } from '@/lib/rules/member';
 import { AccountHistory } from '@/lib/rules/history/account-history';
-import { recordDate, recordKey } from '@/lib/rules/merging/merge';
 import type { Stats } from '@/lib/rules/history/stats';
+import type { LocalDays } from '@/lib/rules/member';
+import { recordDate, recordKey } from '@/lib/rules/merging/merge';
 import type { AccountRecord, IsoDate } from '@/types/records';
 
 import { activeOwner } from './accounts';

@@ -1,6 +1,6 @@
 import type { DateRange, DayMarks } from '@/lib/rules/history/calendar';
-import { daysBetween, mondayOf, shiftDate } from '@/lib/rules/time/dates';
 import type { Stats } from '@/lib/rules/history/stats';
+import { daysBetween, mondayOf, shiftDate } from '@/lib/rules/time/dates';
 import type { ExerciseId } from '@/types/exercise';
 import type { IsoDate, LedgerEntry } from '@/types/records';
 

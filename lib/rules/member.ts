@@ -11,11 +11,12 @@ import {
 import type { ClockReading } from '@/types/time';
 
 import type { AccountHistory } from './history/account-history';
-import { payWhatIsOwed } from './merging/back-pay';
+import type { Stats } from './history/stats';
 import { challengesOfWeek } from './ladder/challenges';
-import { datesOfWeek, mondayOf, toInstant } from './time/dates';
-import { amendPast, missionOf, remakeDay, resumeDay, sendSkips, turnDays, type Day } from './time/day';
+import { RANKS, starsOf } from './ladder/ranks';
+import { payWhatIsOwed } from './merging/back-pay';
 import { isStarted } from './merging/merge';
+import { mergeIntoDay, mergeRecords, withdrawFalseComeback } from './merging/pull';
 import {
   isOpen,
   recordJoker,
@@ -26,7 +27,10 @@ import {
   withWork,
   type Context,
 } from './missions/mission';
+import { extendPart, newPart, unsavedWork, type SessionProgress } from './missions/session';
 import { difficultyAfterEdit, editOf, editRecords, newestProfile, type ProfileEdit } from './program/profile';
+import { datesOfWeek, mondayOf, toInstant } from './time/dates';
+import { amendPast, missionOf, remakeDay, resumeDay, sendSkips, turnDays, type Day } from './time/day';
 import {
   assumedHistory,
   nextProvisionalDay,
@@ -35,11 +39,7 @@ import {
   withOthersWork,
   type ProvisionalDay,
 } from './time/provisional';
-import { mergeIntoDay, mergeRecords, withdrawFalseComeback } from './merging/pull';
-import { RANKS, starsOf } from './ladder/ranks';
-import { extendPart, newPart, unsavedWork, type SessionProgress } from './missions/session';
 import { readingBefore, stampOf } from './time/stamp';
-import type { Stats } from './history/stats';
 import { lastWorkedMission, undoWrongTime } from './time/wrong-time';
 import { localDate } from './time/zones';
 

@@ -2,17 +2,17 @@ import type { BadgeAward, IsoDate, LedgerEntry, Mission, Target } from '@/types/
 import type { ClockReading } from '@/types/time';
 
 import type { AccountHistory } from './history/account-history';
+import { nextMorning, type Stats } from './history/stats';
 import { missionBests, type NewBest } from './ladder/bests';
 import { challengesOfWeek, type Challenge } from './ladder/challenges';
+import type { News } from './ladder/news';
+import { RANKS, starsOf } from './ladder/ranks';
+import { missionEntryId, missionReward } from './ladder/xp';
 import type { JokerState, Member } from './member';
-import { shiftDate } from './time/dates';
 import type { Lock } from './missions/lock';
 import { isEarned, targetsOfDay } from './missions/mission';
-import type { News } from './ladder/news';
 import { newestProfile, type Profile } from './program/profile';
-import { RANKS, starsOf } from './ladder/ranks';
-import { nextMorning, type Stats } from './history/stats';
-import { missionEntryId, missionReward } from './ladder/xp';
+import { shiftDate } from './time/dates';
 import { localDate } from './time/zones';
 
 export interface Progress {

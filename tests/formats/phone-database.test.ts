@@ -9,10 +9,10 @@ import { readOutbox } from '@/lib/db/outbox';
 import { recordKey } from '@/lib/rules/merging/merge';
 import type { Today } from '@/lib/rules/today';
 import { createPast } from '@/lib/services/past/past';
-import { createWorld } from '@/tests/support/services-rig';
-import { createPhone, sessionProgress, stored } from '@/tests/support/training-rig';
 import { sessionRecord } from '@/tests/support/records';
+import { createWorld } from '@/tests/support/services-rig';
 import { dumpOf, openSqlite } from '@/tests/support/sqlite';
+import { createPhone, sessionProgress, stored } from '@/tests/support/training-rig';
 import { recordSchema } from '@/types/records';
 
 import { asVersion3, withEndlessDecimals } from './version-3';

@@ -3,9 +3,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { describe, test, type TestContext } from 'node:test';
 import { Client } from 'pg';
 
-import { keyOf } from '@/server/sync';
 import { openPglite, openPostgres } from '@/server/db/open';
 import { generatedSecret } from '@/server/db/upkeep';
+import { keyOf } from '@/server/sync';
 import { startBackend } from '@/tests/support/backend';
 import { sessionRecord } from '@/tests/support/records';
 import { createWorld } from '@/tests/support/services-rig';

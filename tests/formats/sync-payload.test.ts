@@ -3,12 +3,12 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
 import { createFakeBackend } from '@/tests/support/fake-backend';
-import { completeMission, stored } from '@/tests/support/training-rig';
 import { sessionRecord, sorted } from '@/tests/support/records';
 import { createWorld } from '@/tests/support/services-rig';
+import { dumpOf } from '@/tests/support/sqlite';
+import { completeMission, stored } from '@/tests/support/training-rig';
 import { SYNC_VERSION } from '@/types/api';
 import { recordSchema } from '@/types/records';
-import { dumpOf } from '@/tests/support/sqlite';
 
 /** An earlier payload's sample is what the server's sample of that version holds, and is tested with it. */
 async function phoneWithSample() {

@@ -2,8 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 
 import { createDatabase } from '@/lib/db/database';
 import { readOutbox } from '@/lib/db/outbox';
-import { createAuth, type AuthState } from '@/lib/services/auth/auth';
 import { createApi } from '@/lib/services/api/client';
+import { createAuth, type AuthState } from '@/lib/services/auth/auth';
 import { watchPro } from '@/lib/services/billing/pro-watch';
 import { createSubscription } from '@/lib/services/billing/subscription';
 import { createClock } from '@/lib/services/clock/trusted-clock';
@@ -20,8 +20,8 @@ import { createTraining } from '@/lib/services/training/training';
 import { createFlags, createScriptedBilling } from './billing';
 import { createFakeBackend } from './fake-backend';
 import { createPasskey } from './passkey';
-import { completeMission, PROGRAM_SETTINGS } from './training-rig';
 import { killableFile, openSqlite, sqliteFile } from './sqlite';
+import { completeMission, PROGRAM_SETTINGS } from './training-rig';
 
 /**
  * The rig for anything that involves time, the shield, a sign-in or sync: one server and any number of iPhones

@@ -1,8 +1,8 @@
 import type { AccountRecord, Bodies, IsoDate, Mission, RecordKind, WorkoutSession } from '@/types/records';
 
-import { daysBetween, isMonday, mondayOf, shiftDate } from '../time/dates';
 import { isStarted, mergeRecord, recordDate, recordKey } from '../merging/merge';
 import { firstProfile, withEdits } from '../program/profile';
+import { daysBetween, isMonday, mondayOf, shiftDate } from '../time/dates';
 import { addDay, firstMorning, nextMorning, type DayRecords, type Stats } from './stats';
 
 export interface Change {

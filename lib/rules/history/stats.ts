@@ -2,11 +2,11 @@ import { EXERCISE_IDS, type ExerciseId } from '@/types/exercise';
 import type { IsoDate, LedgerEntry, Mission, WorkoutSession } from '@/types/records';
 
 import { withBests, type Bests } from '../ladder/bests';
-import { daysBetween, isMonday, mondayOf, shiftDate } from '../time/dates';
+import { rankIndexOf } from '../ladder/ranks';
 import { EXERCISES } from '../program/exercises';
 import { difficultyAfterEdit, type Profile } from '../program/profile';
 import { adjustDifficulty, START_DIFFICULTY, type Adjustment, type WeekResult } from '../program/program';
-import { rankIndexOf } from '../ladder/ranks';
+import { daysBetween, isMonday, mondayOf, shiftDate } from '../time/dates';
 
 export type Outcome = 'completed' | 'joker' | 'missed';
 

@@ -1,11 +1,11 @@
 import { EXERCISE_IDS } from '@/types/exercise';
 import type { IsoDate } from '@/types/records';
 
-import { daysBetween, mondayOf, toInstant } from '../time/dates';
 import type { AccountHistory } from '../history/account-history';
-import { MAX_DIFFICULTY } from '../program/program';
-import { RANKS } from './ranks';
 import type { Stats } from '../history/stats';
+import { MAX_DIFFICULTY } from '../program/program';
+import { daysBetween, mondayOf, toInstant } from '../time/dates';
+import { RANKS } from './ranks';
 
 /** What a family of badges counts. */
 interface Measure {

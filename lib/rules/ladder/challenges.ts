@@ -2,9 +2,9 @@ import type { ExerciseId } from '@/types/exercise';
 import type { IsoDate, JoinedChallenge } from '@/types/records';
 
 import type { AccountHistory } from '../history/account-history';
-import { datesOfWeek, daysBetween, mondayOf, shiftDate, toInstant } from '../time/dates';
 import { targetOf } from '../program/program';
 import { programExercises } from '../program/rotation';
+import { datesOfWeek, daysBetween, mondayOf, shiftDate, toInstant } from '../time/dates';
 
 export interface Challenge extends JoinedChallenge {
   joined: boolean;

@@ -1,12 +1,12 @@
 import type { ExerciseId } from '@/types/exercise';
 import type { IsoDate, Target } from '@/types/records';
 
-import { shiftDate } from '../time/dates';
+import { addDay, nextMorning, type Outcome, type Stats } from '../history/stats';
 import { isOpen, targetsOfDay } from '../missions/mission';
 import { isMet } from '../program/program';
-import { RANKS } from './ranks';
-import { addDay, nextMorning, type Outcome, type Stats } from '../history/stats';
+import { shiftDate } from '../time/dates';
 import type { Today } from '../today';
+import { RANKS } from './ranks';
 import { missionReward } from './xp';
 
 const USUAL_SESSION_SEC = 300;

@@ -1,9 +1,9 @@
 import type { IsoDate, Mission } from '@/types/records';
 
 import type { AccountHistory } from '../history/account-history';
-import { shiftDate } from '../time/dates';
-import { recordMission, revise, withSessions, withStatus } from '../missions/mission';
 import { missionEntryId, withStreak } from '../ladder/xp';
+import { recordMission, revise, withSessions, withStatus } from '../missions/mission';
+import { shiftDate } from '../time/dates';
 
 /** What a member is owed once records from another phone, or saved late, have joined the history. */
 

@@ -1,9 +1,9 @@
 import type { AccountRecord, RecordKind } from '@/types/records';
 
 import type { AccountHistory } from '../history/account-history';
+import type { Context } from '../missions/mission';
 import { amendPast, followMission, type Day } from '../time/day';
 import { recordKey } from './merge';
-import type { Context } from '../missions/mission';
 
 const find = (records: readonly AccountRecord[], kind: RecordKind, key: string) =>
   records.find((record) => record.kind === kind && recordKey(record) === key);

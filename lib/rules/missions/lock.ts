@@ -1,8 +1,8 @@
 import type { Mission } from '@/types/records';
 import type { ClockReading } from '@/types/time';
 
-import { isEarned } from './mission';
 import { LONGEST_DAY_MS } from '../time/zones';
+import { isEarned } from './mission';
 
 /** The state of this phone's blocked apps. */
 export interface Lock {

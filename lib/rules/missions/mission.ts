@@ -1,14 +1,14 @@
 import type { IsoDate, Mission, Target, WorkoutSession } from '@/types/records';
 import type { ClockReading } from '@/types/time';
 
+import type { AccountHistory } from '../history/account-history';
+import type { Stats } from '../history/stats';
 import { awardBadges } from '../ladder/badges';
 import { settleChallenges } from '../ladder/challenges';
-import { daysBetween, mondayOf, toInstant } from '../time/dates';
-import type { AccountHistory } from '../history/account-history';
+import { missionEntryId, missionReward } from '../ladder/xp';
 import { isMet } from '../program/program';
 import { missionTargets } from '../program/rotation';
-import type { Stats } from '../history/stats';
-import { missionEntryId, missionReward } from '../ladder/xp';
+import { daysBetween, mondayOf, toInstant } from '../time/dates';
 
 /** What the rules are told about the world outside. */
 export interface Context {

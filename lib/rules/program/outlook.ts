@@ -1,10 +1,10 @@
 import type { IsoDate, Target } from '@/types/records';
 
-import { isMonday } from '../time/dates';
-import { isOpen, targetsOfDay } from '../missions/mission';
-import type { Adjustment } from './program';
 import { addDay, nextMorning, type Stats } from '../history/stats';
+import { isOpen, targetsOfDay } from '../missions/mission';
+import { isMonday } from '../time/dates';
 import type { Today } from '../today';
+import type { Adjustment } from './program';
 
 /** What the rest of the week holds. It is found by playing the real rules forward, so it can't disagree with them. */
 

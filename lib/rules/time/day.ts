@@ -4,8 +4,8 @@ import type { IsoDate, Mission } from '@/types/records';
 import type { ClockReading } from '@/types/time';
 
 import type { AccountHistory } from '../history/account-history';
-import { daysBetween, shiftDate } from './dates';
 import { newMission, settleRewards, type Context } from '../missions/mission';
+import { daysBetween, shiftDate } from './dates';
 import { deadlineOf, endOfDate, localDate } from './zones';
 
 /**

@@ -2,8 +2,7 @@ import type { AccountRecord, Mission, WorkoutSession } from '@/types/records';
 import type { ClockReading } from '@/types/time';
 
 import type { AccountHistory } from '../history/account-history';
-import { shiftDate, toInstant } from './dates';
-import { missionOf, sendSkips, skipsNextDate, turnDays, type Day } from './day';
+import type { Stats } from '../history/stats';
 import { isStarted } from '../merging/merge';
 import {
   isEarned,
@@ -20,8 +19,9 @@ import {
 } from '../missions/mission';
 import { editRecords, type TimedEdit } from '../program/profile';
 import { isMet } from '../program/program';
+import { shiftDate, toInstant } from './dates';
+import { missionOf, sendSkips, skipsNextDate, turnDays, type Day } from './day';
 import { stampOf, trueTime, type Stamp } from './stamp';
-import type { Stats } from '../history/stats';
 import { deadlineOf, localDate } from './zones';
 
 /**

@@ -4,8 +4,7 @@ import type { AccountRecord, Bodies, IsoDate, Mission, UserProfile } from '@/typ
 import type { ClockReading } from '@/types/time';
 
 import type { AccountHistory } from '../history/account-history';
-import { shiftDate, toInstant } from './dates';
-import { missionOf, resumeDay, turnDays, type Day } from './day';
+import { missionEntryId } from '../ladder/xp';
 import {
   isEarned,
   isOpen,
@@ -16,7 +15,8 @@ import {
   type Context,
 } from '../missions/mission';
 import { withEdits } from '../program/profile';
-import { missionEntryId } from '../ladder/xp';
+import { shiftDate, toInstant } from './dates';
+import { missionOf, resumeDay, turnDays, type Day } from './day';
 import { localDate, LONGEST_DAY_MS } from './zones';
 
 /** Undoes what the server caused by telling a time that was ahead, once it has corrected itself. */

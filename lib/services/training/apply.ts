@@ -1,12 +1,12 @@
 import { daysState, loadHistory, saveHistory } from '@/lib/db/account-history';
 import type { Sql } from '@/lib/db/database';
 import { localState } from '@/lib/db/local-state';
+import { addNews, NO_NEWS, type Completion, type News } from '@/lib/rules/ladder/news';
 import { Member } from '@/lib/rules/member';
 import { isStillOpen, lockOf, type Lock } from '@/lib/rules/missions/lock';
 import type { Context } from '@/lib/rules/missions/mission';
-import { addNews, NO_NEWS, type Completion, type News } from '@/lib/rules/ladder/news';
-import { bestsSetIn, rewardOf, todayOf, type Today } from '@/lib/rules/today';
 import { localDate } from '@/lib/rules/time/zones';
+import { bestsSetIn, rewardOf, todayOf, type Today } from '@/lib/rules/today';
 import type { IsoDate } from '@/types/records';
 
 const deviceIdState = localState<string>('device');

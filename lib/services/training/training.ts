@@ -2,13 +2,13 @@ import { createStore } from 'zustand/vanilla';
 
 import { eraseOwner, readOwner, writeOwner } from '@/lib/db/accounts';
 import type { Database, Sql } from '@/lib/db/database';
-import type { Member, FirstSettings, SessionProgress } from '@/lib/rules/member';
-import type { Lock } from '@/lib/rules/missions/lock';
-import { recordDate } from '@/lib/rules/merging/merge';
 import { NO_NEWS, withoutNews, type News } from '@/lib/rules/ladder/news';
+import type { Member, FirstSettings, SessionProgress } from '@/lib/rules/member';
+import { recordDate } from '@/lib/rules/merging/merge';
+import type { Lock } from '@/lib/rules/missions/lock';
 import type { ProfileEdit } from '@/lib/rules/program/profile';
-import type { Today } from '@/lib/rules/today';
 import { localDate } from '@/lib/rules/time/zones';
+import type { Today } from '@/lib/rules/today';
 import type { Clock } from '@/lib/services/clock/clock';
 import { createSerialQueue } from '@/lib/utils/serial-queue';
 import type { ExerciseId } from '@/types/exercise';

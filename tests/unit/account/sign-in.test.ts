@@ -1,5 +1,5 @@
-import { PROGRAM_SETTINGS, stored } from '@/tests/support/training-rig';
 import { DAY, worlds, type Phone } from '@/tests/support/services-rig';
+import { PROGRAM_SETTINGS, stored } from '@/tests/support/training-rig';
 
 const newWorld = worlds();
 const NOON = '2027-01-06T12:00:00Z';

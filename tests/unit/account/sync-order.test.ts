@@ -1,5 +1,5 @@
-import { stored } from '@/tests/support/training-rig';
 import { DAY, worlds } from '@/tests/support/services-rig';
+import { stored } from '@/tests/support/training-rig';
 
 const newWorld = worlds();
 

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 
 import { challengesOfWeek } from '@/lib/rules/ladder/challenges';
-import { shiftDate } from '@/lib/rules/time/dates';
 import { programProblem } from '@/lib/rules/program/rotation';
+import { shiftDate } from '@/lib/rules/time/dates';
 import { simulate } from '@/scripts/simulation';
+import { historyBefore } from '@/tests/support/history';
 import {
   completeMission,
   createPhone,
@@ -13,7 +14,6 @@ import {
   sessionProgress,
   stored,
 } from '@/tests/support/training-rig';
-import { historyBefore } from '@/tests/support/history';
 import { EXERCISE_IDS } from '@/types/exercise';
 
 const WEEK = '2027-01-04';

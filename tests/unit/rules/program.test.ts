@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { EXERCISES } from '@/lib/rules/program/exercises';
-import { adjustDifficulty, difficultyAtLevel, targetOf } from '@/lib/rules/program/program';
 import { rankOf, RANKS, rankSpanOf } from '@/lib/rules/ladder/ranks';
 import { missionReward } from '@/lib/rules/ladder/xp';
+import { EXERCISES } from '@/lib/rules/program/exercises';
+import { adjustDifficulty, difficultyAtLevel, targetOf } from '@/lib/rules/program/program';
 import { EXERCISE_IDS } from '@/types/exercise';
 
 const seeded = { seed: 4, numRuns: 300 };

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { newBestsOf } from '@/lib/rules/ladder/bests';
+import { dumpOf } from '@/tests/support/sqlite';
 import {
   completeMission,
   DAY_MS,
@@ -9,7 +10,6 @@ import {
   sessionProgress,
   stored,
 } from '@/tests/support/training-rig';
-import { dumpOf } from '@/tests/support/sqlite';
 
 const MONDAY = '2027-01-04T12:00:00Z';
 

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
-import { mondayOf } from '@/lib/rules/time/dates';
 import { rankIndexOf } from '@/lib/rules/ladder/ranks';
+import { mondayOf } from '@/lib/rules/time/dates';
+import { runs } from '@/tests/support/runs';
 import {
   sessionProgress,
   completeMission,
@@ -9,7 +10,6 @@ import {
   onboardedPhone,
   stored,
 } from '@/tests/support/training-rig';
-import { runs } from '@/tests/support/runs';
 import { LEVELS, recordSchema } from '@/types/records';
 
 /** Daylight saving in both hemispheres, changes at midnight, odd offsets and both sides of the date line. */

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { Refusal } from '@/lib/rules/member';
 import { localDate } from '@/lib/rules/time/zones';
-import { createWorld, DAY, HOUR, type Phone } from '@/tests/support/services-rig';
 import { runs } from '@/tests/support/runs';
+import { createWorld, DAY, HOUR, type Phone } from '@/tests/support/services-rig';
 
 const APPS = ['Clips', 'Feed', 'Puzzles'];
 const ZONES = ['UTC', 'America/New_York', 'Asia/Kathmandu', 'Pacific/Kiritimati', 'Pacific/Pago_Pago'];

@@ -1,6 +1,6 @@
+import { createShield } from '@/lib/services/shield/shield';
 import { DAY, HOUR, worlds } from '@/tests/support/services-rig';
 import { sessionProgress } from '@/tests/support/training-rig';
-import { createShield } from '@/lib/services/shield/shield';
 
 const newWorld = worlds();
 const NOON = '2026-03-04T12:00:00Z';

@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { DAY, HOUR, worlds, type World } from '@/tests/support/services-rig';
-import { PROGRAM_SETTINGS, stored } from '@/tests/support/training-rig';
 import { openSqlite } from '@/tests/support/sqlite';
+import { PROGRAM_SETTINGS, stored } from '@/tests/support/training-rig';
 
 const newWorld = worlds();
 const NOON = '2027-01-06T12:00:00Z';

@@ -1,5 +1,5 @@
-import { sessionProgress, stored } from '@/tests/support/training-rig';
 import { DAY, HOUR, MINUTE, worlds } from '@/tests/support/services-rig';
+import { sessionProgress, stored } from '@/tests/support/training-rig';
 
 const newWorld = worlds();
 

@@ -1,5 +1,5 @@
-import { PROGRAM_SETTINGS, sessionProgress } from '@/tests/support/training-rig';
 import { DAY, HOUR, worlds, type World } from '@/tests/support/services-rig';
+import { PROGRAM_SETTINGS, sessionProgress } from '@/tests/support/training-rig';
 
 const newWorld = worlds();
 const ME = 'me@example.com';

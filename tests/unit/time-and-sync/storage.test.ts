@@ -3,10 +3,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { StorageFull } from '@/lib/db/database';
-import { DAY, HOUR, worlds } from '@/tests/support/services-rig';
 import { historyBefore } from '@/tests/support/history';
-import { sessionProgress } from '@/tests/support/training-rig';
+import { DAY, HOUR, worlds } from '@/tests/support/services-rig';
 import { openSqlite } from '@/tests/support/sqlite';
+import { sessionProgress } from '@/tests/support/training-rig';
 
 const newWorld = worlds();
 const ME = 'me@example.com';

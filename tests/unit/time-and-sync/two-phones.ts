@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 
 import { Refusal } from '@/lib/rules/member';
 import * as model from '@/tests/support/model';
-import { PROGRAM_SETTINGS, sessionProgress } from '@/tests/support/training-rig';
 import { createWorld, DAY, HOUR, MINUTE, type Phone } from '@/tests/support/services-rig';
+import { PROGRAM_SETTINGS, sessionProgress } from '@/tests/support/training-rig';
 
 /** In winter, these agree on the date from 05:00 to 23:00 UTC. */
 export const ZONES = ['UTC', 'Europe/Paris', 'America/New_York'];

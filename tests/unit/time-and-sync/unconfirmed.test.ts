@@ -1,7 +1,7 @@
 import { readOutbox } from '@/lib/db/outbox';
 import { statusOn } from '@/lib/rules/history/calendar';
-import { PROGRAM_SETTINGS, sessionProgress, stored } from '@/tests/support/training-rig';
 import { DAY, HOUR, MINUTE, worlds } from '@/tests/support/services-rig';
+import { PROGRAM_SETTINGS, sessionProgress, stored } from '@/tests/support/training-rig';
 
 const newWorld = worlds();
 const ME = 'me@example.com';
