@@ -3,19 +3,23 @@
 set -u
 
 node_test=(node --import tsx --test --test-reporter=spec)
-build_web() { npm run -s build:web >/dev/null || exit; }
+build_web() { npm run -s build:web >/dev/null; }
 
 everything() {
-  local log failed=()
-  log=$(mktemp)
-  build_web
+  local jest camera camera_log failed=()
+  nice jest --maxWorkers=3 &
+  jest=$!
+  build_web || { kill $jest; return 1; }
 
   # A camera plays in real time, so its tests run one at a time, and the others yield the processor to them.
-  "${node_test[@]}" --test-concurrency=1 tests/{acceptance/camera,camera}/*.test.ts >"$log" 2>&1 &
-  nice jest --maxWorkers=50% || failed+=(Jest)
-  nice "${node_test[@]}" --test-concurrency=2 tests/{acceptance,browser,cli,formats,server}/*.test.ts || failed+=(Node)
-  wait $! || failed+=(camera)
-  cat "$log" && rm "$log"
+  camera_log=$(mktemp)
+  "${node_test[@]}" --test-concurrency=1 tests/{acceptance/camera,camera}/*.test.ts >"$camera_log" 2>&1 &
+  camera=$!
+
+  wait $jest || failed+=(Jest)
+  nice "${node_test[@]}" --test-concurrency=3 tests/{acceptance,browser,cli,formats,server}/*.test.ts || failed+=(Node)
+  wait $camera || failed+=(camera)
+  cat "$camera_log" && rm "$camera_log"
 
   echo "Failed: ${failed[*]:-none}. The tests took $SECONDS s."
   return ${#failed[@]}
@@ -23,8 +27,9 @@ everything() {
 
 case ${1:-} in
   '') everything ;;
-  node) "${node_test[@]}" tests/{cli,formats,server}/*.test.ts ;;
+  unit) jest ;;
+  node) "${node_test[@]}" --test-concurrency=3 tests/{cli,formats,server}/*.test.ts ;;
   browser) build_web && "${node_test[@]}" --test-concurrency=1 tests/{browser,camera}/*.test.ts ;;
-  acceptance) build_web && "${node_test[@]}" --test-concurrency=1 tests/acceptance/{.,camera}/*.test.ts ;;
-  *) echo 'Usage: npm test [node | browser | acceptance]' >&2 && exit 2 ;;
+  acceptance) build_web && "${node_test[@]}" --test-concurrency=1 tests/acceptance/{,camera/}*.test.ts ;;
+  *) echo 'Usage: npm test [unit | node | browser | acceptance]' >&2 && exit 2 ;;
 esac
