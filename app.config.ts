@@ -15,6 +15,8 @@ const operator = {
   email: process.env.OPERATOR_EMAIL?.trim() || undefined,
 };
 const cameraReason = 'The camera counts your reps. Its pictures stay on this phone and are never saved.';
+/** App Store Connect refuses an upload whose libraries could record, as the camera's and the tones' can, without one. */
+const microphoneReason = 'This app never uses the microphone.';
 
 /** Xcode and Gradle make a release build's bundle with `export:embed`, and `expo run` makes it for them. */
 const isPhoneRelease =
@@ -62,6 +64,8 @@ const config: ExpoConfig = {
     buildNumber: process.env.APP_BUILD_NUMBER ?? '1',
     // The app uses only the system's own HTTPS, keychain and passkeys. Unless told so, TestFlight holds each build.
     config: { usesNonExemptEncryption: false },
+    // Without it, Save Image in the share sheet ends the app.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: 'The picture of your rank is saved to your photos.' },
     // Lets the shield's notification through a Focus.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     // Passkeys belong to the server's domain, which must be served over HTTPS.
@@ -121,7 +125,7 @@ const config: ExpoConfig = {
       'expo-camera',
       {
         cameraPermission: cameraReason,
-        microphonePermission: false,
+        microphonePermission: microphoneReason,
         recordAudioAndroid: false,
         barcodeScannerEnabled: false,
       },

@@ -184,11 +184,16 @@ void test("a release build's bundle is refused without the server's HTTPS addres
   }
 });
 
-void test('iOS asks for the camera, and for the local network that development builds need', () => {
+void test('iOS has a reason for each access that the app, its libraries or a development build could ask for', () => {
   const asked = Object.keys(readPlist('WorkoutBlocker/Info.plist')).filter((key) =>
     key.endsWith('UsageDescription'),
   );
-  assert.deepEqual(asked.sort(), ['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription']);
+  assert.deepEqual(asked.sort(), [
+    'NSCameraUsageDescription',
+    'NSLocalNetworkUsageDescription',
+    'NSMicrophoneUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
+  ]);
   assert.equal(readPlist('WorkoutBlocker/Info.plist').UIBackgroundModes, undefined);
 });
 
