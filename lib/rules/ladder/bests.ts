@@ -1,7 +1,14 @@
 import type { ExerciseId } from '@/types/exercise';
 import type { IsoDate, Target, WorkoutSession } from '@/types/records';
 
-type Table = Partial<Record<ExerciseId, { count: number; date: IsoDate }>>;
+interface Best {
+  count: number;
+  date: IsoDate;
+  /** Of a set: it ended in a break, and the session went on. */
+  neededBreak?: boolean;
+}
+
+type Table = Partial<Record<ExerciseId, Best>>;
 
 /** A member's records. An exercise that has none is absent. */
 export interface Bests {
@@ -24,9 +31,13 @@ const wholeCount = ({ count, countBefore = 0 }: Effort): number => countBefore +
 
 export function withBests({ bests, longestSets }: Bests, session: WorkoutSession): Bests {
   const { exerciseId, date, longestSet = 0 } = session;
-  const raised = (table: Table, count: number): Table =>
-    count > (table[exerciseId]?.count ?? 0) ? { ...table, [exerciseId]: { count, date } } : table;
-  return { bests: raised(bests, wholeCount(session)), longestSets: raised(longestSets, longestSet) };
+  const count = wholeCount(session);
+  const raised = (table: Table, best: Best): Table =>
+    best.count > (table[exerciseId]?.count ?? 0) ? { ...table, [exerciseId]: best } : table;
+  return {
+    bests: raised(bests, { count, date }),
+    longestSets: raised(longestSets, { count: longestSet, date, neededBreak: longestSet < count }),
+  };
 }
 
 /**
@@ -41,12 +52,11 @@ export function newBestsOf(effort: Effort, before: Bests, target = 0): NewBest[]
   const { exerciseId, longestSet = 0 } = effort;
   const beaten = (kind: NewBest['kind'], count: number, previous: number, asked: number): NewBest[] =>
     count > (countToBeat(previous, asked) ?? Infinity) ? [{ exerciseId, kind, count, previous }] : [];
-  const bestSession = before.bests[exerciseId]?.count ?? 0;
-  const bestSet = before.longestSets[exerciseId]?.count ?? 0;
-  const session = beaten('session', wholeCount(effort), bestSession, target);
+  const bestSet = before.longestSets[exerciseId];
+  const session = beaten('session', wholeCount(effort), before.bests[exerciseId]?.count ?? 0, target);
   if (session[0]?.count === longestSet) return session;
-  // A target asks for a longer set only of a member who has never needed a break.
-  return [...session, ...beaten('set', longestSet, bestSet, bestSet < bestSession ? 0 : target)];
+  // A risen target lengthens by itself the sets of a member who needs no break.
+  return [...session, ...beaten('set', longestSet, bestSet?.count ?? 0, bestSet?.neededBreak ? 0 : target)];
 }
 
 /** Those that a day's mission sessions set, given the bests as it began. Of two alike, the later stands. */

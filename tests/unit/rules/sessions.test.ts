@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { newBestsOf } from '@/lib/rules/ladder/bests';
+import { newBestsOf, withBests } from '@/lib/rules/ladder/bests';
 import { dumpOf } from '@/tests/support/sqlite';
 import {
   completeMission,
@@ -56,16 +56,27 @@ describe('a best', () => {
   });
 
   test.each([
-    ['a first session', [0, 0], [25, 25], 20, []],
-    ['a target that has risen', [20, 20], [22, 22], 22, []],
-    ['one more than a risen target', [20, 20], [23, 23], 22, ['session']],
-    ['past the target but short of the best', [30, 30], [25, 25], 22, []],
-    ['a tie', [30, 12], [30, 12], 0, []],
-    ['the target in fewer goes', [19, 8], [19, 12], 19, ['set']],
-    ['more, and in longer goes', [19, 8], [21, 12], 0, ['session', 'set']],
-  ])('%s', (_, [best, bestSet], [count, longestSet], target, kinds) => {
-    const table = (most: number) => (most ? { squat: { count: most, date: '2027-01-04' } } : {});
-    const before = { bests: table(best), longestSets: table(bestSet) };
+    ['a first session', [], [25, 25], 20, []],
+    ['a target that has risen', [[20, 20]], [22, 22], 22, []],
+    [
+      'a target that has risen, after one longer session with breaks',
+      [
+        [20, 20],
+        [40, 15],
+      ],
+      [22, 22],
+      22,
+      [],
+    ],
+    ['one more than a risen target', [[20, 20]], [23, 23], 22, ['session']],
+    ['past the target but short of the best', [[30, 30]], [25, 25], 22, []],
+    ['a tie', [[30, 12]], [30, 12], 0, []],
+    ['the target in fewer goes', [[19, 8]], [19, 12], 19, ['set']],
+    ['more, and in longer goes', [[19, 8]], [21, 12], 0, ['session', 'set']],
+  ])('%s', (_, earlier, [count, longestSet], target, kinds) => {
+    const before = earlier
+      .map(([count, longestSet]) => ({ exerciseId: 'squat', date: '2027-01-04', count, longestSet }))
+      .reduce(withBests, { bests: {}, longestSets: {} });
     const found = newBestsOf({ exerciseId: 'squat', count, longestSet }, before, target);
     expect(found.map(({ kind }) => kind)).toEqual(kinds);
   });

@@ -67,11 +67,14 @@ export async function rig({
     });
     return { push: () => ({ ...own }) };
   };
-  const tableOf = (count: number) =>
+  const tableOf = (count: number, more = {}) =>
     Object.fromEntries(
-      EXERCISE_IDS.flatMap((id) => (count > 0 ? [[id, { count, date: '2026-03-01' }]] : [])),
+      EXERCISE_IDS.flatMap((id) => (count > 0 ? [[id, { count, date: '2026-03-01', ...more }]] : [])),
     );
-  const bests = { bests: tableOf(best), longestSets: tableOf(longestSet) };
+  const bests = {
+    bests: tableOf(best),
+    longestSets: tableOf(longestSet, { neededBreak: longestSet < best }),
+  };
   const open = async () => {
     const { mission } = await phone.today();
     const plan: Plan = trial
