@@ -23,7 +23,7 @@ export const privacySections = ({ name, email }: Operator): Section[] => [
   {
     title: 'On your phone',
     paragraphs: [
-      'The app keeps your e-mail address, your sign-in, your settings and your whole history, so that it works offline. Signing out leaves all but the sign-in in place.',
+      "The app keeps your e-mail address, your sign-in, your settings and your whole history, so that it works offline. Signing out leaves all but the sign-in in place. Your phone's own backup can hold a copy.",
       'Your choice of apps to block is kept only here. The app never learns the names of those apps, or how you use them. Reminders are scheduled on the phone.',
     ],
   },
@@ -48,7 +48,7 @@ export const privacySections = ({ name, email }: Operator): Section[] => [
     title: 'Export and delete',
     paragraphs: [
       'To take your history with you, open Profile, then Export.',
-      'Your data is kept until you delete it: open Profile, then Account, then Delete account. That erases it from the server and from that phone. Another phone erases its copy when it next reaches the server while signed in. On one that is signed out, remove the app.',
+      'Your data is kept until you delete it: open Profile, then Account, then Delete account. That erases it from the server and from that phone, where only Pro and preferences such as the sound remain. Another phone erases its copy when it next reaches the server while signed in. On one that is signed out, remove the app.',
       "The server keeps a scrambled form of the account id, to tell your other phones of the deletion. The database's files can hold traces until their space is reused, and the operator's backups for as long as those are kept.",
     ],
   },
