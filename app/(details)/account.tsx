@@ -1,1 +1,1 @@
-export { AccountScreen as default } from '@/components/profile/card-screens';
+export { AccountScreen as default } from '@/components/profile/AccountScreen';

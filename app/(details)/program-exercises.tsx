@@ -1,1 +1,1 @@
-export { ExercisesScreen as default } from '@/components/profile/card-screens';
+export { ExercisesScreen as default } from '@/components/profile/ExercisesScreen';

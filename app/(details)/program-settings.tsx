@@ -1,1 +1,1 @@
-export { ProgramSettingsScreen as default } from '@/components/profile/card-screens';
+export { AboutYouScreen as default } from '@/components/profile/AboutYouScreen';

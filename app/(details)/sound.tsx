@@ -1,1 +1,1 @@
-export { SoundScreen as default } from '@/components/profile/card-screens';
+export { SoundScreen as default } from '@/components/profile/SoundScreen';

@@ -3,7 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { View } from 'react-native';
 
-import { DAY_LOOKS } from '@/components/ladder/day-looks';
+import { lookOfDay } from '@/components/ladder/day-looks';
 import { metalOfRank } from '@/components/ladder/insignia/rank-metal';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -15,9 +15,6 @@ import { classes } from '@/lib/theme/classes';
 import { formatDate } from '@/lib/utils/format';
 import type { IsoDate } from '@/types/records';
 
-/** Earned on this phone, on a date that the server has yet to confirm. */
-const WAITING_BOX = 'border-[1.5px] border-warning bg-warning-soft';
-
 /** The seven days of the week that holds `date`. A day that is done is a coin of the rank's metal. */
 export function WeekStrip({ today, date: anyDate }: { today: Today; date: IsoDate }) {
   const week = weekOf(anyDate);
@@ -27,10 +24,10 @@ export function WeekStrip({ today, date: anyDate }: { today: Today; date: IsoDat
     <View className="flex-row justify-between">
       {datesOfWeek(week.from).map((date) => {
         const status = statusOf(date);
-        const look = status && DAY_LOOKS[status];
         const isWaiting = date in today.waitingDays;
+        const look = status && lookOfDay(status, isWaiting);
         const isCoin = status === 'completed' && !isWaiting;
-        const name = `${formatDate(date, 'EEEE')}: ${look?.name}${isWaiting ? ', waiting' : ''}`;
+        const name = `${formatDate(date, 'EEEE')}: ${look?.name}`;
         return (
           <View
             key={date}
@@ -50,7 +47,6 @@ export function WeekStrip({ today, date: anyDate }: { today: Today; date: IsoDat
               className={classes(
                 'h-[30px] w-[30px] items-center justify-center rounded-full',
                 look?.box ?? 'bg-foreground/10',
-                isWaiting && WAITING_BOX,
               )}
               style={
                 isCoin && {

@@ -47,9 +47,8 @@ function useDue(news: News) {
   if (hasAwards(news) && !markShown.isError) {
     const sheet = { title: 'Well earned', onClose: () => markShown.mutate(news) };
     const content = (
-      <SheetPanel {...sheet}>
+      <SheetPanel {...sheet} footer={<Button label="Continue" onPress={sheet.onClose} />}>
         <Awards news={news} today={today} />
-        <Button label="Continue" onPress={sheet.onClose} />
       </SheetPanel>
     );
     return { ...sheet, children: content };

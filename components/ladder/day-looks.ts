@@ -15,9 +15,12 @@ export const DAY_LOOKS: Record<MissionStatus, typeof OPEN> = {
   in_progress: OPEN,
 };
 
-/** A day earned on this phone, on a date that the server has yet to confirm. */
-export const waitingLook = (status: MissionStatus): typeof OPEN => ({
-  name: `${DAY_LOOKS[status].name}, waiting`,
-  box: 'border-[1.5px] border-warning bg-warning-soft',
-  text: 'text-warning-ink',
-});
+/** `isWaiting`: it was earned on this phone, on a date that the server has yet to confirm. */
+export const lookOfDay = (status: MissionStatus, isWaiting: boolean): typeof OPEN =>
+  isWaiting
+    ? {
+        name: `${DAY_LOOKS[status].name}, waiting`,
+        box: 'border-[1.5px] border-warning bg-warning-soft',
+        text: 'text-warning-ink',
+      }
+    : DAY_LOOKS[status];

@@ -2,11 +2,20 @@ import { BADGES, type Badge } from '@/lib/rules/ladder/badges';
 import type { NewBest } from '@/lib/rules/ladder/bests';
 import { daysBetween, mondayOf } from '@/lib/rules/time/dates';
 import { EXERCISES, unitOf } from '@/lib/rules/program/exercises';
-import { MASTER_INDEX, RANKS, rankSpanOf, starsOf, xpOfStar, type RankSpan } from '@/lib/rules/ladder/ranks';
+import {
+  MASTER_INDEX,
+  RANKS,
+  rankSpanOf,
+  starsOf,
+  xpOfStar,
+  type Rank,
+  type RankSpan,
+} from '@/lib/rules/ladder/ranks';
 import type { Stats } from '@/lib/rules/history/stats';
 import type { Today } from '@/lib/rules/today';
 import {
   formatDate,
+  formatDay,
   formatDeadline,
   formatNumber,
   formatOrdinal,
@@ -14,7 +23,7 @@ import {
   pluralize,
 } from '@/lib/utils/format';
 import type { ExerciseId } from '@/types/exercise';
-import type { LedgerEntry, Mission, XpPart } from '@/types/records';
+import type { IsoDate, LedgerEntry, Mission, XpPart } from '@/types/records';
 
 import { metalNameOf } from './insignia/rank-metal';
 
@@ -61,6 +70,16 @@ export function reachedSentence(fromXp: number, totalXp: number): string | null 
     : `You reached ${titleAt(totalXp)}`;
 }
 
+const unbroken = (words: string): string => words.replaceAll(' ', '\u00a0');
+
+/** How far a rank ahead is. `date` is null when it is out of sight at the member's pace. */
+export function distanceTo(rank: Rank, stats: Stats, date: IsoDate | null): string {
+  const distance = `${formatXp(rank.xp - stats.totalXp)} to go`;
+  if (date === null) return distance;
+  if (date === stats.date) return `${distance}, within reach today`;
+  return `${distance}, around ${unbroken(formatDay(date, stats.date))}`;
+}
+
 /** What comes with a rank. */
 export function giftsOf(rankIndex: number): string[] {
   const { name, xp } = RANKS[rankIndex] ?? RANKS[0];
@@ -69,7 +88,7 @@ export function giftsOf(rankIndex: number): string[] {
   const isNewMetal = rankIndex === 0 || metal !== metalNameOf(rankIndex - 1);
   return [
     `Its ${metal} insignia on Home`,
-    isNewMetal && `Home, your count and your skeleton in ${metal}`,
+    isNewMetal && `Home and your workouts in ${metal}`,
     BADGES.some(({ family, goal }) => family === 'rank' && goal === xp) && `The ${name} badge`,
     ...(rankIndex === MASTER_INDEX
       ? [`The titles ${name} 1, 2, 3 and on`, `A star for each further ${formatXp(xpOfStar(1) - xp)}`]

@@ -39,7 +39,7 @@ export function AppsStep({ place, program, draft, busy, error }: Props) {
   const finish = (
     <Button
       label="Create my program"
-      variant={mustPick ? 'outline' : 'primary'}
+      variant={mustPick ? 'ghost' : 'primary'}
       disabled={granted && draft.excess !== undefined}
       busy={busy}
       onPress={place.onNext}
@@ -55,8 +55,22 @@ export function AppsStep({ place, program, draft, busy, error }: Props) {
       </Step>
     );
   }
+  // On a small phone the list lies below the first mission, out of view.
+  const footer = (
+    <>
+      {granted && (
+        <PickerButton
+          label={draft.selection ? 'Edit' : 'Pick apps'}
+          variant={mustPick ? 'primary' : 'outline'}
+          selection={draft.selection}
+          onPick={draft.pick}
+        />
+      )}
+      {finish}
+    </>
+  );
   return (
-    <Step place={place} title="Your apps" footer={finish}>
+    <Step place={place} title="Your apps" footer={footer}>
       <Failure error={error} />
       <FirstMissionCard program={program} />
       <Text variant="heading" className="-mb-1 mt-1">
@@ -64,12 +78,6 @@ export function AppsStep({ place, program, draft, busy, error }: Props) {
       </Text>
       {granted ? (
         <SelectionCard draft={draft}>
-          <PickerButton
-            label={draft.selection ? 'Edit' : 'Pick apps'}
-            variant={mustPick ? 'primary' : 'outline'}
-            selection={draft.selection}
-            onPick={draft.pick}
-          />
           {!isFrozen && (
             <Text variant="small" tone="muted">
               They lock as soon as you finish here. After that you can edit the list once the day&apos;s

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import { ProgramSettingsFields } from '@/components/profile/ProgramSettingsFields';
 import { ExercisesField } from '@/components/program/ExercisesField';
@@ -28,15 +28,6 @@ export function OnboardingScreen() {
   const begin = useBegin();
   const permission = useShieldStatus()?.permission;
   const [index, setIndex] = useState(0);
-
-  useEffect(() => {
-    if (index === 0 || Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      setIndex(index - 1);
-      return true;
-    });
-    return () => back.remove();
-  }, [index]);
 
   const steps = STEPS.filter((step) => step !== 'screenTime' || permission !== 'unavailable');
   const place: Place = {

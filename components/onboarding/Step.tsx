@@ -4,6 +4,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { TapGuard } from '@/components/ui/TapGuard';
 import { Text } from '@/components/ui/Text';
+import { useBack } from '@/lib/hooks/use-back';
 
 /** Where a step stands, and the ways out of it. */
 export interface Place {
@@ -22,6 +23,7 @@ interface Props {
 
 /** Each step's button is where the last one's was, hence the guard against a double tap. */
 export function Step({ place: { number, count, onBack }, title, footer, children }: Props) {
+  useBack(onBack ?? null);
   const counter = (
     <Text variant="small" tone="muted">
       Step {number} of {count}

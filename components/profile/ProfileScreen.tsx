@@ -18,14 +18,13 @@ import { useToday } from '@/lib/hooks/use-today';
 import { availableExercises } from '@/lib/rules/program/exercises';
 import { programExercises } from '@/lib/rules/program/rotation';
 import { describeSelection } from '@/lib/services/shield/selection';
+import { capitalized } from '@/lib/utils/format';
 import { version } from '@/package.json';
 import { useAuth } from '@/stores/auth';
 import { useWorkoutPreferences } from '@/stores/workout-preferences';
 import { readableAddress } from '@/types/input';
 
 import { SettingRows } from './SettingRows';
-
-const capitalized = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);
 
 function TrainingRows() {
   const { profile, stats, isPro } = useToday();

@@ -27,7 +27,7 @@ export function SettingRows({ rows }: { rows: (Setting | false)[] }) {
               label={label}
               aside={
                 value !== undefined && (
-                  <Text tone="muted" numberOfLines={1} className="shrink">
+                  <Text variant="small" tone="muted" numberOfLines={1} className="shrink">
                     {value}
                   </Text>
                 )

@@ -20,8 +20,19 @@ export function EasierSheet({ today, onClose }: { today: Today; onClose: () => v
   const { mission, assumedStats, isPro } = today;
   const { difficulty, profile } = tomorrowOf(today, true);
   const edit = useEditProfile();
+  const footer = (
+    <>
+      {' '}
+      <Failure error={edit.error} />
+      <Button
+        label={`Go back to ${difficulty}`}
+        busy={edit.isPending}
+        onPress={() => edit.mutate({ easier: true }, { onSuccess: onClose })}
+      />
+    </>
+  );
   return (
-    <Sheet title="Make it easier?" onClose={onClose}>
+    <Sheet title="Make it easier?" footer={footer} onClose={onClose}>
       <Text tone="muted">
         Tomorrow, difficulty goes back to {difficulty}, where your level starts. Today&apos;s mission stays as
         it is.
@@ -41,7 +52,7 @@ export function EasierSheet({ today, onClose }: { today: Today; onClose: () => v
             >
               <Icon of={EXERCISE_ICONS[id]} size={32} />
               <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-                <Text variant="label" className="shrink">
+                <Text variant="label" className="shrink grow basis-20">
                   {name}
                 </Text>
                 <View className="shrink flex-row items-center gap-1.5">
@@ -62,12 +73,6 @@ export function EasierSheet({ today, onClose }: { today: Today; onClose: () => v
         You keep your XP, rank and streak. Smaller missions pay less XP, and each strong week raises
         difficulty again.
       </Text>
-      <Failure error={edit.error} />
-      <Button
-        label={`Go back to ${difficulty}`}
-        busy={edit.isPending}
-        onPress={() => edit.mutate({ easier: true }, { onSuccess: onClose })}
-      />
     </Sheet>
   );
 }

@@ -3,11 +3,9 @@ import { daysBetween, mondayOf } from '@/lib/rules/time/dates';
 import type { MondayOutcome, MondayOutlook } from '@/lib/rules/program/outlook';
 import { LONG_MISSION_SEC, MAX_DIFFICULTY, missionsToRise } from '@/lib/rules/program/program';
 import type { Stats } from '@/lib/rules/history/stats';
-import { pluralize } from '@/lib/utils/format';
+import { capitalized, pluralize } from '@/lib/utils/format';
 
 const COUNTS = ['no', 'one', 'two', 'three', 'four', 'five', 'six', 'seven'];
-
-const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 const moreMissions = ({ missions }: MondayOutcome): string =>
   `${COUNTS[missions]} more mission${missions === 1 ? '' : 's'}`;

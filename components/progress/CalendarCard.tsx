@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { DAY_LOOKS, waitingLook } from '@/components/ladder/day-looks';
+import { DAY_LOOKS, lookOfDay } from '@/components/ladder/day-looks';
 import { Card } from '@/components/ui/Card';
 import { Failure } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -27,7 +27,7 @@ interface DayProps {
 }
 
 function Day({ date, status, isWaiting, onPress }: DayProps) {
-  const look = status && (isWaiting ? waitingLook(status) : DAY_LOOKS[status]);
+  const look = status && lookOfDay(status, isWaiting);
   const face = (
     <View className={classes('h-[34px] w-[34px] items-center justify-center rounded-full', look?.box)}>
       <Text

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { RankSheet } from '@/components/ladder/RankSheet';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useRankDates } from '@/lib/hooks/use-forecast';
@@ -10,7 +11,6 @@ import type { Today } from '@/lib/rules/today';
 import type { IsoDate } from '@/types/records';
 
 import { RankRow } from './RankRow';
-import { RankSheet } from './RankSheet';
 
 function footnote({ stats, progress }: Today, dates: (IsoDate | null)[]): string {
   if (progress.rankIndex === MASTER_INDEX) return 'You hold every rank. From here your XP earns stars.';

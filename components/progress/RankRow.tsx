@@ -3,27 +3,16 @@ import { Pressable, View } from 'react-native';
 
 import { Insignia } from '@/components/ladder/insignia/Insignia';
 import { NextGoal } from '@/components/ladder/NextGoal';
-import { titleAt } from '@/components/ladder/wording';
+import { distanceTo, titleAt } from '@/components/ladder/wording';
 import { XpBar } from '@/components/ladder/XpBar';
 import { Icon } from '@/components/ui/Icon';
 import { OpeningPart } from '@/components/ui/ScrollColumn';
 import { Text } from '@/components/ui/Text';
 import { rankIndexOf, starsOf, type Rank } from '@/lib/rules/ladder/ranks';
-import type { Stats } from '@/lib/rules/history/stats';
 import type { Today } from '@/lib/rules/today';
 import { classes } from '@/lib/theme/classes';
-import { formatDay, formatXp } from '@/lib/utils/format';
+import { formatXp } from '@/lib/utils/format';
 import type { IsoDate } from '@/types/records';
-
-const unbroken = (words: string): string => words.replaceAll(' ', '\u00a0');
-
-/** How far a rank ahead is. `date` is null when it is out of sight at the member's pace. */
-export function distanceTo(rank: Rank, stats: Stats, date: IsoDate | null): string {
-  const distance = `${formatXp(rank.xp - stats.totalXp)} to go`;
-  if (date === null) return distance;
-  if (date === stats.date) return `${distance}, within reach today`;
-  return `${distance}, around ${unbroken(formatDay(date, stats.date))}`;
-}
 
 interface Props {
   rank: Rank;

@@ -18,7 +18,7 @@ export function RecordsCard({ today: { assumedStats, isPro } }: { today: Today }
     <Card title="Totals and bests" className="pb-1">
       <View role="list" aria-label="Totals and bests">
         {EXERCISE_IDS.filter((id) => available.includes(id) || totals[id] > 0).map((id) => (
-          <View key={id} role="listitem" className="border-t border-border py-2">
+          <View key={id} role="listitem" className="border-t border-border py-1">
             <LinkRow
               icon={EXERCISE_ICONS[id]}
               iconSize={32}

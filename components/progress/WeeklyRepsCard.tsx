@@ -1,9 +1,13 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { amountOf } from '@/components/ladder/wording';
 import { Card } from '@/components/ui/Card';
+import { EXERCISE_ICONS } from '@/components/ui/exercise-icons';
+import { Icon } from '@/components/ui/Icon';
 import { Failure } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useActivity } from '@/lib/hooks/use-past';
@@ -16,7 +20,7 @@ import { formatDay } from '@/lib/utils/format';
 
 import { Pager } from './Pager';
 
-const BAR_PX = 14;
+const BAR_PX = 10;
 
 export function WeeklyRepsCard({ stats }: { stats: Stats }) {
   const { accent } = usePalette();
@@ -41,19 +45,28 @@ export function WeeklyRepsCard({ stats }: { stats: Stats }) {
         </Text>
       )}
       {totals?.map(({ exerciseId, count }) => (
-        <View key={exerciseId} accessible className="gap-1">
-          <View className="flex-row flex-wrap justify-between gap-x-2">
-            <Text variant="small" className="shrink font-medium">
-              {EXERCISES[exerciseId].name}
-            </Text>
-            <Text variant="small" tone="muted" className="tabular-nums">
-              {amountOf(exerciseId, count)}
-            </Text>
+        <Pressable
+          key={exerciseId}
+          role="button"
+          onPress={() => router.navigate(`/exercise/${exerciseId}`)}
+          className="-my-1 min-h-[44px] flex-row items-center gap-3 active:opacity-60"
+        >
+          <Icon of={EXERCISE_ICONS[exerciseId]} size={32} />
+          <View className="flex-1 gap-1">
+            <View className="flex-row flex-wrap justify-between gap-x-2">
+              <Text variant="small" className="shrink font-medium">
+                {EXERCISES[exerciseId].name}
+              </Text>
+              <Text variant="small" tone="muted" className="tabular-nums">
+                {amountOf(exerciseId, count)}
+              </Text>
+            </View>
+            <Svg aria-hidden width="100%" height={BAR_PX}>
+              <Rect width={`${Math.max((100 * count) / most, 1)}%`} height={BAR_PX} rx={4} fill={accent} />
+            </Svg>
           </View>
-          <Svg aria-hidden width="100%" height={BAR_PX}>
-            <Rect width={`${Math.max((100 * count) / most, 1)}%`} height={BAR_PX} rx={4} fill={accent} />
-          </Svg>
-        </View>
+          <Icon of={ChevronRight} color="muted-foreground" />
+        </Pressable>
       ))}
     </Card>
   );

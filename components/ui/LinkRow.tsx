@@ -24,8 +24,8 @@ export function LinkRow({ icon, iconSize, label, detail, aside, onPress }: Props
       className="min-h-12 flex-row items-center gap-3 active:opacity-60"
     >
       <Icon of={icon} size={iconSize} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <View className="shrink">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 py-1">
+        <View className="shrink grow basis-20">
           <Text variant="label">{label}</Text>
           {detail !== undefined && (
             <Text variant="small" tone="muted">

@@ -9,8 +9,13 @@ import { Overlay } from './overlay/Overlay';
 import { useCloseOnLeave } from './overlay/use-close-on-leave';
 import { Text } from './Text';
 
+interface Props extends CoverProps {
+  /** Stays in view below what scrolls: the sheet's main button. */
+  footer?: ReactNode;
+}
+
 /** The panel of a sheet, for an `Overlay` that is already open. A tap above it closes it. */
-export function SheetPanel({ title, onClose, children }: CoverProps) {
+export function SheetPanel({ title, onClose, footer, children }: Props) {
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-black/60" style={{ paddingTop: insets.top }}>
@@ -25,19 +30,20 @@ export function SheetPanel({ title, onClose, children }: CoverProps) {
           </Text>
           <IconButton label="Close" icon={X} color="muted-foreground" onPress={onClose} />
         </View>
-        <ScrollView tabIndex={0} contentContainerClassName="gap-4 px-5 pb-6 pt-2">
+        <ScrollView tabIndex={0} contentContainerClassName="gap-4 px-5 pb-5 pt-2">
           {children}
         </ScrollView>
+        {footer && <View className="gap-2 border-t border-border px-5 pb-4 pt-3">{footer}</View>}
       </View>
     </View>
   );
 }
 
 /** Details that open at the foot of the screen, for as long as this is rendered. */
-export function Sheet(props: CoverProps) {
+export function Sheet(props: Props) {
   useCloseOnLeave(props.onClose);
   return (
-    <Overlay {...props}>
+    <Overlay title={props.title} onClose={props.onClose}>
       <SheetPanel {...props} />
     </Overlay>
   );

@@ -10,6 +10,8 @@ export const formatNumber = (amount: number): string => NUMBERS.format(amount);
 
 export const formatXp = (amount: number): string => `${formatNumber(amount)} XP`;
 
+export const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
 /** "1 day", "1,200 reps". */
 export const pluralize = (amount: number, noun: string): string =>
   `${formatNumber(amount)} ${noun}${amount === 1 ? '' : 's'}`;

@@ -17,7 +17,7 @@ import { targetToday } from './wording';
 export function MarksCard({ exerciseId, today }: { exerciseId: ExerciseId; today: Today }) {
   const { bests, longestSets, date } = today.assumedStats;
   const dated = ({ [exerciseId]: best }: typeof bests) =>
-    best && { count: best.count, detail: `Set on ${formatDay(best.date, date)}` };
+    best && { count: best.count, detail: `On ${formatDay(best.date, date)}` };
   const rows = [
     { icon: Medal, name: BEST_NAMES.session, mark: dated(bests) },
     { icon: Zap, name: BEST_NAMES.set, mark: dated(longestSets) },

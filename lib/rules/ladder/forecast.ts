@@ -9,7 +9,8 @@ import type { Today } from '../today';
 import { RANKS } from './ranks';
 import { missionReward } from './xp';
 
-const USUAL_SESSION_SEC = 300;
+/** Assumed until there is a completed mission to go by. */
+export const USUAL_MISSION_SEC = 300;
 /** Long enough for anyone who never misses to reach Master, and for any pace to settle. */
 const PLAYED_DAYS = 112;
 const SETTLED_DAYS = 28;
@@ -40,14 +41,14 @@ export function minutesFor(targets: readonly Target[]): number {
   return Math.ceil(seconds / 60);
 }
 
-function sessionSecOf({ week, monday }: Stats): number {
+function missionSecOf({ week, monday }: Stats): number {
   const sample = week.completed > 0 ? week : monday.adjustment;
-  return sample?.completed ? sample.activeSec / sample.completed : USUAL_SESSION_SEC;
+  return sample?.completed ? sample.activeSec / sample.completed : USUAL_MISSION_SEC;
 }
 
 /** Plays the real rules forward, with today completed and the days after it repeating `pace`. */
 function* project(today: Today, pace: readonly Outcome[]): Generator<Stats> {
-  const activeSec = sessionSecOf(today.stats);
+  const activeSec = missionSecOf(today.stats);
   let { stats } = today;
   if (isOpen(today.mission) && !today.provisional) {
     yield (stats = addDay(stats, { mission: { status: 'completed', activeSec }, ledger: [today.reward] }));

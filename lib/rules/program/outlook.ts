@@ -1,15 +1,13 @@
 import type { IsoDate, Target } from '@/types/records';
 
 import { addDay, nextMorning, type Stats } from '../history/stats';
+import { USUAL_MISSION_SEC } from '../ladder/forecast';
 import { isOpen, targetsOfDay } from '../missions/mission';
 import { isMonday } from '../time/dates';
 import type { Today } from '../today';
 import type { Adjustment } from './program';
 
 /** What the rest of the week holds. It is found by playing the real rules forward, so it can't disagree with them. */
-
-/** Assumed until the week has a completed mission to go by. */
-const USUAL_MISSION_SEC = 300;
 
 /** Completes the next `missions` of the week and misses the others. */
 function playWeek(today: Today, missions: number): { mornings: Stats[]; monday: Stats } {

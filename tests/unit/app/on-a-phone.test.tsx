@@ -91,7 +91,7 @@ test("a new member's daily loop on an iPhone, styled by NativeWind's native runt
   await tapNotification(payload.identifier);
   await tapNotification(payload.identifier);
   expect(screen).toHavePathname('/workout');
-  expect(screen.getAllByLabelText('Pause', { includeHiddenElements: true })).toHaveLength(1);
+  expect(screen.getAllByRole('button', { name: 'Pause', includeHiddenElements: true })).toHaveLength(1);
 
   for (const { exerciseId, target } of (await readToday()).mission.targets) {
     await see(/./);

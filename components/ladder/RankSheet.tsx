@@ -1,11 +1,5 @@
 import { View } from 'react-native';
 
-import { Figure } from '@/components/ladder/Figure';
-import { Gifts } from '@/components/ladder/Gifts';
-import { Insignia } from '@/components/ladder/insignia/Insignia';
-import { rankPicture } from '@/components/ladder/picture/pictures';
-import { ShareButton } from '@/components/ladder/picture/ShareButton';
-import { effortTo } from '@/components/ladder/wording';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { MASTER_INDEX, rankIndexOf, starsOf, type Rank } from '@/lib/rules/ladder/ranks';
@@ -13,7 +7,12 @@ import type { Today } from '@/lib/rules/today';
 import { formatDay, formatNumber, formatXp } from '@/lib/utils/format';
 import type { IsoDate } from '@/types/records';
 
-import { distanceTo } from './RankRow';
+import { Figure } from './Figure';
+import { Gifts } from './Gifts';
+import { Insignia } from './insignia/Insignia';
+import { rankPicture } from './picture/pictures';
+import { ShareButton } from './picture/ShareButton';
+import { distanceTo, effortTo } from './wording';
 
 interface Props {
   rank: Rank;

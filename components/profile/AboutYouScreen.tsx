@@ -1,19 +1,19 @@
 import { Keyboard } from 'react-native';
 
-import { LeaveQuestion } from '@/components/program/LeaveQuestion';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Failure, Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { asTyped, useProgramSettingsForm } from '@/lib/hooks/use-program-settings-form';
 import { useEditProfile, useToday } from '@/lib/hooks/use-today';
 import { programSettingsSchema } from '@/types/records';
 
+import { LeaveQuestion } from './LeaveQuestion';
 import { ProgramSettingsFields } from './ProgramSettingsFields';
 
 const FIELDS = programSettingsSchema.keyof().options;
 
-export function ProgramCard() {
+export function AboutYouScreen() {
   const { profile, stats } = useToday();
   const form = useProgramSettingsForm(profile);
   const edit = useEditProfile();
@@ -29,21 +29,22 @@ export function ProgramCard() {
     return submit();
   }
 
-  return (
-    <Card title="Your program" className="gap-4">
-      <Text variant="small" tone="muted" className="-mt-2">
-        Changes apply from tomorrow.
-      </Text>
-      <ProgramSettingsFields form={form} />
+  const footer = (
+    <>
       <Failure error={edit.error} />
-      {!isDirty && changesTomorrow && (
-        <Notice
-          tone="success"
-          message="Saved. Your new program starts tomorrow; today's mission stays as it is."
-        />
-      )}
       <Button label="Save program" disabled={!isDirty} busy={edit.isPending} onPress={save} />
+    </>
+  );
+  const isSaved = !isDirty && changesTomorrow;
+  return (
+    <Screen
+      title="About you"
+      back
+      footer={isSaved ? <Notice tone="success" message="Saved. Your new program starts tomorrow." /> : footer}
+    >
+      <Text tone="muted">Changes apply from tomorrow. Today&apos;s mission stays as it is.</Text>
+      <ProgramSettingsFields form={form} />
       <LeaveQuestion hasChanges={isDirty && !edit.isPending} />
-    </Card>
+    </Screen>
   );
 }
