@@ -40,7 +40,7 @@ const isHold = ({ exerciseId }: WorkoutDisplay) => EXERCISES[exerciseId].kind ==
 function introduction(state: WorkoutDisplay, { form, forms }: Lesson): string {
   const what = [EXERCISES[state.exerciseId].name, amountText(state)].filter(Boolean).join('. ');
   const offer = form === forms[0] ? offerOf(forms) : '';
-  return `${state.stage === 'rest' ? 'Rest. Next: ' : ''}${what}. ${form.place}. ${form.move} ${offer}`.trim();
+  return `${state.stage === 'rest' ? 'Rest. Next: ' : ''}${what}. ${form.place}. ${form.stance} ${form.move} ${offer}`.trim();
 }
 
 /** The seconds of a hold's countdown that have just passed. A slow camera can bring two at once. */

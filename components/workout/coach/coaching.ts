@@ -108,7 +108,7 @@ export const OTHER_VIEWS: Record<ExerciseId, string> = {
   plank: HALF_TURN,
   mountain_climber: HALF_TURN,
   wall_sit: HALF_TURN,
-  shadow_boxing: 'Try it with your other side to the phone.',
+  shadow_boxing: 'Try it side-on, or turned a little toward the phone.',
 };
 
 /** "3 of 20 reps", or "3 reps" without a target. */

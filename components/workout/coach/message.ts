@@ -3,7 +3,7 @@ import { countsPastTarget } from '@/lib/services/workout/reducer';
 import type { WorkoutDisplay } from '@/lib/services/workout/state';
 import { formatClock } from '@/lib/utils/format';
 
-import { BEST_TITLES, BREATH_CUES, diagnose, hintText, invitation } from './coaching';
+import { amountText, BEST_TITLES, BREATH_CUES, diagnose, hintText, invitation } from './coaching';
 
 export interface Message {
   /** `quiet` is the ordinary course of things. The others are alerts. */
@@ -11,6 +11,12 @@ export interface Message {
   title: string;
   detail?: string;
 }
+
+const restClock = (seconds: number, detail: string): Message => ({
+  tone: 'quiet',
+  title: `Rest ${formatClock(seconds)}`,
+  detail,
+});
 
 /** The one thing that the member should read now, the most pressing first. While all goes well, the count is enough. */
 export function messageFor(state: WorkoutDisplay): Message | null {
@@ -33,13 +39,7 @@ export function messageFor(state: WorkoutDisplay): Message | null {
   if (camera === 'starting') return { tone: 'plain', title: 'Starting the camera…' };
   if (camera === 'stalled')
     return { tone: 'warning', title: 'The camera has frozen', detail: 'Counting paused' };
-  if (stage === 'rest') {
-    return {
-      tone: 'quiet',
-      title: `Rest ${formatClock(state.restSecLeft)}`,
-      detail: `Next: ${EXERCISES[exerciseId].name}`,
-    };
-  }
+  if (stage === 'rest') return restClock(state.restSecLeft, `Next: ${EXERCISES[exerciseId].name}`);
   if (help) {
     const { problem, remedy } = diagnose(exerciseId, help);
     return { tone: 'warning', title: problem, detail: remedy };
@@ -49,6 +49,7 @@ export function messageFor(state: WorkoutDisplay): Message | null {
     return { tone: 'warning', title: advice ?? hintText(exerciseId, 'step_in'), detail: 'Counting paused' };
   }
   if (advice) return { tone: stage === 'setup' ? 'plain' : 'warning', title: advice };
+  if (state.restedSec !== null) return restClock(state.restedSec, amountText(state));
   // Once a breath has counted, the circle is cue enough.
   if (breath && (stage === 'setup' || state.count === 0)) return { tone: 'quiet', ...BREATH_CUES[breath] };
   if (stage === 'setup') {

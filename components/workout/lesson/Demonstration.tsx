@@ -24,19 +24,21 @@ export function FormGuide({
   const { form } = lesson;
   return (
     <View className="gap-2">
-      <View className="items-center">
-        <MovementFigure formId={form.id} name={EXERCISES[exerciseId].name} width={200} height={140} />
-      </View>
-      <Text>
-        {form.move} {SAFETY}
-      </Text>
-      <View className="flex-row items-center gap-2">
-        <View style={{ transform: [{ rotate: form.phone === 'upright' ? '0deg' : '90deg' }] }}>
-          <Icon of={Smartphone} color="accent-ink" size={28} />
+      <View className="flex-row flex-wrap items-center justify-center gap-2">
+        <MovementFigure formId={form.id} name={EXERCISES[exerciseId].name} width={180} height={120} />
+        <View className="shrink grow basis-[240px] gap-2">
+          <Text>
+            {form.stance} {form.move} {SAFETY}
+          </Text>
+          <View className="flex-row items-center gap-2">
+            <View style={{ transform: [{ rotate: form.phone === 'upright' ? '0deg' : '90deg' }] }}>
+              <Icon of={Smartphone} color="accent-ink" size={28} />
+            </View>
+            <Text variant="small" tone="accent" className="flex-1">
+              {form.place}
+            </Text>
+          </View>
         </View>
-        <Text variant="small" tone="accent" className="flex-1">
-          {form.place}
-        </Text>
       </View>
       <FormPicker {...lesson} />
     </View>

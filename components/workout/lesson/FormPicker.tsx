@@ -32,7 +32,7 @@ export function FormPicker({ forms, form: shown, choose }: Lesson & { choose: (f
   if (forms.length < 2) return null;
   return (
     <>
-      <Text variant="caption">
+      <Text variant="caption" tone="muted">
         Do it {forms.length === 2 ? 'either way' : 'any of these ways'}. Each counts the same.
       </Text>
       <RadioGroup.Root

@@ -23,13 +23,13 @@ export function SetupCard({ state, width, withGentleForms }: Props) {
   const { exerciseId, target, help } = state;
   const lesson = useLesson(exerciseId, withGentleForms || help !== null);
   const lacksVoice = useLacksVoice();
-  const figureSize = width * 0.3;
+  const figureSize = width * 0.28;
   return (
     <ScrollView
       tabIndex={0}
-      className="shrink grow-0 rounded-2xl border border-white/20 bg-card/90"
+      className="shrink grow-0 rounded-2xl border border-white/20 bg-card/95"
       style={{ width }}
-      contentContainerClassName="gap-2 p-3"
+      contentContainerClassName="gap-1.5 p-3"
     >
       <View className="flex-row items-center gap-3">
         <MovementFigure
@@ -43,9 +43,11 @@ export function SetupCard({ state, width, withGentleForms }: Props) {
           <FarText size={Math.max(18, width * 0.058)} className="font-semibold text-accent-ink">
             {lesson.form.place}
           </FarText>
-          <Text variant="caption">{SAFETY}</Text>
         </View>
       </View>
+      <Text variant="small">
+        {lesson.form.stance} {SAFETY}
+      </Text>
       <FormPicker {...lesson} />
       {lacksVoice && <Text variant="caption">{NO_VOICE}</Text>}
     </ScrollView>

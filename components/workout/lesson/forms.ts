@@ -14,7 +14,8 @@ export interface Form {
   span: Size;
   /** Where the phone goes, short enough to read from two metres. */
   place: string;
-  /** The start pose and the movement. */
+  /** Which way to face, and the start pose. */
+  stance: string;
   move: string;
   /** Completes "You can also…". An exercise's usual form has none. */
   offer?: string;
@@ -35,7 +36,7 @@ const STANDING = {
 const LYING = {
   phone: 'sideways',
   span: LONG,
-  place: 'Phone on its side on the floor, 2\u00a0metres\u00a0away',
+  place: 'Phone on its side on\u00a0the\u00a0floor, 2\u00a0metres\u00a0away',
 } as const;
 
 /** The usual form comes first. */
@@ -45,13 +46,15 @@ export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
       id: 'squat',
       label: 'Standard',
       ...STANDING,
-      move: 'Facing or side-on. Sit back until your thighs are nearly level, and stand up.',
+      stance: 'Facing or side-on.',
+      move: 'Sit back until your thighs are nearly level, and stand up.',
     },
     {
       id: 'chair_squat',
       label: 'To a chair',
       ...STANDING,
-      move: 'Facing or side-on. Sit back until you touch a steady chair, and stand up.',
+      stance: 'Facing or side-on.',
+      move: 'Sit back until you touch a steady chair, and stand up.',
       offer: 'squat to a chair',
     },
   ],
@@ -60,13 +63,15 @@ export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
       id: 'pushup',
       label: 'Standard',
       ...LYING,
-      move: 'Side-on, arms straight. Lower your chest and press up.',
+      stance: 'Side-on, arms straight.',
+      move: 'Lower your chest and press up.',
     },
     {
       id: 'knee_pushup',
       label: 'Knees',
       ...LYING,
-      move: 'Side-on, on your hands and knees, hips forward. Lower your chest and press up.',
+      stance: 'Side-on, on your hands and knees, hips forward.',
+      move: 'Lower your chest and press up.',
       offer: 'do them from your knees',
     },
     {
@@ -75,14 +80,16 @@ export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
       phone: 'upright',
       span: TALL,
       place: 'Phone upright on the floor, a metre ahead',
-      move: 'For a small room. Face the phone, with both hands in view. Lower your chest and press up.',
+      stance: 'Face the phone, with both hands in view.',
+      move: 'Lower your chest and press up.',
       offer: 'face an upright phone in a small room',
     },
     {
       id: 'counter_pushup',
       label: 'Counter',
       ...STANDING,
-      move: 'Side-on, hands on the edge of a counter. Lower your chest to it and press away.',
+      stance: 'Side-on, hands on the edge of a counter.',
+      move: 'Lower your chest to it and press away.',
       offer: 'lean on a counter',
       isGentle: true,
     },
@@ -90,7 +97,8 @@ export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
       id: 'wall_pushup',
       label: 'Wall',
       ...STANDING,
-      move: 'Side-on, a long step from a wall, hands on it. Bend your elbows and press away.',
+      stance: 'Side-on, a long step from a wall, hands on it.',
+      move: 'Bend your elbows and press away.',
       offer: 'push against a wall',
       isGentle: true,
     },
@@ -101,14 +109,16 @@ export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
       label: 'Jumping',
       ...STANDING,
       span: ARMS_OUT,
-      move: 'Face the phone. Jump your feet wide with your arms overhead, and back.',
+      stance: 'Face the phone.',
+      move: 'Jump your feet wide with your arms overhead, and back.',
     },
     {
       id: 'step_jack',
       label: 'Stepping',
       ...STANDING,
       span: ARMS_OUT,
-      move: 'Face the phone. Step one foot wide with your arms overhead, and back. Change sides.',
+      stance: 'Face the phone.',
+      move: 'Step one foot wide with your arms overhead, and back. Change sides.',
       offer: 'step in place of jumping',
     },
   ],
@@ -119,7 +129,8 @@ export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
       phone: 'upright',
       span: TALL,
       place: 'Phone upright at chest height, a metre away',
-      move: 'Sit facing the phone. Lift your shoulders as you breathe in, and drop them as you breathe out. The white ring follows them.',
+      stance: 'Sit facing the phone.',
+      move: 'Lift your shoulders as you breathe in, and drop them as you breathe out. The white ring follows them.',
     },
   ],
   crunch: [
@@ -127,7 +138,8 @@ export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
       id: 'crunch',
       label: 'Standard',
       ...LYING,
-      move: 'Side-on, on your back, knees bent. Curl your shoulders up and lie back.',
+      stance: 'Side-on, on your back, knees bent.',
+      move: 'Curl your shoulders up and lie back.',
     },
   ],
   plank: [
@@ -135,13 +147,15 @@ export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
       id: 'plank',
       label: 'Standard',
       ...LYING,
-      move: 'Side-on, on your forearms or hands. Hold a straight line from head to heels.',
+      stance: 'Side-on, on your forearms or hands.',
+      move: 'Hold a straight line from head to heels.',
     },
     {
       id: 'knee_plank',
       label: 'Knees',
       ...LYING,
-      move: 'Side-on, knees down and well back. Hold a straight line from head to knees.',
+      stance: 'Side-on, knees down and well back.',
+      move: 'Hold a straight line from head to knees.',
       offer: 'hold it from your knees',
     },
   ],
@@ -150,7 +164,8 @@ export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
       id: 'mountain_climber',
       label: 'Standard',
       ...LYING,
-      move: 'Side-on, on your hands. Drive each knee toward your chest in turn, at any pace.',
+      stance: 'Side-on, on your hands.',
+      move: 'Drive each knee toward your chest in turn, at any pace.',
     },
   ],
   wall_sit: [
@@ -158,7 +173,8 @@ export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
       id: 'wall_sit',
       label: 'Standard',
       ...STANDING,
-      move: 'Side-on, back against a wall. Slide down until your thighs are nearly level, and hold.',
+      stance: 'Side-on, back against a wall.',
+      move: 'Slide down until your thighs are nearly level, and hold.',
     },
   ],
   shadow_boxing: [
@@ -168,7 +184,8 @@ export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
       phone: 'upright',
       span: TALL,
       place: 'Phone upright at chest height, 2\u00a0metres away',
-      move: 'Side-on, fists at your chin. Punch straight out and pull back.',
+      stance: 'Facing or side-on, fists at your chin.',
+      move: 'Punch straight out and pull back.',
     },
   ],
 };

@@ -13,7 +13,7 @@ import { useReadOut } from '../coach/use-read-out';
 const PADDING = { paddingHorizontal: 14, paddingVertical: 8 };
 const ALERT_SIZE = 46;
 /** The ordinary message must not compete with the count. */
-const QUIET_SIZE = 38;
+const QUIET_SIZE = 42;
 
 const boxVariants = cva('max-w-full rounded-2xl', {
   variants: {
@@ -40,7 +40,7 @@ function Banner({ tone, title, detail, room }: Message & { room: Size }) {
       <FarText size={titleSize} className={textVariants({ tone })}>
         {title}
       </FarText>
-      {detail !== undefined && (
+      {!!detail && (
         <FarText size={detailSize} className={`font-medium ${textVariants({ tone })}`}>
           {detail}
         </FarText>
@@ -49,15 +49,22 @@ function Banner({ tone, title, detail, room }: Message & { room: Size }) {
   );
 }
 
+interface Props {
+  message: Message | null;
+  maxHeight: number;
+  /** Aligns the message in the width that it is given. */
+  className: string;
+}
+
 /** Sets the message as large as its room allows, and covers no more of the picture than that. Its colour carries furthest. */
-export function MessageBox({ message, maxHeight }: { message: Message | null; maxHeight: number }) {
+export function MessageBox({ message, maxHeight, className }: Props) {
   const [width, setWidth] = useState(200);
   const room = {
     width: width - 2 * PADDING.paddingHorizontal,
     height: maxHeight - 2 * PADDING.paddingVertical,
   };
   return (
-    <View className="items-center" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View className={className} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {message && <Banner {...message} room={room} />}
     </View>
   );

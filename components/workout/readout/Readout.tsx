@@ -16,7 +16,6 @@ import type { StageLayout } from '../stage/layout';
 import { messageFor } from '../coach/message';
 import { MessageBox } from './MessageBox';
 import { Notices } from '../stage/Notices';
-import { RestClock } from './RestClock';
 import { PLATE, Scrim } from './Scrim';
 import { SetupCard } from '../lesson/SetupCard';
 import { TOP_BAR_HEIGHT, TopBar } from '../stage/TopBar';
@@ -37,7 +36,19 @@ export function Readout({ workout, state, layout, countColor, withGentleForms }:
   const isBreathing = EXERCISES[state.exerciseId].kind === 'cycles';
   const isCounting = !isPreparing(state);
 
-  const message = <MessageBox message={messageFor(state)} maxHeight={layout.messageHeight} />;
+  // On its side, the middle of the top edge is where a standing member's head is.
+  const alignment = isWide ? 'items-end' : 'items-center';
+  const message = (
+    <View className="gap-2">
+      <MessageBox message={messageFor(state)} maxHeight={layout.messageHeight} className={alignment} />
+      {state.offersHelp && (
+        <View className={alignment}>
+          {/* The pause shows every form, and another view to try. */}
+          <Button label="Not counting?" variant="outline" onPress={workout.pause} />
+        </View>
+      )}
+    </View>
+  );
   const notices = <Notices workout={workout} state={state} />;
   const onward = <Control action={onwardAction(workout, state)} />;
   const pause = <Control action={pauseAction(workout)} />;
@@ -47,14 +58,8 @@ export function Readout({ workout, state, layout, countColor, withGentleForms }:
   );
   const guide = !isCounting ? (
     <SetupCard state={state} width={layout.cardWidth} withGentleForms={withGentleForms} />
-  ) : isBreathing ? (
-    <BreathingCircle onFrame={workout.onFrame} breath={state.breath} size={layout.circleSize} />
   ) : (
-    <RestClock state={state} size={countBox.height * (isWide ? 0.18 : 0.24)} />
-  );
-  // The pause shows every form, and another view to try.
-  const offer = state.offersHelp && (
-    <Button label="Not counting?" variant="outline" onPress={workout.pause} />
+    isBreathing && <BreathingCircle onFrame={workout.onFrame} breath={state.breath} size={layout.circleSize} />
   );
 
   return (
@@ -71,12 +76,9 @@ export function Readout({ workout, state, layout, countColor, withGentleForms }:
               {count && <View className={PLATE}>{count}</View>}
               {guide}
             </View>
-            <View className="flex-1 gap-2">
+            <View className="flex-1 justify-between gap-2">
               {message}
-              <View className="flex-1 justify-end gap-2">
-                <View className="self-end">{offer}</View>
-                {notices}
-              </View>
+              {notices}
             </View>
             <View className="items-end justify-between gap-3">
               {onward}
@@ -90,7 +92,6 @@ export function Readout({ workout, state, layout, countColor, withGentleForms }:
             {message}
             <View className="flex-1 items-center justify-end gap-2">
               <View className="absolute inset-y-2 right-0 justify-end">{gauge}</View>
-              {offer}
               {guide}
             </View>
             <View className="flex-row items-end justify-between">

@@ -95,7 +95,7 @@ export function CameraDenied({ canAsk, onAsk }: { canAsk: boolean; onAsk: () => 
   );
   return (
     <Panel
-      icon={Camera}
+      icon={CameraOff}
       title="Camera access is off"
       message={`${WHY_THE_CAMERA} Open Settings and turn on Camera.`}
       actions={actions}
