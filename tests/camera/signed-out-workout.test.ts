@@ -8,7 +8,7 @@ import { puppetCamera } from '../support/figure-camera';
 import { press, see } from '../support/page';
 import { until } from '../support/server-process';
 import { meetsShield, pickApps } from '../support/shield';
-import { readyShows, firstMission } from '../support/workout';
+import { doSquats, firstMission } from '../support/workout';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -22,9 +22,7 @@ describe('the workout from Welcome', needsChromium, () => {
     await see(page, 'Locked');
     const body = await puppetCamera(page);
     await press(page, "Do today's mission");
-    await body.pose('squat');
-    await readyShows(page);
-    await body.perform('squat', 1);
+    await doSquats(page, body, 1);
     await press(page, 'Done');
     await see(page, 'Unlocked until midnight');
 

@@ -15,7 +15,7 @@ import {
   firstMission,
   openMission,
   readCount,
-  readyShows,
+  doSquats,
   startWorkout,
 } from '@/tests/support/workout';
 import { PROBES, readProbes, setHidden } from '@/tests/support/workout-probes';
@@ -103,8 +103,7 @@ test(
     await member.pose('squat');
     await countShows(page, '0 of 20 reps');
 
-    await member.perform('squat', 1, SHALLOW);
-    await bannerShows(page, 'Go lower');
+    await Promise.all([bannerShows(page, 'Go lower'), member.perform('squat', 1, SHALLOW)]);
     assert.equal(await readCount(page), 0);
 
     await member.perform('squat', 1);
@@ -114,8 +113,8 @@ test(
     assert.deepEqual({ tones, taps, wakeLocks }, { tones: [], taps: 1, wakeLocks: 1 });
 
     await page
-      .getByRole('timer')
-      .filter({ hasText: /^Rest 0:\d\d19 to go$/ })
+      .getByText(/^Rest 0:\d\d19 to go$/)
+      .last()
       .waitFor();
     assert.equal(await page.getByRole('alert').count(), 0);
 
@@ -236,7 +235,7 @@ test(
       [320, 568],
     ]) {
       await page.setViewportSize({ width, height });
-      await page.waitForTimeout(500);
+      await page.locator(`[aria-label^=Skeleton][width="${width}"][height="${height}"]`).waitFor();
       await assertFullScreen(page, { width, height });
     }
   },
@@ -298,8 +297,7 @@ test(
     await member.pose('squat');
     // The first look at a figure that appears all at once can misread its start pose, which takes 1.5 s to mend.
     await countingStarts(page);
-    await member.perform('squat', 1, SHALLOW);
-    await bannerShows(page, 'Go lower');
+    await Promise.all([bannerShows(page, 'Go lower'), member.perform('squat', 1, SHALLOW)]);
     await member.perform('squat', 1);
     await countShows(page, '1 rep');
     await page.getByRole('button', { name: 'Finish' }).dblclick({ delay: 50 });
@@ -325,12 +323,9 @@ test(
 
     await open('squat');
     await page.getByRole('radio', { name: 'To a chair', checked: true }).waitFor();
-    await member.pose('squat');
-    await readyShows(page);
-    await member.perform('squat', 2);
+    await doSquats(page, member, 2);
     await page.getByText('Best: 2').waitFor();
-    await member.perform('squat', 1);
-    await bannerShows(page, 'New best');
+    await Promise.all([bannerShows(page, 'New best'), member.perform('squat', 1)]);
     await says(page, '3. New best!');
     await press(page, 'Finish');
     await page.getByText('3 reps in one session, up from 2').waitFor();
@@ -362,9 +357,7 @@ test('onboarding offers three squats, which can be skipped', needsChromium, asyn
   await press(page, 'Skip');
   await page.getByRole('button', { name: 'Continue' }).waitFor();
   await press(page, 'Try three squats');
-  await member.pose('squat');
-  await readyShows(page);
-  await member.perform('squat', 1);
+  await doSquats(page, member, 1);
   await countShows(page, '1 of 3 reps');
   await member.perform('squat', 2);
   await page.getByText('Three squats counted').waitFor();

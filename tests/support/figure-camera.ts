@@ -59,15 +59,24 @@ export function figureCamera(
 }
 
 /**
- * Runs in the page. The webcam becomes a canvas that shows queued scenes, one a tick, and then holds the
- * last. On a busy machine the figure therefore slows down rather than skipping the bottom of a rep.
+ * Runs in the page. The webcam becomes a canvas that shows queued scenes, one a tick, and then holds the last.
+ * It stamps its frames by its own ticks, and waits whenever the app is two behind. The counter therefore sees
+ * the same movement at the same pace, however busy the machine is.
  */
 const PUPPET_CAMERA = `(picture, scene) => {
   const canvas = Object.assign(document.createElement('canvas'), picture);
   const context = canvas.getContext('2d');
   const puppet = (window.puppet = { canvas, scene, queue: [], tracks: [], refusal: null, isFrozen: false });
-  const draw = () => {
-    const next = puppet.queue.shift();
+  const TICK_MS = 1000 / 30;
+  let [ticks, seenAt] = [0, 0];
+  const { requestVideoFrameCallback } = HTMLVideoElement.prototype;
+  HTMLVideoElement.prototype.requestVideoFrameCallback = function (onFrame) {
+    return requestVideoFrameCallback.call(this, (now, frame) => {
+      seenAt = ticks;
+      onFrame(now, { ...frame, captureTime: ticks * TICK_MS });
+    });
+  };
+  const draw = (next) => {
     if (next) puppet.scene = next.scene;
     context.lineCap = 'round';
     for (const [x1, y1, x2, y2, width, color] of puppet.scene) {
@@ -84,8 +93,11 @@ const PUPPET_CAMERA = `(picture, scene) => {
   let dueMs = 0;
   ticker.onmessage = ({ timeStamp }) => {
     const isWatched = puppet.tracks.some((track) => track.readyState === 'live');
-    if (!puppet.isFrozen && (puppet.queue.length || isWatched)) draw();
-    dueMs = Math.max(dueMs + 1000 / 30, timeStamp + 1);
+    if (puppet.isFrozen || !isWatched) seenAt = ticks;
+    const isWaiting = ticks - seenAt >= 2;
+    if (!isWaiting) ticks++;
+    if (!puppet.isFrozen && (puppet.queue.length || isWatched)) draw(isWaiting ? null : puppet.queue.shift());
+    dueMs = Math.max(dueMs + TICK_MS, timeStamp + 1);
     ticker.postMessage(dueMs - timeStamp);
   };
   ticker.postMessage(0);
@@ -98,7 +110,7 @@ const PUPPET_CAMERA = `(picture, scene) => {
 }`;
 
 const PUPPET_FPS = 30;
-/** Brisk, since tests wait in real time, yet slow enough for a busy machine to see the bottom of each rep. */
+/** Brisk, since tests wait in real time. */
 const REP_MS = 1600;
 
 /** Replaces the page's webcam with a figure that does what the test says. It starts in an empty room. */

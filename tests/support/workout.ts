@@ -6,6 +6,7 @@ import type { ExerciseId } from '@/types/exercise';
 import type { AccountRecord } from '@/types/records';
 
 import { DEFAULT_DATE, openApp, type PhoneOptions } from './app';
+import type { Puppet } from './figure-camera';
 import { historyBefore } from './history';
 import { press } from './page';
 
@@ -45,6 +46,13 @@ export const countingStarts = (page: Page) => counter(page).waitFor();
 /** Waits until the camera sees the start pose. A rep counts from then on, while the demonstration is still up. */
 export const readyShows = (page: Page) =>
   page.getByText('Ready', { exact: true }).or(counter(page)).waitFor();
+
+/** Stands up, waits to be seen, and does so many squats. */
+export async function doSquats(page: Page, member: Puppet, times: number) {
+  await member.pose('squat');
+  await readyShows(page);
+  await member.perform('squat', times);
+}
 
 /** Records every value that an attribute of the matching element takes, however briefly. */
 export async function watch(

@@ -59,7 +59,9 @@ export function Readout({ workout, state, layout, countColor, withGentleForms }:
   const guide = !isCounting ? (
     <SetupCard state={state} width={layout.cardWidth} withGentleForms={withGentleForms} />
   ) : (
-    isBreathing && <BreathingCircle onFrame={workout.onFrame} breath={state.breath} size={layout.circleSize} />
+    isBreathing && (
+      <BreathingCircle onFrame={workout.onFrame} breath={state.breath} size={layout.circleSize} />
+    )
   );
 
   return (

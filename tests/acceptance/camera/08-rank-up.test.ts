@@ -3,10 +3,11 @@ import { test } from 'node:test';
 
 import { openApp } from '@/tests/support/app';
 import { needsChromium } from '@/tests/support/chromium';
-import { figureCamera } from '@/tests/support/figure-camera';
+import { puppetCamera } from '@/tests/support/figure-camera';
 import { historyBefore } from '@/tests/support/history';
 import { ceremony, promotedTo, shownXp, withSquatsLeft } from '@/tests/support/ladder';
 import { exactly, press } from '@/tests/support/page';
+import { doSquats } from '@/tests/support/workout';
 
 const TODAY = '2026-03-06';
 
@@ -18,13 +19,15 @@ const RECORD_RANK_CARDS = `window.rankCards = [];
 
 test('Rank up', needsChromium, async (t) => {
   const history = withSquatsLeft(historyBefore(TODAY, 'JCCC', { level: 'intermediate' }), TODAY, 1);
-  const { page, close } = await openApp({ at: `${TODAY}T09:00:00Z`, history, camera: figureCamera('squat') });
+  const { page, close } = await openApp({ at: `${TODAY}T09:00:00Z`, history });
   t.after(close);
   await page.getByRole('heading', { name: 'Recruit' }).waitFor();
   assert.equal(await shownXp(page), 190);
 
   await page.evaluate(RECORD_RANK_CARDS);
+  const member = await puppetCamera(page);
   await press(page, 'Resume');
+  await doSquats(page, member, 1);
   await promotedTo(page, 'Trainee').waitFor();
   const cards = await page.evaluate<[string, number, string][]>('rankCards');
   assert.ok(

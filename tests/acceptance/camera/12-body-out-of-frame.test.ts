@@ -6,7 +6,7 @@ import { clipCamera, needsClips } from '@/tests/support/clip-camera';
 import { puppetCamera } from '@/tests/support/figure-camera';
 import {
   bannerShows,
-  readyShows,
+  doSquats,
   countShows,
   openMission,
   readCount,
@@ -17,9 +17,7 @@ test('Body out of frame', needsChromium, async (t) => {
   const { page } = await openMission(t);
   const member = await puppetCamera(page);
   await startWorkout(page);
-  await member.pose('squat');
-  await readyShows(page);
-  await member.perform('squat', 2);
+  await doSquats(page, member, 2);
   await countShows(page, '2 of 20 reps');
 
   await member.leave();
