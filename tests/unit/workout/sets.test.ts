@@ -21,8 +21,9 @@ describe('a break after a rep', () => {
     expect(state()).toMatchObject({ restedSec: 29, offersHelp: false });
     await watch(1000);
     expect(state()).toMatchObject({ restedSec: 30, offersHelp: true, help: null });
-    expect(messageFor(state())).toBeNull();
+    expect(messageFor(state())).toEqual({ tone: 'quiet', title: 'Rest 0:30', detail: '16 to go' });
     rep();
+    expect(messageFor(state())).toBeNull();
     expect(state()).toMatchObject({ restedSec: null, offersHelp: false });
   });
 

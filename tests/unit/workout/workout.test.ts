@@ -127,6 +127,16 @@ test('a session records its unpaused time in frame, and its confidence', async (
   expect(await sessions()).toMatchObject([{ count: 1, durationSec: 8, avgConfidence: 0.71 }]);
 });
 
+test('a rep is saved in one transaction of a few statements', async () => {
+  const { rep, phone } = await rig({ done: { squat: 3 } });
+  const methods = ['execAsync', 'runAsync', 'getFirstAsync', 'getAllAsync'] as const;
+  const [controls, ...others] = methods.map((method) => jest.spyOn(phone.sql, method).mock);
+  rep();
+  await settle();
+  expect(controls!.calls).toEqual([['BEGIN'], ['COMMIT']]);
+  expect(others.flatMap(({ calls }) => calls).length).toBeLessThanOrEqual(3);
+});
+
 test('an exercise that was only looked at leaves no session', async () => {
   const { see, workout, sessions } = await rig();
   see({}, 100);
