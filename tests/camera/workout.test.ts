@@ -122,7 +122,7 @@ test(
     await member.held(false);
     await setHidden(page, false);
     await headingShows(page, 'Paused');
-    await page.getByText(/touch a steady chair.*Stop if it hurts/).waitFor();
+    await page.getByText('touch a steady chair, and stand up. Stop if it hurts.').waitFor();
     const { frames } = await readProbes(page);
     await member.perform('squat', 1, { periodMs: 1000 });
     assert.deepEqual(await readProbes(page).then((now) => [now.frames, now.wakeLocks]), [frames, 0]);

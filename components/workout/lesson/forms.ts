@@ -79,7 +79,7 @@ export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
       label: 'Head-on',
       phone: 'upright',
       span: TALL,
-      place: 'Phone upright on the floor, a metre ahead',
+      place: 'Phone upright on the floor, a\u00a0metre\u00a0ahead',
       stance: 'Face the phone, with both hands in view.',
       move: 'Lower your chest and press up.',
       offer: 'face an upright phone in a small room',
@@ -128,7 +128,7 @@ export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
       label: 'Standard',
       phone: 'upright',
       span: TALL,
-      place: 'Phone upright at chest height, a metre away',
+      place: 'Phone upright at chest height, a\u00a0metre\u00a0away',
       stance: 'Sit facing the phone.',
       move: 'Lift your shoulders as you breathe in, and drop them as you breathe out. The white ring follows them.',
     },
@@ -214,4 +214,4 @@ export function offerOf(forms: readonly Form[]): string {
   return `You can also ${offers.length > 0 ? `${offers.join(', ')}, or ` : ''}${last}.`;
 }
 
-export const SAFETY = 'Stop if it hurts.';
+export const SAFETY = 'Stop\u00a0if\u00a0it\u00a0hurts.';

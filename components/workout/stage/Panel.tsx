@@ -16,7 +16,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export const ACTION = 'grow basis-[140px]';
+export const ACTION = 'grow basis-[130px]';
 
 /** Stands in for the camera while it is not running, and says what to do next. */
 export function Panel({ icon, title, message, actions, children }: Props) {

@@ -27,8 +27,8 @@ export function layOutStage({ width, height }: Size, insets: Insets) {
     isWide,
     margins,
     countBox: { width: isWide ? countHeight * 1.1 : inner - 2 * (CONTROL_WIDTH + GAP), height: countHeight },
-    messageHeight: isWide ? clamp(height * 0.4, 128, 150) : clamp(height * 0.16, 100, 140),
-    cardWidth: isWide ? clamp(inner * 0.46, 296, 380) : Math.min(inner, 480),
+    messageHeight: isWide ? clamp(height * 0.4, 128, 150) : clamp(height * 0.16, 116, 140),
+    cardWidth: isWide ? clamp(inner * 0.4, 296, 380) : Math.min(inner, 480),
     circleSize: isWide ? height * 0.36 : Math.min(inner * 0.55, height * 0.26),
   };
 }
