@@ -289,7 +289,6 @@ test(
   async (t) => {
     // On its side, Finish stands just where the summary's Done will.
     const { app, page, member } = await openWatched(t, { width: 667, height: 375 });
-    const open = (exercise: string) => page.goto(`${app.backend.url}/workout?exercise=${exercise}`);
 
     await press(page, /^Extra session/);
     await press(page, 'Squats');
@@ -321,19 +320,27 @@ test(
     await press(page, 'Back');
     assert.equal(await page.getByRole('progressbar', { name: 'Squats' }).getAttribute('aria-valuenow'), '0');
 
-    await open('squat');
+    await page.goto(`${app.backend.url}/workout?exercise=squat`);
     await page.getByRole('radio', { name: 'To a chair', checked: true }).waitFor();
     await doSquats(page, member, 2);
     await page.getByText('Best: 2').waitFor();
     await Promise.all([bannerShows(page, 'New best'), member.perform('squat', 1)]);
     await says(page, '3. New best!');
     await press(page, 'Finish');
-    await page.getByText('3 reps in one session, up from 2').waitFor();
+    await page.getByRole('list', { name: 'New bests' }).getByText('Squats: 3 reps').waitFor();
+    await page.getByText('Up from 2', { exact: true }).waitFor();
+  },
+);
 
+test(
+  'without an English voice the breath has tones, and its circle outlasts an absence',
+  needsChromium,
+  async (t) => {
+    const { app, page, member } = await openWatched(t);
     await page.addInitScript(
       "speechSynthesis.getVoices = () => [{ voiceURI: 'Anna', lang: 'de-DE', localService: true }]",
     );
-    await open('breathing');
+    await page.goto(`${app.backend.url}/workout?exercise=breathing`);
     await page.getByText('This phone has no English voice').waitFor();
     await member.pose('breathing');
     await page.getByRole('img', { name: 'Breathing circle' }).waitFor();

@@ -6,6 +6,7 @@ import { historyBefore } from './history';
 import { ceremony, openProgress, withSquatsLeft } from './ladder';
 import { headingShows, openTab, press } from './page';
 import { allowScreenTime, chooseInPicker, openBlockedApps, pickApps, TWO_APPS } from './shield';
+import { doSquats } from './workout';
 
 export type Visit = (screen: string, page: Page) => Promise<unknown>;
 
@@ -110,15 +111,14 @@ export async function tourAsMember(visit: Visit, options: PhoneOptions = {}) {
     await press(page, 'Resume');
     await puppet.held(true);
     await see('workout-setup');
-    await puppet.pose('squat');
-    await puppet.perform('squat', 1);
+    await doSquats(page, puppet, 1);
     await puppet.pose('squat', 0.45);
     await see('workout');
     await press(page, 'Pause');
     await see('workout-paused');
     await press(page, 'Resume');
     await puppet.held(true);
-    void puppet.perform('squat', 20).catch(() => 'the page closed first');
+    await doSquats(page, puppet, 1);
     await ceremony(page).getByRole('button', { name: 'Continue' }).waitFor();
     await see('promotion');
     await press(page, 'Continue');
