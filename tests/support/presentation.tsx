@@ -18,6 +18,7 @@ function MockModal({ visible = true, children }) {
   const [isShown, setIsShown] = useState(false);
   useLayoutEffect(() => {
     const dismiss = visible ? present() : null;
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- UIKit answers only once the modal is mounted.
     setIsShown(dismiss !== null);
     return dismiss ?? undefined;
   }, [visible]);
