@@ -60,8 +60,10 @@ describe('onboarding', needsChromium, () => {
   });
 
   test('Continue alone opens each prompt; a refusal shows the way to Settings, and blocking stays off', async (t) => {
-    const { page, close } = await openApp({ camera: null });
+    const { page, context, close } = await openApp({ camera: null });
     t.after(close);
+    // The camera has yet to be asked for.
+    await context.clearPermissions();
     await page.getByLabel('Age', { exact: true }).fill('30');
     await button(page, 'Continue').click();
     await atStep(page, 2);

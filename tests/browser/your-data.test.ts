@@ -8,7 +8,7 @@ import { openSetting } from '../support/account-screens';
 import { DEFAULT_DATE, openApp } from '../support/app';
 import { needsChromium } from '../support/chromium';
 import { historyBefore } from '../support/history';
-import { press, see } from '../support/page';
+import { button, press, see } from '../support/page';
 
 test(
   'a member reads Privacy before signing in, finds the notices, and exports offline',
@@ -29,6 +29,7 @@ test(
     await openSetting(page, 'About and help');
     await see(page, /^Version \d/);
     await press(page, 'Open-source licences');
+    await button(page, /^@date-fns\/utc/).waitFor();
     await press(page, /^MoveNet/);
     await see(page, /^Apache License Version 2\.0/);
     await press(page, 'Close');
@@ -38,8 +39,8 @@ test(
 
     await app.context.setOffline(true);
     await openSetting(page, 'Export');
-    async function download(button: string, name: string) {
-      const [file] = await Promise.all([page.waitForEvent('download'), press(page, button)]);
+    async function download(label: string, name: string) {
+      const [file] = await Promise.all([page.waitForEvent('download'), press(page, label)]);
       assert.equal(file.suggestedFilename(), name);
       return readFileSync(await file.path(), 'utf8');
     }
@@ -48,6 +49,9 @@ test(
     const { email, records } = JSON.parse(
       await download('Export JSON', `workout-blocker-${DEFAULT_DATE}.json`),
     );
-    assert.deepEqual([email, records.filter(({ kind }) => kind === 'mission').length], [app.email, 2]);
+    assert.deepEqual(
+      [email, records.filter(({ body }) => body.status === 'completed').length],
+      [app.email, 2],
+    );
   },
 );
