@@ -30,7 +30,7 @@ export function NewBests({ bests, shown = true }: { bests: readonly NewBest[]; s
             className="flex-row flex-wrap items-center gap-x-3 py-1.5"
           >
             <View>
-              {shown && <Burst color={METALS.gold.light} size={140} sparkling />}
+              {shown && <Burst color={METALS.gold.light} size={112} sparkling />}
               <Reveal shown={shown} fromScale={2.2}>
                 <Medal
                   metal={METALS.gold}

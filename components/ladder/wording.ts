@@ -92,7 +92,7 @@ export function giftsOf(rankIndex: number): string[] {
     BADGES.some(({ family, goal }) => family === 'rank' && goal === xp) && `The ${name} badge`,
     ...(rankIndex === MASTER_INDEX
       ? [`The titles ${name} 1, 2, 3 and on`, `A star for each further ${formatXp(xpOfStar(1) - xp)}`]
-      : [stretches > 1 && `The titles ${name} I to ${NUMERALS[stretches - 1]}`]),
+      : [stretches > 1 && `The titles ${name} I ${stretches > 2 ? 'to' : 'and'} ${NUMERALS[stretches - 1]}`]),
   ].filter((gift) => gift !== false);
 }
 

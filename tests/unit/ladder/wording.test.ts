@@ -81,7 +81,7 @@ test('a Master gets a star for each further 3,000 XP', () => {
 test('a rank says what it brings', () => {
   expect([2, 3, 4, 9].map(giftsOf)).toEqual([
     ['Its bronze insignia on Home'],
-    ['Its silver insignia on Home', 'Home and your workouts in silver', 'The titles Private I to II'],
+    ['Its silver insignia on Home', 'Home and your workouts in silver', 'The titles Private I and II'],
     ['Its silver insignia on Home', 'The Corporal badge', 'The titles Corporal I to III'],
     [
       'Its amethyst insignia on Home',
