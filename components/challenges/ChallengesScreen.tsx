@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import { memo } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -8,13 +9,14 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { useToday } from '@/lib/hooks/use-today';
+import { useTodayInView } from '@/lib/hooks/use-forecast';
+import type { Today } from '@/lib/rules/today';
 import { daysBetween, mondayOf } from '@/lib/rules/time/dates';
 
 import { ChallengeCard } from './ChallengeCard';
 
-export function ChallengesScreen() {
-  const { challenges, isPro, mission, provisional } = useToday();
+const Challenges = memo(function Challenges({ today }: { today: Today }) {
+  const { challenges, isPro, mission, provisional } = today;
   const daysLeft = 7 - daysBetween(mondayOf(mission.date), mission.date);
   return (
     <Screen
@@ -51,4 +53,8 @@ export function ChallengesScreen() {
       </Card>
     </Screen>
   );
+});
+
+export function ChallengesScreen() {
+  return <Challenges today={useTodayInView()} />;
 }

@@ -47,7 +47,7 @@ const Home = memo(function Home({ today, minutesLeft }: { today: Today; minutesL
       <MissionCard today={today} onExercise={setShown} />
       <ReminderOffer today={today} />
       <WeekReviewCard today={today} />
-      <RankSummary />
+      <RankSummary today={today} />
       <Card>
         {!eveningHasJoker && <View className="border-b border-border pb-3">{joker}</View>}
         <LinkRow

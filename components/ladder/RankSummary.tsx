@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { Pressable } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { useTodayInView } from '@/lib/hooks/use-forecast';
 import { rankOf } from '@/lib/rules/ladder/ranks';
+import type { Today } from '@/lib/rules/today';
 
 import { NextGoal } from './NextGoal';
 import { RankHeader } from './RankHeader';
@@ -11,8 +11,7 @@ import { RankSheet } from './RankSheet';
 import { XpBar } from './XpBar';
 
 /** Where the member stands on the ladder, and what comes next. It opens their rank. */
-export function RankSummary() {
-  const today = useTodayInView();
+export function RankSummary({ today }: { today: Today }) {
   const { totalXp } = today.progress;
   const [isOpen, setIsOpen] = useState(false);
   return (

@@ -9,12 +9,14 @@ import Info from 'lucide-react-native/icons/info';
 import Shield from 'lucide-react-native/icons/shield';
 import Target from 'lucide-react-native/icons/target';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import { memo } from 'react';
 
 import { RankSummary } from '@/components/ladder/RankSummary';
 import { Screen } from '@/components/ui/Screen';
 import { useCanBlock } from '@/lib/hooks/use-can-block';
 import { useShieldStatus } from '@/lib/hooks/use-shield';
-import { useToday } from '@/lib/hooks/use-today';
+import { useTodayInView } from '@/lib/hooks/use-forecast';
+import type { Today } from '@/lib/rules/today';
 import { availableExercises } from '@/lib/rules/program/exercises';
 import { programExercises } from '@/lib/rules/program/rotation';
 import { describeSelection } from '@/lib/services/shield/selection';
@@ -26,8 +28,7 @@ import { readableAddress } from '@/types/input';
 
 import { SettingRows } from './SettingRows';
 
-function TrainingRows() {
-  const { profile, stats, isPro } = useToday();
+function TrainingRows({ today: { profile, stats, isPro } }: { today: Today }) {
   const about = capitalized(`${profile.level}, ${profile.goal}`);
   const kept = programExercises(profile.excludedExercises ?? [], isPro);
   const exercises = `${kept.length} of ${availableExercises(isPro).length}`;
@@ -42,8 +43,7 @@ function TrainingRows() {
   );
 }
 
-function PhoneRows() {
-  const { reminderTime } = useToday().profile;
+function PhoneRows({ reminderTime }: { reminderTime: string | null }) {
   const canBlock = useCanBlock();
   const selection = useShieldStatus()?.selection;
   const apps = selection ? describeSelection(selection) : 'None';
@@ -59,8 +59,7 @@ function PhoneRows() {
   );
 }
 
-function AccountRows() {
-  const { isPro } = useToday();
+function AccountRows({ isPro }: { isPro: boolean }) {
   const account = useAuth(({ email, sync }) =>
     sync.phase === 'failed' ? 'Sync is waiting' : readableAddress(email ?? ''),
   );
@@ -75,13 +74,13 @@ function AccountRows() {
   );
 }
 
-export function ProfileScreen() {
+const Profile = memo(function Profile({ today }: { today: Today }) {
   return (
     <Screen title="Profile" inTabs>
-      <RankSummary />
-      <TrainingRows />
-      <PhoneRows />
-      <AccountRows />
+      <RankSummary today={today} />
+      <TrainingRows today={today} />
+      <PhoneRows reminderTime={today.profile.reminderTime} />
+      <AccountRows isPro={today.isPro} />
       <SettingRows
         rows={[
           { icon: EyeOff, label: 'Privacy', href: '/your-privacy' },
@@ -90,4 +89,8 @@ export function ProfileScreen() {
       />
     </Screen>
   );
+});
+
+export function ProfileScreen() {
+  return <Profile today={useTodayInView()} />;
 }

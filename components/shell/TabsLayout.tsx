@@ -19,6 +19,10 @@ const TABS = [
 
 const BAR_HEIGHT_PX = 56;
 
+/**
+ * A hidden tab stands still by `useTodayInView`. With `freezeOnBlur`, React can retry the frozen tabs in turn
+ * without end.
+ */
 export function TabsLayout() {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -26,7 +30,6 @@ export function TabsLayout() {
     <Tabs
       screenOptions={{
         headerShown: false,
-        freezeOnBlur: true,
         tabBarInactiveTintColor: palette['muted-foreground'],
         tabBarStyle: { height: BAR_HEIGHT_PX + insets.bottom },
         // Tab labels keep their size under large text, as the system's own do.

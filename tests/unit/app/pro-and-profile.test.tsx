@@ -50,7 +50,11 @@ jest.mock('@/lib/services/notifier', () => ({
 }));
 jest.mock('@/lib/services/crash', () => ({ reportError: jest.fn(), setCrashUser: jest.fn() }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
-jest.mock('expo-router', () => ({ router: {}, useFocusEffect: () => undefined }));
+jest.mock('expo-router', () => ({
+  useIsFocused: () => true,
+  router: {},
+  useFocusEffect: () => undefined,
+}));
 
 const DAY = 86_400_000;
 
