@@ -19,6 +19,7 @@ import { useReadOut } from '../coach/use-read-out';
 const DIGIT_WIDTH = 0.66;
 const CAPTION_SIZE = 30;
 const CAPTION_HEIGHT = 40;
+const CAPTION_MARGIN = 8;
 
 function captionOf({ exerciseId, count, target, bests, newBests }: WorkoutDisplay): string {
   if (newBests.some(({ kind }) => kind === 'session')) return BEST_TITLES.session;
@@ -34,7 +35,8 @@ export function Count({ state, box, color }: { state: WorkoutDisplay; box: Size;
     box.height - CAPTION_HEIGHT,
     box.width / (Math.max(2, String(count).length) * DIGIT_WIDTH),
   );
-  const { titleSize } = fitText(caption, undefined, { ...box, height: CAPTION_HEIGHT }, CAPTION_SIZE);
+  const captionBox = { width: box.width - 2 * CAPTION_MARGIN, height: CAPTION_HEIGHT };
+  const { titleSize } = fitText(caption, undefined, captionBox, CAPTION_SIZE);
   useReadOut(label);
 
   // A swell is noticed from the corner of an eye, where a changed digit is not.

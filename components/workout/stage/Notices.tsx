@@ -13,11 +13,7 @@ export function SaveFailure({ advice, onRetry }: { advice: string | null; onRetr
   if (advice === null) return null;
   return (
     <ScrollView tabIndex={0} className="max-h-[150px] shrink grow-0">
-      <Notice
-        tone="destructive"
-        title="Your reps are not saved yet"
-        message={`${advice} It keeps trying to save them.`}
-      >
+      <Notice tone="destructive" title="Your reps are not saved yet" message={advice}>
         <Button label="Save now" variant="outline" onPress={onRetry} />
       </Notice>
     </ScrollView>

@@ -15,7 +15,7 @@ const DEADLINE_DOUBT_MS = 10_000;
 
 /** A database's own words mean nothing to a member. */
 const STORAGE_FULL = 'Free up some storage on this phone, and keep the app open.';
-const SAVE_FAILED = 'Something went wrong in the app. Keep it open.';
+const SAVE_FAILED = 'The app keeps trying, so leave it open.';
 
 /** The day on screen, and when it ends by the elapsed clock. */
 interface Day {

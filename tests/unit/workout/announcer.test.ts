@@ -253,9 +253,7 @@ describe('"Mission complete"', () => {
     await begin();
     disk.failure = 'Error finalizing statement';
     await count(1, 20_000);
-    expect(engine.take().at(-1)).toBe(
-      'Your reps are not saved yet. Something went wrong in the app. Keep it open.',
-    );
+    expect(engine.take().at(-1)).toBe('Your reps are not saved yet. The app keeps trying, so leave it open.');
     expect(signals).not.toContain('done');
     disk.failure = null;
     await watch(5000);

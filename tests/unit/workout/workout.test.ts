@@ -164,7 +164,7 @@ describe('a failed save', () => {
     await settle(6000);
     expect(state()).toMatchObject({
       count: 3,
-      saveError: 'Something went wrong in the app. Keep it open.',
+      saveError: 'The app keeps trying, so leave it open.',
     });
     expect(reportError.mock.calls).toEqual([[new Error('Error finalizing statement')]]);
     disk.failure = null;
