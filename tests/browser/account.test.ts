@@ -1,8 +1,11 @@
+import { eq } from 'drizzle-orm';
 import assert from 'node:assert/strict';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, test, type TestContext } from 'node:test';
+
+import { users } from '@/server/db/schema';
 
 import { openAccount, signOut } from '../support/account-screens';
 import { DEFAULT_DATE, openApp, signInByCode, type PhoneOptions } from '../support/app';
@@ -13,6 +16,7 @@ import { startMailbox } from '../support/mailbox';
 import { button, confirm, openTab, press, see } from '../support/page';
 import { startServer, until } from '../support/server-process';
 import { completedOn, meetsShield, pickApps } from '../support/shield';
+import { sharedPglite } from '../support/stores';
 
 async function open(t: TestContext, options: PhoneOptions = { history: historyBefore(DEFAULT_DATE, 'C') }) {
   const app = await openApp(options);
@@ -196,6 +200,32 @@ describe('accounts', needsChromium, () => {
     await see(page, '1-day streak');
     assert.equal(await meetsShield(page), true);
   });
+
+  for (const keeps of [true, false]) {
+    test(`an address that the server has lost is asked about its history, and can ${keeps ? 'keep' : 'erase'} it`, async (t) => {
+      const app = await open(t);
+      const { page } = app;
+      await signOut(page);
+      const { db, close } = await sharedPglite();
+      t.after(close);
+      await db.delete(users).where(eq(users.email, app.email));
+      await app.signIn();
+      await see(page, 'Keep your history?');
+      const member = await app.backend.signIn(app.email);
+      assert.deepEqual(await member.records(), []);
+
+      if (keeps) {
+        await press(page, 'Keep my history');
+        await see(page, '1-day streak');
+        await until(async () => (await member.records()).some(({ kind }) => kind === 'ledger'));
+      } else {
+        await press(page, 'Erase it');
+        await confirm(page, 'Erase history');
+        await see(page, 'Step 1 of 4');
+        assert.deepEqual(await member.records(), []);
+      }
+    });
+  }
 
   test('deleting the account while locked waits for the server, then wipes it and lifts the shield', async (t) => {
     const app = await open(t);
