@@ -13,6 +13,7 @@ import type { Lock } from './missions/lock';
 import { isEarned, targetsOfDay } from './missions/mission';
 import { newestProfile, type Profile } from './program/profile';
 import { shiftDate } from './time/dates';
+import { provisionalMissions } from './time/provisional';
 import { localDate } from './time/zones';
 
 export interface Progress {
@@ -87,9 +88,9 @@ export function todayOf(member: Member, lock: Lock, news: News): Today {
   const remainingMs = deadlineMs - now.assumedMs;
   const profile = newestProfile(assumedHistory);
   const assumedStats = assumedHistory.through(date);
-  const waiting = local.provisional
-    .map((day) => day.mission)
-    .filter((shown) => !history.on(shown.date, 'mission').some(isEarned));
+  const waiting = provisionalMissions(local.provisional).filter(
+    (shown) => !history.on(shown.date, 'mission').some(isEarned),
+  );
   const stars = starsOf(stats.totalXp);
   const starsShown = history.get('ceremony', String(RANKS.length - 1))?.stars ?? 0;
   return {

@@ -62,6 +62,10 @@ export function nextProvisionalDay(
   return { ...provisionalDay(newMission(stats(), date, deadlineMs, context), now), isEarly: !hasEnded };
 }
 
+/** The missions that stand for their dates. An early day gives its date up to the day that follows it. */
+export const provisionalMissions = (days: readonly ProvisionalDay[]): Mission[] =>
+  days.filter((day) => !day.isEarly || day === days.at(-1)).map(({ mission }) => mission);
+
 /** An open provisional mission, with what other phones have done on its date. Its deadline stays. */
 export function withOthersWork(
   history: AccountHistory,
@@ -89,15 +93,17 @@ export function assumedHistory(
   const records = days.flatMap(({ mission, sessions, edits }, index): AccountRecord[] => {
     const previous = days[index - 1]?.mission ?? confirmed;
     const isAfterSkip = skipsNextDate(previous, mission.timeZone, lastSkipDate);
-    const { reopened } = history.get('mission', mission.date) ?? mission;
     return [
       ...(isAfterSkip ? [{ kind: 'skip', body: { date: shiftDate(previous.date, 1) } } as const] : []),
-      { kind: 'mission', body: { ...mission, reopened } },
       ...sessions.map((body) => ({ kind: 'session', body }) as const),
       ...edits.flatMap((edit) => editRecords(edit, mission.date, deviceId)),
     ];
   });
-  return history.assuming(records, shown.mission.date);
+  const missions = provisionalMissions(days).map((mission): AccountRecord => {
+    const { reopened } = history.get('mission', mission.date) ?? mission;
+    return { kind: 'mission', body: { ...mission, reopened } };
+  });
+  return history.assuming([...records, ...missions], shown.mission.date);
 }
 
 /** The true date's mission. The one that was worked on stands, though that date may have set other targets. */

@@ -379,6 +379,21 @@ describe('what waits for the server is shown', () => {
     expect((await phone.goOnline()).waitingDays).toEqual({});
   });
 
+  test('a mission done after an early lock does not mark the next day once that begins', async () => {
+    const { world, phone } = await trainedOn(WED);
+    phone.restartOffline();
+    phone.ios.runCallback({ activityName: 'day', callbackName: 'intervalDidStart' });
+    await phone.train();
+    world.pass(12 * HOUR);
+    const { mission, waitingDays, progress } = await phone.open();
+    expect([mission.date, mission.status, waitingDays, progress.currentStreak]).toEqual([
+      THU,
+      'pending',
+      {},
+      1,
+    ]);
+  });
+
   test("a sixth mission on Sunday shows Monday's real targets", async () => {
     const { world, phone } = await trainedOn(MON);
     for (let day = 0; day < 4; day++) {
