@@ -5,8 +5,9 @@ import { router } from 'expo-router';
 
 import { BlockedAppsScreen } from '@/components/lock/BlockedAppsScreen';
 import { LockNotices } from '@/components/lock/LockNotices';
+import { NoHistory } from '@/components/progress/NoHistory';
 import { TodayContext } from '@/lib/hooks/use-today';
-import { worlds } from '@/tests/support/services-rig';
+import { DAY, worlds } from '@/tests/support/services-rig';
 
 // What the browser's simulation cannot show, through the phone's own files.
 let mockApp;
@@ -95,4 +96,13 @@ test.each([
   await phone[way]();
   await show(phone.app, <LockNotices today={await phone.today()} />);
   expect(screen.getByText(words)).toBeTruthy();
+});
+
+test('a first mission that waits for the server is still called done after midnight', async () => {
+  const phone = await newWorld(NOON).newPhone().setUp();
+  phone.restartOffline();
+  await phone.train();
+  phone.world.pass(DAY);
+  await show(phone.app, <NoHistory today={await phone.open()} />);
+  expect(screen.getByText('Your first mission is done')).toBeTruthy();
 });
