@@ -183,7 +183,7 @@ export const FORMS: Record<ExerciseId, readonly [Form, ...Form[]]> = {
       label: 'Standard',
       phone: 'upright',
       span: TALL,
-      place: 'Phone upright at chest height, 2\u00a0metres away',
+      place: 'Phone upright at chest height, 2\u00a0metres\u00a0away',
       stance: 'Facing or side-on, fists at your chin.',
       move: 'Punch straight out and pull back.',
     },
