@@ -63,3 +63,8 @@ test('no page, file, reply or error may be framed or have its type guessed', asy
     );
   }
 });
+
+test('an idle connection stays open for longer than the minute that proxies keep theirs', async (t) => {
+  const backend = await backendFor(t);
+  assert.equal((await backend.fetch('/time')).headers.get('Keep-Alive'), 'timeout=65');
+});
