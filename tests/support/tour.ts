@@ -8,6 +8,17 @@ import { headingShows, openTab, press } from './page';
 import { allowScreenTime, chooseInPicker, openBlockedApps, pickApps, TWO_APPS } from './shield';
 import { doSquats } from './workout';
 
+const SETTINGS = [
+  'Program',
+  'About you',
+  'Exercises',
+  'Reminder',
+  'Sound',
+  'Export',
+  'Privacy',
+  'About and help',
+];
+
 export type Visit = (screen: string, page: Page) => Promise<unknown>;
 
 /** A new member, from Welcome to the first look at each tab. */
@@ -91,6 +102,7 @@ export async function tourAsMember(visit: Visit, options: PhoneOptions = {}) {
     await sheet('badge', /^30-day streak/);
     await openProgress(page, 'Exercises');
     await see('progress-exercises');
+    await open('exercise', /^Squats \d+ reps$/, 'Squats');
     await openProgress(page, 'History');
     await page.getByRole('img', { name: /^Chart/ }).waitFor();
     await see('progress-history');
@@ -100,7 +112,12 @@ export async function tourAsMember(visit: Visit, options: PhoneOptions = {}) {
     await see('challenges');
     await openTab(page, 'Profile');
     await see('profile');
+    for (const title of SETTINGS) await open(title, new RegExp(`^${title}`), title);
+    await press(page, /^Account/);
+    await headingShows(page, 'Account');
+    await see('account');
     await ask('delete-account', 'Delete account');
+    await press(page, 'Back');
     await page.getByRole('button', { name: 'Free plan' }).click();
     await page.getByRole('button', { name: 'Buy', exact: true }).waitFor();
     await see('paywall');
