@@ -6,17 +6,21 @@ node_test=(node --import tsx --test --test-reporter=spec)
 build_web() { npm run -s build:web >/dev/null; }
 
 everything() {
-  local jest camera camera_log failed=()
-  nice jest --maxWorkers=3 &
-  jest=$!
-  build_web || { kill $jest; return 1; }
+  local rules screens camera camera_log failed=()
+  # Apart, so that what a whole app leaves running in a worker cannot slow the rules' tests.
+  nice jest --selectProjects plain --runInBand &
+  rules=$!
+  nice jest --selectProjects react-native --maxWorkers=2 &
+  screens=$!
+  build_web || { kill $rules $screens; return 1; }
 
   # A camera plays in real time, so its tests run one at a time, and the others yield the processor to them.
   camera_log=$(mktemp)
   "${node_test[@]}" --test-concurrency=1 tests/{acceptance/camera,camera}/*.test.ts >"$camera_log" 2>&1 &
   camera=$!
 
-  wait $jest || failed+=(Jest)
+  wait $rules || failed+=(rules)
+  wait $screens || failed+=(screens)
   nice "${node_test[@]}" --test-concurrency=3 tests/{acceptance,browser,cli,formats,server}/*.test.ts || failed+=(Node)
   wait $camera || failed+=(camera)
   cat "$camera_log" && rm "$camera_log"

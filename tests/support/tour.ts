@@ -112,7 +112,7 @@ export async function tourAsMember(visit: Visit, options: PhoneOptions = {}) {
     await see('challenges');
     await openTab(page, 'Profile');
     await see('profile');
-    for (const title of SETTINGS) await open(title, new RegExp(`^${title}`), title);
+    for (const title of SETTINGS) await open(title, new RegExp(`^${title}\\b`), title);
     await press(page, /^Account/);
     await headingShows(page, 'Account');
     await see('account');
