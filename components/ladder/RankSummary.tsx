@@ -22,7 +22,7 @@ export function RankSummary({ today }: { today: Today }) {
       {/* Over the card rather than around it, since a button hides its progress bar from screen readers. */}
       <Pressable
         role="button"
-        aria-label="About your rank"
+        aria-label="Open your rank"
         onPress={() => setIsOpen(true)}
         className="absolute inset-0 rounded-xl active:bg-card/50"
       />

@@ -60,7 +60,7 @@ export function AppsStep({ place, program, draft, busy, error }: Props) {
     <>
       {granted && (
         <PickerButton
-          label={draft.selection ? 'Edit' : 'Pick apps'}
+          label={draft.selection ? 'Edit apps' : 'Pick apps'}
           variant={mustPick ? 'primary' : 'outline'}
           selection={draft.selection}
           onPick={draft.pick}

@@ -27,7 +27,7 @@ export function SettingRows({ rows }: { rows: (Setting | false)[] }) {
               label={label}
               aside={
                 value !== undefined && (
-                  <Text variant="small" tone="muted" numberOfLines={1} className="shrink">
+                  <Text variant="small" tone="muted" className="min-w-0 shrink">
                     {value}
                   </Text>
                 )

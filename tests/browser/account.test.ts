@@ -167,7 +167,7 @@ describe('accounts', needsChromium, () => {
       await page.getByText(shown).waitFor();
     }
     await see(page, "You can edit this list once today's mission is done.");
-    assert.equal(await button(page, 'Edit').isDisabled(), true);
+    assert.equal(await button(page, 'Edit apps').isDisabled(), true);
 
     await page.reload();
     await press(page, 'Sign out');

@@ -57,7 +57,7 @@ describe('Progress', needsChromium, () => {
     const history = historyBefore(TODAY, `${'CCCMCC'.repeat(3)}${'C'.repeat(19)}JC`);
     const { page, close } = await openApp({ at: `${TODAY}T09:00:00Z`, history });
     t.after(close);
-    await press(page, 'About your rank');
+    await press(page, 'Open your rank');
     await page.getByRole('dialog', { name: 'Corporal' }).getByRole('button', { name: 'Share' }).waitFor();
     await press(page, 'Close');
     await openTab(page, 'Progress');

@@ -29,7 +29,7 @@ export async function onboard(
   if (apps.length > 0 && (await button(page, 'Pick apps').isVisible())) {
     await button(page, 'Pick apps').click();
     await chooseInPicker(page, apps);
-    await button(page, 'Edit').waitFor();
+    await button(page, 'Edit apps').waitFor();
   }
   await button(page, 'Create my program').click();
   await page.getByRole('heading', { name: "Today's mission" }).waitFor();
