@@ -34,6 +34,9 @@ test(
     await app.context.setOffline(false);
 
     await app.relaunch(() => app.passTime(30 * 86_400_000));
+    // Once the server has told the date, Pro lapses until the store answers, which redraws the Paywall.
+    await app.page.getByRole('tab', { name: 'Challenges' }).click();
+    await app.page.getByText('3 days left').waitFor();
     await profileTab().click();
     await button('Pro plan').click();
     await button('Restore purchases').click();
