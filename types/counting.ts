@@ -8,6 +8,7 @@ export type Hint =
   | 'more_light'
   | 'turn_sideways'
   | 'face_camera'
+  | 'lower_phone'
   | 'start_pose'
   | 'go_lower'
   | 'come_up'

@@ -7,7 +7,7 @@ import { BreathTracker } from './breath';
 import { RULES } from './exercises';
 import { areaOutOfView, clarityHint, framingHint, isAnyoneThere, isReadable } from './framing';
 import { HintSteadier } from './hints';
-import { HoldTracker } from './hold';
+import { HoldTracker } from './holds/hold';
 import { PlantedJoints } from './planted';
 import { RepTracker } from './reps';
 import { OUT_OF_FRAME, UNSURE, type Problem, type Rule, type Step, type Tracker } from './rule';
@@ -114,8 +114,7 @@ class ExerciseCounter implements Counter {
       meanConfidence: reading.meanConfidence + (body.confidence - reading.meanConfidence) * share,
       trackedJoints: reading.trackedJoints,
       cueMs: step.cueMs ?? null,
-      // Every frame is read just before a rep counts, so that the count shows at once.
-      frameIntervalMs: step.isReturning && isMember ? 0 : this.frameIntervalMs(),
+      frameIntervalMs: step.wantsEveryFrame && isMember ? 0 : this.frameIntervalMs(),
     });
   }
 

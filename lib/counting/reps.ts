@@ -1,7 +1,7 @@
 import type { Body } from './body';
 import { firstFailedGate } from './gates';
 import { clamp01 } from './maths';
-import { RepJudge } from './rep-judge';
+import { judge } from './rep-judge';
 import type { Problem, RepRule, Step, Tracker, Verdict } from './rule';
 import { RESTING_DEPTH, Swing, type Sample } from './swing';
 
@@ -9,11 +9,12 @@ import { RESTING_DEPTH, Swing, type Sample } from './swing';
 const UNREAD_GRACE_MS = 2500;
 /** This long after the last rep, the body counts as still. */
 const STILL_MS = 500;
+/** Reps closer together than this are one set, and need not pass through the start pose. */
+const SET_GAP_MS = 6000;
 /** This long without moving, the member has shifted rather than begun a rep, and starts from there. */
-const SETTLED_MS = { afterStrayMovement: 300, shortOfDepth: 1500, atDepth: 5000 };
+const SETTLED_MS = { afterStrayMovement: 300, shortOfDepth: 1500 };
 /** This long out of the start pose with no rep, the member is asked to take it. */
 const LEFT_START_MS = 5000;
-
 /** A quicker change of direction is the model's, and no reason to tell the member anything. */
 const MIN_HALF_REP_MS = 300;
 
@@ -26,21 +27,18 @@ type Frame = Omit<Sample, 'depth'>;
  * swing only once the next one has shown that it was no spike, but may complete a good rep at once.
  */
 export class RepTracker implements Tracker {
-  private readonly judge: RepJudge;
   private swing: Swing | null = null;
   /** The newest frame, which has not joined the swing yet. */
   private pending: Frame | null = null;
   private inStartAtMs = -Infinity;
   private movedAtMs = -Infinity;
+  private countedAtMs = -Infinity;
 
-  constructor(private readonly rule: RepRule) {
-    this.judge = new RepJudge(rule);
-  }
+  constructor(private readonly rule: RepRule) {}
 
   interrupt(): void {
     this.swing = this.pending = null;
-    this.inStartAtMs = -Infinity;
-    this.judge.endSet();
+    this.inStartAtMs = this.countedAtMs = -Infinity;
   }
 
   step(body: Body | null, isFramed: boolean, timeMs: number): Step {
@@ -50,7 +48,7 @@ export class RepTracker implements Tracker {
     const verdict = body && this.take({ body, isFramed });
     const { swing, pending } = this;
     const depth = clamp01(this.sample(swing, pending)?.depth ?? 0);
-    const hasLeftStart = timeMs - this.inStartAtMs > LEFT_START_MS && !this.judge.isInSet(timeMs);
+    const hasLeftStart = timeMs - this.inStartAtMs > LEFT_START_MS && !this.isInSet(timeMs);
     return {
       earned: Number(!!verdict && !verdict.refusal),
       depth,
@@ -58,8 +56,12 @@ export class RepTracker implements Tracker {
       isInStartPose: !!body && isFramed && !offStart && depth < 2 * RESTING_DEPTH,
       problem: hasLeftStart ? offStart : null,
       verdict,
-      isReturning: !this.rule.countsOnArrival && !!swing?.isReturning,
+      wantsEveryFrame: !!swing && (this.rule.needsEveryFrame || (!this.rule.isQuick && swing.isReturning)),
     };
+  }
+
+  private isInSet(timeMs: number): boolean {
+    return timeMs - this.countedAtMs < SET_GAP_MS;
   }
 
   /** Null when the rule has no reading of the frame. */
@@ -79,9 +81,6 @@ export class RepTracker implements Tracker {
     const next = this.sample(swing, frame);
     const waiting = this.sample(swing, pending);
     if (!next) return null;
-    // A waiting frame that is deeper than the peak may be a spike, and is nothing to fall from.
-    const before = waiting && waiting.depth < swing.peak.depth ? waiting : swing.latest;
-    if (swing.isDropout(before, next)) return null;
     this.pending = frame;
     if (swing.peak.depth >= 1) this.movedAtMs = frame.body.timeMs;
     const maxSpike = this.rule.maxSpike[frame.body.timeMs - this.movedAtMs > STILL_MS ? 'still' : 'moving'];
@@ -91,7 +90,7 @@ export class RepTracker implements Tracker {
 
   /** Starts a new swing if the frame is in the start pose, or between the reps of a set. */
   private startAt({ body, isFramed }: Frame): void {
-    if (this.judge.isInSet(body.timeMs) || !firstFailedGate(this.rule.start, body))
+    if (this.isInSet(body.timeMs) || !firstFailedGate(this.rule.start, body))
       this.swing = new Swing(body, isFramed);
   }
 
@@ -104,8 +103,9 @@ export class RepTracker implements Tracker {
     if (swing.steadyMs < SETTLED_MS.afterStrayMovement || firstFailedGate(this.rule.start, sample.body))
       return false;
     if (swing.peak.depth < 1) return swing.steadyMs > SETTLED_MS.shortOfDepth;
-    if (swing.steadyMs > SETTLED_MS.atDepth) return true;
-    return !swing.isCounted && this.judge.isStray({ ...swing.toRep(sample), isPaused: true });
+    return (
+      !swing.isCounted && !!firstFailedGate(this.rule.movement, { ...swing.toRep(sample), isPaused: true })
+    );
   }
 
   private follow(swing: Swing, sample: Sample): Verdict | null {
@@ -136,7 +136,7 @@ export class RepTracker implements Tracker {
   }
 
   private finish(swing: Swing, end: Sample): Verdict | null {
-    const verdict = swing.isCounted ? null : this.judge.judge(swing, swing.toRep(end));
+    const verdict = swing.isCounted ? null : this.judge(swing, end);
     this.swing = null;
     this.startAt(end);
     return verdict;
@@ -148,10 +148,15 @@ export class RepTracker implements Tracker {
     const sample = this.sample(swing, frame);
     if (!swing || !sample || swing.isCounted) return null;
     const hasArrived =
-      this.rule.countsOnArrival && sample.depth >= 1 && this.judge.isInSet(frame.body.timeMs);
-    if (!hasArrived && !this.hasReturned(swing, sample)) return null;
-    const verdict = this.judge.countIfGood(swing, swing.toRep(sample));
-    swing.isCounted = !!verdict;
+      this.rule.isQuick && sample.depth >= 1 && swing.isAttempt && this.isInSet(frame.body.timeMs);
+    const verdict = hasArrived || this.hasReturned(swing, sample) ? this.judge(swing, sample) : null;
+    return swing.isCounted ? verdict : null;
+  }
+
+  private judge(swing: Swing, end: Sample): Verdict | null {
+    const verdict = judge(this.rule, swing, end, this.isInSet(end.body.timeMs));
+    swing.isCounted = !!verdict && !verdict.refusal;
+    if (swing.isCounted) this.countedAtMs = end.body.timeMs;
     return verdict;
   }
 }

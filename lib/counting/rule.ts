@@ -1,7 +1,8 @@
 import type { Hint } from '@/types/counting';
 
 import type { Body, Part } from './body';
-import type { Gate, WeighedGate } from './gates';
+import type { Gate } from './gates';
+import type { Posture } from './holds/posture';
 
 interface Seeing {
   /** The joints whose scores make up the pose's confidence. */
@@ -24,7 +25,8 @@ export interface Rep {
   isPaused?: boolean;
   frames: readonly Body[];
   depth: number;
-  durationMs: number;
+  /** How long it stayed beyond a third of that depth. */
+  outMs: number;
 }
 
 export interface RepRule extends Seeing {
@@ -41,17 +43,29 @@ export interface RepRule extends Seeing {
    */
   maxSpike: { still: number; moving: number };
   /** For movements of only a frame or two. After the first of a set, they count without waiting for the return. */
-  countsOnArrival?: boolean;
+  isQuick?: boolean;
+  /** At 15 frames a second, many reps would fall between two frames. */
+  needsEveryFrame?: boolean;
   /** What tells this movement from idle ones that move the same joint. */
-  movement: readonly WeighedGate<Rep>[];
+  movement: readonly Gate<Rep>[];
+  /** What the first rep of a set must also meet, so that neither jitter nor idle movement opens one. */
+  opening?: readonly Gate<Rep>[];
   /** Good form. The first that a counted rep fails gives its tip. */
   form?: readonly Gate<Rep>[];
-  tooShallow(body: Body): Hint;
+  tooShallow: Hint;
 }
 
 export interface HoldRule extends Seeing {
   kind: 'hold';
-  posture: readonly WeighedGate<Body>[];
+  posture: Posture;
+  /** The log of the odds at which someone who is first seen in the posture is believed. */
+  minEvidence: number;
+  /** What to tell a member who is in another posture. By default, to take the start pose. */
+  hints: Partial<Record<Posture, Hint>>;
+  /** The posture that the hips rise from into the hold, and drop back to. */
+  risesFrom?: Posture;
+  /** What to ask for when the picture cannot tell the hold from rest, if another view would. */
+  betterView?(body: Body): Hint | null;
 }
 
 export interface BreathRule extends Seeing {
@@ -88,8 +102,8 @@ export interface Step {
   problem?: Problem | null;
   verdict?: Verdict | null;
   cueMs?: number;
-  /** A rep is on its way back, so the next frame may count it. */
-  isReturning?: boolean;
+  /** The next frame may count a rep, or be the only one that shows it. */
+  wantsEveryFrame?: boolean;
 }
 
 export interface Tracker {

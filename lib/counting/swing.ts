@@ -1,5 +1,5 @@
 import type { Body } from './body';
-import { most } from './maths';
+import { most, range } from './maths';
 import type { Rep } from './rule';
 
 /** A frame, with its depth from the swing's start. */
@@ -19,9 +19,6 @@ const PEAK_SHARE = 0.75;
 
 const RETURNING_SHARE = 0.9;
 const MAX_RETURN_PAUSE_MS = 500;
-const MAX_DROPOUT_MS = 220;
-const DROPOUT_SHARE = 0.5;
-const DROPOUT_SPEED_RATIO = 2.5;
 /** Of the peak's depth. A smaller change of direction may be the model's jitter. */
 const REVERSAL_SHARE = 0.3;
 
@@ -63,11 +60,6 @@ export class Swing {
     return this.latest.body.timeMs - this.steadyFrom.body.timeMs;
   }
 
-  /** The last moment at rest. */
-  private get leftAtMs(): number {
-    return this.samples[0]!.body.timeMs;
-  }
-
   add(sample: Sample): void {
     if (!this.isAttempt && sample.depth < RESTING_DEPTH) [this.samples, this.peak] = [[], sample];
     if (sample.depth > this.peak.depth) this.peak = sample;
@@ -90,18 +82,6 @@ export class Swing {
     return Math.max(sample.depth - high, low - sample.depth) > maxPerSecond * secondsPerFrame;
   }
 
-  /**
-   * The model sometimes loses an outstretched limb for a frame or two and draws it at rest. A real limb
-   * does not come most of the way back in a fraction of the time that it took to go out.
-   */
-  isDropout(before: Sample, sample: Sample): boolean {
-    const elapsedMs = sample.body.timeMs - before.body.timeMs;
-    if (this.peak.depth < 1 || elapsedMs > MAX_DROPOUT_MS) return false;
-    const share = (before.depth - sample.depth) / this.peak.depth;
-    const outwardMs = this.peak.body.timeMs - this.leftAtMs;
-    return share > DROPOUT_SHARE && elapsedMs < (share * outwardMs) / DROPOUT_SPEED_RATIO;
-  }
-
   /** Where the member turned, once each time that they come part of the way back and then go out again. */
   takeTurn(): Sample | null {
     const { peak, latest, retreat } = this;
@@ -116,15 +96,18 @@ export class Swing {
     const samples = [...this.samples.filter(({ body }) => body.timeMs < end.body.timeMs), end];
     const deepest = most(samples, ({ depth }) => depth);
     const peak = samples.filter(({ depth }) => depth >= deepest * PEAK_SHARE);
-    // Of many frames, the deepest is partly jitter.
-    const depth = peak.map((sample) => sample.depth).sort((a, b) => b - a)[peak.length >> 2]!;
+    // Of many frames, the deepest one or two are partly jitter.
+    const depth = peak.map((sample) => sample.depth).sort((a, b) => b - a)[Math.min(2, peak.length >> 2)]!;
     return {
       start: samples[0]!.body,
       peak: peak.map(({ body }) => body),
       end: end.body,
       frames: samples.map(({ body }) => body),
       depth,
-      durationMs: end.body.timeMs - this.leftAtMs,
+      outMs: range(
+        samples.filter((sample) => sample.depth >= depth / 3),
+        ({ body }) => body.timeMs,
+      ),
     };
   }
 }

@@ -38,7 +38,7 @@ const jointsIn = (frame: number[]) =>
     (_, i) => [2, 1, 0].map((axis) => frame[3 * i + axis]! / 1000) as Vector,
   );
 
-function film(frames: Vector[][], yawDeg: number, heightM: number, seed: number): Pose[] {
+export function filmJoints(frames: Vector[][], yawDeg: number, heightM: number, seed: number): Pose[] {
   const project = lens(AIM, { yawDeg, heightM, distanceM: DISTANCE_M });
   const noise = seededNoise(seed);
   return frames.map((joints, i) => {
@@ -63,7 +63,7 @@ export function filmsOf({ path, exercise }: Label) {
       yawDeg,
       heightM,
       still,
-      poses: film(frames, yawDeg, heightM, seed),
+      poses: filmJoints(frames, yawDeg, heightM, seed),
     }));
 }
 

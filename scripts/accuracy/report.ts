@@ -29,7 +29,7 @@ const NAME_WIDTH = 18;
 const FIGURE_WIDTH = 36;
 const MAX_RULES_NAMED = 3;
 /** Rest has earned once it reaches this many reps or seconds. A film is much longer than a clip. */
-const EARNS_FROM = { clip: 2, film: 3 };
+export const EARNS_FROM = { clip: 2, film: 3 };
 
 const percent = ({ part, whole }: Share) => (whole > 0 ? `${((100 * part) / whole).toFixed(1)}%` : '-');
 const fraction = ({ part, whole }: Share) => (whole > 0 ? `${part}/${whole}` : '-');

@@ -9,13 +9,16 @@ import {
   crossCounts,
   HOLD_IDS,
   miscount,
+  mostFromStillness,
   mostIdle,
+  MOVING_IDS,
   REP_IDS,
+  restThatEarns,
   withinOne,
   type Share,
 } from '@/scripts/accuracy/figures';
 import { measure } from '@/scripts/accuracy/measure';
-import { report } from '@/scripts/accuracy/report';
+import { EARNS_FROM, report } from '@/scripts/accuracy/report';
 import { EXERCISE_IDS } from '@/types/exercise';
 
 import { CLIPS, WITHOUT_CLIPS } from '../support/real-clips';
@@ -57,7 +60,7 @@ test(
     assert.match(stdout, /^Cross counts +10\.0% +2\/20$/m);
     assert.match(stdout, /squats\.mp4: 2 for a label of 9 \(not scored\)/);
     assert.match(stdout, /squats\.mp4: 2 as squat \(not scored\)/);
-    assert.match(stdout, /squats\.mp4: 0 for a label of 3\n +\d+ frames failed "the torso is level"/);
+    assert.match(stdout, /squats\.mp4: 0 for a label of 3\n +\d+ frames failed "the member is not standing"/);
   },
 );
 
@@ -76,19 +79,47 @@ test('a folder that cannot be scored gets one line', { skip: WITHOUT_FFMPEG }, (
   }
 });
 
-test('both folders of real clips meet the targets', { skip: WITHOUT_CLIPS || WITHOUT_FFMPEG }, async () => {
-  const measured = await measure([CLIPS, path.join(CLIPS, 'more')], 'plain', availableParallelism());
-  const { ours } = measured;
-  const ratio = ({ part, whole }: Share) => part / whole;
-  const met = {
-    reps: ratio(miscount(REP_IDS, ours)) <= 0.02,
-    repsAtHome: ratio(miscount(REP_IDS, atHome(ours))) <= 0.03,
-    withinOne: ratio(withinOne(REP_IDS, ours)) >= 0.97,
-    holds: ratio(miscount(HOLD_IDS, ours)) <= 0.05,
-    idleReps: mostIdle([...REP_IDS, 'breathing'], ours) <= 1,
-    idleSeconds: mostIdle(HOLD_IDS, ours) <= 2,
-    cross: ratio(crossCounts(EXERCISE_IDS, ours)) <= 0.05,
-  };
-  const missed = Object.entries(met).flatMap(([name, isMet]) => (isMet ? [] : name));
-  assert.deepEqual(missed, [], report('plain', measured));
-});
+test(
+  'accuracy measures generated bodies without any folder',
+  { skip: !process.env.TEST_ALL && 'it runs in `npm run test:all`' },
+  () => {
+    const { stdout } = npmRun('accuracy', ['--generated']);
+    assert.match(stdout, /^A stall of 2 s on the way back +0\.0% +0\/\d+$/m);
+    assert.match(stdout, /^Rest and idle movement +[\d.]+% +\d+\/\d+$/m);
+  },
+);
+
+test(
+  'real clips, pictures and recordings meet the targets',
+  { skip: WITHOUT_CLIPS || WITHOUT_FFMPEG },
+  async () => {
+    const folders = ['.', 'more', 'later', 'stills', '../motion'].map((name) => path.join(CLIPS, name));
+    const measured = await measure(folders, 'plain', availableParallelism());
+    const { ours, films } = measured;
+    const [videos, pictures] = [ours.filter(({ still }) => !still), ours.filter(({ still }) => still)];
+    const ratio = ({ part, whole }: Share) => part / whole;
+    const punches = (isFacing: boolean) =>
+      miscount(
+        ['shadow_boxing'],
+        films.filter(({ yawDeg }) => (yawDeg === 0) === isFacing),
+      );
+    const met = {
+      reps: ratio(miscount(REP_IDS, videos)) <= 0.01,
+      repsAtHome: ratio(miscount(REP_IDS, atHome(videos))) <= 0.015,
+      climbers: ratio(miscount(['mountain_climber'], videos)) <= 0.04,
+      withinOne: ratio(withinOne(REP_IDS, videos)) >= 0.97,
+      heldInVideos: ratio(miscount(HOLD_IDS, videos)) <= 0.02,
+      heldInPictures: ratio(miscount(HOLD_IDS, pictures)) <= 0.02,
+      punchesFromTheSide: ratio(punches(false)) <= 0.08,
+      punchesFacing: ratio(punches(true)) <= 0.25,
+      restInPictures: ratio(restThatEarns(pictures, EARNS_FROM.clip)) <= 0.03,
+      restInRecordings: ratio(restThatEarns(films, EARNS_FROM.film)) <= 0.03,
+      stillness: mostFromStillness([...pictures, ...films]) === 0,
+      idleReps: mostIdle(MOVING_IDS, videos) <= 1,
+      idleSeconds: mostIdle(HOLD_IDS, videos) <= 2,
+      cross: ratio(crossCounts(EXERCISE_IDS, videos)) <= 0.05,
+    };
+    const missed = Object.entries(met).flatMap(([name, isMet]) => (isMet ? [] : name));
+    assert.deepEqual(missed, [], report('plain', measured));
+  },
+);

@@ -13,6 +13,7 @@ const HINTS: Record<Exclude<Hint, 'start_pose'>, string> = {
   more_light: 'More light, please',
   turn_sideways: 'Turn sideways',
   face_camera: 'Face the phone',
+  lower_phone: 'Put the phone on the floor',
   go_lower: 'Go lower',
   come_up: 'Come all the way up',
   hips_in_line: 'Keep your hips in line',
@@ -82,6 +83,7 @@ const PROBLEMS: Partial<Record<Hint, string>> = {
   start_pose: 'Not in place yet',
   turn_sideways: "I can't tell from this side",
   face_camera: "I can't tell from this side",
+  lower_phone: "I can't tell from above",
 };
 
 /** The particular words for someone who has gone a long time without a count. */

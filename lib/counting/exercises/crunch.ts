@@ -5,7 +5,6 @@ import {
   atPeak,
   extent,
   helpedBy,
-  humanPace,
   kneeAngleDeg,
   sink,
   SHOULDERS_TO_KNEES,
@@ -66,12 +65,10 @@ export const crunch: RepRule = {
   returnShare: 0.45,
   maxSpike: { still: 2, moving: 6 },
   movement: [
-    humanPace(350),
     {
       name: 'the shoulders rise, rather than the head alone or the hips sinking',
       measure: (rep) => -sink(rep, 'shoulder') / rep.start.sizePx / extent(rep),
       min: 0.06,
-      margin: 0.03,
       hint: 'curl_higher',
     },
     {
@@ -80,15 +77,8 @@ export const crunch: RepRule = {
       measure: (rep) =>
         (foldDeg(rep.start) - atPeak(rep, foldDeg)) / (hasKneesUp(rep.start) ? 1 : 5) / extent(rep),
       min: 4,
-      margin: 3,
       hint: 'curl_higher',
     },
-    {
-      name: 'the member does not get up',
-      measure: (rep) => atPeak(rep, ({ hip }) => distance(hip, rep.start.hip)) / rep.start.sizePx,
-      max: 0.85,
-      margin: 0.25,
-    },
   ],
-  tooShallow: () => 'curl_higher',
+  tooShallow: 'curl_higher',
 };

@@ -1,10 +1,10 @@
 import { breadth, SEEN_SCORE, type Body, type Side } from '../body';
-import { above, elevationDeg } from '../geometry';
+import { elevationDeg } from '../geometry';
 import { least, mean, most, range } from '../maths';
 import type { Rep, RepRule } from '../rule';
-import { atPeak, hipHeight, humanPace, stance, standing, upright, wholeBody } from './measures';
+import { atPeak, hipHeight, stance, standing, torsoRise, upright, wholeBody } from './measures';
 
-const OPEN_DEG = 100;
+const OPEN_DEG = 95;
 const MIN_SPREAD = 0.18;
 const MIN_SWEEP_DEG = 50;
 
@@ -20,9 +20,9 @@ function armsDeg({ sides }: Body): number {
   return mean(sides, (side) => weight(side) * armRaiseDeg(side)) / mean(sides, weight);
 }
 
-/** How much wider the feet are with the arms up, in torsos. */
+/** How far the feet open or close as the arms go up, in torsos. The two are often out of step. */
 const spread = (rep: Rep) =>
-  (atPeak(rep, stance) - Math.min(stance(rep.start), stance(rep.end))) / rep.start.torsoPx;
+  most([rep.start, rep.end], (end) => Math.abs(atPeak(rep, stance) - stance(end))) / rep.start.torsoPx;
 
 /** How far the whole body goes up and down, in torsos. */
 const bounce = ({ frames, start }: Rep) =>
@@ -42,38 +42,25 @@ export const jumpingJack: RepRule = {
   returnShare: 0.5,
   maxSpike: { still: 4, moving: 10 },
   movement: [
-    humanPace(200),
     {
       name: 'the feet open',
       unless: isSideOn,
       measure: spread,
       min: MIN_SPREAD,
-      margin: 0.08,
       hint: 'feet_wider',
     },
     {
       name: 'side-on, they hop',
       unless: (rep) => !isSideOn(rep) || spread(rep) > 1.5 * MIN_SPREAD,
       measure: bounce,
-      min: 0.13,
-      margin: 0.05,
+      min: 0.11,
       hint: 'face_camera',
     },
     {
       name: 'the body stays tall, unlike a squat or a toe touch',
       measure: (rep) =>
-        atPeak(rep, (body) =>
-          Math.min(hipHeight(body) / hipHeight(rep.start), above(body.shoulder, body.hip) / body.sizePx),
-        ),
-      min: 0.62,
-      margin: 0.1,
-    },
-    {
-      name: 'the arms come down again, unlike a stretch',
-      measure: ({ peak }) => range(peak, ({ timeMs }) => timeMs),
-      max: 3000,
-      margin: 1000,
-      hint: 'come_up',
+        atPeak(rep, (body) => Math.min(hipHeight(body) / hipHeight(rep.start), torsoRise(body))),
+      min: 0.66,
     },
   ],
   form: [
@@ -84,5 +71,5 @@ export const jumpingJack: RepRule = {
       hint: 'arms_higher',
     },
   ],
-  tooShallow: () => 'arms_higher',
+  tooShallow: 'arms_higher',
 };

@@ -1,7 +1,7 @@
 import { breadth, SEEN_SCORE, type Body, type Part, type Side } from '../body';
-import type { Gate, WeighedGate } from '../gates';
+import type { Gate } from '../gates';
 import { above, across, angleDeg, elevationDeg } from '../geometry';
-import { median, most } from '../maths';
+import { median, most, range } from '../maths';
 import type { Rep } from '../rule';
 
 const DOWN_TO_THE_FEET: Part[] = ['shoulder', 'hip', 'knee', 'ankle'];
@@ -12,6 +12,8 @@ export const upperBody = (): readonly Part[] => FROM_THE_HIPS_UP;
 
 /** 90 upright, 0 lying. */
 export const torsoElevationDeg = ({ hip, shoulder }: Side): number => elevationDeg(hip, shoulder);
+/** 1 upright and 0 lying, even when the body points at the phone. */
+export const torsoRise = ({ shoulder, hip, sizePx }: Body): number => above(shoulder, hip) / sizePx;
 export const hipAngleDeg = ({ shoulder, hip, knee }: Side): number => angleDeg(shoulder, hip, knee);
 export const kneeAngleDeg = ({ hip, knee, ankle }: Side): number => angleDeg(hip, knee, ankle);
 export const elbowAngleDeg = ({ shoulder, elbow, wrist }: Side): number => angleDeg(shoulder, elbow, wrist);
@@ -39,6 +41,13 @@ export function handsOverFloor({ wrist, hip, knee, ankle, sizePx }: Body): numbe
 export const helpedBy = (byHeight: number, byAngle: number): number =>
   byHeight > 0 ? Math.min(Math.max(byHeight, (byHeight + byAngle) / 2), 1.4 * byHeight) : byHeight;
 
+/**
+ * For limbs that take turns: the one that is further out, and half of its lead over the other. That dips as they
+ * pass, even if neither comes to rest, and holds when the model swaps them or draws both as one.
+ */
+export const leading = ({ sides }: Body, measure: (limb: Side) => number): number =>
+  most(sides, measure) + 0.5 * range(sides, measure);
+
 /** The typical value at a rep's far end. One bad frame does not decide it. */
 export const atPeak = (rep: Rep, measure: (body: Body) => number): number => median(rep.peak, measure);
 
@@ -59,10 +68,3 @@ export const standing: Gate<Body> = {
   measure: (body) => hipHeight(body) / body.sizePx,
   min: 0.7,
 };
-
-export const humanPace = (minMs: number): WeighedGate<Rep> => ({
-  name: 'it takes as long as a person needs',
-  measure: ({ durationMs }) => durationMs,
-  min: minMs,
-  margin: minMs / 4,
-});

@@ -1,32 +1,38 @@
 import type { Body, Side } from '../body';
-import { above, across, angleDeg, distance } from '../geometry';
+import { above, across, distance } from '../geometry';
 import { least, most, range } from '../maths';
 import type { RepRule } from '../rule';
-import { atPeak, handsOverFloor, isHeadOn, SHOULDERS_TO_KNEES, torsoElevationDeg } from './measures';
+import { atPeak, handsOverFloor, isHeadOn, leading, SHOULDERS_TO_KNEES, torsoElevationDeg } from './measures';
 
-/** Between the torso and the driving thigh. */
-const DRIVE_DEG = 103;
-const MIN_SWEEP_DEG = 22;
+/** The down threshold, and the least way to it, in torsos. A plank is near -0.7, and a full drive near 1. */
+const FULL_DRIVE = 0.1;
+const MIN_TRAVEL = 0.32;
 
-/** From an angle the two hips are apart in the picture, so each thigh is measured from its own. */
-const thighDeg =
-  ({ shoulder, hip }: Body) =>
-  (side: Side) =>
-    angleDeg(shoulder, hip, { x: side.knee.x + hip.x - side.hip.x, y: side.knee.y + hip.y - side.hip.y });
-const frontThighDeg = (body: Body) => least(body.sides, thighDeg(body));
-const shoulderHeight = ({ shoulder, wrist }: Body) => above(shoulder, wrist);
+/** How far a knee is ahead of its own hip. A view from an angle shortens this and the torso alike. */
+const kneeAhead =
+  (start: Body) =>
+  ({ hip, knee }: Side) =>
+    (Math.sign(start.shoulder.x - start.hip.x) * (knee.x - hip.x)) /
+    Math.max(start.torsoPx, 0.85 * start.sizePx);
+const frontKnee = (body: Body, start: Body) => most(body.sides, kneeAhead(start));
+const drive = (body: Body, start: Body) => leading(body, kneeAhead(start));
 
 const worseKneeScore = ({ sides }: Body) => least(sides, ({ knee }) => knee.score);
 
 function depth(body: Body, start: Body): number {
-  const sweepDeg = Math.max(frontThighDeg(start) - DRIVE_DEG, MIN_SWEEP_DEG);
-  const reading = (frontThighDeg(start) - frontThighDeg(body)) / sweepDeg;
+  const rest = drive(start, start);
+  const reading = (drive(body, start) - rest) / Math.max(FULL_DRIVE - rest, MIN_TRAVEL);
   // A knee that the model loses under the chest is drawn back at rest, which is no return.
   const isKneeLost = worseKneeScore(body) < Math.min(0.4, 0.55 * worseKneeScore(start));
   return isKneeLost && reading < 1 ? NaN : reading;
 }
 
-/** Follows whichever knee is further forward, which holds when the model swaps the legs or draws both as one. */
+const PROPPED = {
+  name: 'the arms hold the body up',
+  measure: ({ shoulder, wrist, sizePx }: Body) => above(shoulder, wrist) / sizePx,
+  min: 0.38,
+};
+
 export const mountainClimber: RepRule = {
   kind: 'reps',
   tracked: SHOULDERS_TO_KNEES,
@@ -41,49 +47,39 @@ export const mountainClimber: RepRule = {
       hint: 'turn_sideways',
     },
     { name: 'the torso is level', measure: torsoElevationDeg, min: -40, max: 45 },
-    { name: 'the arms hold it up', measure: (body) => shoulderHeight(body) / body.torsoPx, min: 0.4 },
+    PROPPED,
     { name: 'the hands are on the floor', measure: handsOverFloor, max: 0.3 },
+    {
+      name: 'the knees are behind the hips',
+      measure: (body) => frontKnee(body, body),
+      max: 0.1,
+      hint: 'knees_back',
+    },
   ],
   depth,
-  returnShare: 0.55,
-  maxSpike: { still: 10, moving: Infinity },
-  countsOnArrival: true,
+  returnShare: 0.5,
+  maxSpike: { still: 12, moving: Infinity },
+  isQuick: true,
   movement: [
+    { ...PROPPED, measure: (rep) => atPeak(rep, PROPPED.measure) },
+    {
+      name: 'a knee comes forward, rather than a leg going back',
+      measure: ({ start, peak }) => most(peak, (body) => frontKnee(body, start)) - frontKnee(start, start),
+      min: 0.15,
+      hint: 'knees_further',
+    },
     {
       name: 'one leg stays back',
-      measure: ({ frames }) => most(frames, (body) => range(body.sides, thighDeg(body))),
-      min: 25,
-      margin: 10,
+      measure: ({ start, frames }) => most(frames, ({ sides }) => range(sides, kneeAhead(start))),
+      min: 0.25,
       hint: 'knees_further',
-    },
-    {
-      name: 'the foot comes forward with its knee',
-      measure: ({ frames }) =>
-        most(frames, ({ sides, torsoPx }) => distance(sides[0].ankle, sides[1].ankle) / torsoPx),
-      min: 0.3,
-      margin: 0.15,
-      hint: 'knees_further',
-    },
-    {
-      name: 'the other foot is on the floor',
-      measure: (rep) =>
-        atPeak(rep, (body) => least(body.sides, ({ ankle }) => above(body.hip, ankle))) / rep.start.torsoPx,
-      min: 0,
-      margin: 0.2,
     },
     {
       name: 'the shoulders stay where they are',
       measure: (rep) =>
-        atPeak(rep, ({ shoulder }) => distance(shoulder, rep.start.shoulder)) / rep.start.torsoPx,
-      max: 0.45,
-      margin: 0.2,
-    },
-    {
-      name: 'it is a drive, not a rest on the knees',
-      measure: ({ peak }) => range(peak, ({ timeMs }) => timeMs),
-      max: 2500,
-      margin: 1000,
+        atPeak(rep, ({ shoulder }) => distance(shoulder, rep.start.shoulder)) / rep.start.sizePx,
+      max: 0.52,
     },
   ],
-  tooShallow: () => 'knees_further',
+  tooShallow: 'knees_further',
 };

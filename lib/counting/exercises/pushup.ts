@@ -1,16 +1,8 @@
 import { SEEN_SCORE, seenSides, type Body, type Part } from '../body';
-import { aboveLine, angleDeg, distance, elevationDeg, type Point } from '../geometry';
+import { aboveLine, across, angleDeg, distance, elevationDeg, type Point } from '../geometry';
 import { least, mean, most } from '../maths';
 import type { Rep, RepRule } from '../rule';
-import {
-  atPeak,
-  elbowAngleDeg,
-  handsOverFloor,
-  helpedBy,
-  hipAngleDeg,
-  humanPace,
-  isHeadOn,
-} from './measures';
+import { atPeak, elbowAngleDeg, handsOverFloor, helpedBy, hipAngleDeg, isHeadOn } from './measures';
 
 /** The share of their distance from the hands that the shoulders give up: an elbow angle of about 100°. */
 const FULL_DROP = 0.28;
@@ -81,28 +73,31 @@ export const pushup: RepRule = {
   depth,
   returnShare: 0.45,
   maxSpike: { still: 3, moving: 9 },
+  opening: [
+    {
+      name: 'the member is not walking',
+      measure: ({ start, end }) => across(start.hip, end.hip) / start.sizePx,
+      max: 0.6,
+    },
+  ],
   movement: [
-    humanPace(160),
     {
       name: 'the shoulders go to the hands, rather than the hands to them',
       measure: (rep) => travel(rep, 'shoulder'),
-      min: 0.35,
-      margin: 0.2,
+      min: 0.28,
     },
     {
       name: 'the hands stay where they are',
       measure: (rep) =>
         least([rep.start, rep.end], (end) => atPeak(rep, ({ wrist }) => distance(wrist, end.wrist))) /
         spanPx(rep.start),
-      max: 0.6,
-      margin: 0.25,
+      max: 0.8,
     },
     {
       name: 'the arms shorten, rather than the picture turns',
       unless: (rep) => elbowsDeg(rep.start) - atPeak(rep, elbowsDeg) > FULL_BEND_DEG / 2,
       measure: (rep) => atPeak(rep, spanPx) / spanPx(rep.start),
       max: 0.97,
-      margin: 0.05,
       hint: 'go_lower',
     },
     {
@@ -111,7 +106,6 @@ export const pushup: RepRule = {
       // Off the floor it must be straighter, or a squat with the arms forward would pass.
       measure: (rep) => atPeak(rep, hipAngleDeg) - (isOnTheFloor(rep.start) ? 0 : 25),
       min: 105,
-      margin: 15,
       hint: 'knees_back',
     },
     {
@@ -120,7 +114,6 @@ export const pushup: RepRule = {
       measure: ({ start, end }) =>
         most([start, end], ({ hip, wrist, knee }) => aboveLine(hip, wrist, knee)) / spanPx(start),
       min: 0.12,
-      margin: 0.08,
       hint: 'hips_up',
     },
   ],
@@ -133,5 +126,5 @@ export const pushup: RepRule = {
       hint: 'hips_in_line',
     },
   ],
-  tooShallow: () => 'go_lower',
+  tooShallow: 'go_lower',
 };

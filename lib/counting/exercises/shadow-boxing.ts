@@ -1,31 +1,62 @@
-import { breadth, SEEN_SCORE, seenSides, type Body, type Side } from '../body';
+import { breadth, SEEN_SCORE, type Body, type Side } from '../body';
+import type { Gate } from '../gates';
 import { above, across } from '../geometry';
 import { least, most, range } from '../maths';
-import type { RepRule } from '../rule';
-import { atPeak, elbowAngleDeg, upperBody, upright } from './measures';
+import type { Rep, RepRule } from '../rule';
+import { atPeak, elbowAngleDeg, leading, torsoRise, upperBody } from './measures';
 
-/** In torsos from the shoulders. A straight arm reaches about 1.1. */
-const FULL_REACH = 0.78;
-const MIN_TRAVEL = 0.23;
+/** The down threshold, and the least way to it, in torsos. A guard is near -0.8, and a straight arm near 0.5. */
+const FULL_THRUST = -0.2;
+const MIN_TRAVEL = 0.45;
 
-/** From an angle one shoulder is ahead of the other, so the arm gets the better of two starting points. */
-const reach = (body: Body, { wrist, shoulder }: Side) =>
-  Math.max(across(wrist, body.shoulder), across(wrist, shoulder)) / body.torsoPx;
-const elbowDrop = (body: Body, { shoulder, elbow }: Side) => above(shoulder, elbow) / body.torsoPx;
-const handLift = (body: Body, { wrist }: Side) => above(wrist, body.shoulder) / body.torsoPx;
-const arms = (body: Body) => body.sides.filter(({ wrist }) => wrist.score >= 0.15);
-const leadIndex = (body: Body) => (reach(body, body.sides[0]) >= reach(body, body.sides[1]) ? 0 : 1);
+/** The model loses a wrist that points at the phone, and the elbow then stands in. */
+const hasWrist = ({ wrist }: Side) => wrist.score >= SEEN_SCORE / 2;
+const fist = (arm: Side) => (hasWrist(arm) ? arm.wrist : arm.elbow);
+
+/** The height that the arm's two halves take up. Extending the wrist brings it to 0, seen from any side. */
+function fold(arm: Side): number {
+  const upperPx = above(arm.shoulder, arm.elbow);
+  return upperPx + (hasWrist(arm) ? Math.abs(above(arm.wrist, arm.elbow)) : upperPx);
+}
+
+/** From the side, the fist's reach shows too. */
+const extension = (body: Body, arm: Side) =>
+  (0.3 * across(fist(arm), arm.shoulder) - fold(arm)) / body.torsoPx;
+const thrust = (body: Body) => leading(body, (arm) => extension(body, arm));
+
+function depth(body: Body, start: Body): number {
+  const rest = thrust(start);
+  return (thrust(body) - rest) / Math.max(FULL_THRUST - rest, MIN_TRAVEL);
+}
+
+const leadIndex = (body: Body) => (extension(body, body.sides[0]) >= extension(body, body.sides[1]) ? 0 : 1);
 const lead = (body: Body) => body.sides[leadIndex(body)];
 const guard = (body: Body) => body.sides[leadIndex(body) ? 0 : 1];
-const longestReach = (body: Body) => most(arms(body), (arm) => reach(body, arm));
+const elbowLift = ({ shoulder, elbow }: Side) => above(elbow, shoulder);
 
-/** Follows whichever wrist is farther out, since the model swaps the arms as they cross. */
+/** The model moves an arm that it hardly sees from guess to guess, even in a still picture. */
+const ARM_SEEN: Gate<Rep> = {
+  name: 'the punching arm is seen',
+  measure({ frames, peak }) {
+    const side = leadIndex(peak[peak.length >> 1]!);
+    return most(frames, ({ sides }) => (sides[side].wrist.score + sides[side].elbow.score) / 2);
+  },
+  min: 0.45,
+  hint: 'more_light',
+};
+
+const ONE_ARM: Gate<Rep> = {
+  name: 'the other fist stays back, unlike a clap or a push',
+  measure: ({ peak }) => most(peak, ({ sides, torsoPx }) => range(sides, fold) / torsoPx),
+  min: 0.2,
+};
+
 export const shadowBoxing: RepRule = {
   kind: 'reps',
   tracked: ['shoulder', 'elbow', 'wrist', 'hip'],
   framed: upperBody,
   start: [
-    upright(55),
+    { name: 'the torso is upright', measure: torsoRise, min: 0.65 },
     {
       name: 'the member is not sitting up from the floor',
       unless: ({ knee }) => knee.score < SEEN_SCORE,
@@ -33,74 +64,48 @@ export const shadowBoxing: RepRule = {
       min: -0.15,
     },
     {
-      name: 'a fist is up',
-      measure: (body) => most(seenSides(body, 'wrist'), (arm) => handLift(body, arm)),
-      min: -0.5,
-      max: 0.65,
+      name: 'a fist is up, above its elbow',
+      measure: ({ sides, torsoPx }) => most(sides, (arm) => above(fist(arm), arm.elbow)) / torsoPx,
+      min: 0,
     },
-    { name: 'the fists are pulled in', measure: longestReach, max: 0.85 },
+    { name: 'the elbows are down', measure: thrust, max: -0.35 },
   ],
-  depth: (body, start) =>
-    (longestReach(body) - longestReach(start)) / Math.max(FULL_REACH - longestReach(start), MIN_TRAVEL),
-  returnShare: 0.55,
-  maxSpike: { still: 14, moving: Infinity },
-  countsOnArrival: true,
+  depth,
+  returnShare: 0.58,
+  maxSpike: { still: 5, moving: Infinity },
+  isQuick: true,
+  needsEveryFrame: true,
+  opening: [
+    ARM_SEEN,
+    ONE_ARM,
+    {
+      name: 'the elbow comes up, unlike a twist',
+      measure: ({ start, peak }) =>
+        (most(peak, (body) => elbowLift(lead(body))) - least(start.sides, elbowLift)) / start.torsoPx,
+      min: 0.16,
+      hint: 'punch_further',
+    },
+  ],
   movement: [
+    // Side-on the model often draws the hidden arm on the other.
+    { ...ONE_ARM, unless: ({ start }) => breadth(start) < 0.5 },
     {
-      name: 'the fist is seen',
-      measure: (rep) => most(rep.peak, (body) => lead(body).wrist.score),
-      min: 0.22,
-      margin: 0.1,
-      hint: 'turn_sideways',
+      name: 'an arm is bent, unlike a stretch',
+      measure: ({ frames }) => least(frames, ({ sides }) => least(sides, elbowAngleDeg)),
+      max: 125,
     },
     {
-      name: 'the fist travels level, at about shoulder height',
-      measure: ({ frames }) => most(frames, (body) => Math.abs(handLift(body, lead(body)))),
-      max: 0.7,
-      margin: 0.15,
-    },
-    {
-      name: 'the arm straightens',
-      measure: (rep) => most(rep.peak, (body) => elbowAngleDeg(lead(body))),
-      min: 115,
-      margin: 15,
-      hint: 'punch_further',
-    },
-    {
-      name: 'its elbow comes up',
-      measure: (rep) => least(rep.peak, (body) => elbowDrop(body, lead(body))),
-      min: -0.5,
-      max: 0.41,
-      margin: 0.14,
-      hint: 'punch_further',
-    },
-
-    {
-      name: 'the other fist stays back, unlike a clap or a push',
-      measure: (rep) => least(rep.peak, (body) => reach(body, guard(body)) / reach(body, lead(body))),
-      max: 0.85,
-      margin: 0.12,
-    },
-    {
-      name: 'it stays up, unlike a wave',
+      name: 'the other fist keeps its guard, unlike a wave',
       unless: (rep) => atPeak(rep, (body) => guard(body).wrist.score) < SEEN_SCORE,
-      measure: (rep) => atPeak(rep, (body) => handLift(body, guard(body))),
+      measure: (rep) => atPeak(rep, (body) => above(fist(guard(body)), body.shoulder) / body.torsoPx),
       min: -0.75,
-      margin: 0.15,
+      max: 0.65,
     },
     {
       name: 'the member stays standing',
-      measure: ({ frames, start }) => range([start, ...frames], ({ hip }) => hip.y) / start.torsoPx,
-      max: 0.4,
-      margin: 0.15,
-    },
-    {
-      name: 'the fist comes straight back',
-      measure: ({ peak }) => range(peak, ({ timeMs }) => timeMs),
-      max: 2500,
-      margin: 1000,
-      hint: 'come_up',
+      measure: ({ frames, start }) => range(frames, ({ hip }) => hip.y) / start.torsoPx,
+      max: 0.5,
     },
   ],
-  tooShallow: (body) => (breadth(body) > 0.6 ? 'turn_sideways' : 'punch_further'),
+  tooShallow: 'punch_further',
 };

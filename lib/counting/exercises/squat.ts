@@ -6,7 +6,6 @@ import {
   atPeak,
   extent,
   hipHeight,
-  humanPace,
   kneeAngleDeg,
   sink,
   standing,
@@ -68,26 +67,22 @@ export const squat: RepRule = {
   returnShare: 0.4,
   maxSpike: { still: 2, moving: 6 },
   movement: [
-    humanPace(300),
     {
       name: 'the hips go down, rather than the feet up',
       measure: (rep) => sink(rep, 'hip') / hipHeight(rep.start) / extent(rep),
       min: 0.105,
-      margin: 0.04,
       hint: 'steady_phone',
     },
     {
       name: 'the knees bend',
       measure: (rep) => atPeak(rep, (body) => kneeDepth(body, rep.start)) / extent(rep),
       min: 0.45,
-      margin: 0.2,
       hint: 'go_lower',
     },
     {
       name: 'the member stands up, rather than walks toward the phone',
       measure: (rep) => least(LENGTHS, (length) => length(rep.end) / atPeak(rep, length)),
-      max: 1.3,
-      margin: 0.15,
+      max: 1.4,
     },
     {
       name: 'the shoulders come back up, unlike a stride',
@@ -95,15 +90,13 @@ export const squat: RepRule = {
       unless: (rep) => !!rep.isPaused && (rep.peak.includes(rep.end) || shoulderRise(rep) > -0.01),
       measure: (rep) => shoulderRise(rep) / extent(rep),
       min: 0.1,
-      margin: 0.04,
     },
     {
       name: 'the member stays on their feet',
       measure: (rep) => atPeak(rep, ({ shoulder, ankle }) => across(shoulder, ankle)) / hipHeight(rep.start),
       max: 1,
-      margin: 0.2,
     },
   ],
   form: [{ name: 'the chest stays up', measure: chestLift, min: 0.45, hint: 'chest_up' }],
-  tooShallow: () => 'go_lower',
+  tooShallow: 'go_lower',
 };

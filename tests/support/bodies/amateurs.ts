@@ -4,11 +4,13 @@ import {
   alternating,
   armsOut,
   FOREARM_PLANK,
+  GUARD,
   HIGH_PLANK,
   jumpingJack,
   kneeDrive,
   kneePushup,
   propped,
+  punch,
   pushup,
   reaching,
   runningClimbers,
@@ -69,10 +71,40 @@ const stepJack = (side: 0 | 1): Shape =>
     posture({ ...armsOut(150), thighOut: both(13), shinOut: both(13), leftM: side ? -0.16 : 0.16 }),
   );
 
+/** The elbow comes up to the side, and the forearm swings across. */
+const hook = (side: 0 | 1): Shape => {
+  const arm = (angle: number, inGuard: number): [number, number] =>
+    side ? [inGuard, angle] : [angle, inGuard];
+  const swung = {
+    upperArm: arm(85, 25),
+    upperArmOut: arm(35, 8),
+    forearm: arm(95, 160),
+    forearmOut: arm(-55, 8),
+  };
+  return towards(GUARD, posture(swung, GUARD));
+};
+
+/** Each punch sets out while the last is on its way back. */
+const flurry: Motion = {
+  durationMs: (REPS + 1) * 220,
+  at(timeMs) {
+    const extent = (side: number) => {
+      const turn = timeMs / 440 - side / 2;
+      return turn < 0 || turn > REPS / 2 ? 0 : Math.sin(Math.PI * turn) ** 2;
+    };
+    const [left, right] = [punch(0)(extent(0)), punch(1)(extent(1))];
+    return posture(
+      { upperArm: [left.upperArm[0], right.upperArm[1]], forearm: [left.forearm[0], right.forearm[1]] },
+      GUARD,
+    );
+  },
+};
+
 const KNEE_PLANK = posture(
   { upperArm: both(0), forearm: both(90) },
   bentAtTheHips(propped(0.29, 'knees'), 10),
 );
+export const KNEE_PLANK_FEET_UP = posture({ shin: both(-160) }, KNEE_PLANK);
 const slowDrives = repeat(
   REPS / 2,
   sequence(
@@ -136,6 +168,14 @@ export const AMATEURS: [name: string, id: ExerciseId, motion: Motion, yaws: numb
     set((extent) => posture(armsOut(8 + 102 * extent), jumpingJack()(extent)), 1000),
     [0, 30, 180],
   ],
+  [
+    'with the feet opening as the arms come down',
+    'jumping_jack',
+    set((extent) => posture(armsOut(8 + 152 * extent), jumpingJack()(1 - extent)), 1000),
+    [0, 45, 90],
+  ],
+  ['as hooks', 'shadow_boxing', padded(alternating(hook, REPS, 700)), SETS.shadow_boxing.yaws],
+  ['in a flurry', 'shadow_boxing', padded(flurry), SETS.shadow_boxing.yaws],
   ['as a sit-up', 'crunch', set(sitUp, 2600), SETS.crunch.yaws],
   ['slowly, holding each knee in', 'mountain_climber', slowDrives, SIDE_ON],
   ['at a run', 'mountain_climber', runningClimbers(REPS, 280), SIDE_ON],
@@ -148,7 +188,7 @@ export const AMATEURS: [name: string, id: ExerciseId, motion: Motion, yaws: numb
   ['on the hands, with high hips', 'plank', hold(bentAtTheHips(HIGH_PLANK, 35)), PLANK_YAWS],
   ['with low hips', 'plank', hold(bentAtTheHips(FOREARM_PLANK, -8)), PLANK_YAWS],
   ['from the knees', 'plank', hold(posture({ shin: both(-90) }, KNEE_PLANK)), PLANK_YAWS],
-  ['from the knees, with the feet up', 'plank', hold(posture({ shin: both(-160) }, KNEE_PLANK)), PLANK_YAWS],
+  ['from the knees, with the feet up', 'plank', hold(KNEE_PLANK_FEET_UP), [10, 25, 45, 90, -90]],
   ['from the knees, on the hands', 'plank', hold(bentAtTheHips(kneePushup(0), 10)), PLANK_YAWS],
   [
     'leaning on the thighs, with the feet forward',

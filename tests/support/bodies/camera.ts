@@ -1,7 +1,7 @@
 import type { Pose } from '@/types/pose';
 
-import type { Motion } from './motion';
-import { jointsOf, radians, type Vector } from './skeleton';
+import { still, type Motion } from './motion';
+import { jointsOf, radians, type Posture, type Vector } from './skeleton';
 
 export interface View {
   /** 0 faces the body's front, 90 its left side. */
@@ -114,6 +114,46 @@ export function film(motion: Motion, filming: Filming = {}): Pose[] {
       );
     }
     return { timeMs, width, height, points, brightness };
+  });
+}
+
+export interface Sight {
+  view: string;
+  poses: Pose[];
+}
+
+/** `motion` from each of these angles, with the phone in each of these places. */
+export const fromAround = (
+  motion: Motion,
+  yaws: number[],
+  filming: Filming = {},
+  places = Object.keys(PLACES) as (keyof typeof PLACES)[],
+): Sight[] =>
+  yaws.flatMap((yawDeg) =>
+    places.map((place) => ({
+      view: `${yawDeg}° ${place}`,
+      poses: film(motion, { yawDeg, ...PLACES[place], ...filming }),
+    })),
+  );
+
+/** The places that are 3 m away. */
+export const ACROSS_THE_ROOM: (keyof typeof PLACES)[] = ['floor', 'chair', 'shelf'];
+
+/** Half a minute of a still body with much jitter. In a quarter of the frames, one joint is drawn far off. */
+export function flickering(pose: Posture, seed: number, fps = 30): Pose[] {
+  const random = seededRandom(seed);
+  return film(still(pose, 30_000), { yawDeg: 80, jitterM: 0.02, fps }).map((frame) => {
+    if (random() > 0.25) return frame;
+    const points = [...frame.points];
+    const at = 3 * Math.floor(5 + random() * 12);
+    points.splice(
+      at,
+      3,
+      points[at]! + 200 * (random() - 0.5),
+      points[at + 1]! + 200 * (random() - 0.5),
+      random() * 0.7,
+    );
+    return { ...frame, points };
   });
 }
 

@@ -1,6 +1,6 @@
 import { cueLevel } from '@/lib/counting';
 
-import { padded, swings, towards, type Motion, type Shape } from './motion';
+import { padded, pausing, swings, towards, type Motion, type Shape } from './motion';
 import {
   blend,
   both,
@@ -152,11 +152,18 @@ export const SETS = {
     of: (times: number, far = 1) => padded(swings(crunch, times, 2000, far)),
   },
   mountain_climber: {
-    yaws: [55, 90, 120, -90],
+    yaws: [35, 55, 90, 120, -90],
     of: (times: number, far = 1) => padded(alternating(kneeDrive, times, 800, far)),
   },
   shadow_boxing: {
-    yaws: [60, 90, 105, -90],
+    yaws: [0, 30, 60, 90, 105, -90],
     of: (times: number, far = 1) => padded(alternating(punch, times, 600, far)),
   },
 };
+
+/** One rep to four fifths of its range, which stops for 2 s at each of six places on its way back. */
+export function stalledReps(id: keyof typeof SETS): Motion[] {
+  const rep = SETS[id].of(1, 0.8);
+  const turnMs = rep.durationMs / 2;
+  return [0.1, 0.2, 0.3, 0.4, 0.5, 0.6].map((share) => pausing(rep, turnMs + share * (turnMs - 600), 2000));
+}

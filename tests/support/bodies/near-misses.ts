@@ -22,10 +22,10 @@ const legs = (thigh: number, shin: number) => ({ thigh: both(thigh), shin: both(
 const ALL_FOURS = posture({ torso: 78, ...legs(0, -90), ...arms(0, 0), pivot: 1 });
 const KNEELING = posture(legs(0, -90));
 const CROUCH = posture({ torso: 75, ...legs(105, -45), ...arms(10, 10), pivot: 1 });
-const PRONE = posture({ torso: 90, ...legs(-90, -90), ...arms(90, 90) });
+export const PRONE = posture({ torso: 90, ...legs(-90, -90), ...arms(90, 90) });
 export const SPHINX = posture({ torso: 56, ...arms(0, 90) }, PRONE);
 const SITTING_ON_THE_FLOOR = posture({ torso: -10, ...arms(-20, -20) }, ON_THE_BACK);
-const LYING = posture(arms(90, 90), ON_THE_BACK);
+export const LYING = posture(arms(90, 90), ON_THE_BACK);
 const PLANK = posture({ pivot: 1 }, HIGH_PLANK);
 const ONE_LEG_BACK = posture({ thigh: [-62, 0], shin: [-62, -90] }, ALL_FOURS);
 
@@ -59,16 +59,62 @@ function gait(
   };
 }
 
-/** Movements that resemble an exercise and are none of the nine. */
-export const NEAR_MISSES: Record<string, Motion> = {
+/** Rest and idle movement, which must earn nothing. */
+export const IDLE: Record<string, Motion> = {
   'standing still': still(STANDING, 4000),
+  'holding a guard': still(GUARD, 4000),
+  'all fours': still(ALL_FOURS, 4000),
+  'lying face down': still(PRONE, 4000),
+  sphinx: padded(through(1500, PRONE, SPHINX), 2500),
+  'sitting on the floor': still(SITTING_ON_THE_FLOOR, 4000),
+  'sitting cross-legged': still(
+    posture({ ...legs(85, 60), thighOut: both(50), shinOut: both(-75) }, SEATED),
+    6000,
+  ),
+  'lying on the back': still(posture(legs(92, 92), LYING), 4000),
+  'lying with the knees up': still(LYING, 4000),
+  "child's pose": still(posture({ torso: 100, ...legs(62, -90), ...arms(80, 90), pivot: 1 }), 4000),
+  'sitting with an ankle on a knee': still(
+    posture({ thigh: [105, 88], thighOut: [40, 8], shin: [60, 0], shinOut: [-75, 2] }, SEATED),
+    4000,
+  ),
   'walking up': padded(gait(22, 10, 15, 1100, (share) => ({ forwardM: 4 * (share - 1) }))),
   'walking away': padded(gait(22, 10, 15, 1100, (share) => ({ forwardM: 1.2 * (1 - share) }))),
   'walking up and back': gait(22, 10, 15, 1100, (share) => ({ forwardM: -2.5 * Math.sin(Math.PI * share) })),
+  'touching the toes': reps(STANDING, { torso: 125, ...legs(10, 5) }),
+  'waving both arms': reps(STANDING, armsOut(165), 1000),
+  'waving one arm': reps(
+    posture({ upperArmOut: [70, 8], forearmOut: [200, 8] }),
+    { forearmOut: [110, 8] },
+    700,
+  ),
+  'swinging the arms': reps(posture(arms(-30, -20)), arms(170, 175), 1200),
+  clapping: reps(
+    posture({ ...arms(40, 110), forearmOut: both(-40) }),
+    { ...arms(70, 90), ...armsOut(70) },
+    900,
+  ),
+  'side bends': reps(STANDING, { upperArmOut: [170, 8], forearmOut: [210, 8] }, 3000),
+};
+
+/** Head-on its lean does not show, and it looks like sitting upright. */
+export const SLOUCHING = still(posture({ torso: -35, ...legs(85, 40) }, SEATED), 4000);
+
+/** Everyday movements with a squat, a push-up or a sit-up in them. They should earn nothing either. */
+export const EVERYDAY: Record<string, Motion> = {
+  'picking something up': reps(STANDING, { torso: 80, ...legs(50, -20), ...arms(10, 10) }),
+  'kneeling and standing': padded(repeat(3, through(1200, STANDING, KNEELING, STANDING))),
+  'lying down and getting up': sequence(
+    through(1100, STANDING, CROUCH, SITTING_ON_THE_FLOOR, LYING),
+    still(LYING, 2000),
+    through(1100, LYING, SITTING_ON_THE_FLOOR, CROUCH, STANDING),
+  ),
+};
+
+/** Exercise that is none of the nine. It may count, since no honest rep is refused to keep it out. */
+export const OTHER_EXERCISE: Record<string, Motion> = {
   'jogging on the spot': gait(15, 25, 95, 700, () => ({})),
   'high knees': gait(5, 85, 95, 700, () => ({})),
-  'picking something up': reps(STANDING, { torso: 80, ...legs(50, -20), ...arms(10, 10) }),
-  'touching the toes': reps(STANDING, { torso: 125, ...legs(10, 5) }),
   deadlifts: reps(STANDING, { torso: 62, ...legs(62, -12), ...arms(-5, -5) }),
   lunges: reps(STANDING, { thigh: [85, -10], shin: [-5, -95] }),
   'split squats': reps(posture({ thigh: [28, -22], shin: [10, -38] }), { thigh: [85, -10], shin: [-5, -95] }),
@@ -79,28 +125,12 @@ export const NEAR_MISSES: Record<string, Motion> = {
     thighOut: [15, 48],
     shinOut: [0, 48],
   }),
-  'kneeling and standing': padded(repeat(3, through(1200, STANDING, KNEELING, STANDING))),
   'tuck jumps': reps(STANDING, { ...legs(100, -20), liftM: 0.7 }, 900),
-  'waving both arms': reps(STANDING, armsOut(165), 1000),
-  'waving one arm': reps(
-    posture({ upperArmOut: [70, 8], forearmOut: [200, 8] }),
-    { forearmOut: [110, 8] },
-    700,
-  ),
   'lateral raises': reps(STANDING, armsOut(92)),
   'front raises': reps(STANDING, arms(90, 90)),
-  'swinging the arms': reps(posture(arms(-30, -20)), arms(170, 175), 1200),
   curls: reps(STANDING, arms(15, 150)),
   'shoulder presses': reps(posture({ upperArmOut: both(50), forearmOut: both(175) }), armsOut(165)),
-  clapping: reps(
-    posture({ ...arms(40, 110), forearmOut: both(-40) }),
-    { ...arms(70, 90), ...armsOut(70) },
-    900,
-  ),
   'pushing both arms out': reps(GUARD, arms(88, 92), 1500),
-  'holding a guard': still(GUARD, 4000),
-  'side bends': reps(STANDING, { upperArmOut: [170, 8], forearmOut: [210, 8] }, 3000),
-  'all fours': still(ALL_FOURS, 4000),
   'bird dogs': padded(
     alternating(
       (side) => towards(ALL_FOURS, posture({ thigh: side ? [0, -90] : [-90, 0] }, ALL_FOURS)),
@@ -109,8 +139,6 @@ export const NEAR_MISSES: Record<string, Motion> = {
     ),
   ),
   'bending the arms on all fours': reps(ALL_FOURS, { torso: 108, ...arms(-65, 45) }),
-  'lying face down': still(PRONE, 4000),
-  sphinx: padded(through(1500, PRONE, SPHINX), 2500),
   cobras: padded(swings(cobra, REPS, 2200)),
   'a reverse plank': still(posture({ torso: -67, ...legs(67, 67), ...arms(0, 0) }), 6000),
   'downward dog': still(posture({ torso: 132, ...legs(-35, -35), ...arms(45, 45) }), 6000),
@@ -118,16 +146,6 @@ export const NEAR_MISSES: Record<string, Motion> = {
   'leg raises': reps(posture(legs(92, 92), LYING), legs(175, 175)),
   'bench presses': reps(posture(arms(180, 180), LYING), arms(95, 180)),
   'bent-over rows': reps(posture({ torso: 70, ...legs(30, -12), ...arms(0, 0) }), arms(-85, 0)),
-  'sitting on the floor': still(SITTING_ON_THE_FLOOR, 4000),
-  'sitting cross-legged': still(
-    posture({ ...legs(85, 60), thighOut: both(50), shinOut: both(-75) }, SEATED),
-    6000,
-  ),
-  'lying down and getting up': sequence(
-    through(1100, STANDING, CROUCH, SITTING_ON_THE_FLOOR, LYING),
-    still(LYING, 2000),
-    through(1100, LYING, SITTING_ON_THE_FLOOR, CROUCH, STANDING),
-  ),
   burpees: padded(
     repeat(
       REPS,
@@ -135,6 +153,8 @@ export const NEAR_MISSES: Record<string, Motion> = {
     ),
   ),
 };
+
+export const NEAR_MISSES = { ...IDLE, ...EVERYDAY, ...OTHER_EXERCISE };
 
 /** From standing into an exercise's start pose, the way people do it. */
 export const GETTING_INTO_POSITION = {

@@ -1,6 +1,6 @@
-import { AMATEURS } from '@/tests/support/bodies';
+import { AMATEURS, fromAround } from '@/tests/support/bodies';
 
-import { fromAround, miscounts } from './readings';
+import { miscounts } from './readings';
 
 test.each(AMATEURS.map(([name, id, ...rest]) => [id, name, ...rest] as const))(
   '%s counts %s',

@@ -5,27 +5,14 @@ import type { Pose } from '@/types/pose';
 
 import { edited, hintsOf, lastReading, readings } from './readings';
 
-const {
-  both,
-  emptyRoom,
-  film,
-  NEAR_MISSES,
-  padded,
-  posture,
-  sequence,
-  SETS,
-  splice,
-  still,
-  swings,
-  through,
-} = bodies;
+const { emptyRoom, film, NEAR_MISSES, padded, posture, sequence, SETS, splice, still, swings, through } =
+  bodies;
 const SIDE_ON = { yawDeg: 90 };
 const standing = (filming = {}) => film(still(bodies.STANDING, 3000), filming);
 const halfUp = sequence(
   through(1000, bodies.squat(0), bodies.squat(1)),
   swings(bodies.squat, 3, 1500, 0.6, 1),
 );
-const piked = posture({ torso: 112, thigh: both(-58), shin: both(-58) }, bodies.FOREARM_PLANK);
 
 const FIDGETING = Object.values(NEAR_MISSES).map((motion) => film(motion, { yawDeg: 75 }));
 
@@ -41,7 +28,8 @@ const CASES: [string, ExerciseId, Pose[]][] = [
   ['hips_up', 'plank', film(still(bodies.SPHINX, 3000), SIDE_ON)],
   ['knees_back', 'plank', film(NEAR_MISSES['all fours']!, SIDE_ON)],
   ['hips_up', 'pushup', film(NEAR_MISSES.cobras!, SIDE_ON)],
-  ['turn_sideways', 'shadow_boxing', film(SETS.shadow_boxing.of(20))],
+  ['hips_up', 'plank', film(bodies.IDLE['lying on the back']!, SIDE_ON)],
+  ['chest_up', 'wall_sit', film(still(posture({ torso: 50 }, bodies.SEATED), 3000), SIDE_ON)],
   ['start_pose', 'pushup', standing()],
   ['start_pose', 'crunch', standing()],
   ['start_pose', 'plank', standing()],
@@ -54,7 +42,7 @@ const CASES: [string, ExerciseId, Pose[]][] = [
   ['curl_higher', 'crunch', film(SETS.crunch.of(2, 0.3), SIDE_ON)],
   ['knees_further', 'mountain_climber', film(SETS.mountain_climber.of(3, 0.4), SIDE_ON)],
   ['punch_further', 'shadow_boxing', film(SETS.shadow_boxing.of(3, 0.4), SIDE_ON)],
-  ['hips_in_line', 'plank', film(still(piked, 3000), SIDE_ON)],
+  ['hips_in_line', 'plank', film(NEAR_MISSES['downward dog']!, SIDE_ON)],
   ['knees_back', 'pushup', film(NEAR_MISSES['bending the arms on all fours']!, SIDE_ON)],
   ['hold_still', 'wall_sit', film(swings(bodies.wallSit, 4, 2000, 1.15, 0.65), SIDE_ON)],
 ];

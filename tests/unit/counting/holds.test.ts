@@ -1,9 +1,21 @@
 import { countPoses } from '@/scripts/replay';
 import * as bodies from '@/tests/support/bodies';
 
-import { edited, fromAround, lastReading, miscounts, viewsThatCount } from './readings';
+import { edited, hintsOf, lastReading, miscounts } from './readings';
 
-const { emptyRoom, film, FOREARM_PLANK, HIGH_PLANK, splice, still, wallSit } = bodies;
+const {
+  emptyRoom,
+  film,
+  FOREARM_PLANK,
+  fromAround,
+  HIGH_PLANK,
+  sequence,
+  SPHINX,
+  splice,
+  still,
+  through,
+  wallSit,
+} = bodies;
 const held = (durationMs: number, filming = {}) =>
   film(still(FOREARM_PLANK, durationMs), { yawDeg: 90, ...filming });
 
@@ -15,13 +27,14 @@ test('a plank counts its seconds on forearms and on hands', () => {
 });
 
 test('a wall sit counts at full depth and at four fifths of it, and not at a third', () => {
-  const at = (depth: number) => fromAround(still(wallSit(depth), 5400), [0, 45, 90, -70]);
-  expect(miscounts('wall_sit', at(1), 5)).toEqual([]);
-  // Head-on and close, a thigh looks steeper from above and flatter from below.
-  expect(viewsThatCount('wall_sit', at(1 / 3))).toEqual(['0° close floor']);
-  expect(miscounts('wall_sit', at(0.8), 5)).toEqual([
-    'wall_sit, 0° close shelf: 0 (the thighs are near level)',
-  ]);
+  const at = (depth: number, places?) =>
+    fromAround(still(wallSit(depth), 5400), [0, 45, 90, -70], {}, places);
+  expect(miscounts('wall_sit', [...at(1), ...at(0.8)], 5)).toEqual([]);
+  expect(miscounts('wall_sit', at(1 / 3, bodies.ACROSS_THE_ROOM), 0)).toEqual([]);
+});
+
+test('slouching is no wall sit from the side', () => {
+  expect(miscounts('wall_sit', fromAround(bodies.SLOUCHING, [45, 90, -70]), 0)).toEqual([]);
 });
 
 test('the count is the same at any frame rate', () => {
@@ -47,13 +60,53 @@ test('a pause earns nothing', () => {
   expect(countPoses('plank', paused)).toBe(10);
 });
 
-test('sinking to the floor ends a plank at once', () => {
-  const sinking = bodies.sequence(
-    still(FOREARM_PLANK, 5000),
-    bodies.through(600, FOREARM_PLANK, bodies.SPHINX),
-    still(bodies.SPHINX, 5000),
+test.each(Object.entries({ 'the forearms': SPHINX, 'the floor': bodies.PRONE }))(
+  'sinking onto %s ends a plank at once, from every side',
+  (_, rest) => {
+    const sinking = sequence(
+      still(FOREARM_PLANK, 5000),
+      through(600, FOREARM_PLANK, rest),
+      still(rest, 9000),
+    );
+    expect(miscounts('plank', fromAround(sinking, [0, ...bodies.PLANK_YAWS]), 5)).toEqual([]);
+  },
+);
+
+test('hips that settle from too high into a plank do not end it', () => {
+  const high = bodies.AMATEURS.find(([name]) => name === 'with high hips and a hanging head')![2].at(0);
+  const settling = sequence(
+    still(high, 3000),
+    through(3000, high, FOREARM_PLANK),
+    still(FOREARM_PLANK, 3200),
   );
-  expect(miscounts('plank', fromAround(sinking, [60, 90]), 5)).toEqual([]);
+  expect(miscounts('plank', fromAround(settling, bodies.PLANK_YAWS), 9)).toEqual([]);
+});
+
+test('lifting the hips again resumes it', () => {
+  const [down, up] = [through(300, FOREARM_PLANK, SPHINX), through(300, SPHINX, FOREARM_PLANK)];
+  const twice = sequence(
+    still(FOREARM_PLANK, 3000),
+    down,
+    still(SPHINX, 4000),
+    up,
+    still(FOREARM_PLANK, 3000),
+  );
+  expect(miscounts('plank', fromAround(twice, [0, ...bodies.PLANK_YAWS]), 6)).toEqual([]);
+});
+
+describe('a low plank seen from above, which one picture cannot tell from lying', () => {
+  const low = bodies.blend(FOREARM_PLANK, SPHINX, 0.5);
+  const view = { yawDeg: 90, ...bodies.PLACES.shelf };
+
+  test('is asked for another view when it is first seen', () => {
+    const poses = film(still(low, 5000), view);
+    expect([countPoses('plank', poses), hintsOf('plank', poses)]).toEqual([0, ['lower_phone']]);
+  });
+
+  test('counts when the hips were seen to rise into it', () => {
+    const rising = sequence(still(bodies.PRONE, 2000), through(500, bodies.PRONE, low), still(low, 5000));
+    expect(countPoses('plank', film(rising, view))).toBe(5);
+  });
 });
 
 test('a joint lost for a frame and a stalled camera cost nothing', () => {
