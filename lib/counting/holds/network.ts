@@ -7,10 +7,12 @@ export function activations(layers: readonly Layer[], inputs: number[]): number[
   for (const layer of layers) {
     const values = all.at(-1)!;
     const floor = layer === layers.at(-1) ? -Infinity : 0;
+    // Most values are 0, and a phone runs this without a JIT.
+    const live = [...values.keys()].filter((i) => values[i] !== 0);
     all.push(
       layer.map((weights) => {
         let sum = weights[0]!;
-        for (let i = 0; i < values.length; i++) sum += weights[i + 1]! * values[i]!;
+        for (let at = 0; at < live.length; at++) sum += weights[live[at]! + 1]! * values[live[at]!]!;
         return Math.max(floor, sum);
       }),
     );
