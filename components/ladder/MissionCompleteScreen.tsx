@@ -88,7 +88,7 @@ function Celebration({ completion, news, today, onDone }: Props) {
           <View className="rounded-full bg-background">
             <LockDial targets={mission.targets} open={reached('lockOpens')} closedColor={accent} />
           </View>
-          <SideFigure value={formatClock(mission.activeSec)} name="of exercise">
+          <SideFigure value={formatClock(mission.activeSec)} name="with rests">
             <Icon of={Timer} size={26} />
           </SideFigure>
         </View>
