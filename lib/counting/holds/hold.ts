@@ -13,8 +13,10 @@ const MAX_DRIFT_TO = { begin: 0.1, goOn: 0.25 };
 /** The member was in the pose a little before the first frame that showed it, and after the last. */
 const HEAD_START_MS = 250;
 
-/** Evidence is the log of the odds for the hold. Between these two, one picture cannot tell it from rest. */
-const UNCLEAR = { from: -2, to: 3.5 };
+/** Evidence is the log of the odds for the hold. Under this, one picture is enough to rule it out. */
+const UNCLEAR_FROM = -2;
+/** What is needed once the hips have been seen to move. */
+const MIN_EVIDENCE_AFTER = { rose: 0, dropped: 3.2 };
 /** A hold that is under way goes on with this much less. */
 const SLACK = 1;
 
@@ -70,10 +72,10 @@ export class HoldTracker implements Tracker {
     const isStill = drift(sightings) <= MAX_DRIFT_TO[this.isHolding ? 'goOn' : 'begin'];
     const evidence = median(sightings, (seen) => seen.evidence);
     const other = this.likeliestOther(sightings);
-    if (!rule.risesFrom || (other !== rule.risesFrom && evidence < UNCLEAR.from)) hips.forget();
+    if (!rule.risesFrom || (other !== rule.risesFrom && evidence < UNCLEAR_FROM)) hips.forget();
     else if (isStill && isWholeSecond) hips.see(sightings.map((seen) => seen.body));
 
-    const bar = { rose: UNCLEAR.from, dropped: UNCLEAR.to, unmoved: rule.minEvidence }[hips.lastMove];
+    const bar = hips.lastMove === 'unmoved' ? rule.minEvidence : MIN_EVIDENCE_AFTER[hips.lastMove];
     const isInPose = evidence >= bar - (this.isHolding ? SLACK : 0);
     this.isSure =
       isInPose && (this.isSure || sightings.some((seen) => seen.body.confidence >= COUNTING_CONFIDENCE));
@@ -90,7 +92,7 @@ export class HoldTracker implements Tracker {
   }
 
   private problemWith(posture: Posture, evidence: number, body: Body): Problem {
-    const isUnclear = evidence >= UNCLEAR.from && this.hips.lastMove === 'unmoved';
+    const isUnclear = evidence >= UNCLEAR_FROM && this.hips.lastMove === 'unmoved';
     const hint = (isUnclear && this.rule.betterView?.(body)) || this.rule.hints[posture];
     return { name: `the member is not ${posture}`, hint };
   }

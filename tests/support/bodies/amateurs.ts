@@ -100,8 +100,8 @@ const flurry: Motion = {
   },
 };
 
-const KNEE_PLANK = posture(
-  { upperArm: both(0), forearm: both(90) },
+export const KNEE_PLANK = posture(
+  { upperArm: both(0), forearm: both(90), shin: both(-90) },
   bentAtTheHips(propped(0.29, 'knees'), 10),
 );
 export const KNEE_PLANK_FEET_UP = posture({ shin: both(-160) }, KNEE_PLANK);
@@ -187,7 +187,7 @@ export const AMATEURS: [name: string, id: ExerciseId, motion: Motion, yaws: numb
   ],
   ['on the hands, with high hips', 'plank', hold(bentAtTheHips(HIGH_PLANK, 35)), PLANK_YAWS],
   ['with low hips', 'plank', hold(bentAtTheHips(FOREARM_PLANK, -8)), PLANK_YAWS],
-  ['from the knees', 'plank', hold(posture({ shin: both(-90) }, KNEE_PLANK)), PLANK_YAWS],
+  ['from the knees', 'plank', hold(KNEE_PLANK), PLANK_YAWS],
   ['from the knees, with the feet up', 'plank', hold(KNEE_PLANK_FEET_UP), [10, 25, 45, 90, -90]],
   ['from the knees, on the hands', 'plank', hold(bentAtTheHips(kneePushup(0), 10)), PLANK_YAWS],
   [

@@ -82,6 +82,18 @@ test('hips that settle from too high into a plank do not end it', () => {
   expect(miscounts('plank', fromAround(settling, bodies.PLANK_YAWS), 9)).toEqual([]);
 });
 
+test('a knee plank counts when it is entered from all fours, where the hips come down into it', () => {
+  const allFours = bodies.IDLE['all fours']!;
+  const entering = sequence(
+    allFours,
+    through(700, allFours.at(0), bodies.KNEE_PLANK),
+    still(bodies.KNEE_PLANK, 5000),
+  );
+  expect(miscounts('plank', fromAround(entering, [25, 45, 90, -90], {}, bodies.ACROSS_THE_ROOM), 5)).toEqual(
+    [],
+  );
+});
+
 test('lifting the hips again resumes it', () => {
   const [down, up] = [through(300, FOREARM_PLANK, SPHINX), through(300, SPHINX, FOREARM_PLANK)];
   const twice = sequence(
