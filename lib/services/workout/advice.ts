@@ -9,13 +9,20 @@ import { HELP_AFTER_MS, HELP_OFFER_MS, HELP_REVIEW_MS, TROUBLE_OVER_MS } from '.
 export const NO_ADVICE = { hint: null, tip: null, help: null, offersHelp: false, breath: null } as const;
 export const NO_TROUBLE = { troubleMs: 0, sinceHintMs: Infinity, refusal: null, outOfView: null } as const;
 
-/** What the counter says to someone who has come out of a hold, rather than got it wrong. */
-const OUT_OF_HOLD: (Hint | null)[] = ['start_pose', 'hips_up'];
+/** What the counter says to someone who has left the pose, rather than got it wrong. */
+const OUT_OF_POSE: (Hint | null)[] = ['start_pose', 'hips_up'];
+/** Further from a hold than this, as when standing after a wall sit, they have left it whatever the hint. */
+const NEARLY_HOLDING_DEPTH = 0.7;
 
 /** Once something has counted, a hint is only for an attempt that failed, or a member who can't be seen. */
-function isWorthSaying({ exerciseId, tracking }: WorkoutState, { hint, phase }: CounterReading): boolean {
+function isWorthSaying(
+  { exerciseId, tracking }: WorkoutState,
+  { hint, phase, depth }: CounterReading,
+): boolean {
   if (tracking.sessionCount === 0 || phase === 'away') return true;
-  return EXERCISES[exerciseId].kind === 'reps' ? hint === tracking.refusal : !OUT_OF_HOLD.includes(hint);
+  const { kind } = EXERCISES[exerciseId];
+  if (kind === 'reps') return hint === tracking.refusal;
+  return !OUT_OF_POSE.includes(hint) && (kind === 'cycles' || depth >= NEARLY_HOLDING_DEPTH);
 }
 
 /** A count has shown that the phone stands well, so stepping out for a rest calls for no help with it. */

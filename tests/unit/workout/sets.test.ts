@@ -2,7 +2,9 @@ import fc from 'fast-check';
 
 import { messageFor } from '@/components/workout/coach/message';
 import { SET_GAP_MS, SLOWEST_REP_MS, TARGET_MET_MS } from '@/lib/services/workout/timing';
+import { film, FOREARM_PLANK, IDLE, sequence, STANDING, still, wallSit } from '@/tests/support/bodies';
 
+import { lastReading } from '../counting/readings';
 import { rig, settle } from './rig';
 
 beforeEach(() => jest.useFakeTimers());
@@ -44,10 +46,24 @@ describe('a break after a rep', () => {
   test('in a hold has a hint for a pose that is nearly right, and none for lying down', async () => {
     const { rep, watch, state } = await rig({ extra: 'plank' });
     rep(10);
-    await watch(25_000, { hint: 'hips_up' });
+    await watch(25_000, { hint: 'hips_up', depth: 0.8 });
     expect(state()).toMatchObject({ restedSec: 25, hint: null, help: null });
-    await watch(500, { hint: 'hips_in_line' });
+    await watch(500, { hint: 'hips_in_line', depth: 0.8 });
     expect(state()).toMatchObject({ hint: 'hips_in_line', help: null });
+  });
+
+  test.each([
+    ['standing after a wall sit', 'wall_sit', wallSit(1), STANDING],
+    ['on all fours after a plank', 'plank', FOREARM_PLANK, IDLE['all fours'].at(0)],
+  ] as const)('has no hint for someone who is %s', async (_, extra, hold, rest) => {
+    const { hint, depth } = lastReading(
+      extra,
+      film(sequence(still(hold, 3000), still(rest, 3000)), { yawDeg: 90 }),
+    );
+    const { rep, watch, state } = await rig({ extra });
+    rep(3);
+    await watch(25_000, { hint, depth });
+    expect([hint === null, state()]).toMatchObject([false, { restedSec: 25, hint: null, help: null }]);
   });
 });
 
