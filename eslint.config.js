@@ -61,6 +61,11 @@ module.exports = defineConfig([
         { selector: "CallExpression[callee.name='Date']", message: DEVICE_DATE },
         {
           selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name=/View$|^(Card|Pressable|Screen|Sheet)$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.value=/./])',
+          message: 'A phone fails on text outside a Text, even a space, though a browser shows it.',
+        },
+        {
+          selector:
             'ImportSpecifier[imported.name=/^(is|startOf|endOf)(Today|Tomorrow|Yesterday|Past|Future|This.+)$|ToNow/]',
           message: DEVICE_DATE,
         },

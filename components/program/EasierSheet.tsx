@@ -22,7 +22,6 @@ export function EasierSheet({ today, onClose }: { today: Today; onClose: () => v
   const edit = useEditProfile();
   const footer = (
     <>
-      {' '}
       <Failure error={edit.error} />
       <Button
         label={`Go back to ${difficulty}`}

@@ -33,6 +33,12 @@ const FAULTS = [
     'export const now = Date.now();',
     'no-restricted-syntax',
   ],
+  [
+    'a space outside a Text',
+    'components/ui/Tag.tsx',
+    "export const gap = <>{' '}</>;",
+    'no-restricted-syntax',
+  ],
 ];
 
 for (const [fault, filePath, source, ruleId] of FAULTS) {

@@ -107,7 +107,7 @@ export const OTHER_VIEWS: Record<ExerciseId, string> = {
   jumping_jack: 'Try it facing the phone, with room above your head.',
   breathing: 'Try it closer to the phone, with your shoulders uncovered.',
   crunch: 'Try it with the phone raised on a chair.',
-  plank: HALF_TURN,
+  plank: 'Try it side-on with the phone on the floor, or turned a little toward it.',
   mountain_climber: HALF_TURN,
   wall_sit: HALF_TURN,
   shadow_boxing: 'Try it side-on, or turned a little toward the phone.',
