@@ -60,18 +60,23 @@ test(
     assert.match(stdout, /^Cross counts +10\.0% +2\/20$/m);
     assert.match(stdout, /squats\.mp4: 2 for a label of 9 \(not scored\)/);
     assert.match(stdout, /squats\.mp4: 2 as squat \(not scored\)/);
-    assert.match(stdout, /squats\.mp4: 0 for a label of 3\n +\d+ frames failed "the member is not standing"/);
+    assert.match(
+      stdout,
+      /squats\.mp4: 0 for a label of 3\n +\d+ frames failed "the posture is plank, not \w+"/,
+    );
   },
 );
 
 test('a folder that cannot be scored gets one line', { skip: WITHOUT_FFMPEG }, () => {
+  writeFileSync(path.join(dir, 'notes.txt'), 'Two squats');
   const cases = [
     [npmRun('accuracy', [path.join(dir, 'nowhere')]), /labels\.json: no such file/],
     [npmRun('accuracy', ['--variant', 'foggy', dir]), /unknown variant "foggy"/],
     [withLabels('[{'), /labels\.json: not JSON/],
     [withLabels([{ file: 'a.mp4', exercise: 'burpee', count: 1 }]), /at \[0\.exercise\]/],
     [withLabels([{ file: 'a.mp4', exercise: 'squat', count: 1 }]), /a\.mp4: no such file/],
-    [withLabels([{ file: 'labels.json', exercise: 'squat', count: 1 }]), /not a video/],
+    [withLabels([{ file: 'notes.txt', exercise: 'squat', count: 1 }]), /not a video/],
+    [withLabels([{ file: 'labels.json', exercise: 'squat', count: 1 }]), /labels\.json: .*expected array/],
   ] as const;
   for (const [{ stderr, status }, message] of cases) {
     assert.match(stderr, message);

@@ -94,7 +94,7 @@ export class HoldTracker implements Tracker {
   private problemWith(posture: Posture, evidence: number, body: Body): Problem {
     const isUnclear = evidence >= UNCLEAR_FROM && this.hips.lastMove === 'unmoved';
     const hint = (isUnclear && this.rule.betterView?.(body)) || this.rule.hints[posture];
-    return { name: `the member is not ${posture}`, hint };
+    return { name: `the posture is ${this.rule.posture}, not ${posture}`, hint };
   }
 
   private sight(body: Body): Sighting {
